@@ -1,0 +1,12 @@
+import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
+
+/** `approximate` is a grant that is good enough for distances but not for recording a route. */
+export type LocationPermission = 'undetermined' | 'denied' | 'approximate' | 'precise';
+
+export interface LocationAdapter {
+  getPermission: () => Promise<LocationPermission>;
+  /** Shows the system prompt if the system still allows one. */
+  requestPermission: () => Promise<LocationPermission>;
+  /** A recent, coarse position, or null when none is available. Never prompts, and has no timeout. */
+  getPosition: () => Promise<Coordinates | null>;
+}

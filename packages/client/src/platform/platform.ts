@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+import type { DateTimeInputProps } from './date-time-input.ts';
+import type { LocationAdapter } from './location.ts';
+import type { MapViewProps } from './map.ts';
+import type { NetworkAdapter } from './network.ts';
+import type { KeyValueStorage, TokenStorage } from './storage.ts';
+
+/** Everything that differs between a phone and a browser. Each entry point passes one to `<App>`. */
+export interface Platform {
+  /** Absolute origin of the server, with no trailing slash. */
+  serverUrl: string;
+  /** URL prefixes that open the app, such as `turnout://`. */
+  linkPrefixes: string[];
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  network: NetworkAdapter;
+  location: LocationAdapter;
+  MapView: ComponentType<MapViewProps>;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+export const ACTIVITY_LABELS = {
+  run: 'Run',
+  walk: 'Walk',
+  cycling: 'Cycling',
+  hiking: 'Hiking',
+  football: 'Football',
+  pickleball: 'Pickleball',
+  tennis: 'Tennis',
+  yoga: 'Yoga',
+  pilates: 'Pilates',
+  fitness: 'Fitness',
+  wellness: 'Wellness',
+  workshop: 'Workshop',
+  gathering: 'Gathering',
+  other: 'Other',
+} as const;
+
+export type Activity = keyof typeof ACTIVITY_LABELS;
+
+export const ACTIVITIES = Object.keys(ACTIVITY_LABELS) as Activity[];
+
+export const activitySchema = z.enum(ACTIVITIES, 'Choose an activity');
