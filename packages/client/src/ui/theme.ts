@@ -1,0 +1,27 @@
+import { useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { palettes, type Colors, type ColorScheme } from './tokens.ts';
+
+export interface Theme {
+  scheme: ColorScheme;
+  colors: Colors;
+}
+
+const THEMES: Record<ColorScheme, Theme> = {
+  light: { scheme: 'light', colors: palettes.light },
+  dark: { scheme: 'dark', colors: palettes.dark },
+};
+
+/** Returns the theme for the system's colour scheme. */
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+}
+
+/** Returns a hook for themed styles. `createStyles` runs once for each colour scheme. */
+export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  createStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const stylesByScheme = { light: createStyles(THEMES.light), dark: createStyles(THEMES.dark) };
+  return function useStyles() {
+    return stylesByScheme[useTheme().scheme];
+  };
+}
