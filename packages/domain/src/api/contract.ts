@@ -1,0 +1,25 @@
+import { authEndpoints } from '../auth/endpoints.ts';
+import { eventEndpoints } from '../events/endpoints.ts';
+import { exploreEndpoints } from '../explore/endpoints.ts';
+import { feedEndpoints } from '../feed/endpoints.ts';
+import { notificationEndpoints } from '../notifications/endpoints.ts';
+import { placeEndpoints } from '../places/endpoints.ts';
+import { systemEndpoints } from '../system/endpoints.ts';
+import { userEndpoints } from '../users/endpoints.ts';
+import type { RequestInput, ResponseBody } from './endpoint.ts';
+
+/** Every HTTP operation of the API, by name. */
+export const contract = {
+  ...authEndpoints,
+  ...eventEndpoints,
+  ...exploreEndpoints,
+  ...feedEndpoints,
+  ...notificationEndpoints,
+  ...placeEndpoints,
+  ...systemEndpoints,
+  ...userEndpoints,
+};
+
+export type EndpointName = keyof typeof contract;
+export type InputOf<Name extends EndpointName> = RequestInput<(typeof contract)[Name]>;
+export type ResponseOf<Name extends EndpointName> = ResponseBody<(typeof contract)[Name]>;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+/** One HTTP operation. Validation, response filtering, OpenAPI and the client all derive from it. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Relative to `API_PREFIX`, with `{name}` for each key of `params`. */
+  path: string;
+  summary: string;
+  /** An endpoint requires a session token unless this is set. */
+  isPublic?: true;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** Overrides the default limit on the size of the request body. */
+  maxBodyBytes?: number;
+  response: z.ZodType;
+}
+
+export type EndpointGroup = Record<string, Endpoint>;
+
+type InputPart = 'params' | 'query' | 'body';
+
+/** What a caller passes. `query` can be omitted. */
+export type RequestInput<E extends Endpoint> = {
+  [Part in Extract<keyof E, 'params' | 'body'>]: z.input<E[Part]>;
+} & { [Part in Extract<keyof E, 'query'>]?: z.input<E[Part]> };
+
+/** What a handler receives after validation. */
+export type ParsedInput<E extends Endpoint> = {
+  [Part in Extract<keyof E, InputPart>]: z.output<E[Part]>;
+};
+
+export type ResponseBody<E extends Endpoint> = z.output<E['response']>;
+
+export const API_PREFIX = '/api';
+
+/** The device's position as `lat,lon`. A header keeps it out of URLs, logs and cache keys. */
+export const POSITION_HEADER = 'turnout-position';
+export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
+
+/** `{}` instead of status 204, so that a captive portal's empty reply is never taken for ours. */
+export const emptyResponseSchema = z.object({});

@@ -1,0 +1,92 @@
+import type { Coordinates } from '../geo/coordinates.ts';
+import { API_PREFIX, IDEMPOTENCY_KEY_HEADER, POSITION_HEADER, type Endpoint } from './endpoint.ts';
+import { ApiError, errorBodySchema, NetworkError, type ErrorCode } from './errors.ts';
+
+const READ_TIMEOUT_MS = 8_000;
+const WRITE_TIMEOUT_MS = 30_000;
+
+export interface Connection {
+  serverUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  token?: string;
+  getPosition?: () => Coordinates | null;
+  /** Called after each request, with null on success. */
+  onSettled?: (error: ApiError | NetworkError | null) => void;
+}
+
+export interface RequestOptions {
+  idempotencyKey?: string;
+  timeoutMs?: number;
+}
+
+export interface UntypedInput {
+  params?: Record<string, string>;
+  query?: Record<string, string | number | boolean | undefined>;
+  body?: unknown;
+}
+
+export async function sendRequest(
+  connection: Connection,
+  endpoint: Endpoint,
+  input: UntypedInput,
+  options: RequestOptions,
+): Promise<unknown> {
+  const url = connection.serverUrl + buildPath(endpoint, input);
+  const controller = new AbortController();
+  const defaultTimeoutMs = endpoint.method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+  const timer = setTimeout(() => controller.abort(), options.timeoutMs ?? defaultTimeoutMs);
+  // A browser's `fetch` throws when it is called as a method of another object.
+  const { fetch } = connection;
+  try {
+    const response = await fetch(url, {
+      method: endpoint.method,
+      headers: buildHeaders(connection, input, options),
+      body: input.body === undefined ? undefined : JSON.stringify(input.body),
+      signal: controller.signal,
+    });
+    const body = await readResponse(response);
+    connection.onSettled?.(null);
+    return body;
+  } catch (cause) {
+    const reason = controller.signal.aborted ? 'timeout' : 'unreachable';
+    const error = cause instanceof ApiError ? cause : new NetworkError(reason, cause);
+    connection.onSettled?.(error);
+    throw error;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function buildPath(endpoint: Endpoint, { params = {}, query = {} }: UntypedInput): string {
+  const path = endpoint.path.replace(/\{(\w+)\}/g, (_match, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+  const search = new URLSearchParams();
+  for (const [name, value] of Object.entries(query)) {
+    if (value !== undefined) search.append(name, String(value));
+  }
+  const queryString = search.toString();
+  return API_PREFIX + path + (queryString === '' ? '' : `?${queryString}`);
+}
+
+function buildHeaders(
+  connection: Connection,
+  input: UntypedInput,
+  options: RequestOptions,
+): Record<string, string> {
+  const headers: Record<string, string> = {};
+  const position = connection.getPosition?.();
+  if (connection.token) headers.authorization = `Bearer ${connection.token}`;
+  if (position) headers[POSITION_HEADER] = `${position.lat},${position.lon}`;
+  if (options.idempotencyKey) headers[IDEMPOTENCY_KEY_HEADER] = options.idempotencyKey;
+  if (input.body !== undefined) headers['content-type'] = 'application/json';
+  return headers;
+}
+
+/** A body that fails to parse came from a proxy or captive portal, and counts as no response. */
+async function readResponse(response: Response): Promise<unknown> {
+  const body: unknown = await response.json();
+  if (response.ok) return body;
+  const { code, message, fields } = errorBodySchema.parse(body);
+  throw new ApiError(code as ErrorCode, message, fields);
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { latitudeSchema, longitudeSchema } from '../geo/coordinates.ts';
+import { activitySchema } from '../interests/activity.ts';
+import { levelSchema } from '../interests/skill.ts';
+import { supportedYearCheck } from '../time/instant.ts';
+import { idSchema } from '../validation/id.ts';
+import { createTextSchema } from '../validation/text.ts';
+
+const MAX_CAPACITY = 500;
+const MAX_SERIES_DATE_COUNT = 26;
+
+export const visibilitySchema = z.enum(['public', 'invite']);
+
+export const recurrenceSchema = z.object({
+  everyWeeks: z.literal([1, 2], 'Repeat weekly or every two weeks'),
+  /** Includes the first date. */
+  count: z.int(`Choose from 1 to ${MAX_SERIES_DATE_COUNT} dates`).min(1).max(MAX_SERIES_DATE_COUNT),
+});
+export type Recurrence = z.infer<typeof recurrenceSchema>;
+
+/** An instant, or a wall-clock time that is read in the event's time zone. */
+const eventTimeSchema = z.iso
+  .datetime({ offset: true, local: true, error: 'Choose a date and time' })
+  .check(supportedYearCheck);
+
+export const eventFieldsSchema = z.object({
+  title: createTextSchema({ label: 'Title', minLength: 3, maxLength: 80 }),
+  activity: activitySchema,
+  level: levelSchema,
+  description: createTextSchema({ label: 'Description', maxLength: 5000 }),
+  startAt: eventTimeSchema,
+  endAt: eventTimeSchema,
+  /** An IANA name. Defaults to the time zone at `lat` and `lon`. */
+  timeZone: createTextSchema({ label: 'Time zone', minLength: 1, maxLength: 64 }).optional(),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  placeLabel: createTextSchema({ label: 'Place', minLength: 1, maxLength: 200 }),
+  capacity: z
+    .int(`Capacity must be a whole number from 1 to ${MAX_CAPACITY}`)
+    .min(1)
+    .max(MAX_CAPACITY),
+  visibility: visibilitySchema,
+  communityId: idSchema.nullish(),
+  recurrence: recurrenceSchema.nullish(),
+});
+export type EventFields = z.infer<typeof eventFieldsSchema>;
+
+/** Which dates of a series a change applies to: this date, or this and all later ones. */
+export const seriesScopeSchema = z.enum(['this', 'later']).default('this');
+export type SeriesScope = z.infer<typeof seriesScopeSchema>;

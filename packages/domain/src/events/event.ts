@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { activitySchema } from '../interests/activity.ts';
+import { levelSchema } from '../interests/skill.ts';
+import { userSummarySchema } from '../users/user.ts';
+import { recurrenceSchema, visibilitySchema } from './event-input.ts';
+import { registrationSchema } from './registration.ts';
+
+const eventStatusSchema = z.enum(['draft', 'published', 'cancelled', 'completed']);
+export type EventStatus = z.infer<typeof eventStatusSchema>;
+
+/** An event as one user sees it. */
+export const eventViewSchema = z.object({
+  id: z.string(),
+  /** `hostId` and `host` are null once the host has deleted their account. */
+  hostId: z.string().nullable(),
+  host: userSummarySchema.nullable(),
+  communityId: z.string().nullable(),
+  communityName: z.string().nullable(),
+  threadId: z.string(),
+  title: z.string(),
+  description: z.string(),
+  activity: activitySchema,
+  level: levelSchema,
+  startAt: z.string(),
+  endAt: z.string(),
+  timeZone: z.string(),
+  /** The UTC offsets of `timeZone` at `startAt` and `endAt`, so a phone needs no time zone data. */
+  startOffsetMinutes: z.number(),
+  endOffsetMinutes: z.number(),
+  lat: z.number(),
+  lon: z.number(),
+  placeLabel: z.string(),
+  capacity: z.number(),
+  visibility: visibilitySchema,
+  status: eventStatusSchema,
+  seriesId: z.string().nullable(),
+  recurrence: recurrenceSchema.nullable(),
+  goingCount: z.number(),
+  waitlistCount: z.number(),
+  /** The first few attendees whom the reader may see. */
+  attendees: z.array(userSummarySchema),
+  /** Whether the reader may edit and manage the event. */
+  isHost: z.boolean(),
+  registration: registrationSchema,
+});
+export type EventView = z.infer<typeof eventViewSchema>;

@@ -1,0 +1,25 @@
+import type { EventStatus } from './event.ts';
+
+export const END_BEFORE_START_MESSAGE = 'End time must be after the start time';
+export const START_IN_PAST_MESSAGE = 'Start time must be in the future';
+
+/** A published event becomes completed this long after it ends. */
+export const COMPLETION_DELAY_HOURS = 1;
+
+interface EventState {
+  status: EventStatus;
+  endAt: Date | string;
+}
+
+/** An event is past once it has ended, so a latecomer can still join. */
+export function hasEnded(event: EventState, now: Date): boolean {
+  return event.status === 'completed' || new Date(event.endAt) <= now;
+}
+
+/** Why the event's registrations cannot change, in users' words, or null while they can. */
+export function getClosedReason(event: EventState, now: Date): string | null {
+  if (event.status === 'draft') return "This event isn't published yet";
+  if (event.status === 'cancelled') return 'This event was cancelled';
+  if (hasEnded(event, now)) return 'This event has ended';
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { EndpointGroup } from '../api/endpoint.ts';
+
+export const feedEndpoints = {} satisfies EndpointGroup;
