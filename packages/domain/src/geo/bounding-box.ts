@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import {
+  latitudeSchema,
+  longitudeSchema,
+  toDegrees,
+  toRadians,
+  wrapLongitude,
+  type BoundingBox,
+  type Coordinates,
+} from './coordinates.ts';
+import { EARTH_RADIUS_M } from './distance.ts';
+
+const BBOX_PATTERN = /^\s*[^,\s]+\s*(,\s*[^,\s]+\s*){3}$/;
+
+/** Parses the `bbox` query parameter. */
+export const bboxParameterSchema = z
+  .string()
+  .regex(BBOX_PATTERN, 'bbox must be four numbers: west,south,east,north')
+  .transform((text) => text.split(',').map(Number))
+  .pipe(z.tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema]))
+  .transform(([west, south, east, north]): BoundingBox => ({ west, south, east, north }))
+  .refine(({ south, north }) => south <= north, 'bbox south must not be greater than north');
+
+export function toBboxParameter({ west, south, east, north }: BoundingBox): string {
+  return [west, south, east, north].map((degrees) => degrees.toFixed(5)).join(',');
+}
+
+/** The width in degrees, from 0 to 360. */
+export function getLongitudeSpan({ west, east }: BoundingBox): number {
+  return west <= east ? east - west : east - west + 360;
+}
+
+export function getBoundsCenter(bounds: BoundingBox): Coordinates {
+  return {
+    lat: (bounds.south + bounds.north) / 2,
+    lon: wrapLongitude(bounds.west + getLongitudeSpan(bounds) / 2),
+  };
+}
+
+export function isInBounds(bounds: BoundingBox, { lat, lon }: Coordinates): boolean {
+  const { west, south, east, north } = bounds;
+  if (lat < south || lat > north) return false;
+  return west <= east ? lon >= west && lon <= east : lon >= west || lon <= east;
+}
+
+/** The box with the given size in degrees, clamped at the poles and wrapped at the antimeridian. */
+export function createBounds(center: Coordinates, latSpan: number, lonSpan: number): BoundingBox {
+  const south = Math.max(-90, center.lat - latSpan / 2);
+  const north = Math.min(90, center.lat + latSpan / 2);
+  if (lonSpan >= 360) return { west: -180, south, east: 180, north };
+  const west = wrapLongitude(center.lon - lonSpan / 2);
+  const east = wrapLongitude(center.lon + lonSpan / 2);
+  return { west, south, east, north };
+}
+
+/** The smallest box that contains every point within `radiusM` of `center`. */
+export function createBoundsAround(center: Coordinates, radiusM: number): BoundingBox {
+  const angle = radiusM / EARTH_RADIUS_M;
+  const containsPole = Math.abs(center.lat) + toDegrees(angle) >= 90;
+  const lonAngle = containsPole
+    ? Math.PI
+    : Math.asin(Math.sin(angle) / Math.cos(toRadians(center.lat)));
+  return createBounds(center, 2 * toDegrees(angle), 2 * toDegrees(lonAngle));
+}
+
+/** One or two boxes that cover the same area, each with `west <= east`. */
+export function splitAtAntimeridian(bounds: BoundingBox): BoundingBox[] {
+  if (bounds.west <= bounds.east) return [bounds];
+  return [
+    { ...bounds, east: 180 },
+    { ...bounds, west: -180 },
+  ];
+}
