@@ -1,6 +1,8 @@
 import type { BoundingBox, Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import type { ReactElement } from 'react';
 
+export const POLYLINE_WIDTH = 4;
+
 export interface MapMarker extends Coordinates {
   /** Must change whenever `content` does: a phone rasterises a marker once. */
   key: string;

@@ -1,0 +1,37 @@
+import {
+  MAX_POSITION_AGE_MS,
+  type LocationAdapter,
+  type LocationPermission,
+} from '@turnout/client/platform/location.ts';
+import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
+import * as Location from 'expo-location';
+
+function toPermission(response: Location.LocationPermissionResponse): LocationPermission {
+  if (response.status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
+  if (!response.granted) return 'denied';
+  // Both systems report an approximate grant as `granted`.
+  const isApproximate =
+    response.ios?.accuracy === 'reduced' || response.android?.accuracy === 'coarse';
+  return isApproximate ? 'approximate' : 'precise';
+}
+
+async function getPosition(): Promise<Coordinates | null> {
+  try {
+    const { coords } =
+      (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+      (await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Balanced,
+        mayShowUserSettingsDialog: false,
+      }));
+    return { lat: coords.latitude, lon: coords.longitude };
+  } catch {
+    // The permission is missing, location services are off, or there is no fix.
+    return null;
+  }
+}
+
+export const location: LocationAdapter = {
+  getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+  requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+  getPosition,
+};

@@ -1,0 +1,20 @@
+import type { Platform } from '@turnout/client/platform/platform.ts';
+import { DateTimeInput } from './adapters/date-time-input.tsx';
+import { location } from './adapters/location.ts';
+import { MapView } from './adapters/map-view.tsx';
+import { network } from './adapters/network.ts';
+import { storage } from './adapters/storage.ts';
+import { tokenStorage } from './adapters/token-storage.ts';
+
+export function createPhonePlatform(serverUrl: string): Platform {
+  return {
+    serverUrl,
+    linkPrefixes: ['turnout://', serverUrl],
+    storage,
+    tokenStorage,
+    network,
+    location,
+    MapView,
+    DateTimeInput,
+  };
+}

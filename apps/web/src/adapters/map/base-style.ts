@@ -1,0 +1,41 @@
+import type { ColorScheme } from '@turnout/client/ui/tokens.ts';
+import type { StyleSpecification } from 'maplibre-gl';
+import { MAP_COLORS } from './map-colors.ts';
+import { MAX_TILE_ZOOM, TILES_PATH } from './map-files.ts';
+
+/** Layers that tint the ground go before this one. */
+export const BORDERS_LAYER_ID = 'borders';
+
+/** The style used when the server has no `MAP_STYLE_URL`. It needs no other host. */
+export function createBaseStyle(scheme: ColorScheme): StyleSpecification {
+  const colors = MAP_COLORS[scheme];
+  return {
+    version: 8,
+    sources: {
+      atlas: {
+        type: 'vector',
+        tiles: [`${window.location.origin}${TILES_PATH}/{z}/{x}/{y}.pbf`],
+        maxzoom: MAX_TILE_ZOOM,
+        attribution: 'GeoNames (CC BY 4.0) · Natural Earth',
+      },
+    },
+    layers: [
+      { id: 'water', type: 'background', paint: { 'background-color': colors.water } },
+      {
+        id: 'land',
+        type: 'fill',
+        source: 'atlas',
+        'source-layer': 'land',
+        paint: { 'fill-color': colors.land },
+      },
+      {
+        id: BORDERS_LAYER_ID,
+        type: 'line',
+        source: 'atlas',
+        'source-layer': 'borders',
+        layout: { 'line-join': 'round' },
+        paint: { 'line-color': colors.border },
+      },
+    ],
+  };
+}

@@ -1,0 +1,2 @@
+// Metro bundles an imported stylesheet for its side effect.
+declare module '*.css';
