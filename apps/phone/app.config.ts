@@ -1,19 +1,16 @@
 import { palettes } from '@turnout/client/ui/tokens.ts';
 import type { ExpoConfig } from 'expo/config';
 
-const {
-  APP_ID = 'app.turnout',
-  EAS_BUILD_PROFILE,
-  EAS_PROJECT_ID,
-  EXPO_PUBLIC_SERVER_URL,
-  GOOGLE_MAPS_API_KEY,
-} = process.env;
+const appId = process.env.APP_ID ?? 'app.turnout';
+const buildProfile = process.env.EAS_BUILD_PROFILE;
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 // Both systems block cleartext HTTP in a release build, so fail the build instead of every request.
-const isReleaseBuild = EAS_BUILD_PROFILE === 'preview' || EAS_BUILD_PROFILE === 'production';
-if (isReleaseBuild && !EXPO_PUBLIC_SERVER_URL?.startsWith('https://')) {
+const isReleaseBuild = buildProfile === 'preview' || buildProfile === 'production';
+if (isReleaseBuild && !serverUrl?.startsWith('https://')) {
   throw new Error(
-    `EXPO_PUBLIC_SERVER_URL must start with https:// in a ${EAS_BUILD_PROFILE} build, but is ${EXPO_PUBLIC_SERVER_URL ?? 'not set'}. See docs/phone.md.`,
+    `EXPO_PUBLIC_SERVER_URL must start with https:// in a ${buildProfile} build, but is ${serverUrl ?? 'not set'}. See docs/phone.md.`,
   );
 }
 
@@ -27,11 +24,11 @@ const config: ExpoConfig = {
   primaryColor: palettes.light.accent,
   icon: './assets/icon.png',
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: appId,
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: APP_ID,
+    package: appId,
     // A restored backup would bring back another installation's cache and unsent changes.
     allowBackup: false,
     adaptiveIcon: {
@@ -69,11 +66,11 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: palettes.dark.background },
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
   ],
   extra: {
-    hasGoogleMapsApiKey: Boolean(GOOGLE_MAPS_API_KEY),
-    eas: { projectId: EAS_PROJECT_ID },
+    hasGoogleMapsApiKey: Boolean(googleMapsApiKey),
+    eas: { projectId: process.env.EAS_PROJECT_ID },
   },
 };
 
