@@ -1,0 +1,70 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { ReadContext } from '../core/context.ts';
+import type { DB } from '../db/tables.ts';
+import { isNotBlocked, selectConnectedIds, type UserIdOperand } from './users.ts';
+
+// Each condition here reads the row named `events` in the enclosing query.
+
+export function canManageEvent(userId: UserIdOperand): RawBuilder<boolean> {
+  return sql`((events.host_id = ${userId}) is true)`;
+}
+
+/** A registered user keeps access after blocking the host, so that they can still leave. */
+export function canSeeEvent(userId: UserIdOperand): RawBuilder<SqlBool> {
+  const isRegistered = hasRegistration(userId, sql`own.status in ('going', 'waitlist')`);
+  const isInvited = hasRegistration(userId, sql`own.is_invited and own.status <> 'removed'`);
+  const isInAudience = sql`(events.visibility = 'public' or ${isInvited})`;
+  return sql`(
+    ${canManageEvent(userId)}
+    or (
+      events.status <> 'draft'
+      and ((${isInAudience} and ${isNotBlocked(userId, 'events.hostId')}) or ${isRegistered})
+    )
+  )`;
+}
+
+/** Whether `userId` may see the row named `users` among the event's attendees. */
+export function canSeeAttendee(userId: string): RawBuilder<SqlBool> {
+  return sql`(
+    ${isNotBlocked(userId, 'users.id')}
+    and (
+      users.is_discoverable
+      or ${canManageEvent(userId)}
+      or ${hasRegistration(userId, sql`own.status = 'going'`)}
+      or users.id in ${selectConnectedIds(userId)}
+    )
+  )`;
+}
+
+function hasRegistration(
+  userId: UserIdOperand,
+  condition: RawBuilder<unknown>,
+): RawBuilder<SqlBool> {
+  return sql`exists (
+    select from registrations as own
+    where own.event_id = events.id and own.user_id = ${userId} and ${condition}
+  )`;
+}
+
+/** The start of every read of events. */
+export function selectVisibleEvents(ctx: ReadContext): SelectQueryBuilder<DB, 'events', object> {
+  return ctx.db.selectFrom('events').where(canSeeEvent(ctx.userId));
+}
+
+/** The one response for an event that is missing and for one that the user may not see. */
+export function createEventNotFoundError(): ApiError {
+  return new ApiError('not-found', "This event isn't available");
+}
+
+export async function isEventVisible(ctx: ReadContext, eventId: string): Promise<boolean> {
+  const event = await selectVisibleEvents(ctx)
+    .select('id')
+    .where('id', '=', eventId)
+    .executeTakeFirst();
+  return event !== undefined;
+}
+
+export async function assertEventVisible(ctx: ReadContext, eventId: string): Promise<void> {
+  if (!(await isEventVisible(ctx, eventId))) throw createEventNotFoundError();
+}

@@ -1,0 +1,27 @@
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+
+/** A user id, or a column of ids when one query checks many users. */
+export type UserIdOperand = string | Expression<string>;
+
+/** A subquery of the users whom `userId` has blocked or is blocked by: a block works both ways. */
+function selectBlockedIds(userId: UserIdOperand): RawBuilder<string> {
+  return sql`(
+    select blocked_id from blocks where blocker_id = ${userId}
+    union all
+    select blocker_id from blocks where blocked_id = ${userId}
+  )`;
+}
+
+/** True unless a block stands between `userId` and the user in `column`. True for a null column. */
+export function isNotBlocked(userId: UserIdOperand, column: string): RawBuilder<SqlBool> {
+  return sql`((${sql.ref(column)} in ${selectBlockedIds(userId)}) is not true)`;
+}
+
+/** A subquery of the users who have an accepted connection with `userId`. */
+export function selectConnectedIds(userId: string): RawBuilder<string> {
+  return sql`(
+    select to_id from connections where from_id = ${userId} and status = 'accepted'
+    union all
+    select from_id from connections where to_id = ${userId} and status = 'accepted'
+  )`;
+}

@@ -1,0 +1,90 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
+import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
+import { chooseOrigin } from '@turnout/domain/users/origin.ts';
+import { subDays, subHours } from 'date-fns';
+import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
+import type { SystemContext, Viewer } from './context.ts';
+
+const TOKEN_ALGORITHM = 'HS256';
+const MAX_IDLE_DAYS = 60;
+/** Limits `last_used_at` to one write an hour instead of one a request. */
+const LAST_USE_PRECISION_HOURS = 1;
+
+export function importTokenKey(jwtSecret: string): Promise<CryptoKey> {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  return crypto.subtle.importKey('raw', Buffer.from(jwtSecret), algorithm, false, [
+    'sign',
+    'verify',
+  ]);
+}
+
+/** Stores a session and returns its JWT. The token has no expiry of its own: the row decides. */
+export async function startSession(ctx: SystemContext, userId: string): Promise<string> {
+  const session = await ctx.db
+    .insertInto('sessions')
+    .values({ userId, createdAt: ctx.now, lastUsedAt: ctx.now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return signSessionToken(ctx.services.tokenKey, { userId, sessionId: session.id });
+}
+
+export function signSessionToken(
+  tokenKey: CryptoKey,
+  { userId, sessionId }: { userId: string; sessionId: string },
+): Promise<string> {
+  return new SignJWT({ sid: sessionId })
+    .setProtectedHeader({ alg: TOKEN_ALGORITHM })
+    .setSubject(userId)
+    .sign(tokenKey);
+}
+
+/** Throws `unauthenticated` unless `token` is ours and names a live session. */
+export async function authenticateToken(
+  ctx: SystemContext,
+  token: string,
+  position: Coordinates | null = null,
+): Promise<Viewer> {
+  const sessionId = await readSessionId(ctx, token);
+  const session = await ctx.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['userId', 'lastUsedAt', 'homeLat', 'homeLon', 'sharesLocation'])
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
+  if (!session || session.lastUsedAt < getIdleCutoff(ctx)) throw createUnauthenticatedError();
+
+  if (session.lastUsedAt < subHours(ctx.now, LAST_USE_PRECISION_HOURS)) {
+    await ctx.db
+      .updateTable('sessions')
+      .set({ lastUsedAt: ctx.now })
+      .where('id', '=', sessionId)
+      .execute();
+  }
+  return { userId: session.userId, sessionId, origin: chooseOrigin(session, position) };
+}
+
+export async function endSession(ctx: SystemContext, sessionId: string): Promise<void> {
+  await ctx.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function deleteIdleSessions(ctx: SystemContext): Promise<void> {
+  await ctx.db.deleteFrom('sessions').where('lastUsedAt', '<', getIdleCutoff(ctx)).execute();
+}
+
+async function readSessionId(ctx: SystemContext, token: string): Promise<string> {
+  try {
+    const options = { algorithms: [TOKEN_ALGORITHM], requiredClaims: ['sid'] };
+    const { payload } = await jwtVerify<{ sid: string }>(token, ctx.services.tokenKey, options);
+    return payload.sid;
+  } catch {
+    throw createUnauthenticatedError();
+  }
+}
+
+function getIdleCutoff(ctx: SystemContext): Date {
+  return subDays(ctx.now, MAX_IDLE_DAYS);
+}
+
+function createUnauthenticatedError(): ApiError {
+  return new ApiError('unauthenticated', 'Sign-in failed, try again');
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  JWT_SECRET: z.string().min(32, 'must have at least 32 characters'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
+  TRUST_PROXY: z.string().optional(),
+  MAP_STYLE_URL: z.url().optional(),
+});
+
+export interface Settings {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  /** The origin at which users reach the server, with no trailing slash. */
+  publicUrl: string;
+  jwtSecret: string;
+  smtpUrl: string;
+  mailFrom: string;
+  /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` is trusted. */
+  trustProxy: string | undefined;
+  mapStyleUrl: string | undefined;
+}
+
+/** Throws an error that names every missing or invalid variable. */
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const { data, error } = environmentSchema.safeParse(environment, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (error) {
+    const lines = error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+    throw new Error(`Invalid settings:\n${lines.join('\n')}`);
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    host: data.HOST,
+    port: data.PORT,
+    publicUrl: new URL(data.PUBLIC_URL).origin,
+    jwtSecret: data.JWT_SECRET,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    trustProxy: data.TRUST_PROXY,
+    mapStyleUrl: data.MAP_STYLE_URL,
+  };
+}

@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import pg from 'pg';
+import type { InTransaction, SystemContext, SystemWriteContext } from './context.ts';
+
+const DEADLOCK_DETECTED = '40P01';
+const MAX_ATTEMPT_COUNT = 3;
+
+/**
+ * Runs `work` in a READ COMMITTED transaction. `work` runs again when PostgreSQL aborts it to
+ * break a deadlock, so its side effects outside the database belong in `runAfterCommit`.
+ */
+export async function runInTransaction<Context extends SystemContext, Result>(
+  ctx: Context,
+  work: (ctx: Context & InTransaction) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await attemptTransaction(ctx, work);
+    } catch (error) {
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
+      if (!isDeadlock || attempt === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
+
+async function attemptTransaction<Context extends SystemContext, Result>(
+  ctx: Context,
+  work: (ctx: Context & InTransaction) => Promise<Result>,
+): Promise<Result> {
+  const callbacks: (() => void)[] = [];
+  const runAfterCommit = (callback: () => void): void => {
+    callbacks.push(callback);
+  };
+  const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, runAfterCommit }));
+  for (const callback of callbacks) callback();
+  return result;
+}
+
+/** Serialises transactions on `key`, across processes, where there is no row to lock yet. */
+export async function acquireAdvisoryLock(ctx: SystemWriteContext, key: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(ctx.db);
+}

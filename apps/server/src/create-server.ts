@@ -1,0 +1,50 @@
+import type { Runner } from 'graphile-worker';
+import type { Dependencies, Services } from './core/services.ts';
+import { importTokenKey } from './core/sessions.ts';
+import { migrateDatabase } from './db/migrate.ts';
+import { runDueWork } from './due-work.ts';
+import { createApp } from './http/create-app.ts';
+import { registerWebApp } from './http/web-app.ts';
+import { startWorker } from './jobs/worker.ts';
+import { createRoutes } from './routes.ts';
+
+export interface ServerOptions extends Dependencies {
+  /** The directory of the browser build. Without one, only the API is served. */
+  webRoot?: string;
+}
+
+export interface Server {
+  services: Services;
+  /** Starts the job runner and listens on the configured host and port. Returns the URL. */
+  listen: () => Promise<string>;
+  runDueWork: () => Promise<void>;
+  /** Finishes requests and jobs in flight. The caller still owns the database connection. */
+  close: () => Promise<void>;
+}
+
+/** Migrates the database and assembles the server. */
+export async function createServer({ webRoot, ...dependencies }: ServerOptions): Promise<Server> {
+  const { db, settings } = dependencies;
+  await migrateDatabase(db);
+  const services: Services = {
+    ...dependencies,
+    tokenKey: await importTokenKey(settings.jwtSecret),
+  };
+
+  const app = await createApp(services, createRoutes(services));
+  await registerWebApp(app, webRoot);
+
+  let worker: Runner | undefined;
+  return {
+    services,
+    listen: async () => {
+      worker = await startWorker(services, () => runDueWork(services));
+      return app.listen({ host: settings.host, port: settings.port });
+    },
+    runDueWork: () => runDueWork(services),
+    close: async () => {
+      await app.close();
+      await worker?.stop();
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { enablePreparedStatements } from './prepared-statements.ts';
+import type { DB } from './tables.ts';
+
+const POOL_SIZE = 8;
+const CONNECTION_TIMEOUT_MS = 20_000;
+
+export type Database = Kysely<DB>;
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const types = new pg.TypeOverrides();
+  // Counts and sequence numbers stay far below 2^53.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  // A calendar date has no time zone, so it stays `yyyy-MM-dd` text.
+  types.setTypeParser(pg.types.builtins.DATE, String);
+
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation takes longer than any of our queries runs.
+    options: '-c jit=off',
+    types,
+  });
+  // An `error` event with no listener ends the process. The pool emits it for idle
+  // connections, and a client emits it while checked out.
+  const logConnectionError = (error: Error): void => {
+    logger.warn({ reason: error.message }, 'Database connection lost');
+  };
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
+    plugins: [new CamelCasePlugin()],
+  });
+}

@@ -1,0 +1,21 @@
+import { createSystemContext, type SystemContext } from './core/context.ts';
+import { deleteExpiredIdempotencyKeys } from './core/idempotency.ts';
+import type { Services } from './core/services.ts';
+import { deleteIdleSessions } from './core/sessions.ts';
+import { completeEndedEvents } from './features/events/lifecycle.ts';
+
+/** Each task finds what is due in our tables, so it is safe to run late, twice or concurrently. */
+const TASKS: ((ctx: SystemContext) => Promise<void>)[] = [
+  completeEndedEvents,
+  deleteIdleSessions,
+  deleteExpiredIdempotencyKeys,
+];
+
+/** Runs every task, even after one fails, and then throws the failures together. */
+export async function runDueWork(services: Services): Promise<void> {
+  const errors: unknown[] = [];
+  for (const runTask of TASKS) {
+    await runTask(createSystemContext(services)).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) throw new AggregateError(errors, `Due work failed: ${errors.join('; ')}`);
+}

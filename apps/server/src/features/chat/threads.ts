@@ -1,0 +1,17 @@
+import type { SystemWriteContext } from '../../core/context.ts';
+import { isAnyOf } from '../../db/expressions.ts';
+import type { ThreadKind } from '../../db/tables.ts';
+
+/** Returns the new thread's id. */
+export async function createThread(ctx: SystemWriteContext, kind: ThreadKind): Promise<string> {
+  const thread = await ctx.db
+    .insertInto('threads')
+    .values({ kind })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return thread.id;
+}
+
+export async function deleteThreads(ctx: SystemWriteContext, threadIds: string[]): Promise<void> {
+  await ctx.db.deleteFrom('threads').where(isAnyOf('id', threadIds)).execute();
+}

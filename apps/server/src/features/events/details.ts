@@ -1,0 +1,67 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
+import { createFieldError } from '@turnout/domain/api/errors.ts';
+import type { EventFields } from '@turnout/domain/events/event-input.ts';
+import {
+  END_BEFORE_START_MESSAGE,
+  START_IN_PAST_MESSAGE,
+} from '@turnout/domain/events/lifecycle.ts';
+import type { Schedule } from '@turnout/domain/events/schedule.ts';
+import { findTimeZone, moveToTimeZone, parseTimeInZone } from '@turnout/domain/time/time-zone.ts';
+import { pick } from 'es-toolkit';
+import { EVENT_DETAIL_COLUMNS, type EventDetails } from './columns.ts';
+
+export type DetailFields = Omit<EventFields, 'recurrence'>;
+
+/** Turns a host's input into column values: a time zone and two instants. */
+export function resolveDetails(fields: DetailFields): EventDetails {
+  const timeZone = fields.timeZone
+    ? parseTimeZone(fields.timeZone)
+    : lookUpTimeZone(fields.lat, fields.lon);
+  return {
+    ...fields,
+    communityId: fields.communityId ?? null,
+    timeZone,
+    startAt: parseTimeInZone(fields.startAt, timeZone),
+    endAt: parseTimeInZone(fields.endAt, timeZone),
+  };
+}
+
+/** Applies `changes`. A time that is not among them keeps its wall-clock value in a new time zone. */
+export function mergeDetails(current: EventDetails, changes: Partial<DetailFields>): EventDetails {
+  const timeZone = chooseTimeZone(current, changes);
+  const resolveTime = (field: 'startAt' | 'endAt'): Date => {
+    const changedTime = changes[field];
+    if (changedTime) return parseTimeInZone(changedTime, timeZone);
+    return moveToTimeZone(current[field], current.timeZone, timeZone);
+  };
+  return {
+    ...pick(current, EVENT_DETAIL_COLUMNS),
+    ...changes,
+    timeZone,
+    startAt: resolveTime('startAt'),
+    endAt: resolveTime('endAt'),
+  };
+}
+
+/** A zone that the host chose survives a move within the same geographic time zone. */
+function chooseTimeZone(current: EventDetails, changes: Partial<DetailFields>): string {
+  if (changes.timeZone) return parseTimeZone(changes.timeZone);
+  const newPlaceZone = lookUpTimeZone(changes.lat ?? current.lat, changes.lon ?? current.lon);
+  return newPlaceZone === lookUpTimeZone(current.lat, current.lon)
+    ? current.timeZone
+    : newPlaceZone;
+}
+
+function parseTimeZone(name: string): string {
+  const timeZone = findTimeZone(name);
+  if (!timeZone) throw createFieldError('timeZone', 'Choose a time zone such as Europe/London');
+  return timeZone;
+}
+
+export function assertEndAfterStart({ startAt, endAt }: Schedule): void {
+  if (endAt <= startAt) throw createFieldError('endAt', END_BEFORE_START_MESSAGE);
+}
+
+export function assertStartInFuture({ startAt }: Schedule, now: Date): void {
+  if (startAt <= now) throw createFieldError('startAt', START_IN_PAST_MESSAGE);
+}

@@ -1,0 +1,67 @@
+import { createFieldError } from '@turnout/domain/api/errors.ts';
+import type { EventFields, SeriesScope } from '@turnout/domain/events/event-input.ts';
+import { countDaysBetweenStarts, shiftSchedule } from '@turnout/domain/events/schedule.ts';
+import { assertCommunityHost } from '../../access/communities.ts';
+import type { WriteContext } from '../../core/context.ts';
+import { announceChanges } from './announcements.ts';
+import type { EventDetails } from './columns.ts';
+import { assertEndAfterStart, assertStartInFuture, mergeDetails } from './details.ts';
+import { replaceRecurrence } from './drafts.ts';
+import { assertEventOpen, getLaterDates, lockHostedSeries, type LockedEvent } from './locks.ts';
+import { applyToDates } from './series.ts';
+import { countGoing, promoteFromWaitlist } from './waitlist.ts';
+
+export async function editEvent(
+  ctx: WriteContext,
+  eventId: string,
+  { recurrence, ...changes }: Partial<EventFields>,
+  scope: SeriesScope,
+): Promise<void> {
+  const series = await lockHostedSeries(ctx, eventId);
+  const { event } = series;
+  if (changes.communityId) await assertCommunityHost(ctx, changes.communityId);
+
+  const details = mergeDetails(event, changes);
+  await saveDetails(ctx, event, details);
+
+  const isRescheduled = changes.startAt !== undefined || changes.endAt !== undefined;
+  await applyToDates(getLaterDates(series, scope), (date) => {
+    const schedule = isRescheduled
+      ? shiftSchedule(details, countDaysBetweenStarts(event, date))
+      : {};
+    return saveDetails(ctx, date, { ...mergeDetails(date, changes), ...schedule });
+  });
+
+  if (recurrence !== undefined) await replaceRecurrence(ctx, series, details, recurrence);
+}
+
+async function saveDetails(
+  ctx: WriteContext,
+  event: LockedEvent,
+  details: EventDetails,
+): Promise<void> {
+  assertEndAfterStart(details);
+  if (event.status !== 'draft') await assertPublishedEditAllowed(ctx, event, details);
+  await ctx.db.updateTable('events').set(details).where('id', '=', event.id).execute();
+  if (event.status === 'draft') return;
+
+  const editedEvent = { ...event, ...details };
+  await announceChanges(ctx, event, editedEvent);
+  await promoteFromWaitlist(ctx, editedEvent);
+}
+
+async function assertPublishedEditAllowed(
+  ctx: WriteContext,
+  event: LockedEvent,
+  details: EventDetails,
+): Promise<void> {
+  assertEventOpen(event, ctx.now);
+  if (details.startAt.getTime() !== event.startAt.getTime()) assertStartInFuture(details, ctx.now);
+  if (details.capacity < (await countGoing(ctx, event))) {
+    throw createFieldError(
+      'capacity',
+      'Capacity below current sign-ups',
+      'capacity-below-sign-ups',
+    );
+  }
+}

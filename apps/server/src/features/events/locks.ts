@@ -1,0 +1,68 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
+import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
+import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
+import type { SelectQueryBuilder } from 'kysely';
+import {
+  canManageEvent,
+  createEventNotFoundError,
+  selectVisibleEvents,
+} from '../../access/events.ts';
+import type { ReadContext, SystemWriteContext, WriteContext } from '../../core/context.ts';
+import type { DB } from '../../db/tables.ts';
+import { EVENT_COLUMNS, type EventRow } from './columns.ts';
+
+/** A row whose lock this transaction holds. Every change to an event's registrations needs one. */
+export type LockedEvent = EventRow;
+
+/** Locks in id order, so that two transactions on one series cannot deadlock. */
+function selectForUpdate(ctx: SystemWriteContext): SelectQueryBuilder<DB, 'events', LockedEvent> {
+  return ctx.db.selectFrom('events').select(EVENT_COLUMNS).orderBy('id').forNoKeyUpdate();
+}
+
+/** Checks no access rule: the caller does. */
+export function lockEvent(ctx: SystemWriteContext, eventId: string): Promise<LockedEvent> {
+  return selectForUpdate(ctx)
+    .where('id', '=', eventId)
+    .executeTakeFirstOrThrow(createEventNotFoundError);
+}
+
+export interface LockedSeries {
+  event: LockedEvent;
+  /** Every date of the event's series in start order, or only `event` when it has no series. */
+  dates: LockedEvent[];
+}
+
+export async function lockHostedSeries(ctx: WriteContext, eventId: string): Promise<LockedSeries> {
+  const { seriesId } = await findHostedEvent(ctx, eventId);
+  const dates = await selectForUpdate(ctx)
+    .where((eb) => eb('id', '=', eventId).or('seriesId', '=', seriesId))
+    .execute();
+  const event = dates.find((date) => date.id === eventId);
+  if (!event) throw createEventNotFoundError();
+  // A draft's series was replaced while this transaction waited for the lock.
+  if (event.seriesId !== seriesId) return lockHostedSeries(ctx, eventId);
+  return { event, dates: dates.toSorted((a, b) => a.startAt.getTime() - b.startAt.getTime()) };
+}
+
+/** The dates after `event` that a change with this `scope` also applies to. */
+export function getLaterDates({ event, dates }: LockedSeries, scope: SeriesScope): LockedEvent[] {
+  if (scope === 'this') return [];
+  return dates.filter((date) => date.startAt > event.startAt && date.status !== 'cancelled');
+}
+
+export function assertEventOpen(event: LockedEvent, now: Date): void {
+  const closedReason = getClosedReason(event, now);
+  if (closedReason) throw new ApiError('event-closed', closedReason);
+}
+
+async function findHostedEvent(
+  ctx: ReadContext,
+  eventId: string,
+): Promise<{ seriesId: string | null }> {
+  const event = await selectVisibleEvents(ctx)
+    .select(['seriesId', canManageEvent(ctx.userId).as('isHost')])
+    .where('id', '=', eventId)
+    .executeTakeFirstOrThrow(createEventNotFoundError);
+  if (!event.isHost) throw new ApiError('forbidden', 'Only the host can do that');
+  return event;
+}

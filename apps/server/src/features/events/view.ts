@@ -1,0 +1,76 @@
+import type { EventView } from '@turnout/domain/events/event.ts';
+import { getOffsetMinutes } from '@turnout/domain/time/time-zone.ts';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import {
+  canManageEvent,
+  canSeeAttendee,
+  createEventNotFoundError,
+  selectVisibleEvents,
+} from '../../access/events.ts';
+import type { ReadContext } from '../../core/context.ts';
+import { isAnyOf } from '../../db/expressions.ts';
+import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
+import { EVENT_COLUMNS } from './columns.ts';
+import { countRegistrations, NO_REGISTRATION, selectRegistrations } from './registration-view.ts';
+
+const ATTENDEE_PREVIEW_COUNT = 5;
+
+/** Builds every event response, in one query. Keeps the order of `eventIds` and omits hidden events. */
+export async function loadEventViews(ctx: ReadContext, eventIds: string[]): Promise<EventView[]> {
+  if (eventIds.length === 0) return [];
+  const rows = await selectVisibleEvents(ctx)
+    .where(isAnyOf('events.id', eventIds))
+    .select(EVENT_COLUMNS)
+    .select((eb) => [
+      canManageEvent(ctx.userId).as('isHost'),
+      countRegistrations('going').as('goingCount'),
+      countRegistrations('waitlist').as('waitlistCount'),
+      selectRegistrations([ctx.userId]).as('ownRegistrations'),
+      eb
+        .selectFrom('communities')
+        .select('name')
+        .whereRef('communities.id', '=', 'events.communityId')
+        .as('communityName'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('users')
+          .select(USER_SUMMARY_COLUMNS)
+          .whereRef('users.id', '=', 'events.hostId'),
+      ).as('host'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('eventSeries')
+          .select(['everyWeeks', 'dateCount as count'])
+          .whereRef('eventSeries.id', '=', 'events.seriesId'),
+      ).as('recurrence'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('registrations')
+          .innerJoin('users', 'users.id', 'registrations.userId')
+          .select(USER_SUMMARY_COLUMNS)
+          .whereRef('registrations.eventId', '=', 'events.id')
+          .where('registrations.status', '=', 'going')
+          .where(canSeeAttendee(ctx.userId))
+          .orderBy('registrations.queueOrder')
+          .limit(eb.lit(ATTENDEE_PREVIEW_COUNT)),
+      ).as('attendees'),
+    ])
+    .execute();
+
+  const views = rows.map(({ ownRegistrations, ...row }) => ({
+    ...row,
+    startAt: row.startAt.toISOString(),
+    endAt: row.endAt.toISOString(),
+    startOffsetMinutes: getOffsetMinutes(row.startAt, row.timeZone),
+    endOffsetMinutes: getOffsetMinutes(row.endAt, row.timeZone),
+    registration: ownRegistrations[0] ?? NO_REGISTRATION,
+  }));
+  const viewsById = new Map(views.map((view) => [view.id, view]));
+  return eventIds.flatMap((eventId) => viewsById.get(eventId) ?? []);
+}
+
+export async function loadEventView(ctx: ReadContext, eventId: string): Promise<EventView> {
+  const [event] = await loadEventViews(ctx, [eventId]);
+  if (!event) throw createEventNotFoundError();
+  return event;
+}

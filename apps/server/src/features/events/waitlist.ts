@@ -1,0 +1,85 @@
+import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
+import { countSpotsLeft } from '@turnout/domain/events/registration.ts';
+import { sql } from 'kysely';
+import type { SystemWriteContext } from '../../core/context.ts';
+import { announcePromotion } from './announcements.ts';
+import type { LockedEvent } from './locks.ts';
+
+// Only this module sets a registration to `going`. Each function counts after the event's row
+// lock is held, so under READ COMMITTED it sees every earlier change from any process.
+
+export async function countGoing(ctx: SystemWriteContext, event: LockedEvent): Promise<number> {
+  const { goingCount } = await ctx.db
+    .selectFrom('registrations')
+    .select((eb) => eb.fn.countAll<number>().as('goingCount'))
+    .where('eventId', '=', event.id)
+    .where('status', '=', 'going')
+    .executeTakeFirstOrThrow();
+  return goingCount;
+}
+
+/**
+ * Gives the free spots to the first of `userIds`, and appends the others to the waitlist.
+ * `userIds` must be distinct, and none of them may be going or waiting already.
+ */
+export async function admitUsers(
+  ctx: SystemWriteContext,
+  event: LockedEvent,
+  userIds: string[],
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const freeSpotCount = await countFreeSpots(ctx, event);
+  const statuses = userIds.map((_userId, index) => (index < freeSpotCount ? 'going' : 'waitlist'));
+  await sql`
+    insert into registrations (event_id, user_id, status, created_at)
+    select ${event.id}, user_id, status, ${ctx.now}
+    from unnest(${userIds}::uuid[], ${statuses}::registration_status[]) as admitted (user_id, status)
+    on conflict (event_id, user_id)
+    do update set status = excluded.status, queue_order = excluded.queue_order
+  `.execute(ctx.db);
+}
+
+/** Ends a user's registration or invitation, and passes a freed spot to the waitlist. */
+export async function releaseSpot(
+  ctx: SystemWriteContext,
+  event: LockedEvent,
+  userId: string,
+  status: 'left' | 'removed',
+): Promise<void> {
+  await ctx.db
+    .updateTable('registrations')
+    .set({ status, checkedIn: false })
+    .where('eventId', '=', event.id)
+    .where('userId', '=', userId)
+    .where('status', '<>', 'removed')
+    .execute();
+  await promoteFromWaitlist(ctx, event);
+}
+
+/** Fills every free spot from the front of the waitlist, whatever freed it. */
+export async function promoteFromWaitlist(
+  ctx: SystemWriteContext,
+  event: LockedEvent,
+): Promise<void> {
+  if (getClosedReason(event, ctx.now)) return;
+  const firstInLine = ctx.db
+    .selectFrom('registrations')
+    .select('userId')
+    .where('eventId', '=', event.id)
+    .where('status', '=', 'waitlist')
+    .orderBy('queueOrder')
+    .limit(await countFreeSpots(ctx, event));
+  const promotedRows = await ctx.db
+    .updateTable('registrations')
+    .set({ status: 'going' })
+    .where('eventId', '=', event.id)
+    .where('userId', 'in', firstInLine)
+    .returning('userId')
+    .execute();
+  const promotedIds = promotedRows.map((row) => row.userId);
+  await announcePromotion(ctx, event, promotedIds);
+}
+
+async function countFreeSpots(ctx: SystemWriteContext, event: LockedEvent): Promise<number> {
+  return countSpotsLeft({ capacity: event.capacity, goingCount: await countGoing(ctx, event) });
+}

@@ -1,0 +1,14 @@
+import { contract } from '@turnout/domain/api/contract.ts';
+import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
+import { countUnreadNotifications, listNotifications, markNotificationsRead } from './inbox.ts';
+
+export const notificationRoutes: Route[] = [
+  defineRoute(contract.listNotifications, async (ctx, { query }) => ({
+    ...(await listNotifications(ctx, query.cursor)),
+    unreadCount: await countUnreadNotifications(ctx),
+  })),
+  defineWriteRoute(contract.markNotificationsRead, {
+    apply: (ctx, { body }) => markNotificationsRead(ctx, body.throughId),
+    respond: async (ctx) => ({ unreadCount: await countUnreadNotifications(ctx) }),
+  }),
+];

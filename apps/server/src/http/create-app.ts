@@ -1,0 +1,70 @@
+import cors from '@fastify/cors';
+import swagger from '@fastify/swagger';
+import { API_PREFIX } from '@turnout/domain/api/endpoint.ts';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { Services } from '../core/services.ts';
+import { bindRoutes } from './bind-routes.ts';
+import { handleError } from './error-handler.ts';
+import type { Route } from './route.ts';
+import { registerSecurityHeaders } from './security-headers.ts';
+
+const MAX_JSON_BODY_BYTES = 1024 * 1024;
+const PREFLIGHT_MAX_AGE_SEC = 7200;
+
+export async function createApp(services: Services, routes: Route[]): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = services.logger;
+  const app = fastify({
+    loggerInstance,
+    // The default request log holds the URL, whose query can reveal a map area or a search.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: services.settings.trustProxy ?? false,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  acceptEmptyJsonBodies(app);
+
+  await registerSecurityHeaders(app, services.settings);
+  // Requests carry a bearer token and never a cookie, so any origin may call the API.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: PREFLIGHT_MAX_AGE_SEC,
+  });
+  await registerOpenApi(app);
+  bindRoutes(app, services, routes);
+  return app;
+}
+
+/** Many HTTP clients send `Content-Type: application/json` even with no body. */
+function acceptEmptyJsonBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      if (body === '') done(null);
+      else void parseJson(request, body, done);
+    },
+  );
+}
+
+async function registerOpenApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Turnout API', version: '1' },
+      components: {
+        securitySchemes: { bearerAuth: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get(`${API_PREFIX}/openapi.json`, { schema: { hide: true } }, () => app.swagger());
+}

@@ -1,0 +1,25 @@
+import type { Services } from './core/services.ts';
+import { authRoutes } from './features/auth/routes.ts';
+import { createRegistrationRoutes } from './features/events/registration-routes.ts';
+import { eventRoutes } from './features/events/routes.ts';
+import { exploreRoutes } from './features/explore/routes.ts';
+import { feedRoutes } from './features/feed/routes.ts';
+import { notificationRoutes } from './features/notifications/routes.ts';
+import { placeRoutes } from './features/places/routes.ts';
+import { systemRoutes } from './features/system/routes.ts';
+import { userRoutes } from './features/users/routes.ts';
+import type { Route } from './http/route.ts';
+
+export function createRoutes(services: Services): Route[] {
+  return [
+    ...authRoutes,
+    ...eventRoutes,
+    ...createRegistrationRoutes(services),
+    ...exploreRoutes,
+    ...feedRoutes,
+    ...notificationRoutes,
+    ...placeRoutes,
+    ...systemRoutes,
+    ...userRoutes,
+  ];
+}
