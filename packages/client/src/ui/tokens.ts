@@ -9,6 +9,7 @@ export const sizes = {
   touchTarget: 44,
   control: 48,
   compactControl: 36,
+  largeControl: 72,
   header: 56,
   row: 56,
   textArea: 120,

@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import type { Action } from './action.ts';
+import { Button } from './button.tsx';
+import { Icon } from './icon.tsx';
+import { Row } from './stack.tsx';
+import { Text } from './text.tsx';
+import { useTheme } from './theme.ts';
+import { radius, sizes, space } from './tokens.ts';
+import { TONES } from './tones.ts';
+
+const BANNER_TONES = {
+  info: { ...TONES.neutral, defaultIcon: Info },
+  warning: { ...TONES.warning, defaultIcon: TriangleAlert },
+  danger: { ...TONES.danger, defaultIcon: CircleAlert },
+};
+
+interface BannerProps {
+  message: string;
+  tone?: keyof typeof BANNER_TONES;
+  icon?: LucideIcon;
+  action?: Action;
+}
+
+export function Banner({ message, tone = 'info', icon, action }: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { solid, tint, defaultIcon } = BANNER_TONES[tone];
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={{
+        minHeight: sizes.touchTarget,
+        paddingLeft: space.md,
+        paddingRight: space.sm,
+        borderRadius: radius.control,
+        backgroundColor: colors[tint],
+      }}
+    >
+      <Icon icon={icon ?? defaultIcon} color={solid} />
+      <Text variant="detail" style={{ flex: 1, paddingVertical: space.sm }}>
+        {message}
+      </Text>
+      {action && <Button {...action} variant="plain" size="compact" />}
+    </Row>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { makeStyles } from './theme.ts';
+import { radius, sizes, space } from './tokens.ts';
+import { Touchable } from './touchable.tsx';
+
+type CardProps = {
+  /** `none` lets a map or a photo reach the edges. */
+  padding?: 'lg' | 'none';
+  /** A sibling of the pressable area, so it may hold buttons. */
+  footer?: ReactNode;
+  children: ReactNode;
+} & ({ label: string; onPress: () => void } | { label?: undefined; onPress?: undefined });
+
+export function Card({
+  padding = 'lg',
+  footer,
+  children,
+  label,
+  onPress,
+}: CardProps): ReactElement {
+  const styles = useStyles();
+  const bodyStyle = [
+    styles.body,
+    { padding: space[padding], paddingBottom: footer ? space.sm : space[padding] },
+  ];
+  return (
+    <View style={styles.card}>
+      {onPress ? (
+        <Touchable label={label} onPress={() => onPress()} style={bodyStyle}>
+          {children}
+        </Touchable>
+      ) : (
+        <View style={bodyStyle}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  body: { gap: space.md, borderRadius: radius.card, outlineOffset: -sizes.focusRing },
+  footer: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.md },
+}));

@@ -1,0 +1,79 @@
+import type { Activity } from '@turnout/domain/interests/activity.ts';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ACTIVITY_STYLES } from './activity-style.ts';
+import { Icon } from './icon.tsx';
+import { Row } from './stack.tsx';
+import { Text } from './text.tsx';
+import { makeStyles, useTheme } from './theme.ts';
+import { radius, sizes, space } from './tokens.ts';
+import { Touchable } from './touchable.tsx';
+
+interface ChipProps {
+  label: string;
+  accessibleName?: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  /** Gives the chip this activity's icon and hue. */
+  activity?: Activity;
+  trailingIcon?: LucideIcon;
+}
+
+export function Chip({
+  label,
+  accessibleName = label,
+  onPress,
+  isSelected = false,
+  role = 'button',
+  activity,
+  trailingIcon,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const { scheme, colors } = useTheme();
+  const activityStyle = activity && ACTIVITY_STYLES[activity];
+  const solid = activityStyle?.hue[scheme].solid ?? colors.accent;
+  const contentColor = isSelected ? 'onAccent' : 'text';
+
+  return (
+    <Touchable
+      role={role}
+      label={accessibleName}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <Row
+        gap="xs"
+        justify="center"
+        style={[styles.chip, isSelected && { backgroundColor: solid, borderColor: solid }]}
+      >
+        {activityStyle && (
+          <View aria-hidden>
+            <activityStyle.icon
+              size={sizes.iconSmall}
+              color={isSelected ? colors.onAccent : solid}
+            />
+          </View>
+        )}
+        <Text variant="detailStrong" color={contentColor} numberOfLines={1}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon icon={trailingIcon} size="small" color={contentColor} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  target: { maxWidth: '100%', borderRadius: radius.full },
+  chip: {
+    minHeight: sizes.compactControl,
+    paddingHorizontal: space.md,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from './text.tsx';
+import { makeStyles } from './theme.ts';
+import { radius, sizes, space } from './tokens.ts';
+
+const MAX_SHOWN_COUNT = 99;
+
+/** Draws nothing when `count` is 0. */
+export function CountBadge({ count }: { count: number }): ReactElement | null {
+  const styles = useStyles();
+  if (count === 0) return null;
+  return (
+    <View style={styles.badge}>
+      <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1.3}>
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  badge: {
+    minWidth: sizes.icon,
+    minHeight: sizes.icon,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+  },
+}));

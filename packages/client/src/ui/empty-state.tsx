@@ -1,0 +1,48 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import type { Action } from './action.ts';
+import { Button } from './button.tsx';
+import { IconTile } from './icon-tile.tsx';
+import { Stack } from './stack.tsx';
+import { Text } from './text.tsx';
+import { space } from './tokens.ts';
+import type { Tone } from './tones.ts';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  /** One sentence. */
+  message: string;
+  /** What to do next, where `action` does not say it. */
+  hint?: string;
+  action?: Action;
+  tone?: Tone;
+}
+
+export function EmptyState({
+  icon,
+  message,
+  hint,
+  action,
+  tone = 'accent',
+}: EmptyStateProps): ReactElement {
+  return (
+    <Stack
+      gap="lg"
+      align="center"
+      style={{ paddingHorizontal: space.lg, paddingVertical: space.xxxl }}
+    >
+      <IconTile icon={icon} size="large" tone={tone} />
+      <Stack gap="xs">
+        <Text variant="cardTitle" align="center">
+          {message}
+        </Text>
+        {hint ? (
+          <Text variant="detail" color="muted" align="center">
+            {hint}
+          </Text>
+        ) : null}
+      </Stack>
+      {action && <Button {...action} />}
+    </Stack>
+  );
+}

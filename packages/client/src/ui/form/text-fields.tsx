@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { TextField, type TextFieldProps } from '../text-field.tsx';
+import { parseNumber } from './parse-number.ts';
+import { useFormField } from './use-form-field.ts';
+
+type FormTextFieldProps = Omit<TextFieldProps, 'value' | 'onChange' | 'error' | 'ref'>;
+
+/** For a `string` value. */
+export function FormTextField(props: FormTextFieldProps): ReactElement {
+  const field = useFormField<string>();
+  return <TextField {...props} {...field} />;
+}
+
+interface NumberFieldProps extends FormTextFieldProps {
+  format: 'integer' | 'decimal';
+}
+
+/** For a `number | null` value: null while the text is blank, and NaN while it is malformed. */
+export function NumberField({ format, ...props }: NumberFieldProps): ReactElement {
+  const { value, onChange, ...field } = useFormField<number | null>();
+  const [typedText, setTypedText] = useState('');
+  // Text such as "80," stays as typed for as long as it stands for the form's value.
+  const isTypedTextCurrent = Object.is(parseNumber(typedText, format), value);
+
+  return (
+    <TextField
+      inputMode={format === 'integer' ? 'numeric' : 'decimal'}
+      {...props}
+      {...field}
+      value={isTypedTextCurrent ? typedText : String(value ?? '')}
+      onChange={(text) => {
+        setTypedText(text);
+        onChange(parseNumber(text, format));
+      }}
+    />
+  );
+}

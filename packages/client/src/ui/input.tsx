@@ -1,0 +1,64 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import { Icon } from './icon.tsx';
+import { useInputStyles } from './input-styles.ts';
+import { useTheme } from './theme.ts';
+import { space } from './tokens.ts';
+
+export interface InputProps extends Omit<TextInputProps, 'onChange' | 'onChangeText'> {
+  /** The accessible name. */
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  icon?: LucideIcon;
+  /** Drawn inside the box, after the text. */
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  ref?: Ref<TextInputInstance>;
+}
+
+/** A text box with no visible label. Forms use `TextField`. */
+export function Input({
+  label,
+  onChange,
+  icon,
+  trailing,
+  isInvalid = false,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: InputProps): ReactElement {
+  const styles = useInputStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      {icon && (
+        <View style={{ marginLeft: space.md, marginRight: -space.xs }}>
+          <Icon icon={icon} color="muted" />
+        </View>
+      )}
+      <TextInput
+        {...props}
+        aria-label={label}
+        aria-invalid={isInvalid}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        onChangeText={onChange}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.text, style]}
+      />
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { Icon } from './icon.tsx';
+import { Row, Stack } from './stack.tsx';
+import { Text } from './text.tsx';
+import { sizes, space } from './tokens.ts';
+import { Touchable } from './touchable.tsx';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** An `Icon`, `IconTile`, `ActivityIcon` or `Avatar`. */
+  leading?: ReactNode;
+  /** Static content inside the pressable area, such as a time or a `CountBadge`. */
+  trailing?: ReactNode;
+  /** Controls beside the pressable area. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to the title and subtitle. Set it when `trailing` carries meaning. */
+  accessibleName?: string;
+  /** Defaults to true for a pressable row with no `trailing` or `actions`. */
+  hasChevron?: boolean;
+  /** The line limit of the title, and of the subtitle. The default is no limit. */
+  numberOfLines?: number;
+  isDestructive?: boolean;
+}
+
+/** It has no horizontal padding: the enclosing `RowGroup`, `QueryList` or `Sheet` supplies that. */
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  actions,
+  onPress,
+  accessibleName = subtitle ? `${title}, ${subtitle}` : title,
+  hasChevron = onPress !== undefined && !trailing && !actions,
+  numberOfLines,
+  isDestructive = false,
+}: ListRowProps): ReactElement {
+  const content = (
+    <Row gap="md" style={{ minHeight: sizes.row, paddingVertical: space.md }}>
+      {leading}
+      <Stack flex>
+        <Text
+          variant="bodyStrong"
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={numberOfLines}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" color="muted" numberOfLines={numberOfLines}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} color="muted" />}
+    </Row>
+  );
+
+  return (
+    <Row>
+      <Stack flex>
+        {onPress ? (
+          <Touchable label={accessibleName} onPress={() => onPress()}>
+            {content}
+          </Touchable>
+        ) : (
+          content
+        )}
+      </Stack>
+      {actions}
+    </Row>
+  );
+}

@@ -1,0 +1,45 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Action } from '../action.ts';
+import { Banner } from '../banner.tsx';
+import { EmptyState } from '../empty-state.tsx';
+import { useAnnouncement } from '../use-announcement.ts';
+import { isAccessError, type QueryState } from './query-state.ts';
+
+interface FailureProps {
+  query: QueryState<unknown>;
+  error: Error;
+}
+
+/** Replaces the content when a query failed and has no data to show. */
+export function QueryFailure({ query, error }: FailureProps): ReactElement {
+  useAnnouncement(error.message);
+  return (
+    <View role="alert">
+      {isAccessError(error) ? (
+        <EmptyState icon={EyeOff} tone="neutral" message={error.message} />
+      ) : (
+        <EmptyState
+          icon={CloudOff}
+          tone="warning"
+          message="Failed to load"
+          hint={error.message}
+          action={toRetryAction(query)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Sits above cached content whose refetch failed. */
+export function StaleBanner({ query, error }: FailureProps): ReactElement {
+  return (
+    <Banner tone="warning" icon={CloudOff} message={error.message} action={toRetryAction(query)} />
+  );
+}
+
+function toRetryAction(query: QueryState<unknown>): Action {
+  return { label: 'Retry', isBusy: query.isFetching, onPress: () => void query.refetch() };
+}

@@ -1,0 +1,125 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../banner.tsx';
+import { Button } from '../button.tsx';
+import { Divider } from '../divider.tsx';
+import { space } from '../tokens.ts';
+import { flattenPages, type ItemPage } from './flatten-pages.ts';
+import { QueryFailure, StaleBanner } from './query-failure.tsx';
+import { getVisibleData, type QueryState } from './query-state.ts';
+
+const VARIANTS = {
+  cards: { estimatedItemSize: 176, ItemSeparatorComponent: CardGap },
+  rows: { estimatedItemSize: 68, ItemSeparatorComponent: Divider },
+};
+
+interface InfiniteQueryState<Item> extends QueryState<{ pages: readonly ItemPage<Item>[] }> {
+  hasNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+interface QueryListProps<Item> {
+  query: InfiniteQueryState<Item>;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  skeleton: ReactElement;
+  /** An `EmptyState`. */
+  empty: ReactElement;
+  /** Scrolls with the items, and shows in every state. */
+  header?: ReactNode;
+  /** `cards` are separated by a gap, and `rows` by a divider. */
+  variant?: keyof typeof VARIANTS;
+  /** Changes the loaded items before they are drawn, such as to apply pending changes. */
+  transformItems?: (items: Item[]) => Item[];
+}
+
+/** Draws an infinite query in each of its states. Its parent has the `fixed` layout. */
+export function QueryList<Item>({
+  query,
+  getKey,
+  renderItem,
+  skeleton,
+  empty,
+  header,
+  variant = 'cards',
+  transformItems,
+}: QueryListProps<Item>): ReactElement {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { error } = query;
+  const pages = getVisibleData(query)?.pages;
+  const items = useMemo(() => {
+    const loadedItems = flattenPages(pages ?? [], getKey);
+    return transformItems ? transformItems(loadedItems) : loadedItems;
+  }, [pages, getKey, transformItems]);
+  const hasContent = pages !== undefined || items.length > 0;
+  const placeholder = error ? <QueryFailure query={query} error={error} /> : skeleton;
+
+  function refreshList(): void {
+    setIsRefreshing(true);
+    void query.refetch().finally(() => setIsRefreshing(false));
+  }
+
+  function handleEndReached(): void {
+    if (query.hasNextPage && !query.isFetching && !error) void query.fetchNextPage();
+  }
+
+  return (
+    <>
+      {error && hasContent && !query.isFetchNextPageError && (
+        <View style={styles.banner}>
+          <StaleBanner query={query} error={error} />
+        </View>
+      )}
+      <LegendList
+        {...VARIANTS[variant]}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item }) => renderItem(item)}
+        // Rows are memoised, and must be redrawn when a value captured by `renderItem` changes.
+        extraData={renderItem}
+        recycleItems={false}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={hasContent ? empty : placeholder}
+        ListFooterComponent={hasContent && query.hasNextPage ? <NextPage query={query} /> : null}
+        onEndReached={handleEndReached}
+        refreshing={isRefreshing}
+        onRefresh={refreshList}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+}
+
+function NextPage({ query }: { query: InfiniteQueryState<unknown> }): ReactElement {
+  const action = { isBusy: query.isFetching, onPress: () => void query.fetchNextPage() };
+  return (
+    <View style={styles.footer}>
+      {query.error && query.isFetchNextPageError ? (
+        <Banner
+          tone="warning"
+          message={query.error.message}
+          action={{ ...action, label: 'Retry' }}
+        />
+      ) : (
+        <Button {...action} label="Show more" variant="plain" />
+      )}
+    </View>
+  );
+}
+
+function CardGap(): ReactElement {
+  return <View style={styles.cardGap} />;
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
+  banner: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  header: { gap: space.md, paddingBottom: space.md },
+  footer: { paddingTop: space.md },
+  cardGap: { height: space.md },
+});

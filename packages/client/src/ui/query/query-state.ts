@@ -1,0 +1,19 @@
+import { hasErrorCode } from '@turnout/domain/api/errors.ts';
+
+/** The part of a TanStack Query result that decides which state a screen shows. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+/** True when the server says that the resource is gone, or that the user may not see it. */
+export function isAccessError(error: Error | null): boolean {
+  return hasErrorCode(error, 'not-found', 'forbidden');
+}
+
+/** Returns the data that may be drawn. Use it for a header or footer outside `QueryView`. */
+export function getVisibleData<Data>(query: QueryState<Data>): Data | undefined {
+  return isAccessError(query.error) ? undefined : query.data;
+}

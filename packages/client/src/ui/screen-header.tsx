@@ -1,0 +1,89 @@
+import type { Activity } from '@turnout/domain/interests/activity.ts';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ACTIVITY_STYLES } from './activity-style.ts';
+import { columnStyle } from './column.ts';
+import { IconButton } from './icon-button.tsx';
+import { Row, Stack } from './stack.tsx';
+import { Text } from './text.tsx';
+import { makeStyles, useTheme } from './theme.ts';
+import { sizes, space } from './tokens.ts';
+import { useGoBack } from './use-go-back.ts';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** `stack` has a back button. `large` has a large title and no back button, for tabs. */
+  variant?: 'stack' | 'large';
+  /** `IconButton`s, or one compact `Button`. */
+  actions?: ReactNode;
+  /** Tints the header in this activity's hue. */
+  activity?: Activity;
+  /** Replaces the back button's navigation, for steps within one screen. */
+  onBack?: () => void;
+  /** Drawn below the title, inside the gutters: a search field or filter chips. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  variant = 'stack',
+  actions,
+  activity,
+  onBack,
+  children,
+}: ScreenHeaderProps): ReactElement {
+  const styles = useStyles();
+  const { scheme, colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isLarge = variant === 'large';
+  const backgroundColor = activity ? ACTIVITY_STYLES[activity].hue[scheme].tint : colors.background;
+
+  return (
+    <View style={{ backgroundColor, paddingTop: insets.top }}>
+      <Row gap="xs" style={[styles.bar, isLarge && styles.largeBar]}>
+        {!isLarge && <BackButton onPress={onBack} />}
+        <Stack flex>
+          <Text
+            role="heading"
+            variant={isLarge ? 'title' : 'cardTitle'}
+            numberOfLines={isLarge ? 2 : 1}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="detail" color="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {actions}
+      </Row>
+      {children ? <View style={styles.accessory}>{children}</View> : null}
+    </View>
+  );
+}
+
+function BackButton({ onPress }: { onPress?: () => void }): ReactElement {
+  const goBack = useGoBack();
+  return <IconButton icon={ArrowLeft} label="Back" onPress={onPress ?? goBack} />;
+}
+
+const useStyles = makeStyles(() => ({
+  bar: { ...columnStyle, minHeight: sizes.header, paddingLeft: space.xs, paddingRight: space.sm },
+  largeBar: {
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+  accessory: {
+    ...columnStyle,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+}));

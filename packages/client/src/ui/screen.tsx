@@ -1,0 +1,95 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { columnStyle } from './column.ts';
+import { ScrollArea } from './scroll-area.tsx';
+import { makeStyles } from './theme.ts';
+import { space } from './tokens.ts';
+
+interface ScreenProps {
+  /** A `ScreenHeader`, followed by anything else that stays above the body. */
+  header?: ReactNode;
+  /**
+   * - `scroll`: a padded, scrolling column whose children are spaced as sections.
+   * - `fixed`: an unpadded column, for a body that scrolls itself, such as `QueryList`.
+   * - `full-width`: as `fixed`, across the whole window, for maps.
+   */
+  layout?: 'scroll' | 'fixed' | 'full-width';
+  /** A `Hero` that scrolls with the body. It requires the `scroll` layout. */
+  hero?: ReactNode;
+  /** Pinned above the safe area and the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  layout = 'scroll',
+  hero,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const footerInset = footer ? bottomInset : 0;
+  const bodyInset = footer ? 0 : bottomInset;
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      // Android draws edge to edge, so neither system resizes the window for the keyboard.
+      behavior="padding"
+      keyboardVerticalOffset={-footerInset}
+      style={[
+        styles.screen,
+        {
+          paddingTop: header ? 0 : insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {header}
+      {layout === 'scroll' ? (
+        <ScrollArea>
+          {hero}
+          <View style={[styles.scrollingBody, { marginBottom: bodyInset }]}>{children}</View>
+        </ScrollArea>
+      ) : (
+        <View style={[{ flex: 1, marginBottom: bodyInset }, layout === 'fixed' && columnStyle]}>
+          {children}
+        </View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: footerInset }]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  scrollingBody: {
+    ...columnStyle,
+    flexGrow: 1,
+    gap: space.xl,
+    padding: space.lg,
+    paddingBottom: space.xxl,
+  },
+  footer: {
+    backgroundColor: colors.surface,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  footerContent: {
+    ...columnStyle,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+}));

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Action } from './action.ts';
+import { Button } from './button.tsx';
+import { Row, Stack } from './stack.tsx';
+import { Text } from './text.tsx';
+import { space } from './tokens.ts';
+
+interface SectionProps {
+  title: string;
+  action?: Action;
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps): ReactElement {
+  return (
+    <Stack gap="md">
+      <Row gap="lg" justify="space-between">
+        <Text role="heading" aria-level={2} variant="heading">
+          {title}
+        </Text>
+        {action && (
+          // The negative margin aligns the label with the gutter and keeps the heading's height.
+          <View style={{ margin: -space.sm }}>
+            <Button {...action} variant="plain" size="compact" />
+          </View>
+        )}
+      </Row>
+      {children}
+    </Stack>
+  );
+}

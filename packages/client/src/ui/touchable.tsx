@@ -1,0 +1,59 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Pressable, type HostInstance, type PressableProps, type ViewProps } from 'react-native';
+import { makeStyles } from './theme.ts';
+import { opacity, radius, sizes } from './tokens.ts';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'disabled'> {
+  /** The accessible name. */
+  label: string;
+  isDisabled?: boolean;
+  /** Ignores presses, without the disabled look. */
+  isBusy?: boolean;
+  style?: ViewProps['style'];
+  ref?: Ref<HostInstance>;
+  children: ReactNode;
+}
+
+/** The base of every control: a target of at least 44 points with press, hover and focus feedback. */
+export function Touchable({
+  label,
+  role = 'button',
+  isDisabled = false,
+  isBusy = false,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  const styles = useStyles();
+  const [isHovered, setIsHovered] = useState(false);
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        isHovered && styles.hovered,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    outlineColor: colors.accent,
+  },
+  hovered: { opacity: opacity.hovered },
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled },
+}));
