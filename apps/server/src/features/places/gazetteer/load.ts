@@ -1,0 +1,30 @@
+import { readFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { deserialize } from 'node:v8';
+import { brotliDecompress } from 'node:zlib';
+import { GAZETTEER_FILE_URL, gazetteerSchema, type GazetteerData } from './format.ts';
+import { createPlaceTable, type PlaceTable } from './place-table.ts';
+import { createWordMatcher, type WordMatches } from './word-index.ts';
+
+/** The default of 16 kB costs a round trip to the thread pool for each chunk. */
+const DECOMPRESSION_CHUNK_SIZE = 1024 * 1024;
+
+export interface Gazetteer {
+  places: PlaceTable;
+  names: GazetteerData['names'];
+  matchNames: (queryWords: string[]) => WordMatches;
+  matchRegions: (queryWords: string[]) => WordMatches;
+}
+
+export async function loadGazetteer(): Promise<Gazetteer> {
+  const bytes = await promisify(brotliDecompress)(await readFile(GAZETTEER_FILE_URL), {
+    chunkSize: DECOMPRESSION_CHUNK_SIZE,
+  });
+  const data = gazetteerSchema.parse(deserialize(bytes));
+  return {
+    places: createPlaceTable(data.places),
+    names: data.names,
+    matchNames: createWordMatcher(data.names.words),
+    matchRegions: createWordMatcher(data.regionWords),
+  };
+}
