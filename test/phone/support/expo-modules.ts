@@ -1,0 +1,20 @@
+import { jest } from '@jest/globals';
+
+const standIns = new Map();
+
+// jest-expo has already replaced these two lookups, with ones that return empty modules.
+const expoModulesCore = jest.requireMock('expo-modules-core');
+for (const lookupName of ['requireNativeModule', 'requireOptionalNativeModule']) {
+  const findEmptyModule = expoModulesCore[lookupName];
+  expoModulesCore[lookupName] = (name) => standIns.get(name) ?? findEmptyModule(name);
+}
+
+/**
+ * Provides the native side of an Expo package, whose JavaScript then runs unchanged. `name` is the
+ * argument of the package's `requireNativeModule` call. The returned module can `emit` events.
+ */
+export function installExpoModule(name, members) {
+  const nativeModule = Object.assign(new expoModulesCore.NativeModule(), members);
+  standIns.set(name, nativeModule);
+  return nativeModule;
+}

@@ -1,0 +1,20 @@
+import { format } from 'node:util';
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+import { cleanup, configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+const consoleError = jest.spyOn(console, 'error');
+
+beforeEach(() => {
+  // Real HTTP responses arrive at any time, so state updates outside `act` are expected.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  consoleError.mockClear();
+});
+
+afterEach(async () => {
+  await cleanup();
+  jest.useRealTimers();
+  // React Native reports some faults, such as text outside <Text>, only by logging them.
+  expect(consoleError.mock.calls.map((values) => format(...values))).toEqual([]);
+});
