@@ -15,7 +15,15 @@ const INTL_APIS_MISSING_IN_HERMES = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/.cache', '.data', 'test-results', 'screenshots']),
+  globalIgnores([
+    '**/dist',
+    '**/public',
+    '**/.expo',
+    '**/.cache',
+    '.data',
+    'test-results',
+    'screenshots',
+  ]),
   expoConfig,
   {
     rules: {
@@ -76,6 +84,12 @@ export default defineConfig(
         })),
       ],
     },
+  },
+  {
+    // These rules protect Metro's inlining of `process.env`, which Node code does not go through.
+    files: ['apps/server/**', 'dev/**', 'bench/**', 'test/**'],
+    ignores: ['dev/app/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   {
     // Playwright names a fixture's callback `use`, which is not React's `use`.

@@ -11,11 +11,14 @@ type ApiMethod<Name extends EndpointName> =
 /** One method for each endpoint. Each rejects with `ApiError` or `NetworkError`. */
 export type ApiClient = { [Name in EndpointName]: ApiMethod<Name> };
 
-export function createApiClient(connection: Connection): ApiClient {
+export function createApiClient(
+  connection: Connection,
+  defaultOptions: RequestOptions = {},
+): ApiClient {
   const methods = Object.entries<Endpoint>(contract).map(([name, endpoint]) => [
     name,
     (input: UntypedInput = {}, options: RequestOptions = {}): Promise<unknown> =>
-      sendRequest(connection, endpoint, input, options),
+      sendRequest(connection, endpoint, input, { ...defaultOptions, ...options }),
   ]);
   return Object.fromEntries(methods) as ApiClient;
 }

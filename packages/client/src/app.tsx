@@ -1,0 +1,64 @@
+import { randomUUID } from 'expo-crypto';
+import { StatusBar } from 'expo-status-bar';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useEffect, useState, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { commands } from './commands.ts';
+import { createAuth } from './core/session/auth.ts';
+import { AuthContext, useAuth, useAuthState } from './core/session/context.ts';
+import { SessionProvider } from './core/session/session-provider.tsx';
+import { Navigation } from './navigation/navigation.tsx';
+import { PlatformContext } from './platform/context.ts';
+import type { Platform } from './platform/platform.ts';
+import { EmptyState } from './ui/empty-state.tsx';
+import { useAppFonts } from './ui/fonts.ts';
+import { OverlayProvider } from './ui/overlay/overlay-provider.tsx';
+import { Screen } from './ui/screen.tsx';
+
+export function App({ platform }: { platform: Platform }): ReactElement {
+  const [auth] = useState(() => createAuth({ platform, commands, createId: randomUUID }));
+  useEffect(() => {
+    void auth.restoreSession();
+    return auth.close;
+  }, [auth]);
+
+  return (
+    <PlatformContext value={platform}>
+      <AuthContext value={auth}>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          <OverlayProvider>
+            <AppContent />
+          </OverlayProvider>
+        </SafeAreaProvider>
+      </AuthContext>
+    </PlatformContext>
+  );
+}
+
+function AppContent(): ReactElement | null {
+  const auth = useAuth();
+  const authState = useAuthState();
+  const areFontsReady = useAppFonts();
+  if (!areFontsReady || authState.status === 'restoring') return null;
+
+  if (authState.status === 'unreadable') {
+    return (
+      <Screen>
+        <EmptyState
+          icon={LockKeyhole}
+          message="Turnout couldn't open your account on this device"
+          hint="Nothing has been lost."
+          action={{ label: 'Try again', onPress: () => void auth.restoreSession() }}
+        />
+      </Screen>
+    );
+  }
+
+  const session = authState.status === 'signed-in' ? authState.session : null;
+  return (
+    <SessionProvider session={session}>
+      <Navigation session={session} />
+    </SessionProvider>
+  );
+}

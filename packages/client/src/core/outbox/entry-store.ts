@@ -1,0 +1,80 @@
+import { Mutex } from 'es-toolkit/promise';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { KeyValueStorage } from '../../platform/storage.ts';
+import { readAllJson } from '../scoped-storage.ts';
+import type { Command } from './command.ts';
+import type { OutboxEntry, StoredEntry } from './entry.ts';
+
+/** The queue in memory and on disk. Each entry has its own key, so one write cannot damage another. */
+export interface EntryStore {
+  store: StoreApi<{ entries: OutboxEntry[] }>;
+  getEntries: () => OutboxEntry[];
+  /** Resolves once the entry is on disk. Rejects, and adds nothing, when it cannot be stored. */
+  appendEntry: (entry: Omit<OutboxEntry, 'sequence'>) => Promise<void>;
+  setRefusal: (entryId: string, refusal: string | null) => Promise<void>;
+  removeEntry: (entryId: string) => Promise<void>;
+}
+
+export async function loadEntryStore(
+  storage: KeyValueStorage,
+  commands: Command[],
+): Promise<EntryStore> {
+  const initialEntries = await readEntries(storage, commands);
+  const store = createStore(() => ({ entries: initialEntries }));
+  const getEntries = (): OutboxEntry[] => store.getState().entries;
+  const mutex = new Mutex();
+
+  /** Serialises changes, so that the disk receives them in the order in which they were made. */
+  async function changeEntries(computeEntries: () => Promise<OutboxEntry[]>): Promise<void> {
+    await mutex.acquire();
+    try {
+      store.setState({ entries: await computeEntries() });
+    } finally {
+      mutex.release();
+    }
+  }
+
+  function writeEntry({ command, ...storedEntry }: OutboxEntry): Promise<void> {
+    return storage.setItem(storedEntry.id, JSON.stringify(storedEntry));
+  }
+
+  return {
+    store,
+    getEntries,
+    appendEntry: (fields) =>
+      changeEntries(async () => {
+        const entry = { ...fields, sequence: (getEntries().at(-1)?.sequence ?? 0) + 1 };
+        await writeEntry(entry);
+        return [...getEntries(), entry];
+      }),
+    setRefusal: (entryId, refusal) =>
+      changeEntries(async () => {
+        const entries = getEntries().map((entry) =>
+          entry.id === entryId ? { ...entry, refusal } : entry,
+        );
+        const changedEntry = entries.find((entry) => entry.id === entryId);
+        if (changedEntry) await writeEntry(changedEntry).catch(ignoreStaleCopy);
+        return entries;
+      }),
+    removeEntry: (entryId) =>
+      changeEntries(async () => {
+        await storage.removeItem(entryId).catch(ignoreStaleCopy);
+        return getEntries().filter((entry) => entry.id !== entryId);
+      }),
+  };
+}
+
+function ignoreStaleCopy(): void {
+  // A stale copy on disk is replayed at the next start, which its idempotency key makes harmless.
+}
+
+/** An entry of an unknown type, written by a newer release, stays on disk untouched. */
+async function readEntries(storage: KeyValueStorage, commands: Command[]): Promise<OutboxEntry[]> {
+  const storedEntries = await readAllJson<StoredEntry>(storage);
+  return storedEntries
+    .sort((a, b) => a.sequence - b.sequence)
+    .flatMap((entry) => {
+      const command = commands.find(({ type }) => type === entry.type);
+      return command ? [{ ...entry, command }] : [];
+    });
+}

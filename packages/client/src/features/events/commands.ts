@@ -1,0 +1,3 @@
+import type { Command } from '../../core/outbox/command.ts';
+
+export const eventCommands: Command[] = [];

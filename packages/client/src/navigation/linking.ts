@@ -1,0 +1,32 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { StackParamList, TabParamList } from '../core/routes.ts';
+
+const TAB_PATHS: Record<keyof TabParamList, string> = {
+  Feed: '',
+  Explore: 'explore',
+  Profile: 'profile',
+};
+
+/** Stored notifications and sent e-mails hold these paths, so a released path must keep working. */
+const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs'>, string> = {
+  SignIn: 'sign-in',
+  SignInLink: 'sign-in/:token',
+  Onboarding: 'welcome',
+  NewEvent: 'events/new',
+  EventDetail: 'events/:eventId',
+  EditEvent: 'events/:eventId/edit',
+  Attendees: 'events/:eventId/attendees',
+  MyEvents: 'my-events',
+  Notifications: 'notifications',
+  UnsentChanges: 'unsent',
+  EditProfile: 'profile/edit',
+  Settings: 'settings',
+  Password: 'settings/password',
+};
+
+export function createLinking(prefixes: string[]): LinkingOptions<StackParamList> {
+  return {
+    prefixes,
+    config: { initialRouteName: 'Tabs', screens: { ...STACK_PATHS, Tabs: { screens: TAB_PATHS } } },
+  };
+}

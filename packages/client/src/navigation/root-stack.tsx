@@ -1,0 +1,54 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import type { StackParamList } from '../core/routes.ts';
+import { EditProfileScreen } from '../screens/account/edit-profile-screen.tsx';
+import { OnboardingScreen } from '../screens/account/onboarding-screen.tsx';
+import { PasswordScreen } from '../screens/account/password-screen.tsx';
+import { SettingsScreen } from '../screens/account/settings-screen.tsx';
+import { SignInLinkScreen } from '../screens/account/sign-in-link-screen.tsx';
+import { SignInScreen } from '../screens/account/sign-in-screen.tsx';
+import { AttendeesScreen } from '../screens/events/attendees-screen.tsx';
+import { EditEventScreen } from '../screens/events/edit-event-screen.tsx';
+import { EventDetailScreen } from '../screens/events/event-detail-screen.tsx';
+import { MyEventsScreen } from '../screens/events/my-events-screen.tsx';
+import { NewEventScreen } from '../screens/events/new-event-screen.tsx';
+import { NotificationsScreen } from '../screens/notifications-screen.tsx';
+import { UnsentChangesScreen } from '../screens/unsent-changes-screen.tsx';
+import { SignedInLayout } from './signed-in-layout.tsx';
+import type { Stage } from './stage.ts';
+import { Tabs } from './tabs.tsx';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function RootStack({ stage }: { stage: Stage }): ReactElement {
+  return (
+    // `lastUnhandled` reopens a link that arrived before sign-in and onboarding.
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+    >
+      {stage === 'signed-out' && (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+        </Stack.Group>
+      )}
+      {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+      {stage === 'onboarded' && (
+        <Stack.Group screenLayout={({ children }) => <SignedInLayout>{children}</SignedInLayout>}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+          <Stack.Screen name="Attendees" component={AttendeesScreen} />
+          <Stack.Screen name="NewEvent" component={NewEventScreen} />
+          <Stack.Screen name="EditEvent" component={EditEventScreen} />
+          <Stack.Screen name="MyEvents" component={MyEventsScreen} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Password" component={PasswordScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,45 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import Compass from 'lucide-react-native/icons/compass';
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TabParamList } from '../core/routes.ts';
+import { ProfileScreen } from '../screens/account/profile-screen.tsx';
+import { ExploreScreen } from '../screens/explore-screen.tsx';
+import { FeedScreen } from '../screens/feed-screen.tsx';
+import { useTheme } from '../ui/theme.ts';
+import { sizes, typography } from '../ui/tokens.ts';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function Tabs(): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: typography.captionStrong,
+        tabBarStyle: { height: sizes.header + insets.bottom },
+      }}
+    >
+      <Tab.Screen name="Feed" component={FeedScreen} options={createIconOptions(House)} />
+      <Tab.Screen name="Explore" component={ExploreScreen} options={createIconOptions(Compass)} />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={createIconOptions(CircleUser)}
+      />
+    </Tab.Navigator>
+  );
+}
+
+function createIconOptions(Glyph: LucideIcon): BottomTabNavigationOptions {
+  return { tabBarIcon: ({ color }) => <Glyph color={color} size={sizes.iconLarge} /> };
+}

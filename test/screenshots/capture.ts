@@ -1,0 +1,50 @@
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+/** The last variant is the default one, so a test continues in the state in which it started. */
+const VARIANTS = [
+  { suffix: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT },
+  { suffix: '320', colorScheme: 'light', viewport: { width: 320, height: 640 } },
+  { suffix: '1280', colorScheme: 'light', viewport: { width: 1280, height: 844 } },
+  { suffix: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT },
+];
+
+/** Saves `screenshots/{name}-{variant}.png`, and checks accessibility and horizontal overflow. */
+export async function captureScreen(page, name) {
+  for (const { suffix, colorScheme, viewport } of VARIANTS) {
+    const fileName = `${name}-${suffix}.png`;
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await waitForStableImage(page);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+
+    const scrollWidth = await page.evaluate(() => document.documentElement.scrollWidth);
+    expect
+      .soft(scrollWidth, `${fileName}: horizontal overflow`)
+      .toBeLessThanOrEqual(viewport.width);
+    if (viewport === PHONE_VIEWPORT) {
+      expect.soft(await findSeriousViolations(page), `${fileName}: axe`).toEqual([]);
+    }
+  }
+}
+
+/** Lists and maps lay themselves out over several frames. A running timer never settles. */
+async function waitForStableImage(page, maxAttemptCount = 5) {
+  let previousImage = await page.screenshot({ type: 'jpeg' });
+  for (let attempt = 0; attempt < maxAttemptCount; attempt += 1) {
+    const image = await page.screenshot({ type: 'jpeg' });
+    if (image.equals(previousImage)) return;
+    previousImage = image;
+  }
+}
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
