@@ -22,7 +22,7 @@ export const bboxParameterSchema = z
   .refine(({ south, north }) => south <= north, 'bbox south must not be greater than north');
 
 export function toBboxParameter({ west, south, east, north }: BoundingBox): string {
-  return [west, south, east, north].map((degrees) => degrees.toFixed(5)).join(',');
+  return [west, south, east, north].join(',');
 }
 
 /** The width in degrees, from 0 to 360. */

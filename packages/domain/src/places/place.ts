@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../geo/coordinates.ts';
 
-export const MAX_PLACE_LABEL_LENGTH = 120;
+export const MAX_PLACE_LABEL_LENGTH = 200;
 
 export const placeSchema = z.object({ label: z.string(), ...coordinatesSchema.shape });
 export type Place = z.infer<typeof placeSchema>;

@@ -1,13 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { tokenizeText } from '../tokenize.ts';
-import { loadGazetteer } from './load.ts';
+import { getGazetteer } from './load.ts';
 import { searchGazetteer } from './search.ts';
 import { findNearestArea, findProminentPlaces } from './spatial.ts';
 
 const WORLD = { west: -180, south: -90, east: 180, north: 90 };
 const LEEDS = { lat: 53.8, lon: -1.55 };
 
-const gazetteer = await loadGazetteer();
+const gazetteer = await getGazetteer();
 
 function searchLabels(query, origin = null) {
   return searchGazetteer(gazetteer, tokenizeText(query), origin, 10).map(({ label }) => label);

@@ -16,7 +16,18 @@ export interface Gazetteer {
   matchRegions: (queryWords: string[]) => WordMatches;
 }
 
-export async function loadGazetteer(): Promise<Gazetteer> {
+let gazetteerPromise: Promise<Gazetteer> | undefined;
+
+/** Loads the file on first use, so a process that never looks up a place does not hold it. */
+export function getGazetteer(): Promise<Gazetteer> {
+  gazetteerPromise ??= loadGazetteer().catch((error: unknown) => {
+    gazetteerPromise = undefined;
+    throw error;
+  });
+  return gazetteerPromise;
+}
+
+async function loadGazetteer(): Promise<Gazetteer> {
   const bytes = await promisify(brotliDecompress)(await readFile(GAZETTEER_FILE_URL), {
     chunkSize: DECOMPRESSION_CHUNK_SIZE,
   });

@@ -1,0 +1,19 @@
+import { splitAtAntimeridian } from '@turnout/domain/geo/bounding-box.ts';
+import type { BoundingBox, Coordinates } from '@turnout/domain/geo/coordinates.ts';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+
+// These expressions read the `lon` and `lat` columns of the innermost table, and can use a GiST
+// index on `point(lon, lat)`.
+
+export function isRowInBounds(bounds: BoundingBox): RawBuilder<SqlBool> {
+  const conditions = splitAtAntimeridian(bounds).map(
+    ({ west, south, east, north }) =>
+      sql`point(lon, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`,
+  );
+  return sql`(${sql.join(conditions, sql` or `)})`;
+}
+
+/** In degrees on a plane, which is accurate enough to select candidates but not to rank them. */
+export function selectPlanarDistance(origin: Coordinates): RawBuilder<number> {
+  return sql`point(lon, lat) <-> point(${origin.lon}, ${origin.lat})`;
+}

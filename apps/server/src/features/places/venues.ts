@@ -1,0 +1,50 @@
+import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
+import type { Place } from '@turnout/domain/places/place.ts';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { selectVisibleEvents } from '../../access/events.ts';
+import type { ReadContext } from '../../core/context.ts';
+import { selectPlanarDistance } from './geometry.ts';
+
+const NEARBY_CANDIDATE_COUNT = 100;
+const MATCHING_CANDIDATE_COUNT = 200;
+
+/** A last word of one or two letters is still being typed, and is shorter than any index key. */
+const UNFINISHED_WORD_PATTERN = /(?<=\S)[\s,.-]+[^\s,.-]{1,2}$/;
+
+/**
+ * Returns the visible places that users named and that may match `query`. The text index finds
+ * rare words anywhere. The nearest events cover the first letters, and words that are too common.
+ */
+export async function findVenueCandidates(ctx: ReadContext, query: string): Promise<Place[]> {
+  const candidateLists = await Promise.all([
+    ctx.origin ? findNearbyEventPlaces(ctx, ctx.origin) : [],
+    findMatchingEventPlaces(ctx, query),
+  ]);
+  return candidateLists.flat();
+}
+
+function findNearbyEventPlaces(ctx: ReadContext, origin: Coordinates): Promise<Place[]> {
+  return selectVisibleEvents(ctx)
+    .select(['placeLabel as label', 'lat', 'lon'])
+    .where('status', '=', sql.lit('published'))
+    .orderBy(selectPlanarDistance(origin))
+    .limit(sql.lit(NEARBY_CANDIDATE_COUNT))
+    .execute();
+}
+
+function findMatchingEventPlaces(ctx: ReadContext, query: string): Promise<Place[]> {
+  return selectVisibleEvents(ctx)
+    .select(['placeLabel as label', 'lat', 'lon'])
+    .where(hasWordPrefixes('placeLabel', query))
+    .limit(sql.lit(MATCHING_CANDIDATE_COUNT))
+    .execute();
+}
+
+/** True when the label in `column` has every word of `query`, and its name has at least one. */
+function hasWordPrefixes(column: string, query: string): RawBuilder<SqlBool> {
+  const prefixes = sql`to_word_prefixes(${query.replace(UNFINISHED_WORD_PATTERN, '')})`;
+  return sql`(
+    to_word_prefixes(${sql.ref(column)}) @> ${prefixes}
+    and to_word_prefixes(split_part(${sql.ref(column)}, ',', 1)) && ${prefixes}
+  )`;
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { coordinatesSchema } from '../geo/coordinates.ts';
+import { activitySchema } from '../interests/activity.ts';
+
+const eventPinSchema = coordinatesSchema.extend({
+  kind: z.literal('event'),
+  id: z.string(),
+  title: z.string(),
+  activity: activitySchema,
+});
+
+const clusterSchema = coordinatesSchema.extend({
+  kind: z.literal('cluster'),
+  count: z.int(),
+  /** The smallest box that contains every member. */
+  bounds: z.object({ west: z.number(), south: z.number(), east: z.number(), north: z.number() }),
+});
+export type Cluster = z.infer<typeof clusterSchema>;
+
+export const pinSchema = z.discriminatedUnion('kind', [eventPinSchema, clusterSchema]);
+export type Pin = z.infer<typeof pinSchema>;
