@@ -53,6 +53,12 @@ export function createBounds(center: Coordinates, latSpan: number, lonSpan: numb
   return { west, south, east, north };
 }
 
+/** Multiplies the width and the height by `factor`, around the center. */
+export function scaleBounds(bounds: BoundingBox, factor: number): BoundingBox {
+  const latSpan = bounds.north - bounds.south;
+  return createBounds(getBoundsCenter(bounds), latSpan * factor, getLongitudeSpan(bounds) * factor);
+}
+
 /** The smallest box that contains every point within `radiusM` of `center`. */
 export function createBoundsAround(center: Coordinates, radiusM: number): BoundingBox {
   const angle = radiusM / EARTH_RADIUS_M;

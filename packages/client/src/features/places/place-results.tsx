@@ -1,0 +1,76 @@
+import { splitPlaceLabel, type PlaceKind, type PlaceResult } from '@turnout/domain/places/place.ts';
+import type { LucideIcon } from 'lucide-react-native';
+import Building from 'lucide-react-native/icons/building';
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Trees from 'lucide-react-native/icons/trees';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useApiQuery } from '../../core/query/hooks.ts';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { QueryView } from '../../ui/query/query-view.tsx';
+import { RowsSkeleton } from '../../ui/skeleton.tsx';
+
+const PLACE_ICONS: Record<PlaceKind, LucideIcon> = {
+  town: Building,
+  neighbourhood: House,
+  park: Trees,
+  venue: MapPin,
+};
+
+interface PlaceResultsProps {
+  searchText: string;
+  onSelect: (place: PlaceResult) => void;
+}
+
+export function PlaceResults({ searchText, onSelect }: PlaceResultsProps): ReactElement {
+  const query = useApiQuery(
+    'searchPlaces',
+    { query: { q: searchText.trim() } },
+    { isTransient: true, keepsPreviousData: true },
+  );
+  return (
+    <QueryView query={query} skeleton={<RowsSkeleton count={3} />}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <EmptyState
+            icon={SearchX}
+            message="No places found"
+            hint="Check the spelling, or try a nearby town."
+          />
+        ) : (
+          <View>
+            {items.map((place, index) => (
+              <PlaceRow
+                key={`${index}:${place.label}`}
+                place={place}
+                onPress={() => onSelect(place)}
+              />
+            ))}
+          </View>
+        )
+      }
+    </QueryView>
+  );
+}
+
+function PlaceRow({ place, onPress }: { place: PlaceResult; onPress: () => void }): ReactElement {
+  const { name, region } = splitPlaceLabel(place.label);
+  return (
+    <ListRow
+      title={name}
+      subtitle={region}
+      leading={
+        <IconTile
+          icon={PLACE_ICONS[place.kind]}
+          tone={place.kind === 'park' ? 'accent' : 'neutral'}
+        />
+      }
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}
