@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -11,6 +12,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme.ts';
 import { space } from '../tokens.ts';
 import { Panel, type PanelProps } from './panel.tsx';
+
+// While a browser's modal fades, it ignores Escape and passes presses to the page below it.
+const ANIMATION_TYPE = Platform.OS === 'web' ? 'none' : 'fade';
 
 interface ModalFrameProps extends PanelProps {
   /** The accessible name of the dialog. */
@@ -53,7 +57,7 @@ export function ModalFrame({
       aria-label={label}
       visible={isOpen}
       onRequestClose={onClose}
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
