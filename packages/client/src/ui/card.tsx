@@ -4,21 +4,17 @@ import { makeStyles } from './theme.ts';
 import { radius, sizes, space } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
 
-type CardProps = {
+interface CardProps {
+  /** Makes the body a button, whose accessible name is its text. */
+  onPress?: () => void;
   /** `none` lets a map or a photo reach the edges. */
   padding?: 'lg' | 'none';
   /** A sibling of the pressable area, so it may hold buttons. */
   footer?: ReactNode;
   children: ReactNode;
-} & ({ label: string; onPress: () => void } | { label?: undefined; onPress?: undefined });
+}
 
-export function Card({
-  padding = 'lg',
-  footer,
-  children,
-  label,
-  onPress,
-}: CardProps): ReactElement {
+export function Card({ padding = 'lg', footer, children, onPress }: CardProps): ReactElement {
   const styles = useStyles();
   const bodyStyle = [
     styles.body,
@@ -27,7 +23,7 @@ export function Card({
   return (
     <View style={styles.card}>
       {onPress ? (
-        <Touchable label={label} onPress={() => onPress()} style={bodyStyle}>
+        <Touchable onPress={() => onPress()} style={bodyStyle}>
           {children}
         </Touchable>
       ) : (
@@ -46,6 +42,11 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  body: { gap: space.md, borderRadius: radius.card, outlineOffset: -sizes.focusRing },
+  body: {
+    gap: space.md,
+    backgroundColor: colors.surface,
+    borderRadius: radius.card,
+    outlineOffset: -sizes.focusRing,
+  },
   footer: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.md },
 }));

@@ -31,8 +31,6 @@ export function CheckboxRow({
   return (
     <Touchable
       role={role}
-      label={label}
-      accessibilityHint={hint}
       aria-checked={value}
       isDisabled={isDisabled}
       onPress={() => onChange(!value)}

@@ -6,12 +6,12 @@ import { radius, sizes, space } from './tokens.ts';
 
 const MAX_SHOWN_COUNT = 99;
 
-/** Draws nothing when `count` is 0. */
+/** A count of unread items. It draws nothing when `count` is 0. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <View style={styles.badge}>
+    <View accessible role="img" aria-label={`${count} unread`} style={styles.badge}>
       <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1.3}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>

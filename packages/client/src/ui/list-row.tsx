@@ -15,9 +15,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** Controls beside the pressable area. */
   actions?: ReactNode;
+  /** Makes the row a button, whose accessible name is its text. */
   onPress?: () => void;
-  /** Defaults to the title and subtitle. Set it when `trailing` carries meaning. */
-  accessibleName?: string;
   /** Defaults to true for a pressable row with no `trailing` or `actions`. */
   hasChevron?: boolean;
   /** The line limit of the title, and of the subtitle. The default is no limit. */
@@ -33,7 +32,6 @@ export function ListRow({
   trailing,
   actions,
   onPress,
-  accessibleName = subtitle ? `${title}, ${subtitle}` : title,
   hasChevron = onPress !== undefined && !trailing && !actions,
   numberOfLines,
   isDestructive = false,
@@ -63,13 +61,7 @@ export function ListRow({
   return (
     <Row>
       <Stack flex>
-        {onPress ? (
-          <Touchable label={accessibleName} onPress={() => onPress()}>
-            {content}
-          </Touchable>
-        ) : (
-          content
-        )}
+        {onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content}
       </Stack>
       {actions}
     </Row>

@@ -1,7 +1,7 @@
 import type { Activity } from '@turnout/domain/interests/activity.ts';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ACTIVITY_STYLES } from './activity-style.ts';
 import { columnStyle } from './column.ts';
@@ -43,7 +43,12 @@ export function ScreenHeader({
   const backgroundColor = activity ? ACTIVITY_STYLES[activity].hue[scheme].tint : colors.background;
 
   return (
-    <View style={{ backgroundColor, paddingTop: insets.top }}>
+    <View
+      style={[
+        { backgroundColor, paddingTop: insets.top },
+        !isLarge && !activity && styles.bordered,
+      ]}
+    >
       <Row gap="xs" style={[styles.bar, isLarge && styles.largeBar]}>
         {!isLarge && <BackButton onPress={onBack} />}
         <Stack flex>
@@ -72,7 +77,8 @@ function BackButton({ onPress }: { onPress?: () => void }): ReactElement {
   return <IconButton icon={ArrowLeft} label="Back" onPress={onPress ?? goBack} />;
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ colors }) => ({
+  bordered: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   bar: { ...columnStyle, minHeight: sizes.header, paddingLeft: space.xs, paddingRight: space.sm },
   largeBar: {
     paddingLeft: space.lg,
@@ -84,6 +90,7 @@ const useStyles = makeStyles(() => ({
     ...columnStyle,
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
   },
 }));

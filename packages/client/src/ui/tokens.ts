@@ -24,7 +24,7 @@ export const sizes = {
   columnWidth: 640,
 } as const;
 
-export const opacity = { hovered: 0.88, pressed: 0.64, disabled: 0.45 } as const;
+export const opacity = { pressed: 0.64, disabled: 0.45 } as const;
 
 /** One family for each weight: Android does not select a loaded font by `fontWeight`. */
 export const fontFamilies = {

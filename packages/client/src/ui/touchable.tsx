@@ -4,8 +4,8 @@ import { makeStyles } from './theme.ts';
 import { opacity, radius, sizes } from './tokens.ts';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'disabled'> {
-  /** The accessible name. */
-  label: string;
+  /** The accessible name. Omit it when the text inside is the name, as in a card or a row. */
+  label?: string;
   isDisabled?: boolean;
   /** Ignores presses, without the disabled look. */
   isBusy?: boolean;
@@ -53,7 +53,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.control,
     outlineColor: colors.accent,
   },
-  hovered: { opacity: opacity.hovered },
+  // Opacity would lower the contrast of the text.
+  hovered: { filter: 'brightness(0.96)' },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },
 }));

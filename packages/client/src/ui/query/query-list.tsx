@@ -117,7 +117,13 @@ function CardGap(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
+  // In a browser, LegendList ignores `paddingHorizontal`.
+  content: {
+    paddingLeft: space.lg,
+    paddingRight: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
   banner: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   header: { gap: space.md, paddingBottom: space.md },
   footer: { paddingTop: space.md },
