@@ -1,4 +1,4 @@
-import { GeoJSONVT } from '@maplibre/geojson-vt';
+import { GeoJSONVT, type GeoJSONVTTile } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { MultiLineString, MultiPolygon, Position } from 'geojson';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
@@ -8,9 +8,10 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import { MAX_TILE_ZOOM } from '../src/adapters/map/map-files.ts';
 import { unwrapLongitudes } from '../src/adapters/map/unwrap-longitudes.ts';
 
-type Atlas = Topology<{ countries: GeometryCollection }>;
+type Atlas = Topology<{ countries: GeometryCollection; land: GeometryCollection }>;
 
 const TILE_OPTIONS = { version: 2, extent: 8192, maxZoom: MAX_TILE_ZOOM, tolerance: 6 };
+const INVERSION_MARGIN = 128;
 const EMPTY_TILE = { features: [] };
 
 /** Cuts Natural Earth's 1:10m countries into vector tiles, so that a browser fetches one region only. */
@@ -26,8 +27,10 @@ export async function writeBaseMapTiles(outputDirectory: string): Promise<void> 
       await mkdir(columnDirectory, { recursive: true });
       for (let y = 0; y < 2 ** zoom; y++) {
         // Empty tiles are written too, so that open sea causes no failed request.
+        const landTile = land.getTile(zoom, x, y) ?? EMPTY_TILE;
         const layers = {
-          land: land.getTile(zoom, x, y) ?? EMPTY_TILE,
+          land: landTile,
+          sea: zoom === MAX_TILE_ZOOM ? invertTile(landTile) : EMPTY_TILE,
           borders: borders.getTile(zoom, x, y) ?? EMPTY_TILE,
         };
         await writeFile(
@@ -39,8 +42,24 @@ export async function writeBaseMapTiles(outputDirectory: string): Promise<void> 
   }
 }
 
+/** Returns a square larger than the tile, with the polygons of `tile` as its holes. */
+function invertTile(tile: GeoJSONVTTile): GeoJSONVTTile {
+  const min = -INVERSION_MARGIN;
+  const max = TILE_OPTIONS.extent + INVERSION_MARGIN;
+  const square: [number, number][] = [
+    [min, min],
+    [max, min],
+    [max, max],
+    [min, max],
+    [min, min],
+  ];
+  const rings = tile.features.flatMap((polygon) => (polygon.type === 1 ? [] : polygon.geometry));
+  const holes = rings.map((ring) => ring.toReversed());
+  return { features: [{ type: 3, tags: null, geometry: [square, ...holes] }] };
+}
+
 function getLand(atlas: Atlas): MultiPolygon {
-  const polygons = feature(atlas, atlas.objects.countries).features.flatMap(({ geometry }) => {
+  const polygons = feature(atlas, atlas.objects.land).features.flatMap(({ geometry }) => {
     if (geometry.type === 'Polygon') return [geometry.coordinates];
     return geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
   });

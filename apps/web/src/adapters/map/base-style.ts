@@ -3,8 +3,9 @@ import type { StyleSpecification } from 'maplibre-gl';
 import { MAP_COLORS } from './map-colors.ts';
 import { MAX_TILE_ZOOM, TILES_PATH } from './map-files.ts';
 
-/** Layers that tint the ground go before this one. */
-export const BORDERS_LAYER_ID = 'borders';
+/** The sea is drawn again over the areas of towns and parks, so that they end at the coast. */
+export const SEA_LAYER_ID = 'sea';
+export const MIN_AREA_ZOOM = 6;
 
 /** The style used when the server has no `MAP_STYLE_URL`. It needs no other host. */
 export function createBaseStyle(scheme: ColorScheme): StyleSpecification {
@@ -29,7 +30,15 @@ export function createBaseStyle(scheme: ColorScheme): StyleSpecification {
         paint: { 'fill-color': colors.land },
       },
       {
-        id: BORDERS_LAYER_ID,
+        id: SEA_LAYER_ID,
+        type: 'fill',
+        source: 'atlas',
+        'source-layer': 'sea',
+        minzoom: MIN_AREA_ZOOM,
+        paint: { 'fill-color': colors.water },
+      },
+      {
+        id: 'borders',
         type: 'line',
         source: 'atlas',
         'source-layer': 'borders',

@@ -1,18 +1,18 @@
 export const MAP_COLORS = {
   light: {
-    water: '#C3DEEA',
-    land: '#EDF2E8',
+    water: '#B9DAEA',
+    land: '#E3EDDA',
     border: '#B4BFB7',
-    builtUp: '#E7E0D2',
-    park: '#BFE0B8',
+    builtUp: '#F3F1EA',
+    park: '#C6E4BA',
     parkText: '#25663B',
   },
   dark: {
-    water: '#0C1A22',
-    land: '#19231F',
+    water: '#0A1722',
+    land: '#1B2922',
     border: '#44534C',
-    builtUp: '#2B302D',
-    park: '#1D4531',
+    builtUp: '#282F2D',
+    park: '#1F4230',
     parkText: '#8FD6A8',
   },
 };

@@ -1,0 +1,8 @@
+import { App } from '@turnout/client/app.tsx';
+import { registerRootComponent } from 'expo';
+import { createPhonePlatform } from './platform.ts';
+import { parseServerUrl } from './server-url.ts';
+
+const platform = createPhonePlatform(parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL));
+
+registerRootComponent(() => <App platform={platform} />);

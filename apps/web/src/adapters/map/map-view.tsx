@@ -1,0 +1,102 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import './controls.css';
+import { useServerConfig } from '@turnout/client/core/server-config.ts';
+import { CAMERA_ANIMATION_MS, useCameraChange } from '@turnout/client/platform/map-camera.ts';
+import { useMapLoadTimeout } from '@turnout/client/platform/map-load-timeout.ts';
+import type { MapViewProps } from '@turnout/client/platform/map.ts';
+import { useTheme } from '@turnout/client/ui/theme.ts';
+import { fontFamilies } from '@turnout/client/ui/tokens.ts';
+import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
+// This package imports `maplibre-gl` dynamically, which keeps the library out of the first load.
+import {
+  Map as MapLibreMap,
+  NavigationControl,
+  ScaleControl,
+  type ErrorEvent,
+  type MapEvent,
+  type MapLayerMouseEvent,
+  type MapRef,
+} from '@vis.gl/react-maplibre';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { AccessibleMarker } from './accessible-marker.tsx';
+import { createBaseStyle } from './base-style.ts';
+import { toBoundingBox, toCoordinates, toLngLatBounds } from './map-bounds.ts';
+import { WORKER_PATH } from './map-files.ts';
+import { PlaceLabels } from './place-labels.tsx';
+import { Polylines } from './polylines.tsx';
+
+const MAX_ZOOM = 18;
+
+export function MapView({
+  label,
+  cameraBounds,
+  isInteractive,
+  markers = [],
+  polylines,
+  onBoundsChange,
+  onPress,
+  onUnavailable,
+}: MapViewProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const mapStyleUrl = useServerConfig().data?.mapStyleUrl;
+  const baseStyle = useMemo(() => createBaseStyle(scheme), [scheme]);
+  const mapRef = useRef<MapRef>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [visibleBounds, setVisibleBounds] = useState<BoundingBox | null>(null);
+
+  useMapLoadTimeout(isLoaded, onUnavailable);
+  useCameraChange(cameraBounds, isLoaded, (bounds) =>
+    mapRef.current?.fitBounds(toLngLatBounds(bounds), { duration: CAMERA_ANIMATION_MS }),
+  );
+
+  function reportBounds({ target }: Pick<MapEvent, 'target'>): void {
+    const bounds = toBoundingBox(target.getBounds());
+    setVisibleBounds(bounds);
+    onBoundsChange?.(bounds);
+  }
+
+  function handleLoad(event: MapEvent): void {
+    event.target.touchZoomRotate.disableRotation();
+    event.target.keyboard.disableRotation();
+    setIsLoaded(true);
+    reportBounds(event);
+  }
+
+  function handleError({ target }: ErrorEvent): void {
+    // With no target, the library or WebGL failed to start. Other errors, such as one missing tile, are not fatal.
+    if (!target) onUnavailable();
+  }
+
+  function handleClick({ originalEvent, lngLat }: MapLayerMouseEvent): void {
+    // A click on a marker also bubbles to the map.
+    if (originalEvent.target instanceof HTMLCanvasElement) onPress?.(toCoordinates(lngLat));
+  }
+
+  return (
+    <MapLibreMap
+      ref={mapRef}
+      workerUrl={WORKER_PATH}
+      mapStyle={mapStyleUrl ?? baseStyle}
+      initialViewState={{ bounds: toLngLatBounds(cameraBounds) }}
+      interactive={isInteractive}
+      dragRotate={false}
+      maxPitch={0}
+      maxZoom={MAX_ZOOM}
+      locale={{ 'Map.Title': label }}
+      attributionControl={{ compact: false }}
+      style={{ position: 'absolute', color: colors.muted, fontFamily: fontFamilies.regular }}
+      onLoad={handleLoad}
+      onMoveEnd={reportBounds}
+      onError={handleError}
+      onClick={handleClick}
+    >
+      {!mapStyleUrl && visibleBounds && <PlaceLabels bounds={visibleBounds} markers={markers} />}
+      {polylines && <Polylines polylines={polylines} />}
+      {markers.map((marker) => (
+        <AccessibleMarker key={marker.key} marker={marker} />
+      ))}
+      {isInteractive && <NavigationControl showCompass={false} />}
+      <ScaleControl />
+    </MapLibreMap>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Platform } from '@turnout/client/platform/platform.ts';
+import { DateTimeInput } from './adapters/date-time-input.tsx';
+import { location } from './adapters/location.ts';
+import { MapView } from './adapters/map/map-view.tsx';
+import { network } from './adapters/network.ts';
+import { storage } from './adapters/storage.ts';
+import { tokenStorage } from './adapters/token-storage.ts';
+
+export function createWebPlatform(serverUrl: string): Platform {
+  return {
+    serverUrl,
+    linkPrefixes: [window.location.origin],
+    storage,
+    tokenStorage,
+    network,
+    location,
+    MapView,
+    DateTimeInput,
+  };
+}
