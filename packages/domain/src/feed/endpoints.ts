@@ -1,3 +1,13 @@
 import type { EndpointGroup } from '../api/endpoint.ts';
+import { pageQuerySchema } from '../api/page.ts';
+import { feedFiltersSchema, feedPageSchema } from './feed.ts';
 
-export const feedEndpoints = {} satisfies EndpointGroup;
+export const feedEndpoints = {
+  listFeed: {
+    method: 'GET',
+    path: '/feed',
+    summary: 'List upcoming events, best match first',
+    query: pageQuerySchema.extend(feedFiltersSchema.shape),
+    response: feedPageSchema,
+  },
+} satisfies EndpointGroup;

@@ -1,0 +1,88 @@
+import { DEFAULT_DISTANCE_KM, type FeedFilters } from '@turnout/domain/feed/feed.ts';
+import { toRadians, type Coordinates } from '@turnout/domain/geo/coordinates.ts';
+import { EARTH_RADIUS_M } from '@turnout/domain/geo/distance.ts';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { canSeeEvent } from '../../access/events.ts';
+import type { ReadContext } from '../../core/context.ts';
+
+// Each expression here reads the row named `events` in the enclosing query. Enum values are
+// literals so that a prepared statement can use the partial indexes.
+
+export function getRadiusM({ distanceKm = DEFAULT_DISTANCE_KM }: FeedFilters): number {
+  return distanceKm * 1000;
+}
+
+/** The cosine of the central angle that spans `distanceM`. It falls as the distance grows. */
+export function toCosine(distanceM: number): number {
+  return Math.cos(distanceM / EARTH_RADIUS_M);
+}
+
+/** `toCosine` of the distance from `origin`, as the dot product of two unit vectors. */
+export function selectCosine(origin: Coordinates): RawBuilder<number> {
+  const lat = toRadians(origin.lat);
+  const lon = toRadians(origin.lon);
+  return sql`(
+    events.unit_x * ${Math.cos(lat) * Math.cos(lon)}
+    + events.unit_y * ${Math.cos(lat) * Math.sin(lon)}
+    + events.unit_z * ${Math.sin(lat)}
+  )`;
+}
+
+export function isWithinDistance({ origin }: ReadContext, distanceM: number): RawBuilder<SqlBool> {
+  return origin ? sql`(${selectCosine(origin)} >= ${toCosine(distanceM)})` : sql`false`;
+}
+
+/** Null for an event with no community. */
+export function isOfOwnCommunity({ userId }: ReadContext): RawBuilder<SqlBool> {
+  return sql`(
+    events.community_id = any(array(select community_id from memberships where user_id = ${userId}))
+  )`;
+}
+
+/** The user is in the event's community, hosts it or is invited. Each operand has an index. */
+export function isPersonalEvent(ctx: ReadContext): RawBuilder<SqlBool> {
+  return sql`(
+    ${isOfOwnCommunity(ctx)}
+    or events.host_id = ${ctx.userId}
+    or events.id = any(array(
+      select event_id from registrations
+      where user_id = ${ctx.userId} and is_invited and status <> 'removed'
+    ))
+  )`;
+}
+
+/** Every rule for one date except `isInRange`. An event in progress still counts. */
+export function isEligible(
+  ctx: ReadContext,
+  { activity, from, to }: FeedFilters,
+): RawBuilder<SqlBool> {
+  const conditions = [sql`events.status = 'published' and events.end_at > ${ctx.now}`];
+  if (activity) conditions.push(sql`events.activity = ${activity}`);
+  if (from) conditions.push(sql`events.start_at >= ${new Date(from)}`);
+  if (to) conditions.push(sql`events.start_at < ${new Date(to)}`);
+  return sql`(${sql.join(conditions, sql` and `)} and ${canSeeEvent(ctx.userId)})`;
+}
+
+/** The radius applies to personal events only when the user chose it. */
+export function isInRange(ctx: ReadContext, filters: FeedFilters): RawBuilder<SqlBool> {
+  const isWithinRadius = isWithinDistance(ctx, getRadiusM(filters));
+  return filters.distanceKm === undefined
+    ? sql`((${isWithinRadius} and events.visibility = 'public') or ${isPersonalEvent(ctx)})`
+    : sql`(${isWithinRadius} and (events.visibility = 'public' or ${isPersonalEvent(ctx)}))`;
+}
+
+/** False for a date of a series that has an earlier date in the same feed. */
+export function isFirstMatchingDate(ctx: ReadContext, filters: FeedFilters): RawBuilder<SqlBool> {
+  // The inner `events` shadows the outer one, so `later` passes the outer row in.
+  return sql`(
+    events.series_id is null
+    or not exists (
+      select
+      from (select events.series_id, events.start_at, events.id) as later
+      join events on events.series_id = later.series_id
+      where (events.start_at, events.id) < (later.start_at, later.id)
+        and ${isEligible(ctx, filters)}
+        and ${isInRange(ctx, filters)}
+    )
+  )`;
+}
