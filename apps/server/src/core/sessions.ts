@@ -1,4 +1,5 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
+import { SIGN_IN_FAILED_MESSAGE } from '@turnout/domain/auth/credentials.ts';
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { chooseOrigin } from '@turnout/domain/users/origin.ts';
 import { subDays, subHours } from 'date-fns';
@@ -67,6 +68,18 @@ export async function endSession(ctx: SystemContext, sessionId: string): Promise
   await ctx.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
+export async function endUserSessions(
+  ctx: SystemContext,
+  userId: string,
+  keptSessionId: string | null = null,
+): Promise<void> {
+  await ctx.db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', keptSessionId)
+    .execute();
+}
+
 export async function deleteIdleSessions(ctx: SystemContext): Promise<void> {
   await ctx.db.deleteFrom('sessions').where('lastUsedAt', '<', getIdleCutoff(ctx)).execute();
 }
@@ -86,5 +99,5 @@ function getIdleCutoff(ctx: SystemContext): Date {
 }
 
 function createUnauthenticatedError(): ApiError {
-  return new ApiError('unauthenticated', 'Sign-in failed, try again');
+  return new ApiError('unauthenticated', SIGN_IN_FAILED_MESSAGE);
 }

@@ -1,0 +1,91 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
+import { addMilliseconds, formatDuration, milliseconds, type Duration } from 'date-fns';
+import ipaddr from 'ipaddr.js';
+import { sql } from 'kysely';
+import type { SystemContext } from './context.ts';
+
+const IPV6_SUBSCRIBER_PREFIX_LENGTH = 64;
+
+/** A fixed window for each key, which opens at the key's first use. */
+export interface RateLimit {
+  /** Unique among all limits. It is stored with each counter. */
+  name: string;
+  /** What is counted, as a plural noun that users see, such as "photo uploads". */
+  label: string;
+  maxCount: number;
+  window: Duration;
+}
+
+/**
+ * Adds `cost` to the counter of `key`, or throws `rate-limited` and adds nothing. It is one
+ * statement, so it holds under concurrent requests and across processes. In a transaction it rolls
+ * back with the rest, so a limit on failed attempts must be consumed before the transaction.
+ */
+export async function consumeRateLimit(
+  ctx: SystemContext,
+  limit: RateLimit,
+  key: string,
+  cost = 1,
+): Promise<void> {
+  if (cost > limit.maxCount) throw createRateLimitError(limit);
+  const windowEndsAt = addMilliseconds(ctx.now, milliseconds(limit.window));
+  const isWindowOpen = sql`counter.window_ends_at > ${ctx.now}`;
+  const newCount = sql`excluded.used_count + case when ${isWindowOpen} then counter.used_count else 0 end`;
+  const { numAffectedRows } = await sql`
+    insert into rate_limit_counters as counter (limit_name, key, used_count, window_ends_at)
+    values (${limit.name}, ${key}, ${cost}, ${windowEndsAt})
+    on conflict (limit_name, key) do update set
+      used_count = ${newCount},
+      window_ends_at =
+        case when ${isWindowOpen} then counter.window_ends_at else excluded.window_ends_at end
+    where ${newCount} <= ${limit.maxCount}
+  `.execute(ctx.db);
+  if (numAffectedRows !== 1n) throw createRateLimitError(limit);
+}
+
+/** Takes back one use, for an attempt that was counted before its outcome was known. */
+export async function refundRateLimit(
+  ctx: SystemContext,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
+  await ctx.db
+    .updateTable('rateLimitCounters')
+    .set((eb) => ({ usedCount: eb('usedCount', '-', 1) }))
+    .where('limitName', '=', limit.name)
+    .where('key', '=', key)
+    .where('usedCount', '>', 0)
+    .execute();
+}
+
+export async function resetRateLimit(
+  ctx: SystemContext,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
+  await ctx.db
+    .deleteFrom('rateLimitCounters')
+    .where('limitName', '=', limit.name)
+    .where('key', '=', key)
+    .execute();
+}
+
+export async function deleteExpiredRateLimitCounters(ctx: SystemContext): Promise<void> {
+  await ctx.db.deleteFrom('rateLimitCounters').where('windowEndsAt', '<=', ctx.now).execute();
+}
+
+/** The key of a limit per network. One IPv6 subscriber can use every address of a /64. */
+export function toNetworkKey(ipAddress: string): string {
+  if (!ipaddr.IPv6.isValid(ipAddress)) return ipAddress;
+  const address = ipaddr.IPv6.parse(ipAddress);
+  if (address.isIPv4MappedAddress()) return address.toIPv4Address().toString();
+  const cidr = `${ipAddress}/${IPV6_SUBSCRIBER_PREFIX_LENGTH}`;
+  return ipaddr.IPv6.networkAddressFromCIDR(cidr).toString();
+}
+
+function createRateLimitError({ label, maxCount, window }: RateLimit): ApiError {
+  return new ApiError(
+    'rate-limited',
+    `Too many ${label}. The limit is ${maxCount} in ${formatDuration(window)}.`,
+  );
+}
