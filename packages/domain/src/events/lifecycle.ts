@@ -1,4 +1,4 @@
-import type { EventStatus } from './event.ts';
+import type { EventStatus, EventView } from './event.ts';
 
 export const END_BEFORE_START_MESSAGE = 'End time must be after the start time';
 export const START_IN_PAST_MESSAGE = 'Start time must be in the future';
@@ -22,4 +22,9 @@ export function getClosedReason(event: EventState, now: Date): string | null {
   if (event.status === 'cancelled') return 'This event was cancelled';
   if (hasEnded(event, now)) return 'This event has ended';
   return null;
+}
+
+/** Whether the reader of `event` can join or leave it. */
+export function canChangeRegistration(event: EventView, now: Date): boolean {
+  return getClosedReason(event, now) === null && event.registration.status !== 'removed';
 }

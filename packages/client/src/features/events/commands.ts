@@ -1,3 +1,93 @@
+import type { EventFields, SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { Command } from '../../core/outbox/command.ts';
+import { invalidateEndpoints } from '../../core/query/cache.ts';
+import { applyRegistrationState } from './apply-registration.ts';
+import { storeEvent, updateCachedEvent } from './cache.ts';
 
-export const eventCommands: Command[] = [];
+interface EventPayload {
+  eventId: string;
+  /** Names the event in the list of unsent changes. */
+  title: string;
+}
+
+/** The outbox subject of a host's changes to one event. */
+export function getEventSubject({ eventId }: { eventId: string }): string {
+  return `event:${eventId}`;
+}
+
+export const setRegistrationCommand: Command<EventPayload & { isJoined: boolean }> = {
+  type: 'events.set-registration',
+  describe: ({ title, isJoined }) => `${isJoined ? 'Join' : 'Leave'} ${title}`,
+  getSubject: ({ eventId }) => `registration:${eventId}`,
+  // An unsent Leave followed by Join becomes one Join, so the user keeps their spot.
+  isCollapsible: true,
+  async send({ api, queryClient, session }, { eventId, isJoined }) {
+    const input = { params: { id: eventId } };
+    const state = await (isJoined ? api.joinEvent(input) : api.leaveEvent(input));
+    updateCachedEvent(queryClient, eventId, (event) =>
+      applyRegistrationState(event, state, session.meStore.getState()),
+    );
+    void invalidateEndpoints(queryClient, ['getEvent', 'listAttendees', 'listMyEvents']);
+  },
+};
+
+export const createEventCommand: Command<{ eventId: string; fields: EventFields }> = {
+  type: 'events.create',
+  describe: ({ fields }) => `Create ${fields.title}`,
+  getSubject: getEventSubject,
+  async send({ api, queryClient }, { eventId, fields }) {
+    const event = await api.createEvent({ params: { id: eventId }, body: fields });
+    await storeEvent(queryClient, event);
+  },
+};
+
+export const updateEventCommand: Command<
+  EventPayload & { changes: Partial<EventFields>; scope: SeriesScope }
+> = {
+  type: 'events.update',
+  describe: ({ title }) => `Edit ${title}`,
+  getSubject: getEventSubject,
+  async send({ api, queryClient }, { eventId, changes, scope }) {
+    const event = await api.updateEvent({ params: { id: eventId }, body: { ...changes, scope } });
+    await storeEvent(queryClient, event);
+  },
+};
+
+export const publishEventCommand: Command<EventPayload> = {
+  type: 'events.publish',
+  describe: ({ title }) => `Publish ${title}`,
+  getSubject: getEventSubject,
+  async send({ api, queryClient }, { eventId }) {
+    const event = await api.publishEvent({ params: { id: eventId } });
+    await storeEvent(queryClient, event);
+  },
+};
+
+export const cancelEventCommand: Command<EventPayload & { scope: SeriesScope }> = {
+  type: 'events.cancel',
+  describe: ({ title }) => `Cancel ${title}`,
+  getSubject: getEventSubject,
+  async send({ api, queryClient }, { eventId, scope }) {
+    const event = await api.cancelEvent({ params: { id: eventId }, body: { scope } });
+    await storeEvent(queryClient, event);
+  },
+};
+
+export const deleteDraftCommand: Command<EventPayload> = {
+  type: 'events.delete-draft',
+  describe: ({ title }) => `Delete the draft of ${title}`,
+  getSubject: getEventSubject,
+  async send({ api, queryClient }, { eventId }) {
+    await api.deleteDraftEvent({ params: { id: eventId } });
+    await invalidateEndpoints(queryClient, ['listMyEvents']);
+  },
+};
+
+export const eventCommands: Command[] = [
+  setRegistrationCommand,
+  createEventCommand,
+  updateEventCommand,
+  publishEventCommand,
+  cancelEventCommand,
+  deleteDraftCommand,
+];

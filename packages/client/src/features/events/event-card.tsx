@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { appendTimeZone, formatShortStart } from '@turnout/domain/events/event-time.ts';
+import type { EventView } from '@turnout/domain/events/event.ts';
+import { canChangeRegistration } from '@turnout/domain/events/lifecycle.ts';
+import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
+import { LEVEL_LABELS } from '@turnout/domain/interests/skill.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
+import type { ReactElement } from 'react';
+import { ActivityIcon } from '../../ui/activity-icon.tsx';
+import { useActivityStyle } from '../../ui/activity-style.ts';
+import { Card } from '../../ui/card.tsx';
+import { Row, Stack } from '../../ui/stack.tsx';
+import { Tag } from '../../ui/tag.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useNow } from '../../ui/use-now.ts';
+import { PendingLine } from '../../ui/change-status.tsx';
+import { ErrorText } from '../../ui/error-text.tsx';
+import { UserAvatarStack } from '../users/user-avatar.tsx';
+import { JoinButton } from './join-button.tsx';
+import { formatSpotsLeft, getStatusTag } from './labels.ts';
+import { useDistanceText } from './use-distance-text.ts';
+import { useRegistrationEntry } from './use-registration-entry.ts';
+
+export function EventCard({ event }: { event: EventView }): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const activityStyle = useActivityStyle(event.activity);
+  const distanceText = useDistanceText(event);
+  const isWaiting = useRegistrationEntry(event.id)?.refusal === null;
+
+  const startText = appendTimeZone(formatShortStart(event, now), event);
+  const placeText = [splitPlaceLabel(event.placeLabel).name, distanceText]
+    .filter(Boolean)
+    .join(' · ');
+  const statusTag = isWaiting ? null : getStatusTag(event, now);
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+      footer={<EventCardFooter event={event} isOpen={canChangeRegistration(event, now)} />}
+    >
+      <Row gap="md" align="flex-start">
+        <ActivityIcon activity={event.activity} />
+        <Stack flex>
+          <Text variant="detailStrong" style={{ color: activityStyle.solid }}>
+            {startText}
+          </Text>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {event.title}
+          </Text>
+          <Text variant="detail" color="muted" numberOfLines={2}>
+            {placeText}
+          </Text>
+        </Stack>
+      </Row>
+      <Row wrap>
+        <Tag label={`${ACTIVITY_LABELS[event.activity]} · ${LEVEL_LABELS[event.level]}`} />
+        {event.visibility === 'invite' && <Tag label="Invite-only" />}
+        {statusTag && <Tag {...statusTag} />}
+      </Row>
+    </Card>
+  );
+}
+
+function EventCardFooter({ event, isOpen }: { event: EventView; isOpen: boolean }): ReactElement {
+  const entry = useRegistrationEntry(event.id);
+  return (
+    <>
+      <Row>
+        <Row flex wrap>
+          <UserAvatarStack
+            label={`${event.goingCount} going`}
+            users={event.attendees}
+            totalCount={event.goingCount}
+          />
+          {entry?.refusal === null ? (
+            <PendingLine />
+          ) : (
+            <Text variant="detail" color="muted">
+              {isOpen ? formatSpotsLeft(event) : `${event.goingCount} signed up`}
+            </Text>
+          )}
+        </Row>
+        {isOpen && <JoinButton event={event} size="compact" />}
+      </Row>
+      {entry?.refusal ? <ErrorText message={entry.refusal} /> : null}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { EventView } from '@turnout/domain/events/event.ts';
+import { countSpotsLeft, isActiveStatus } from '@turnout/domain/events/registration.ts';
+import type { ReactElement } from 'react';
+import { useOutbox } from '../../core/outbox/hooks.ts';
+import { useIsOnline } from '../../core/session/context.ts';
+import { Button, type ButtonProps } from '../../ui/button.tsx';
+import { useConfirm } from '../../ui/overlay/confirm.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { setRegistrationCommand } from './commands.ts';
+import { useRegistrationEntry } from './use-registration-entry.ts';
+
+interface JoinButtonProps extends Pick<ButtonProps, 'size' | 'flex'> {
+  event: EventView;
+  /** The look of Join. Use `tinted` beside another filled button. */
+  variant?: 'filled' | 'tinted';
+}
+
+/** Join, Join waitlist or Leave. Its parent shows the status of `useRegistrationEntry`. */
+export function JoinButton({ event, variant = 'filled', ...props }: JoinButtonProps): ReactElement {
+  const outbox = useOutbox();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const entry = useRegistrationEntry(event.id);
+  const isWaiting = entry?.refusal === null;
+  const isSending = isWaiting && isOnline;
+  // Offline, the button reverses the waiting change.
+  const isJoined =
+    isWaiting && !isOnline ? entry.payload.isJoined : isActiveStatus(event.registration.status);
+
+  const { onPress } = useAction(async () => {
+    if (isJoined && !(await confirmLeaving())) return;
+    const payload = { eventId: event.id, title: event.title, isJoined: !isJoined };
+    await outbox.enqueue(setRegistrationCommand, payload);
+  });
+
+  function confirmLeaving(): Promise<boolean> {
+    const isWaitlisted = event.registration.status === 'waitlist';
+    return confirm({
+      title: isWaitlisted ? 'Leave the waitlist?' : 'Leave this event?',
+      message: isWaitlisted
+        ? "If you join again, you'll go to the back of the line."
+        : 'Your spot will be free for someone else.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+      isDestructive: true,
+    });
+  }
+
+  const label = isJoined ? 'Leave' : getJoinLabel(event);
+  return (
+    <Button
+      {...props}
+      label={label}
+      accessibleName={`${label} ${event.title}`}
+      variant={isJoined ? 'neutral' : variant}
+      isBusy={isSending}
+      onPress={onPress}
+    />
+  );
+}
+
+function getJoinLabel(event: EventView): string {
+  const hasSpot = countSpotsLeft(event) > 0 || event.registration.status === 'going';
+  return hasSpot ? 'Join' : 'Join waitlist';
+}

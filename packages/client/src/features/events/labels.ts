@@ -1,0 +1,23 @@
+import type { EventView } from '@turnout/domain/events/event.ts';
+import { hasEnded } from '@turnout/domain/events/lifecycle.ts';
+import { countSpotsLeft } from '@turnout/domain/events/registration.ts';
+import type { Tone } from '../../ui/tones.ts';
+
+export function formatSpotsLeft(event: Pick<EventView, 'capacity' | 'goingCount'>): string {
+  const spotCount = countSpotsLeft(event);
+  if (spotCount <= 0) return 'Full';
+  return spotCount === 1 ? '1 spot left' : `${spotCount} spots left`;
+}
+
+/** The event's state when it is closed, or else the user's part in it. Null when they have none. */
+export function getStatusTag(event: EventView, now: Date): { label: string; tone: Tone } | null {
+  const { status, waitlistPosition } = event.registration;
+  if (event.status === 'draft') return { label: 'Draft', tone: 'warning' };
+  if (event.status === 'cancelled') return { label: 'Cancelled', tone: 'danger' };
+  if (hasEnded(event, now)) return { label: 'Ended', tone: 'neutral' };
+  if (status === 'going') return { label: 'Going', tone: 'accent' };
+  if (waitlistPosition !== null) return { label: `Waitlist #${waitlistPosition}`, tone: 'warning' };
+  if (status === 'invited') return { label: 'Invited', tone: 'accent' };
+  if (event.isHost) return { label: 'Hosting', tone: 'accent' };
+  return null;
+}
