@@ -8,6 +8,8 @@ import { Text } from './text.tsx';
 import { space } from './tokens.ts';
 import type { Tone } from './tones.ts';
 
+const MIN_ACTION_WIDTH = 144;
+
 interface EmptyStateProps {
   icon: LucideIcon;
   /** One sentence. */
@@ -42,7 +44,11 @@ export function EmptyState({
           </Text>
         ) : null}
       </Stack>
-      {action && <Button {...action} />}
+      {action && (
+        <Stack style={{ minWidth: MIN_ACTION_WIDTH }}>
+          <Button {...action} />
+        </Stack>
+      )}
     </Stack>
   );
 }

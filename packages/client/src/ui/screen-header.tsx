@@ -82,7 +82,7 @@ const useStyles = makeStyles(({ colors }) => ({
   bar: { ...columnStyle, minHeight: sizes.header, paddingLeft: space.xs, paddingRight: space.sm },
   largeBar: {
     paddingLeft: space.lg,
-    paddingRight: space.md,
+    paddingRight: space.lg,
     paddingTop: space.md,
     paddingBottom: space.xs,
   },

@@ -3,6 +3,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnStyle } from './column.ts';
+import { ScreenBanner } from './screen-banner.tsx';
 import { ScrollArea } from './scroll-area.tsx';
 import { makeStyles } from './theme.ts';
 import { space } from './tokens.ts';
@@ -53,9 +54,12 @@ export function Screen({
       ]}
     >
       {header}
+      {/* A hero continues the header, so the banner follows both. */}
+      {!hero && <ScreenBanner />}
       {layout === 'scroll' ? (
         <ScrollArea>
           {hero}
+          {hero ? <ScreenBanner /> : null}
           <View style={[styles.scrollingBody, { marginBottom: bodyInset }]}>{children}</View>
         </ScrollArea>
       ) : (

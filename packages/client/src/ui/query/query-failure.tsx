@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import type { Action } from '../action.ts';
 import { Banner } from '../banner.tsx';
 import { EmptyState } from '../empty-state.tsx';
@@ -33,10 +33,22 @@ export function QueryFailure({ query, error }: FailureProps): ReactElement {
   );
 }
 
-/** Sits above cached content whose refetch failed. */
-export function StaleBanner({ query, error }: FailureProps): ReactElement {
+interface StaleBannerProps extends FailureProps {
+  style?: ViewStyle;
+}
+
+/** Sits above cached content whose refetch failed. Being offline is left to `ScreenBanner`. */
+export function StaleBanner({ query, error, style }: StaleBannerProps): ReactElement | null {
+  if (isOfflineError(error)) return null;
   return (
-    <Banner tone="warning" icon={CloudOff} message={error.message} action={toRetryAction(query)} />
+    <View style={style}>
+      <Banner
+        tone="warning"
+        icon={CloudOff}
+        message={error.message}
+        action={toRetryAction(query)}
+      />
+    </View>
   );
 }
 

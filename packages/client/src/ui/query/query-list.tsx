@@ -68,9 +68,7 @@ export function QueryList<Item>({
   return (
     <>
       {error && hasContent && !query.isFetchNextPageError && (
-        <View style={styles.banner}>
-          <StaleBanner query={query} error={error} />
-        </View>
+        <StaleBanner query={query} error={error} style={styles.banner} />
       )}
       <LegendList
         {...VARIANTS[variant]}
