@@ -13,12 +13,19 @@ const DEFAULT_PROFILE = {
 
 /** A signed-in account that has not been through onboarding. Skips the one-time code. */
 export async function createAccount(server) {
-  const ctx = createSystemContext(server.services);
   const id = randomUUID();
   const email = `${id}@example.com`;
-  await ctx.db.insertInto('users').values({ id, email, createdAt: ctx.now }).execute();
-  const token = await startSession(ctx, id);
-  return { id, email, token, api: createApiClient({ serverUrl: server.url, fetch, token }) };
+  await server.db
+    .insertInto('users')
+    .values({ id, email, createdAt: server.clock.getNow() })
+    .execute();
+  return addSession(server, { id, email });
+}
+
+/** The same user with a new session. */
+export async function addSession(server, user) {
+  const token = await startSession(createSystemContext(server.services), user.id);
+  return { ...user, token, api: createApiClient({ serverUrl: server.url, fetch, token }) };
 }
 
 /** A signed-in, onboarded user: by default an intermediate runner in Leeds. */

@@ -1,13 +1,17 @@
 import { createSystemContext, type SystemContext } from './core/context.ts';
 import { deleteExpiredIdempotencyKeys } from './core/idempotency.ts';
+import { deleteExpiredRateLimitCounters } from './core/rate-limit.ts';
 import type { Services } from './core/services.ts';
 import { deleteIdleSessions } from './core/sessions.ts';
+import { deleteExpiredCodes } from './features/auth/codes.ts';
 import { completeEndedEvents } from './features/events/lifecycle.ts';
 
 /** Each task finds what is due in our tables, so it is safe to run late, twice or concurrently. */
 const TASKS: ((ctx: SystemContext) => Promise<void>)[] = [
   completeEndedEvents,
   deleteIdleSessions,
+  deleteExpiredCodes,
+  deleteExpiredRateLimitCounters,
   deleteExpiredIdempotencyKeys,
 ];
 

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { StackParamList } from '../core/routes.ts';
+import { SyncBannerProvider } from '../features/sync/sync-banner.tsx';
 import { EditProfileScreen } from '../screens/account/edit-profile-screen.tsx';
 import { OnboardingScreen } from '../screens/account/onboarding-screen.tsx';
 import { PasswordScreen } from '../screens/account/password-screen.tsx';
@@ -14,7 +15,6 @@ import { MyEventsScreen } from '../screens/events/my-events-screen.tsx';
 import { NewEventScreen } from '../screens/events/new-event-screen.tsx';
 import { NotificationsScreen } from '../screens/notifications-screen.tsx';
 import { UnsentChangesScreen } from '../screens/unsent-changes-screen.tsx';
-import { SignedInLayout } from './signed-in-layout.tsx';
 import type { Stage } from './stage.ts';
 import { Tabs } from './tabs.tsx';
 
@@ -35,7 +35,9 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
       )}
       {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
       {stage === 'onboarded' && (
-        <Stack.Group screenLayout={({ children }) => <SignedInLayout>{children}</SignedInLayout>}>
+        <Stack.Group
+          screenLayout={({ children }) => <SyncBannerProvider>{children}</SyncBannerProvider>}
+        >
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />
           <Stack.Screen name="Attendees" component={AttendeesScreen} />

@@ -1,0 +1,50 @@
+import { useLinkTo } from '@react-navigation/native';
+import type {
+  NotificationKind,
+  NotificationView,
+} from '@turnout/domain/notifications/notification.ts';
+import { formatAge } from '@turnout/domain/time/age.ts';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import TicketCheck from 'lucide-react-native/icons/ticket-check';
+import type { ReactElement } from 'react';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { Tag } from '../../ui/tag.tsx';
+import { Text } from '../../ui/text.tsx';
+
+const ICONS_BY_KIND: Record<NotificationKind, LucideIcon> = {
+  'waitlist-promoted': TicketCheck,
+  'event-changed': CalendarClock,
+  'event-cancelled': CalendarX,
+};
+
+export function NotificationRow({
+  notification,
+  isNew,
+}: {
+  notification: NotificationView;
+  isNew: boolean;
+}): ReactElement {
+  const linkTo = useLinkTo();
+  const { kind, title, body, path, createdAt } = notification;
+  return (
+    <ListRow
+      title={title}
+      subtitle={body}
+      accessibleName={`${isNew ? 'New: ' : ''}${title}. ${body}`}
+      onPress={() => linkTo(path)}
+      leading={<IconTile icon={ICONS_BY_KIND[kind]} tone={isNew ? 'accent' : 'neutral'} />}
+      trailing={
+        <Stack gap="xs" align="flex-end">
+          <Text variant="caption" color="muted">
+            {formatAge(createdAt, new Date())}
+          </Text>
+          {isNew && <Tag label="New" tone="accent" />}
+        </Stack>
+      }
+    />
+  );
+}

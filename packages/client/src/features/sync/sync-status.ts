@@ -1,0 +1,23 @@
+export interface SyncState {
+  isOnline: boolean;
+  /** Entries that have been waiting long enough to mention. */
+  waitingCount: number;
+  refusedCount: number;
+}
+
+/** The text of the banner above every screen, or null when there is nothing to report. */
+export function describeSyncState({
+  isOnline,
+  waitingCount,
+  refusedCount,
+}: SyncState): string | null {
+  const parts: string[] = [];
+  if (!isOnline) parts.push("You're offline");
+  if (refusedCount > 0) parts.push(`${formatChangeCount(refusedCount)} not sent`);
+  else if (waitingCount > 0) parts.push(`${formatChangeCount(waitingCount)} waiting`);
+  return parts.length > 0 ? parts.join(' · ') : null;
+}
+
+function formatChangeCount(count: number): string {
+  return count === 1 ? '1 change' : `${count} changes`;
+}

@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { createAuth } from '@turnout/client/core/session/auth.ts';
+
+/**
+ * Runs the real client code in Node, on in-memory storage and a network that a test controls
+ * through `device.faults`. `adapters` adds to or replaces parts of the platform.
+ */
+export function createDevice(server, commands, adapters = {}) {
+  const faults = {
+    isOffline: false,
+    /** The request reaches the server, and the client never sees the response. */
+    shouldDropResponse: (_url, _init) => false,
+    isStorageFull: false,
+  };
+  const networkListeners = new Set();
+  const storedValues = new Map();
+  const platform = {
+    serverUrl: server.url,
+    storage: createStorage(storedValues, faults),
+    tokenStorage: createTokenStorage(),
+    location: { getPosition: async () => null },
+    network: createNetwork(faults, networkListeners),
+    ...adapters,
+  };
+  const createDeviceAuth = () => createAuth({ platform, commands, createId: randomUUID });
+
+  return {
+    faults,
+    platform,
+    storedValues,
+    auth: createDeviceAuth(),
+    get session() {
+      return this.auth.store.getState().session;
+    },
+    get entries() {
+      return this.session.outbox.store.getState().entries;
+    },
+    async signIn({ token, api }) {
+      await this.auth.signIn({ token, user: await api.getMe() });
+    },
+    setOffline(isOffline) {
+      faults.isOffline = isOffline;
+      for (const listener of networkListeners) listener();
+    },
+    /** Discards everything held in memory, as killing the app does, and launches it again. */
+    async restart() {
+      this.auth.close();
+      this.auth = createDeviceAuth();
+      await this.auth.restoreSession();
+    },
+  };
+}
+
+function createStorage(storedValues, faults) {
+  return {
+    getItem: async (key) => storedValues.get(key) ?? null,
+    setItem: async (key, value) => {
+      if (faults.isStorageFull) throw new Error('database or disk is full');
+      storedValues.set(key, value);
+    },
+    removeItem: async (key) => void storedValues.delete(key),
+    // Real stores sort by key, not by insertion.
+    getAllKeys: async () => [...storedValues.keys()].sort(),
+  };
+}
+
+function createTokenStorage() {
+  let storedToken = null;
+  return {
+    readToken: async () => storedToken,
+    writeToken: async (token) => {
+      storedToken = token;
+    },
+    deleteToken: async () => {
+      storedToken = null;
+    },
+  };
+}
+
+function createNetwork(faults, listeners) {
+  return {
+    fetch: async (url, init) => {
+      if (faults.isOffline) throw new TypeError('Network request failed');
+      const response = await fetch(url, init);
+      if (faults.shouldDropResponse(url, init)) throw new TypeError('Network request failed');
+      return response;
+    },
+    subscribeToChanges: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
