@@ -34,7 +34,6 @@ export function NotificationRow({
     <ListRow
       title={title}
       subtitle={body}
-      accessibleName={`${isNew ? 'New: ' : ''}${title}. ${body}`}
       onPress={() => linkTo(path)}
       leading={<IconTile icon={ICONS_BY_KIND[kind]} tone={isNew ? 'accent' : 'neutral'} />}
       trailing={
