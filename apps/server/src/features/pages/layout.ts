@@ -1,0 +1,34 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { FastifyReply } from 'fastify';
+import { html, type Html } from './html.ts';
+
+const stylesheet = await readFile(path.join(import.meta.dirname, 'page.css'), 'utf8');
+const styleElement: Html = { markup: `<style>${stylesheet}</style>` };
+
+export interface Page {
+  /** Both the document's title and its heading. */
+  title: string;
+  body: Html;
+}
+
+/** Sends `page` in the layout that all server-rendered pages share. */
+export function sendPage(reply: FastifyReply, { title, body }: Page): FastifyReply {
+  const document = html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title} · Turnout</title>
+        ${styleElement}
+      </head>
+      <body>
+        <header><a href="/">Turnout</a></header>
+        <main>
+          <h1>${title}</h1>
+          ${body}
+        </main>
+      </body>
+    </html>`;
+  return reply.type('text/html; charset=utf-8').send(document.markup);
+}

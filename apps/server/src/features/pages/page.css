@@ -1,0 +1,76 @@
+:root {
+  color-scheme: light dark;
+  --background: #f5f7f6;
+  --border: #dce3df;
+  --text: #14201b;
+  --muted: #55635d;
+  --accent: #0a7350;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #0e1412;
+    --border: #2b3732;
+    --text: #ecf2ef;
+    --muted: #9faea7;
+    --accent: #4cd3a0;
+  }
+}
+
+body {
+  max-width: 38rem;
+  margin: 0 auto;
+  padding: 0 1rem 3rem;
+  background: var(--background);
+  color: var(--text);
+  font:
+    1rem/1.55 Figtree,
+    system-ui,
+    sans-serif;
+  overflow-wrap: break-word;
+}
+
+header {
+  border-bottom: 1px solid var(--border);
+}
+
+header a {
+  display: inline-block;
+  padding: 0.75rem 0;
+  font-size: 1.25rem;
+  font-weight: 700;
+  text-decoration: none;
+}
+
+h1 {
+  margin: 2rem 0 0.75rem;
+  font-size: 1.75rem;
+  line-height: 1.2;
+}
+
+h1 + p {
+  color: var(--muted);
+}
+
+h2 {
+  margin: 2rem 0 0.5rem;
+  font-size: 1.25rem;
+  line-height: 1.3;
+}
+
+p,
+ul {
+  margin: 0.5rem 0;
+}
+
+ul {
+  padding-left: 1.25rem;
+}
+
+li + li {
+  margin-top: 0.5rem;
+}
+
+a {
+  color: var(--accent);
+}
