@@ -6,7 +6,7 @@ import type { Action } from '../action.ts';
 import { Banner } from '../banner.tsx';
 import { EmptyState } from '../empty-state.tsx';
 import { useAnnouncement } from '../use-announcement.ts';
-import { isAccessError, type QueryState } from './query-state.ts';
+import { isAccessError, isOfflineError, type QueryState } from './query-state.ts';
 
 interface FailureProps {
   query: QueryState<unknown>;
