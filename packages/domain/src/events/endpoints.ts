@@ -7,8 +7,13 @@ import { eventFieldsSchema, seriesScopeSchema } from './event-input.ts';
 import { eventViewSchema } from './event.ts';
 import { registrationStateSchema } from './registration.ts';
 
-const myEventsListSchema = z.enum(['upcoming', 'past', 'drafts']);
+/** `going` is the part of `upcoming` where the user holds a spot and the event is not cancelled. */
+const myEventsListSchema = z.enum(['upcoming', 'going', 'past', 'drafts']);
 export type MyEventsList = z.infer<typeof myEventsListSchema>;
+
+/** `id` is the IANA name, and `name` the one in common use, such as "Eastern Time". */
+const timeZoneOptionSchema = z.object({ id: z.string(), name: z.string() });
+export type TimeZoneOption = z.infer<typeof timeZoneOptionSchema>;
 
 export const eventEndpoints = {
   getEvent: {
@@ -77,6 +82,12 @@ export const eventEndpoints = {
     summary: 'List the events that I host or have joined',
     query: pageQuerySchema.extend({ list: myEventsListSchema.default('upcoming') }),
     response: createPageSchema(eventViewSchema),
+  },
+  listTimeZones: {
+    method: 'GET',
+    path: '/time-zones',
+    summary: 'List the time zones that a host can choose',
+    response: createPageSchema(timeZoneOptionSchema),
   },
   getRegistration: {
     method: 'GET',

@@ -6,8 +6,8 @@ import { supportedYearCheck } from '../time/instant.ts';
 import { idSchema } from '../validation/id.ts';
 import { createTextSchema } from '../validation/text.ts';
 
-const MAX_CAPACITY = 500;
-const MAX_SERIES_DATE_COUNT = 26;
+export const MAX_CAPACITY = 500;
+export const MAX_SERIES_DATE_COUNT = 26;
 
 export const visibilitySchema = z.enum(['public', 'invite']);
 
@@ -30,8 +30,8 @@ export const eventFieldsSchema = z.object({
   description: createTextSchema({ label: 'Description', maxLength: 5000 }),
   startAt: eventTimeSchema,
   endAt: eventTimeSchema,
-  /** An IANA name. Defaults to the time zone at `lat` and `lon`. */
-  timeZone: createTextSchema({ label: 'Time zone', minLength: 1, maxLength: 64 }).optional(),
+  /** An IANA name. Null, the default, selects the time zone at `lat` and `lon`. */
+  timeZone: createTextSchema({ label: 'Time zone', minLength: 1, maxLength: 64 }).nullish(),
   lat: latitudeSchema,
   lon: longitudeSchema,
   placeLabel: createTextSchema({ label: 'Place', minLength: 1, maxLength: 200 }),

@@ -52,6 +52,8 @@ export function appendTimeZone(text: string, event: EventStart & { timeZone: str
 
 /** Converts `America/New_York` to "New York time". */
 export function formatTimeZone(timeZone: string): string {
+  // The `Etc` zones cover the sea, and the sign in their names is inverted.
+  if (timeZone.startsWith('Etc/')) return 'local time';
   return `${timeZone.replace(/^.*\//, '').replaceAll('_', ' ')} time`;
 }
 

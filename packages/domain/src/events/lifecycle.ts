@@ -2,6 +2,7 @@ import type { EventStatus, EventView } from './event.ts';
 
 export const END_BEFORE_START_MESSAGE = 'End time must be after the start time';
 export const START_IN_PAST_MESSAGE = 'Start time must be in the future';
+export const REMOVED_MESSAGE = 'The host removed you from this event';
 
 /** A published event becomes completed this long after it ends. */
 export const COMPLETION_DELAY_HOURS = 1;

@@ -47,6 +47,7 @@ export function mergeDetails(current: EventDetails, changes: Partial<DetailField
 function chooseTimeZone(current: EventDetails, changes: Partial<DetailFields>): string {
   if (changes.timeZone) return parseTimeZone(changes.timeZone);
   const newPlaceZone = lookUpTimeZone(changes.lat ?? current.lat, changes.lon ?? current.lon);
+  if (changes.timeZone === null) return newPlaceZone;
   return newPlaceZone === lookUpTimeZone(current.lat, current.lon)
     ? current.timeZone
     : newPlaceZone;

@@ -1,5 +1,5 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
+import { getClosedReason, REMOVED_MESSAGE } from '@turnout/domain/events/lifecycle.ts';
 import {
   isActiveStatus,
   type RegistrationState,
@@ -53,8 +53,7 @@ function findRefusal(
   now: Date,
 ): ApiError | null {
   if (!applicant?.canSeeEvent) return createEventNotFoundError();
-  if (applicant.status === 'removed')
-    return new ApiError('forbidden', 'The host removed you from this event');
+  if (applicant.status === 'removed') return new ApiError('forbidden', REMOVED_MESSAGE);
   // A join whose response was lost can be replayed after the event has ended. It was not refused.
   if (isActiveStatus(applicant.status) && event.status !== 'cancelled') return null;
   const closedReason = getClosedReason(event, now);

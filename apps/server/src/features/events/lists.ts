@@ -2,13 +2,18 @@ import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
 import type { MyEventsList } from '@turnout/domain/events/endpoints.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { ACTIVE_STATUSES } from '@turnout/domain/events/registration.ts';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { selectVisibleEvents } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
 import { compareRow } from '../../db/expressions.ts';
 import type { DB } from '../../db/tables.ts';
 import { loadEventView, loadEventViews } from './view.ts';
+
+const IS_FIRST_DATE = sql<boolean>`not exists (
+  select from events as earlier
+  where earlier.series_id = events.series_id and earlier.start_at < events.start_at
+)`;
 
 /** Pages any selection of events by start time and then id. */
 export async function loadEventPage(
@@ -37,19 +42,39 @@ export function listMyEvents(
   list: MyEventsList,
   cursor: string | undefined,
 ): Promise<Page<EventView>> {
+  const order = list === 'past' ? 'desc' : 'asc';
+  return loadEventPage(ctx, selectMyEvents(ctx, list), { cursor, order });
+}
+
+function selectMyEvents(
+  ctx: ReadContext,
+  list: MyEventsList,
+): SelectQueryBuilder<DB, 'events', object> {
   const hostedIds = ctx.db.selectFrom('events').select('id').where('hostId', '=', ctx.userId);
   const joinedIds = ctx.db
     .selectFrom('registrations')
     .select('eventId as id')
     .where('userId', '=', ctx.userId)
     .where('status', 'in', ACTIVE_STATUSES);
-
-  let events = selectVisibleEvents(ctx)
+  const events = selectVisibleEvents(ctx);
+  const hostedOrJoinedEvents = events
     .where('id', 'in', hostedIds.unionAll(joinedIds))
-    .where('status', list === 'drafts' ? '=' : '<>', 'draft');
-  if (list === 'upcoming') events = events.where('endAt', '>', ctx.now);
-  if (list === 'past') events = events.where('endAt', '<=', ctx.now);
-  return loadEventPage(ctx, events, { cursor, order: list === 'past' ? 'desc' : 'asc' });
+    .where('status', '<>', 'draft');
+
+  switch (list) {
+    case 'upcoming':
+      return hostedOrJoinedEvents.where('endAt', '>', ctx.now);
+    case 'past':
+      return hostedOrJoinedEvents.where('endAt', '<=', ctx.now);
+    case 'going':
+      return events
+        .where('id', 'in', joinedIds.where('status', '=', 'going'))
+        .where('status', '=', 'published')
+        .where('endAt', '>', ctx.now);
+    case 'drafts':
+      // A draft series is edited, published and deleted as a whole, so it is listed once.
+      return events.where('id', 'in', hostedIds).where('status', '=', 'draft').where(IS_FIRST_DATE);
+  }
 }
 
 export async function listEventDates(ctx: ReadContext, eventId: string): Promise<Page<EventView>> {

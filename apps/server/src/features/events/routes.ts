@@ -7,6 +7,7 @@ import { createDraft, deleteDraft } from './drafts.ts';
 import { editEvent } from './edit.ts';
 import { cancelEvent, publishEvent } from './lifecycle.ts';
 import { listEventDates, listMyEvents } from './lists.ts';
+import { listTimeZones } from './time-zones.ts';
 import { loadEventView } from './view.ts';
 
 function respondWithEvent(
@@ -25,6 +26,7 @@ export const eventRoutes: Route[] = [
   defineRoute(contract.listAttendees, (ctx, { params, query }) =>
     listAttendees(ctx, params.id, query.cursor),
   ),
+  defineRoute(contract.listTimeZones, () => ({ items: listTimeZones(), nextCursor: null })),
   defineWriteRoute(contract.createEvent, {
     apply: (ctx, { params, body }) => createDraft(ctx, params.id, body),
     respond: respondWithEvent,

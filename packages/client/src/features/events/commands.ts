@@ -10,8 +10,8 @@ interface EventPayload {
   title: string;
 }
 
-/** The outbox subject of a host's changes to one event. */
-export function getEventSubject({ eventId }: { eventId: string }): string {
+/** The outbox subject of the changes that build one event, which must stay in order. */
+function getEventSubject({ eventId }: { eventId: string }): string {
   return `event:${eventId}`;
 }
 
@@ -66,7 +66,8 @@ export const publishEventCommand: Command<EventPayload> = {
 export const cancelEventCommand: Command<EventPayload & { scope: SeriesScope }> = {
   type: 'events.cancel',
   describe: ({ title }) => `Cancel ${title}`,
-  getSubject: getEventSubject,
+  // A subject of its own, so that a refused edit cannot hold up a cancellation.
+  getSubject: ({ eventId }) => `cancellation:${eventId}`,
   async send({ api, queryClient }, { eventId, scope }) {
     const event = await api.cancelEvent({ params: { id: eventId }, body: { scope } });
     await storeEvent(queryClient, event);

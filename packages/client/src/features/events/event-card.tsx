@@ -13,11 +13,10 @@ import { Row, Stack } from '../../ui/stack.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useNow } from '../../ui/use-now.ts';
-import { PendingLine } from '../../ui/change-status.tsx';
-import { ErrorText } from '../../ui/error-text.tsx';
+import { EntryStatus } from '../sync/entry-status.tsx';
 import { UserAvatarStack } from '../users/user-avatar.tsx';
 import { JoinButton } from './join-button.tsx';
-import { formatSpotsLeft, getStatusTag } from './labels.ts';
+import { formatSpotsLeft, getStatusTag, VISIBILITY_LABELS } from './labels.ts';
 import { useDistanceText } from './use-distance-text.ts';
 import { useRegistrationEntry } from './use-registration-entry.ts';
 
@@ -55,7 +54,7 @@ export function EventCard({ event }: { event: EventView }): ReactElement {
       </Row>
       <Row wrap>
         <Tag label={`${ACTIVITY_LABELS[event.activity]} · ${LEVEL_LABELS[event.level]}`} />
-        {event.visibility === 'invite' && <Tag label="Invite-only" />}
+        {event.visibility === 'invite' && <Tag label={VISIBILITY_LABELS.invite} />}
         {statusTag && <Tag {...statusTag} />}
       </Row>
     </Card>
@@ -74,7 +73,7 @@ function EventCardFooter({ event, isOpen }: { event: EventView; isOpen: boolean 
             totalCount={event.goingCount}
           />
           {entry?.refusal === null ? (
-            <PendingLine />
+            <EntryStatus entry={entry} />
           ) : (
             <Text variant="detail" color="muted">
               {isOpen ? formatSpotsLeft(event) : `${event.goingCount} signed up`}
@@ -83,7 +82,7 @@ function EventCardFooter({ event, isOpen }: { event: EventView; isOpen: boolean 
         </Row>
         {isOpen && <JoinButton event={event} size="compact" />}
       </Row>
-      {entry?.refusal ? <ErrorText message={entry.refusal} /> : null}
+      {entry?.refusal ? <EntryStatus entry={entry} /> : null}
     </>
   );
 }

@@ -3,6 +3,9 @@ import { hasEnded } from '@turnout/domain/events/lifecycle.ts';
 import { countSpotsLeft } from '@turnout/domain/events/registration.ts';
 import type { Tone } from '../../ui/tones.ts';
 
+export const RECURRENCE_LABELS = { 1: 'Weekly', 2: 'Every 2 weeks' };
+export const VISIBILITY_LABELS = { public: 'Public', invite: 'Invite-only' };
+
 export function formatSpotsLeft(event: Pick<EventView, 'capacity' | 'goingCount'>): string {
   const spotCount = countSpotsLeft(event);
   if (spotCount <= 0) return 'Full';

@@ -1,7 +1,76 @@
+import type { EventView } from '@turnout/domain/events/event.ts';
+import { canChangeRegistration } from '@turnout/domain/events/lifecycle.ts';
+import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../core/routes.ts';
+import { AboutSection } from '../../features/events/detail/about-section.tsx';
+import { AttendanceCard } from '../../features/events/detail/attendance-card.tsx';
+import { EventFacts } from '../../features/events/detail/event-facts.tsx';
+import { EventFooter } from '../../features/events/detail/event-footer.tsx';
+import { EventHero } from '../../features/events/detail/event-hero.tsx';
+import { EventMenu } from '../../features/events/detail/event-menu.tsx';
+import { EventNotice } from '../../features/events/detail/event-notice.tsx';
+import { OtherDatesSection } from '../../features/events/detail/other-dates-section.tsx';
+import { UnsentChanges } from '../../features/events/detail/unsent-changes.tsx';
+import { UnsentEvent } from '../../features/events/detail/unsent-event.tsx';
+import { applyUnsentEdits, useUnsentEdits } from '../../features/events/unsent-edits.ts';
+import { useEvent } from '../../features/events/use-event.ts';
+import { useRegistrationEntry } from '../../features/events/use-registration-entry.ts';
+import { EntryStatus } from '../../features/sync/entry-status.tsx';
+import { getVisibleData } from '../../ui/query/query-state.ts';
+import { QueryView } from '../../ui/query/query-view.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { DetailSkeleton } from '../../ui/skeleton.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { useNow } from '../../ui/use-now.ts';
 
-export function EventDetailScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="EventDetail" />}>{null}</Screen>;
+export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
+  const { eventId } = route.params;
+  const now = useNow();
+  const query = useEvent(eventId);
+  const event = getVisibleData(query);
+  const registrationEntry = useRegistrationEntry(eventId);
+  const unsentFields = applyUnsentEdits(null, useUnsentEdits(eventId));
+  if (!event && unsentFields) return <UnsentEvent eventId={eventId} fields={unsentFields} />;
+
+  const hasActions = event && (event.status === 'draft' || canChangeRegistration(event, now));
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={event ? ACTIVITY_LABELS[event.activity] : 'Event'}
+          activity={event?.activity}
+          actions={event && <EventMenu event={event} />}
+        />
+      }
+      hero={event && <EventHero event={event} />}
+      footer={
+        hasActions ? (
+          <EventFooter event={event} />
+        ) : (
+          registrationEntry && <EntryStatus entry={registrationEntry} />
+        )
+      }
+    >
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {(loadedEvent) => <EventBody event={loadedEvent} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function EventBody({ event }: { event: EventView }): ReactElement {
+  return (
+    <>
+      <Stack gap="md">
+        <EventNotice event={event} />
+        <UnsentChanges eventId={event.id} />
+        <AttendanceCard event={event} />
+        <EventFacts event={event} />
+      </Stack>
+      <AboutSection description={event.description} />
+      {event.seriesId !== null && <OtherDatesSection eventId={event.id} />}
+    </>
+  );
 }

@@ -1,7 +1,72 @@
-import type { ReactElement } from 'react';
+import type { MyEventsList } from '@turnout/domain/events/endpoints.ts';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useApiList } from '../../core/query/hooks.ts';
+import type { ScreenProps } from '../../core/routes.ts';
+import { EventCard } from '../../features/events/event-card.tsx';
+import { UnsentEventList } from '../../features/events/unsent-event-list.tsx';
+import type { Action } from '../../ui/action.ts';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import type { Option } from '../../ui/option.ts';
+import { QueryList } from '../../ui/query/query-list.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { CardsSkeleton } from '../../ui/skeleton.tsx';
 
-export function MyEventsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="MyEvents" />}>{null}</Screen>;
+type ListName = Exclude<MyEventsList, 'going'>;
+
+const LIST_OPTIONS: Option<ListName>[] = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+  { value: 'drafts', label: 'Drafts' },
+];
+
+const EMPTY_STATES = {
+  upcoming: { icon: CalendarDays, message: 'You have nothing coming up' },
+  past: { icon: CalendarCheck, message: 'You have no past events yet' },
+  drafts: { icon: FilePen, message: 'You have no drafts' },
+};
+
+export function MyEventsScreen({ navigation }: ScreenProps<'MyEvents'>): ReactElement {
+  const [list, setList] = useState<ListName>('upcoming');
+  const query = useApiList('listMyEvents', { query: { list } });
+  const createAction: Action = {
+    label: 'Create event',
+    onPress: () => navigation.navigate('NewEvent'),
+  };
+  const findAction: Action = {
+    label: 'Find an event',
+    onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
+  };
+
+  return (
+    <Screen
+      layout="fixed"
+      header={
+        <ScreenHeader title="My events" actions={<IconButton {...createAction} icon={Plus} />}>
+          <SegmentedControl label="Show" options={LIST_OPTIONS} value={list} onChange={setList} />
+        </ScreenHeader>
+      }
+    >
+      <QueryList
+        key={list}
+        query={query}
+        header={<UnsentEventList />}
+        getKey={(event) => event.id}
+        renderItem={(event) => <EventCard event={event} />}
+        skeleton={<CardsSkeleton />}
+        empty={
+          <EmptyState
+            {...EMPTY_STATES[list]}
+            action={list === 'drafts' ? createAction : findAction}
+          />
+        }
+      />
+    </Screen>
+  );
 }

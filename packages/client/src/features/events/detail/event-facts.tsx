@@ -1,0 +1,87 @@
+import {
+  appendTimeZone,
+  formatStartDate,
+  formatTimeRange,
+} from '@turnout/domain/events/event-time.ts';
+import type { EventView } from '@turnout/domain/events/event.ts';
+import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
+import { splitPlaceLabel, type Place } from '@turnout/domain/places/place.ts';
+import type { UserSummary } from '@turnout/domain/users/user.ts';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement } from 'react';
+import { Linking, Platform } from 'react-native';
+import { IconButton } from '../../../ui/icon-button.tsx';
+import { IconTile } from '../../../ui/icon-tile.tsx';
+import { ListRow } from '../../../ui/list-row.tsx';
+import { RowGroup } from '../../../ui/row-group.tsx';
+import { Stack } from '../../../ui/stack.tsx';
+import { useAction } from '../../../ui/use-action.ts';
+import { useNow } from '../../../ui/use-now.ts';
+import { MapPreview } from '../../places/map-preview.tsx';
+import { UserAvatar } from '../../users/user-avatar.tsx';
+import { useDistanceText } from '../use-distance-text.ts';
+
+/** When and where the event is, and who hosts it. */
+export function EventFacts({ event }: { event: EventView }): ReactElement {
+  const now = useNow();
+  const place = { label: event.placeLabel, lat: event.lat, lon: event.lon };
+  return (
+    <Stack gap="md">
+      <RowGroup>
+        <TimeRow
+          dateText={formatStartDate(event, now)}
+          timeText={appendTimeZone(formatTimeRange(event, now), event)}
+        />
+        {event.host && <HostRow host={event.host} />}
+        <PlaceRow place={place} />
+      </RowGroup>
+      <MapPreview place={place} />
+    </Stack>
+  );
+}
+
+export function TimeRow({
+  dateText,
+  timeText,
+}: {
+  dateText: string;
+  timeText: string;
+}): ReactElement {
+  return (
+    <ListRow leading={<IconTile icon={CalendarDays} />} title={dateText} subtitle={timeText} />
+  );
+}
+
+export function PlaceRow({ place }: { place: Place }): ReactElement {
+  const { name, region } = splitPlaceLabel(place.label);
+  const distanceText = useDistanceText(place);
+  const directions = useAction(() => Linking.openURL(getDirectionsUrl(place)));
+  return (
+    <ListRow
+      leading={<IconTile icon={MapPin} />}
+      title={name}
+      subtitle={[region, distanceText].filter(Boolean).join(' · ')}
+      actions={
+        <IconButton
+          icon={Navigation}
+          label="Get directions"
+          variant="tinted"
+          onPress={directions.onPress}
+        />
+      }
+    />
+  );
+}
+
+function HostRow({ host }: { host: UserSummary }): ReactElement {
+  return <ListRow leading={<UserAvatar user={host} />} title={host.displayName} subtitle="Host" />;
+}
+
+/** Each URL opens that vendor's maps app when it is installed, and its website otherwise. */
+function getDirectionsUrl({ lat, lon }: Coordinates): string {
+  return Platform.OS === 'ios'
+    ? `https://maps.apple.com/?daddr=${lat},${lon}`
+    : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lon}`;
+}

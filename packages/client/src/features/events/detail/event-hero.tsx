@@ -1,0 +1,30 @@
+import type { EventFields } from '@turnout/domain/events/event-input.ts';
+import { LEVEL_LABELS } from '@turnout/domain/interests/skill.ts';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Lock from 'lucide-react-native/icons/lock';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+import { Hero } from '../../../ui/hero.tsx';
+import { Row } from '../../../ui/stack.tsx';
+import { Tag } from '../../../ui/tag.tsx';
+import { RECURRENCE_LABELS, VISIBILITY_LABELS } from '../labels.ts';
+
+export function EventHero({ event }: { event: EventFields }): ReactElement {
+  return (
+    <Hero activity={event.activity} title={event.title}>
+      <Row wrap>
+        <Tag tone="surface" icon={Gauge} label={LEVEL_LABELS[event.level]} />
+        {event.recurrence && (
+          <Tag
+            tone="surface"
+            icon={Repeat}
+            label={RECURRENCE_LABELS[event.recurrence.everyWeeks]}
+          />
+        )}
+        {event.visibility === 'invite' && (
+          <Tag tone="surface" icon={Lock} label={VISIBILITY_LABELS.invite} />
+        )}
+      </Row>
+    </Hero>
+  );
+}

@@ -1,0 +1,90 @@
+import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
+import type { EventView } from '@turnout/domain/events/event.ts';
+import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
+import { isActiveStatus } from '@turnout/domain/events/registration.ts';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useOutbox } from '../../../core/outbox/hooks.ts';
+import { MenuButton, type MenuAction } from '../../../ui/overlay/action-menu.tsx';
+import { useConfirm } from '../../../ui/overlay/confirm.tsx';
+import { useAction } from '../../../ui/use-action.ts';
+import { useGoBack } from '../../../ui/use-go-back.ts';
+import { useNow } from '../../../ui/use-now.ts';
+import { cancelEventCommand, deleteDraftCommand, setRegistrationCommand } from '../commands.ts';
+import { discardEdits, useUnsentEdits } from '../unsent-edits.ts';
+
+const SERIES_CANCEL_LABELS: Record<SeriesScope, string> = {
+  this: 'Cancel this date',
+  later: 'Cancel this and later dates',
+};
+
+export function EventMenu({ event }: { event: EventView }): ReactElement | null {
+  const actions = [
+    useCancelAction(event, 'this'),
+    useCancelAction(event, 'later'),
+    useDeleteDraftAction(event),
+    useRemoveCancelledAction(event),
+  ].filter((action) => action !== null);
+  return actions.length > 0 ? <MenuButton label="Event options" actions={actions} /> : null;
+}
+
+// Each hook returns null when its action does not apply to the event.
+
+function useCancelAction(event: EventView, scope: SeriesScope): MenuAction | null {
+  const outbox = useOutbox();
+  const confirm = useConfirm();
+  const now = useNow();
+  const label = event.seriesId ? SERIES_CANCEL_LABELS[scope] : 'Cancel this event';
+  const { onPress } = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: `${label}?`,
+      message: "Everyone who signed up will be told. You can't undo this.",
+      confirmLabel: label,
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await outbox.enqueue(cancelEventCommand, { eventId: event.id, title: event.title, scope });
+  });
+
+  if (!event.isHost || getClosedReason(event, now)) return null;
+  if (scope === 'later' && !event.seriesId) return null;
+  return { label, icon: CalendarX, isDestructive: true, onPress };
+}
+
+function useDeleteDraftAction(event: EventView): MenuAction | null {
+  const outbox = useOutbox();
+  const confirm = useConfirm();
+  const goBack = useGoBack();
+  const unsentEdits = useUnsentEdits(event.id);
+  const { onPress } = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: event.seriesId ? 'Delete this draft and all its dates?' : 'Delete this draft?',
+      message: "You can't undo this.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await discardEdits(outbox, unsentEdits);
+    await outbox.submit(deleteDraftCommand, { eventId: event.id, title: event.title });
+    goBack();
+  });
+
+  if (event.status !== 'draft') return null;
+  return { label: 'Delete draft', icon: Trash, isDestructive: true, onPress };
+}
+
+function useRemoveCancelledAction(event: EventView): MenuAction | null {
+  const outbox = useOutbox();
+  const goBack = useGoBack();
+  const { onPress } = useAction(async () => {
+    const payload = { eventId: event.id, title: event.title, isJoined: false };
+    await outbox.enqueue(setRegistrationCommand, payload);
+    goBack();
+  });
+
+  if (event.status !== 'cancelled' || event.isHost) return null;
+  if (!isActiveStatus(event.registration.status)) return null;
+  return { label: 'Remove from my events', icon: CalendarX, onPress };
+}

@@ -1,0 +1,65 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  appendTimeZone,
+  formatStartDate,
+  formatTimeRange,
+} from '@turnout/domain/events/event-time.ts';
+import type { EventView } from '@turnout/domain/events/event.ts';
+import { hasEnded } from '@turnout/domain/events/lifecycle.ts';
+import { useState, type ReactElement } from 'react';
+import { useApiQuery } from '../../../core/query/hooks.ts';
+import { ListRow } from '../../../ui/list-row.tsx';
+import { QueryView } from '../../../ui/query/query-view.tsx';
+import { RowGroup } from '../../../ui/row-group.tsx';
+import { Section } from '../../../ui/section.tsx';
+import { RowsSkeleton } from '../../../ui/skeleton.tsx';
+import { Tag } from '../../../ui/tag.tsx';
+import { useNow } from '../../../ui/use-now.ts';
+import { formatSpotsLeft, getStatusTag } from '../labels.ts';
+
+const COLLAPSED_DATE_COUNT = 3;
+
+/** The other dates of the event's series that have not ended. */
+export function OtherDatesSection({ eventId }: { eventId: string }): ReactElement | null {
+  const now = useNow();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const query = useApiQuery('listEventDates', { params: { id: eventId } });
+  const dates =
+    query.data?.items.filter((date) => date.id !== eventId && !hasEnded(date, now)) ?? [];
+  if (query.data && dates.length === 0) return null;
+
+  const shownDates = isExpanded ? dates : dates.slice(0, COLLAPSED_DATE_COUNT);
+  const showAllAction = { label: `Show all ${dates.length}`, onPress: () => setIsExpanded(true) };
+  return (
+    <Section
+      title="Other dates"
+      action={shownDates.length < dates.length ? showAllAction : undefined}
+    >
+      <QueryView query={query} skeleton={<RowsSkeleton count={COLLAPSED_DATE_COUNT} />}>
+        {() => (
+          <RowGroup>
+            {shownDates.map((date) => (
+              <DateRow key={date.id} date={date} now={now} />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
+    </Section>
+  );
+}
+
+function DateRow({ date, now }: { date: EventView; now: Date }): ReactElement {
+  const navigation = useNavigation();
+  const title = formatStartDate(date, now);
+  const subtitle = appendTimeZone(formatTimeRange(date, now), date);
+  // A draft series is edited as a whole, from its first date.
+  if (date.status === 'draft') return <ListRow title={title} subtitle={subtitle} />;
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      trailing={<Tag {...(getStatusTag(date, now) ?? { label: formatSpotsLeft(date) })} />}
+      onPress={() => navigation.dispatch(StackActions.push('EventDetail', { eventId: date.id }))}
+    />
+  );
+}

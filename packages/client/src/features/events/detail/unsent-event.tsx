@@ -1,0 +1,83 @@
+import type { EventFields } from '@turnout/domain/events/event-input.ts';
+import { formatStartDate, formatTimeRange } from '@turnout/domain/events/event-time.ts';
+import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useOutbox } from '../../../core/outbox/hooks.ts';
+import { Banner } from '../../../ui/banner.tsx';
+import { Button } from '../../../ui/button.tsx';
+import { useConfirm } from '../../../ui/overlay/confirm.tsx';
+import { RowGroup } from '../../../ui/row-group.tsx';
+import { ScreenHeader } from '../../../ui/screen-header.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { Row } from '../../../ui/stack.tsx';
+import { useAction } from '../../../ui/use-action.ts';
+import { useGoBack } from '../../../ui/use-go-back.ts';
+import { useNow } from '../../../ui/use-now.ts';
+import { discardEdits, useUnsentEdits } from '../unsent-edits.ts';
+import { AboutSection } from './about-section.tsx';
+import { PlaceRow, TimeRow } from './event-facts.tsx';
+import { EditButton } from './event-footer.tsx';
+import { EventHero } from './event-hero.tsx';
+import { UnsentChanges } from './unsent-changes.tsx';
+
+interface UnsentEventProps {
+  eventId: string;
+  fields: EventFields;
+}
+
+/** The detail screen of an event that exists only in the outbox. */
+export function UnsentEvent({ eventId, fields }: UnsentEventProps): ReactElement {
+  const now = useNow();
+  // Only the server can resolve the time zone. At an offset of 0 the times read as they were typed.
+  const times = {
+    startAt: `${fields.startAt}Z`,
+    endAt: `${fields.endAt}Z`,
+    startOffsetMinutes: 0,
+    endOffsetMinutes: 0,
+  };
+
+  return (
+    <Screen
+      header={<ScreenHeader title={ACTIVITY_LABELS[fields.activity]} activity={fields.activity} />}
+      hero={<EventHero event={fields} />}
+      footer={
+        <Row>
+          <DeleteButton eventId={eventId} />
+          <EditButton eventId={eventId} />
+        </Row>
+      }
+    >
+      <Banner
+        tone="warning"
+        icon={Smartphone}
+        message="Saved on this device. No one else can see it yet."
+      />
+      <UnsentChanges eventId={eventId} />
+      <RowGroup>
+        <TimeRow dateText={formatStartDate(times, now)} timeText={formatTimeRange(times, now)} />
+        <PlaceRow place={{ label: fields.placeLabel, lat: fields.lat, lon: fields.lon }} />
+      </RowGroup>
+      <AboutSection description={fields.description} />
+    </Screen>
+  );
+}
+
+function DeleteButton({ eventId }: { eventId: string }): ReactElement {
+  const outbox = useOutbox();
+  const confirm = useConfirm();
+  const goBack = useGoBack();
+  const unsentEdits = useUnsentEdits(eventId);
+  const { onPress } = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Delete this event?',
+      message: "It hasn't been sent, so what you entered will be lost.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    goBack();
+    await discardEdits(outbox, unsentEdits);
+  });
+  return <Button label="Delete" variant="neutral" flex onPress={onPress} />;
+}

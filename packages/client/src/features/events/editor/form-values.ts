@@ -1,0 +1,99 @@
+import {
+  eventFieldsSchema,
+  recurrenceSchema,
+  type EventFields,
+  type Recurrence,
+  type SeriesScope,
+} from '@turnout/domain/events/event-input.ts';
+import { END_BEFORE_START_MESSAGE } from '@turnout/domain/events/lifecycle.ts';
+import { placeSchema, type Place } from '@turnout/domain/places/place.ts';
+import { toLocalDateTime } from '@turnout/domain/time/local-time.ts';
+import type { Me } from '@turnout/domain/users/user.ts';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { z } from 'zod';
+
+/** `startAt` and `endAt` are wall-clock times, as `yyyy-MM-ddTHH:mm`. */
+export interface EventFormValues extends Pick<
+  EventFields,
+  'title' | 'activity' | 'level' | 'description' | 'startAt' | 'endAt' | 'visibility'
+> {
+  place: Place | null;
+  /** Null selects the time zone of `place`. */
+  timeZone: string | null;
+  capacity: number | null;
+  /** `everyWeeks` is null for a single event, and `count` is then ignored. */
+  recurrence: { everyWeeks: Recurrence['everyWeeks'] | null; count: number | null };
+  scope: SeriesScope;
+}
+
+export const BLANK_VALUES: EventFormValues = {
+  title: '',
+  activity: 'run',
+  level: 'all',
+  description: '',
+  startAt: '',
+  endAt: '',
+  place: null,
+  timeZone: null,
+  capacity: 20,
+  visibility: 'public',
+  recurrence: { everyWeeks: null, count: 8 },
+  scope: 'this',
+};
+
+/** Validates `EventFormValues` by the API's own rules, and converts them to `EventFields`. */
+export const eventFormSchema = eventFieldsSchema
+  .omit({ lat: true, lon: true, placeLabel: true })
+  .extend({
+    place: z.object(placeSchema.shape, 'Choose a place'),
+    recurrence: z.discriminatedUnion('everyWeeks', [
+      z.object({ everyWeeks: z.null() }),
+      recurrenceSchema,
+    ]),
+  })
+  .refine(({ startAt, endAt }) => endAt > startAt, {
+    path: ['endAt'],
+    error: END_BEFORE_START_MESSAGE,
+    // By default this check would be skipped while another field is invalid.
+    when: () => true,
+  })
+  .transform(({ place, recurrence, ...fields }): EventFields => ({
+    ...fields,
+    lat: place.lat,
+    lon: place.lon,
+    placeLabel: place.label,
+    recurrence: recurrence.everyWeeks === null ? null : recurrence,
+  }));
+
+/** An hour of the host's first interest tomorrow evening, so only a title and a place are missing. */
+export function createDefaultValues(host: Pick<Me, 'interests'>, now: Date): EventFormValues {
+  const date = format(addDays(now, 1), 'yyyy-MM-dd');
+  return {
+    ...BLANK_VALUES,
+    activity: host.interests[0]?.activity ?? BLANK_VALUES.activity,
+    startAt: `${date}T18:00`,
+    endAt: `${date}T19:00`,
+  };
+}
+
+export function toFormValues({ lat, lon, placeLabel, ...fields }: EventFields): EventFormValues {
+  return {
+    ...BLANK_VALUES,
+    ...fields,
+    place: { label: placeLabel, lat, lon },
+    timeZone: fields.timeZone ?? null,
+    recurrence: fields.recurrence ?? BLANK_VALUES.recurrence,
+  };
+}
+
+/** The end that keeps the duration when the start moves. An end that was invalid does not move. */
+export function computeMovedEnd(
+  { startAt, endAt }: Pick<EventFormValues, 'startAt' | 'endAt'>,
+  newStartAt: string,
+): string {
+  const parseAsUtc = (wallClockTime: string): number => Date.parse(`${wallClockTime}Z`);
+  if (endAt <= startAt) return endAt;
+  const instant = new Date(parseAsUtc(newStartAt) + parseAsUtc(endAt) - parseAsUtc(startAt));
+  return toLocalDateTime({ instant, offsetMinutes: 0 });
+}

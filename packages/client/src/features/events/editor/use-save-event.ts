@@ -1,0 +1,41 @@
+import type { EventFields, SeriesScope } from '@turnout/domain/events/event-input.ts';
+import { useRef } from 'react';
+import { useOutbox } from '../../../core/outbox/hooks.ts';
+import type { SubmitOutcome } from '../../../core/outbox/outcome-waiters.ts';
+import { createEventCommand, publishEventCommand, updateEventCommand } from '../commands.ts';
+import { discardEdits, listBlockedEdits, useUnsentEdits } from '../unsent-edits.ts';
+import { getChangedFields } from './event-fields.ts';
+
+type SaveEvent = (
+  fields: EventFields,
+  options: { scope: SeriesScope; shouldPublish: boolean },
+) => Promise<SubmitOutcome>;
+
+/**
+ * Returns a function that creates the event while `savedFields` is null, and edits it after that.
+ * A second attempt after a refused Publish therefore edits the draft that the first one created.
+ */
+export function useSaveEvent(eventId: string, savedFields: EventFields | null): SaveEvent {
+  const outbox = useOutbox();
+  const unsentEdits = useUnsentEdits(eventId);
+  const savedFieldsRef = useRef(savedFields);
+
+  async function submitFields(fields: EventFields, scope: SeriesScope): Promise<SubmitOutcome> {
+    if (!savedFieldsRef.current) return outbox.submit(createEventCommand, { eventId, fields });
+    const changes = getChangedFields(savedFieldsRef.current, fields);
+    return outbox.submit(updateEventCommand, { eventId, title: fields.title, changes, scope });
+  }
+
+  return async (fields, { scope, shouldPublish }) => {
+    // The form holds the input of a refused entry, so this save replaces that entry.
+    await discardEdits(outbox, listBlockedEdits(unsentEdits));
+    const outcome = await submitFields(fields, scope);
+    savedFieldsRef.current = fields;
+    if (!shouldPublish) return outcome;
+
+    const payload = { eventId, title: fields.title };
+    if (outcome === 'sent') return outbox.submit(publishEventCommand, payload);
+    await outbox.enqueue(publishEventCommand, payload);
+    return 'queued';
+  };
+}
