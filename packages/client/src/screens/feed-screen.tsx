@@ -1,7 +1,90 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { FeedItem } from '@turnout/domain/feed/feed.ts';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { useApiList } from '../core/query/hooks.ts';
+import { EventCard } from '../features/events/event-card.tsx';
+import { FilterChips } from '../features/feed/filter-chips.tsx';
+import { hasFilters, NO_FILTERS, toFeedFilters } from '../features/feed/filter-choices.ts';
+import { NextEventCard, useNextEvent } from '../features/feed/next-event.tsx';
+import { NotificationBell } from '../features/notifications/notification-bell.tsx';
+import { EmptyState } from '../ui/empty-state.tsx';
+import { IconButton } from '../ui/icon-button.tsx';
+import { QueryList } from '../ui/query/query-list.tsx';
 import { ScreenHeader } from '../ui/screen-header.tsx';
 import { Screen } from '../ui/screen.tsx';
+import { CardsSkeleton } from '../ui/skeleton.tsx';
+import { useNow } from '../ui/use-now.ts';
 
 export function FeedScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Feed" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const now = useNow();
+  const [choices, setChoices] = useState(NO_FILTERS);
+  const feed = useApiList(
+    'listFeed',
+    { query: toFeedFilters(choices, now) },
+    { usesPosition: true },
+  );
+  const centerName = useCenterName();
+  const nextEvent = useNextEvent(now);
+  const openEditor = (): void => navigation.navigate('NewEvent');
+
+  const header = (
+    <ScreenHeader
+      variant="large"
+      title={`Near ${centerName ?? 'you'}`}
+      actions={
+        <>
+          <NotificationBell />
+          <IconButton icon={Plus} label="Create event" variant="filled" onPress={openEditor} />
+        </>
+      }
+    >
+      <FilterChips choices={choices} onChange={setChoices} />
+    </ScreenHeader>
+  );
+
+  const emptyState = hasFilters(choices) ? (
+    <EmptyState
+      icon={SearchX}
+      message="No events match these filters"
+      action={{ label: 'Clear filters', onPress: () => setChoices(NO_FILTERS) }}
+    />
+  ) : (
+    <EmptyState
+      icon={CalendarPlus}
+      message="No events nearby yet — host one"
+      action={{ label: 'Host an event', onPress: openEditor }}
+    />
+  );
+
+  return (
+    <Screen layout="fixed" header={header}>
+      <QueryList
+        // A new key returns the list to its top when the filters change.
+        key={JSON.stringify(choices)}
+        query={feed}
+        getKey={getItemKey}
+        renderItem={renderItem}
+        header={nextEvent && <NextEventCard event={nextEvent} now={now} />}
+        skeleton={<CardsSkeleton />}
+        empty={emptyState}
+      />
+    </Screen>
+  );
+}
+
+/** Reads the unfiltered feed, so that the title stays while a filtered one loads. */
+function useCenterName(): string | null | undefined {
+  return useApiList('listFeed', { query: {} }, { usesPosition: true }).data?.pages[0]?.centerName;
+}
+
+function getItemKey(item: FeedItem): string {
+  return item.event.id;
+}
+
+function renderItem(item: FeedItem): ReactElement {
+  return <EventCard event={item.event} />;
 }

@@ -1,0 +1,61 @@
+import { formatDistance } from '@turnout/domain/units/distance.ts';
+import type { Units } from '@turnout/domain/users/user.ts';
+import type { ReactElement } from 'react';
+import { useMe } from '../../core/session/me.ts';
+import { ACTIVITY_OPTIONS } from '../../ui/activity-style.ts';
+import { ChipRow } from '../../ui/chip-row.tsx';
+import { FilterChip } from '../../ui/filter-chip.tsx';
+import type { Option } from '../../ui/option.ts';
+import type { DateChoice } from './date-range.ts';
+import type { FilterChoices } from './filter-choices.ts';
+
+const DATE_OPTIONS: Option<DateChoice | null>[] = [
+  { value: null, label: 'Any date' },
+  { value: 'today', label: 'Today' },
+  { value: 'tomorrow', label: 'Tomorrow' },
+  { value: 'weekend', label: 'This weekend' },
+  { value: 'this-week', label: 'This week' },
+  { value: 'next-week', label: 'Next week' },
+];
+
+/** The imperial values are 1, 2, 5, 10, 15 and 30 miles. */
+const DISTANCES_KM: Record<Units, number[]> = {
+  metric: [1, 2, 5, 10, 25, 50],
+  imperial: [1.61, 3.22, 8.05, 16.09, 24.14, 48.28],
+};
+
+interface FilterChipsProps {
+  choices: FilterChoices;
+  onChange: (choices: FilterChoices) => void;
+}
+
+export function FilterChips({ choices, onChange }: FilterChipsProps): ReactElement {
+  const { units } = useMe();
+  const distanceOptions = DISTANCES_KM[units].map((distanceKm) => ({
+    value: distanceKm,
+    label: formatDistance(distanceKm * 1000, units),
+  }));
+
+  return (
+    <ChipRow label="Filters" layout="scroll">
+      <FilterChip
+        label="Activity"
+        options={[{ value: null, label: 'Any activity' }, ...ACTIVITY_OPTIONS]}
+        value={choices.activity}
+        onChange={(activity) => onChange({ ...choices, activity })}
+      />
+      <FilterChip
+        label="Date"
+        options={DATE_OPTIONS}
+        value={choices.date}
+        onChange={(date) => onChange({ ...choices, date })}
+      />
+      <FilterChip
+        label="Distance"
+        options={[{ value: null, label: 'Nearby' }, ...distanceOptions]}
+        value={choices.distanceKm}
+        onChange={(distanceKm) => onChange({ ...choices, distanceKm })}
+      />
+    </ChipRow>
+  );
+}
