@@ -3,6 +3,7 @@ import type { Dependencies, Services } from './core/services.ts';
 import { importTokenKey } from './core/sessions.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { runDueWork } from './due-work.ts';
+import { registerMarkdownPages } from './features/pages/markdown-pages.ts';
 import { createApp } from './http/create-app.ts';
 import { registerWebApp } from './http/web-app.ts';
 import { startWorker } from './jobs/worker.ts';
@@ -32,6 +33,7 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
   };
 
   const app = await createApp(services, createRoutes(services));
+  await registerMarkdownPages(app);
   await registerWebApp(app, webRoot);
 
   let worker: Runner | undefined;
