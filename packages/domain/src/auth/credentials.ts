@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Me } from '../users/user.ts';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
@@ -60,6 +61,11 @@ export const addressInputSchema = z.object({
     .describe('The ISO 3166-1 country of a `phone` that has no country calling code'),
 });
 export type AddressInput = z.infer<typeof addressInputSchema>;
+
+/** The address to which the codes of an existing account are sent. */
+export function getOwnAddress({ email, phone }: Pick<Me, 'email' | 'phone'>): AddressInput {
+  return email === null ? { phone: phone ?? undefined } : { email };
+}
 
 export const signInInputSchema = addressInputSchema.extend({
   code: codeSchema.optional(),

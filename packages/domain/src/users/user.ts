@@ -34,14 +34,17 @@ export const meSchema = userSummarySchema.extend({
 });
 export type Me = z.infer<typeof meSchema>;
 
+export const goalSchema = createTextSchema({ label: 'A goal', minLength: 1, maxLength: 60 });
+
 export const profileFieldsSchema = z.object({
   displayName: createTextSchema({ label: 'Name', minLength: 1, maxLength: 50 }),
   homeLat: latitudeSchema,
   homeLon: longitudeSchema,
   homeLabel: createTextSchema({ label: 'Home area', minLength: 1, maxLength: 200 }),
   goals: z
-    .array(createTextSchema({ label: 'A goal', minLength: 1, maxLength: 60 }))
-    .max(MAX_GOAL_COUNT, `Choose at most ${MAX_GOAL_COUNT} goals`),
+    .array(goalSchema)
+    .max(MAX_GOAL_COUNT, `Choose at most ${MAX_GOAL_COUNT} goals`)
+    .overwrite((goals) => [...new Set(goals)]),
   interests: interestListSchema,
   units: unitsSchema,
   sharesLocation: z.boolean(),

@@ -1,5 +1,5 @@
 import { createFieldError } from '@turnout/domain/api/errors.ts';
-import type { OwnershipProof } from '@turnout/domain/auth/credentials.ts';
+import { getOwnAddress, type OwnershipProof } from '@turnout/domain/auth/credentials.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { parseAddress } from './address.ts';
 import { redeemCode } from './codes.ts';
@@ -22,12 +22,12 @@ export async function verifyOwnership(
 }
 
 async function verifyOwnCode(ctx: ReadContext, code: string): Promise<void> {
-  const { email, phone } = await ctx.db
+  const user = await ctx.db
     .selectFrom('users')
     .select(['email', 'phone'])
     .where('id', '=', ctx.userId)
     .executeTakeFirstOrThrow();
-  const address = parseAddress({ email: email ?? undefined, phone: phone ?? undefined });
+  const address = parseAddress(getOwnAddress(user));
   if (!(await redeemCode(ctx, address, code))) {
     throw createFieldError('code', 'That code is wrong or has expired', 'forbidden');
   }

@@ -1,7 +1,57 @@
+import type { Units } from '@turnout/domain/users/user.ts';
 import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../core/routes.ts';
+import { useMe } from '../../core/session/me.ts';
+import { LegalRow } from '../../features/auth/legal.tsx';
+import { useSignOut } from '../../features/auth/use-sign-out.ts';
+import { PrivacySettings } from '../../features/profile/privacy-settings.tsx';
+import { useSaveSetting } from '../../features/profile/use-save-setting.ts';
+import { Button } from '../../ui/button.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import type { Option } from '../../ui/option.ts';
+import { RowGroup } from '../../ui/row-group.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Section } from '../../ui/section.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
 
-export function SettingsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Settings" />}>{null}</Screen>;
+const UNIT_OPTIONS: Option<Units>[] = [
+  { value: 'metric', label: 'Metric (km, kg)' },
+  { value: 'imperial', label: 'Imperial (mi, lb)' },
+];
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const me = useMe();
+  const saveSetting = useSaveSetting();
+  const signOut = useSignOut();
+
+  return (
+    <Screen header={<ScreenHeader title="Settings" />}>
+      <Section title="Units">
+        <SegmentedControl
+          label="Units"
+          options={UNIT_OPTIONS}
+          value={me.units}
+          onChange={(units) => saveSetting({ units })}
+        />
+      </Section>
+      <PrivacySettings />
+      <Section title="Account">
+        <RowGroup>
+          <ListRow title="Signed in as" subtitle={me.email ?? me.phone ?? undefined} />
+          <ListRow
+            title={me.hasPassword ? 'Change password' : 'Set a password'}
+            onPress={() => navigation.navigate('Password')}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="About">
+        <RowGroup>
+          <LegalRow page="terms" />
+          <LegalRow page="privacy" />
+        </RowGroup>
+      </Section>
+      <Button label="Sign out" variant="neutral" onPress={() => void signOut()} />
+    </Screen>
+  );
 }

@@ -1,7 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import { hasErrorCode } from '@turnout/domain/api/errors.ts';
+import { CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/credentials.ts';
 import type { ReactElement } from 'react';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
+import type { ScreenProps } from '../../core/routes.ts';
+import { useSignIn } from '../../features/auth/requests.ts';
+import { WelcomeLayout } from '../../features/auth/welcome-layout.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useAnnouncement } from '../../ui/use-announcement.ts';
 
-export function SignInLinkScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="SignInLink" />}>{null}</Screen>;
+/** It waits for a press, because a mail scanner that opens the link would otherwise use it up. */
+export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'>): ReactElement {
+  const linkToken = route.params.token;
+  const signIn = useMutation({ mutationFn: useSignIn(), networkMode: 'always' });
+  // Opening a newer link changes the parameters of this same screen.
+  const error = signIn.variables?.linkToken === linkToken ? signIn.error : null;
+  useAnnouncement(error?.message);
+
+  return (
+    <WelcomeLayout>
+      {error && <Banner tone="danger" message={error.message} />}
+      {hasErrorCode(error, 'sign-in-failed', 'invalid-input') ? (
+        <>
+          <Button
+            label="Get a new code"
+            onPress={() => navigation.reset({ routes: [{ name: 'SignIn' }] })}
+          />
+          <Text variant="detail" color="muted" align="center">
+            A link works once, for {CODE_LIFETIME_MINUTES} minutes.
+          </Text>
+        </>
+      ) : (
+        <Button
+          label="Sign in on this device"
+          isBusy={signIn.isPending}
+          onPress={() => signIn.mutate({ linkToken })}
+        />
+      )}
+    </WelcomeLayout>
+  );
 }

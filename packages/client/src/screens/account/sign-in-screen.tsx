@@ -1,7 +1,45 @@
-import type { ReactElement } from 'react';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
+import { useState, type ReactElement } from 'react';
+import {
+  EMPTY_ADDRESS_FORM,
+  toAddressInput,
+  type AddressFormValues,
+} from '../../features/auth/address-form.ts';
+import { AddressStep } from '../../features/auth/address-step.tsx';
+import { CodeStep } from '../../features/auth/code-step.tsx';
+import { useRequestCode, useSignIn } from '../../features/auth/requests.ts';
 
 export function SignInScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="SignIn" />}>{null}</Screen>;
+  const requestCode = useRequestCode();
+  const signIn = useSignIn();
+  const [values, setValues] = useState(EMPTY_ADDRESS_FORM);
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  async function handleSubmit(submittedValues: AddressFormValues): Promise<void> {
+    const address = toAddressInput(submittedValues);
+    if (submittedValues.method === 'password') {
+      await signIn({ ...address, password: submittedValues.password });
+      return;
+    }
+    await requestCode(address);
+    setValues(submittedValues);
+    setIsCodeSent(true);
+  }
+
+  if (isCodeSent) {
+    return (
+      <CodeStep
+        address={toAddressInput(values)}
+        isPasswordReset={values.method === 'reset'}
+        onBack={() => setIsCodeSent(false)}
+      />
+    );
+  }
+  return (
+    <AddressStep
+      key={`${values.method} ${values.addressKind}`}
+      initialValues={values}
+      onModeChange={setValues}
+      onSubmit={handleSubmit}
+    />
+  );
 }

@@ -1,0 +1,27 @@
+import type { InputOf } from '@turnout/domain/api/contract.ts';
+import type { AddressInput, SignInInput } from '@turnout/domain/auth/credentials.ts';
+import { useAuth, useSession } from '../../core/session/context.ts';
+import { requireConnection } from './require-connection.ts';
+
+// These requests bypass the outbox, which would write their secrets to disk.
+
+export function useRequestCode(): (address: AddressInput) => Promise<void> {
+  const { publicApi } = useAuth();
+  return async (body) => {
+    await requireConnection('get a code', publicApi.requestCode({ body }));
+  };
+}
+
+export function useSignIn(): (input: SignInInput) => Promise<void> {
+  const auth = useAuth();
+  return async (body) => {
+    await auth.signIn(await requireConnection('sign in', auth.publicApi.signIn({ body })));
+  };
+}
+
+export function useChangePassword(): (body: InputOf<'changePassword'>['body']) => Promise<void> {
+  const { api, meStore } = useSession();
+  return async (body) => {
+    meStore.setState(await requireConnection('save a password', api.changePassword({ body })));
+  };
+}

@@ -1,0 +1,61 @@
+import type { Activity } from '@turnout/domain/interests/activity.ts';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIcon } from '../../ui/activity-icon.tsx';
+import { columnStyle } from '../../ui/column.ts';
+import type { TileSize } from '../../ui/icon-tile.tsx';
+import { Intro } from '../../ui/intro.tsx';
+import { Logo } from '../../ui/logo.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { sizes } from '../../ui/tokens.ts';
+import { LegalNotice } from './legal.tsx';
+
+/** `x` and `y` are offsets from the logo's centre. The whole fits a 320-point screen. */
+const TILES: { activity: Activity; size: TileSize; x: number; y: number; rotate: string }[] = [
+  { activity: 'run', size: 'regular', x: -84, y: -48, rotate: '-10deg' },
+  { activity: 'tennis', size: 'small', x: -122, y: 6, rotate: '8deg' },
+  { activity: 'yoga', size: 'small', x: -76, y: 54, rotate: '-6deg' },
+  { activity: 'gathering', size: 'small', x: 78, y: -54, rotate: '8deg' },
+  { activity: 'hiking', size: 'small', x: 122, y: -6, rotate: '-8deg' },
+  { activity: 'cycling', size: 'regular', x: 84, y: 48, rotate: '10deg' },
+];
+
+/** The first screen that a visitor sees, around the controls that sign them in. */
+export function WelcomeLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Screen>
+      <Stack gap="xl" justify="center" style={styles.column}>
+        <Illustration />
+        <Intro title="Welcome to Turnout" align="center">
+          Find a run, a game or a class near you, and people to go with.
+        </Intro>
+        <Stack gap="lg">{children}</Stack>
+      </Stack>
+      <LegalNotice />
+    </Screen>
+  );
+}
+
+function Illustration(): ReactElement {
+  return (
+    <Stack align="center" justify="center" padding="xxl">
+      <Logo />
+      {TILES.map(({ activity, size, x, y, rotate }) => (
+        <View
+          key={activity}
+          style={{
+            position: 'absolute',
+            transform: [{ translateX: x }, { translateY: y }, { rotate }],
+          }}
+        >
+          <ActivityIcon activity={activity} size={size} />
+        </View>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...columnStyle, maxWidth: sizes.dialogWidth, flexGrow: 1 },
+});

@@ -1,0 +1,59 @@
+import { ACTIVITY_LABELS, type Activity } from '@turnout/domain/interests/activity.ts';
+import type { Interest } from '@turnout/domain/interests/interest.ts';
+import { LEVEL_LABELS, SKILLS, type Skill } from '@turnout/domain/interests/skill.ts';
+import type { ReactElement } from 'react';
+import { ActivityIcon } from '../../ui/activity-icon.tsx';
+import { ACTIVITY_OPTIONS } from '../../ui/activity-style.ts';
+import { Card } from '../../ui/card.tsx';
+import { MultiChoiceChips } from '../../ui/chip-row.tsx';
+import { FieldFrame } from '../../ui/field-frame.tsx';
+import { useFormField } from '../../ui/form/use-form-field.ts';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { Row, Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+
+const SKILL_OPTIONS = SKILLS.map((skill) => ({ value: skill, label: LEVEL_LABELS[skill] }));
+
+/** For an `Interest[]` value. */
+export function InterestsField(): ReactElement {
+  const { value: interests, onChange, ...frameProps } = useFormField<Interest[]>();
+
+  function getSkill(activity: Activity): Skill {
+    return interests.find((interest) => interest.activity === activity)?.skill ?? 'beginner';
+  }
+
+  function setActivities(activities: Activity[]): void {
+    onChange(activities.map((activity) => ({ activity, skill: getSkill(activity) })));
+  }
+
+  function setSkill(activity: Activity, skill: Skill): void {
+    onChange(interests.map((other) => (other.activity === activity ? { activity, skill } : other)));
+  }
+
+  return (
+    <Stack gap="md">
+      <FieldFrame {...frameProps} label="Activities">
+        <MultiChoiceChips
+          label="Activities"
+          options={ACTIVITY_OPTIONS}
+          values={interests.map(({ activity }) => activity)}
+          onChange={setActivities}
+        />
+      </FieldFrame>
+      {interests.map(({ activity, skill }) => (
+        <Card key={activity}>
+          <Row gap="md">
+            <ActivityIcon activity={activity} size="small" />
+            <Text variant="cardTitle">{ACTIVITY_LABELS[activity]}</Text>
+          </Row>
+          <SegmentedControl
+            label={`${ACTIVITY_LABELS[activity]} level`}
+            options={SKILL_OPTIONS}
+            value={skill}
+            onChange={(newSkill) => setSkill(activity, newSkill)}
+          />
+        </Card>
+      ))}
+    </Stack>
+  );
+}

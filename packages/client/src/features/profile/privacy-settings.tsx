@@ -1,0 +1,72 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { useMe } from '../../core/session/me.ts';
+import { usePlatform } from '../../platform/context.ts';
+import type { LocationPermission } from '../../platform/location.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { RowGroup } from '../../ui/row-group.tsx';
+import { Section } from '../../ui/section.tsx';
+import { SwitchRow } from '../../ui/switch-row.tsx';
+import { DISCOVERABILITY_LABELS } from './profile-fields.tsx';
+import { useRequestLocation } from './use-request-location.ts';
+import { useSaveSetting } from './use-save-setting.ts';
+
+export function PrivacySettings(): ReactElement {
+  const me = useMe();
+  const { location } = usePlatform();
+  const saveSetting = useSaveSetting();
+  const requestLocation = useRequestLocation();
+  // The setting belongs to the account and the permission to this device, so they can disagree.
+  const [permission, setPermission] = useState<LocationPermission | null>(null);
+
+  useEffect(() => {
+    const readPermission = (): void => void location.getPermission().then(setPermission);
+    readPermission();
+    const subscription = AppState.addEventListener('change', readPermission);
+    return () => subscription.remove();
+  }, [location]);
+
+  async function requestPermission(): Promise<void> {
+    await requestLocation();
+    setPermission(await location.getPermission());
+  }
+
+  function setLocationSharing(sharesLocation: boolean): void {
+    saveSetting({ sharesLocation });
+    if (sharesLocation) void requestPermission();
+  }
+
+  return (
+    <Section title="Privacy">
+      <RowGroup>
+        <SwitchRow
+          label="Location sharing"
+          hint={
+            me.sharesLocation
+              ? "Distances are from where you are. Others may see your home area's name."
+              : 'Distances are from your home area, and others see no area name.'
+          }
+          value={me.sharesLocation}
+          onChange={setLocationSharing}
+        />
+        <SwitchRow
+          {...DISCOVERABILITY_LABELS}
+          value={me.isDiscoverable}
+          onChange={(isDiscoverable) => saveSetting({ isDiscoverable })}
+        />
+      </RowGroup>
+      {me.sharesLocation && permission === 'undetermined' && (
+        <Banner
+          message="This device hasn't allowed location yet."
+          action={{ label: 'Allow', onPress: () => void requestPermission() }}
+        />
+      )}
+      {me.sharesLocation && permission === 'denied' && (
+        <Banner
+          tone="warning"
+          message="Location is off for Turnout in this device's settings, so your home area is used."
+        />
+      )}
+    </Section>
+  );
+}

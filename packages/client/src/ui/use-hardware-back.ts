@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Sends Android's back button to `onBack` while it is set, for steps within one screen. */
+export function useHardwareBack(onBack: (() => void) | undefined): void {
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}
