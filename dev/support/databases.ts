@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
+const CONNECTION_TIMEOUT_MS = 15_000;
+
 /**
  * The URL of `databaseName` on the server that `DATABASE_URL` names, or else on the local server.
  * `pg` fills in what the URL leaves out from `PGPORT` and `PGPASSWORD`.
@@ -14,18 +16,27 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-/** Runs a statement that cannot run inside the database it names, such as `create database`. */
-export async function runMaintenanceQuery(
+/** Runs `text` on a connection of its own. */
+export async function runQuery<Row extends pg.QueryResultRow>(
+  databaseUrl: string,
   text: string,
   values: unknown[] = [],
-): Promise<pg.QueryResult> {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
+): Promise<pg.QueryResult<Row>> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   await client.connect();
   try {
-    return await client.query(text, values);
+    return await client.query<Row>(text, values);
   } finally {
     await client.end();
   }
+}
+
+/** Runs a statement that cannot run inside the database it names, such as `create database`. */
+export function runMaintenanceQuery(text: string, values: unknown[] = []): Promise<pg.QueryResult> {
+  return runQuery(getDatabaseUrl('postgres'), text, values);
 }
 
 export interface TemporaryDatabase {

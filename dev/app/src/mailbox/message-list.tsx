@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import { Banner } from '@turnout/client/ui/banner.tsx';
+import { Card } from '@turnout/client/ui/card.tsx';
+import { EmptyState } from '@turnout/client/ui/empty-state.tsx';
+import { Stack } from '@turnout/client/ui/stack.tsx';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactElement } from 'react';
+import { fetchMessages } from '../control-client.ts';
+import { MessageCard } from './message-card.tsx';
+
+export function MessageList(): ReactElement {
+  const { data: messages, isError } = useQuery({ queryKey: ['messages'], queryFn: fetchMessages });
+  return (
+    <Stack gap="md">
+      {isError && <Banner tone="warning" message="No answer. Is npm run dev still running?" />}
+      {messages?.length === 0 && (
+        <Card>
+          <EmptyState
+            icon={Inbox}
+            message="No messages yet"
+            hint="Ask for a sign-in code, and it appears here."
+          />
+        </Card>
+      )}
+      {messages?.map((message, index) => (
+        // New messages are prepended, so the index from the end is stable.
+        <MessageCard key={messages.length - index} message={message} />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { Root } from './root.tsx';
+
+registerRootComponent(Root);

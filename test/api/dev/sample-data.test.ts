@@ -1,0 +1,86 @@
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { EVENTS } from '../../../dev/sample-data/fixtures/events.ts';
+import { loadSampleData } from '../../../dev/sample-data/load.ts';
+import { signInByCode, STRONG_PASSWORD } from '../../support/sign-in.ts';
+import { startTestServer } from '../../support/test-server.ts';
+
+const ALL_TITLES = new Set(EVENTS.map(({ title }) => title));
+
+let server;
+let users;
+beforeEach(async () => {
+  // A month later, Leeds is on summer time.
+  server = await startTestServer({ now: '2027-03-10T12:00:00Z' });
+  users = await loadSamples();
+});
+afterEach(() => server.close());
+
+function loadSamples() {
+  return loadSampleData({
+    serverUrl: server.url,
+    mailbox: server.mailbox,
+    now: server.clock.getNow(),
+  });
+}
+
+async function listFeedEvents(user, cursor) {
+  const { items, nextCursor } = await user.api.listFeed({ query: { cursor } });
+  const events = items.filter(({ kind }) => kind === 'event').map(({ event }) => event);
+  return nextCursor ? [...events, ...(await listFeedEvents(user, nextCursor))] : events;
+}
+
+async function countRows() {
+  const tables = ['users', 'events', 'registrations', 'notifications'];
+  const rowLists = await Promise.all(
+    tables.map((table) => server.db.selectFrom(table).selectAll().execute()),
+  );
+  return rowLists.map((rows) => rows.length);
+}
+
+test('the printed sample accounts have what their summaries promise', async () => {
+  const mayaInbox = await users.maya.api.listNotifications();
+  const tomDrafts = await users.tom.api.listMyEvents({ query: { list: 'drafts' } });
+  const priyaEvents = await users.priya.api.listMyEvents({ query: { list: 'upcoming' } });
+
+  expect(mayaInbox.items.map(({ kind }) => kind)).toContain('waitlist-promoted');
+  expect(tomDrafts.items).toHaveLength(1);
+  expect(priyaEvents.items.map((event) => event.registration.waitlistPosition)).toContain(1);
+});
+
+test('a second load adds nothing', async () => {
+  const rowCounts = await countRows();
+
+  await loadSamples();
+
+  expect(await countRows()).toEqual(rowCounts);
+});
+
+test("a second load keeps a developer's cancellation", async () => {
+  const { items } = await users.ruth.api.listMyEvents({ query: { list: 'upcoming' } });
+  const params = { id: items.find(({ isHost }) => isHost).id };
+  await users.ruth.api.cancelEvent({ params, body: {} });
+
+  await loadSamples();
+
+  expect(await users.ruth.api.getEvent({ params })).toMatchObject({ status: 'cancelled' });
+});
+
+test('a second load signs in to a sample account whose password was changed', async () => {
+  await signInByCode(server, 'maya@example.com', STRONG_PASSWORD);
+
+  const { maya } = await loadSamples();
+
+  expect(maya.id).toBe(users.maya.id);
+});
+
+test('a load a month later puts every sample event back in the feed, at its local time', async () => {
+  await server.advanceClock({ months: 1 });
+
+  const { maya } = await loadSamples();
+
+  const events = await listFeedEvents(maya);
+  expect(new Set(events.map(({ title }) => title))).toEqual(ALL_TITLES);
+  expect(events.find(({ title }) => title === 'New to Leeds lunch').startAt).toBe(
+    '2027-04-10T11:00:00.000Z',
+  );
+});
