@@ -1,6 +1,7 @@
 import { startBackend } from './backend.ts';
 import { formatBanner } from './banner.ts';
 import { startControlApi } from './control-api.ts';
+import { openDevDatabase } from './database.ts';
 import { startBrowserMetro, startPhoneMetro, type Metro } from './metro.ts';
 import {
   assertPortIsFree,
