@@ -14,6 +14,8 @@ export interface RateLimit {
   label: string;
   maxCount: number;
   window: Duration;
+  /** A sentence that tells a refused user what to do. The default is to try again later. */
+  advice?: string;
 }
 
 /**
@@ -83,9 +85,14 @@ export function toNetworkKey(ipAddress: string): string {
   return ipaddr.IPv6.networkAddressFromCIDR(cidr).toString();
 }
 
-function createRateLimitError({ label, maxCount, window }: RateLimit): ApiError {
+function createRateLimitError({
+  label,
+  maxCount,
+  window,
+  advice = 'Try again later.',
+}: RateLimit): ApiError {
   return new ApiError(
     'rate-limited',
-    `Too many ${label}. The limit is ${maxCount} in ${formatDuration(window)}.`,
+    `Too many ${label}. The limit is ${maxCount} in ${formatDuration(window)}. ${advice}`,
   );
 }

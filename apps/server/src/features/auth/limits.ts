@@ -11,6 +11,7 @@ export const CODES_PER_ADDRESS: RateLimit = {
   label: 'codes sent to this address',
   maxCount: 5,
   window: { minutes: CODE_LIFETIME_MINUTES },
+  advice: 'Open the link in the latest message instead.',
 };
 
 /** Allows a club of 300 on one Wi-Fi network three codes each. */
@@ -26,6 +27,7 @@ export const WRONG_CODES_PER_ADDRESS: RateLimit = {
   label: 'wrong codes',
   maxCount: 10,
   window: { hours: 1 },
+  advice: 'Open the link in the message instead.',
 };
 
 export const WRONG_PASSWORDS_PER_ADDRESS: RateLimit = {
@@ -33,6 +35,7 @@ export const WRONG_PASSWORDS_PER_ADDRESS: RateLimit = {
   label: 'wrong passwords',
   maxCount: 10,
   window: { hours: 1 },
+  advice: 'Sign in with a code instead.',
 };
 
 export const FAILED_SIGN_INS_PER_NETWORK: RateLimit = {
