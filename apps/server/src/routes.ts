@@ -1,4 +1,5 @@
 import type { Services } from './core/services.ts';
+import { activityRoutes } from './features/activities/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { createRegistrationRoutes } from './features/events/registration-routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
@@ -12,6 +13,7 @@ import type { Route } from './http/route.ts';
 
 export function createRoutes(services: Services): Route[] {
   return [
+    ...activityRoutes,
     ...authRoutes,
     ...eventRoutes,
     ...createRegistrationRoutes(services),

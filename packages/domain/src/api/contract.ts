@@ -1,3 +1,4 @@
+import { activityEndpoints } from '../activities/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { exploreEndpoints } from '../explore/endpoints.ts';
@@ -10,6 +11,7 @@ import type { RequestInput, ResponseBody } from './endpoint.ts';
 
 /** Every HTTP operation of the API, by name. */
 export const contract = {
+  ...activityEndpoints,
   ...authEndpoints,
   ...eventEndpoints,
   ...exploreEndpoints,

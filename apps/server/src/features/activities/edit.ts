@@ -1,0 +1,67 @@
+import {
+  buildActivityView,
+  type ActivityFields,
+  type NewActivity,
+} from '@turnout/domain/activities/activity.ts';
+import { createFieldError } from '@turnout/domain/api/errors.ts';
+import { addDays, isAfter } from 'date-fns';
+import { claimClientId } from '../../core/client-id.ts';
+import type { WriteContext } from '../../core/context.ts';
+import { insertRoute } from './stored-route.ts';
+
+export async function createActivity(
+  ctx: WriteContext,
+  id: string,
+  input: NewActivity,
+): Promise<void> {
+  if (!(await claimClientId(ctx, { table: 'activities', ownerColumn: 'userId', id }))) return;
+  // A recording is never refused for its device's clock: it could not be made again.
+  if (input.manual) assertNotInFuture(ctx, input.startedAt);
+
+  const activity = buildActivityView(id, input);
+  await ctx.db
+    .insertInto('activities')
+    .values({
+      ...activity,
+      userId: ctx.userId,
+      startedAt: new Date(activity.startedAt),
+      outline: JSON.stringify(activity.outline),
+      createdAt: ctx.now,
+    })
+    .execute();
+  if (input.route?.length) {
+    const points = input.route.toSorted((a, b) => a.t - b.t);
+    await insertRoute(ctx, id, { points, filterType: input.type });
+  }
+}
+
+export async function updateActivity(
+  ctx: WriteContext,
+  id: string,
+  changes: Partial<ActivityFields>,
+): Promise<void> {
+  if (Object.keys(changes).length === 0) return;
+  const { startedAt } = changes;
+  if (startedAt) assertNotInFuture(ctx, startedAt);
+  await ctx.db
+    .updateTable('activities')
+    .set({ ...changes, startedAt: startedAt && new Date(startedAt) })
+    .where('id', '=', id)
+    .where('userId', '=', ctx.userId)
+    .execute();
+}
+
+export async function deleteActivity(ctx: WriteContext, id: string): Promise<void> {
+  await ctx.db
+    .deleteFrom('activities')
+    .where('id', '=', id)
+    .where('userId', '=', ctx.userId)
+    .execute();
+}
+
+/** Allows a day, for a device whose clock or time zone is wrong. */
+function assertNotInFuture(ctx: WriteContext, startedAt: string): void {
+  if (isAfter(startedAt, addDays(ctx.now, 1))) {
+    throw createFieldError('startedAt', "The date can't be in the future");
+  }
+}

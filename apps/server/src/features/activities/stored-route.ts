@@ -1,0 +1,41 @@
+import type { MovementType } from '@turnout/domain/activities/movement-type.ts';
+import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
+import { hasTime, routePointSchema, type RoutePoint } from '@turnout/domain/activities/route.ts';
+import { z } from 'zod';
+import type { SystemContext, SystemWriteContext } from '../../core/context.ts';
+
+const pointsSchema = z.array(routePointSchema);
+
+export interface StoredRoute {
+  /** Unfiltered, in the order of travel. */
+  points: RoutePoint[];
+  /** The type whose GPS filter applies to `points`, or null for none. */
+  filterType: MovementType | null;
+}
+
+export async function insertRoute(
+  ctx: SystemWriteContext,
+  activityId: string,
+  { points, filterType }: StoredRoute,
+): Promise<void> {
+  await ctx.db
+    .insertInto('activityRoutes')
+    .values({ activityId, points: JSON.stringify(points), filterType })
+    .execute();
+}
+
+/** Has no points when the activity has no route. The caller checks who owns `activityId`. */
+export async function loadRoute(ctx: SystemContext, activityId: string): Promise<StoredRoute> {
+  const row = await ctx.db
+    .selectFrom('activityRoutes')
+    // As text, because Kysely's CamelCasePlugin would copy every point to rename its keys.
+    .select((eb) => ['filterType', eb.cast<string>('points', 'text').as('pointsJson')])
+    .where('activityId', '=', activityId)
+    .executeTakeFirst();
+  if (!row) return { points: [], filterType: null };
+  return { points: pointsSchema.parse(JSON.parse(row.pointsJson)), filterType: row.filterType };
+}
+
+export function toFilteredRoute({ points, filterType }: StoredRoute): RoutePoint[] {
+  return filterType ? filterRoute(points.filter(hasTime), filterType) : points;
+}

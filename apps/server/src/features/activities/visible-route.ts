@@ -1,0 +1,67 @@
+import {
+  measureRoute,
+  splitSegments,
+  toRouteLines,
+  type Measures,
+  type RouteLines,
+  type RoutePoint,
+} from '@turnout/domain/activities/route.ts';
+import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
+import type { WriteContext } from '../../core/context.ts';
+import { ensurePrivacyZones, type PrivacyZone } from './privacy-zones.ts';
+import { loadRoute, toFilteredRoute } from './stored-route.ts';
+
+const SHARED_POINT_COUNT = 300;
+/** A shorter segment can be a GPS jump, which neither marks the real start nor is safe to show. */
+const MIN_SEGMENT_M = 100;
+
+export interface VisibleRoute extends Measures {
+  lines: RouteLines;
+}
+
+/** The part of the user's own route that others may see, or null when there is none. */
+export async function computeVisibleRoute(
+  ctx: WriteContext,
+  activityId: string,
+): Promise<VisibleRoute | null> {
+  const storedRoute = await loadRoute(ctx, activityId);
+  const wholeRoute = dropShortSegments(toFilteredRoute(storedRoute));
+  const [start, end] = [wholeRoute[0], wholeRoute.at(-1)];
+  if (!start || !end) return null;
+
+  const zones = await ensurePrivacyZones(ctx, [start, end]);
+  // The cut precedes the filter, whose choice of points would otherwise depend on the hidden ones.
+  const points = cutZones(storedRoute.points, zones);
+  const route = dropShortSegments(toFilteredRoute({ ...storedRoute, points }));
+  if (route.length === 0) return null;
+
+  const { distanceM, durationSec } = measureRoute(route);
+  return {
+    distanceM,
+    durationSec: Math.round(durationSec),
+    lines: toRouteLines(route, SHARED_POINT_COUNT),
+  };
+}
+
+/** Removes the points inside `zones`, and starts a new segment after each removal. */
+function cutZones(points: RoutePoint[], zones: PrivacyZone[]): RoutePoint[] {
+  const visiblePoints: RoutePoint[] = [];
+  let segment = 0;
+  for (const segmentPoints of splitSegments(points)) {
+    segment += 1;
+    for (const point of segmentPoints) {
+      const isHidden = zones.some(
+        ({ center, radiusM }) => computeDistanceM(center, point) <= radiusM,
+      );
+      if (isHidden) segment += 1;
+      else visiblePoints.push({ ...point, segment });
+    }
+  }
+  return visiblePoints;
+}
+
+function dropShortSegments(route: RoutePoint[]): RoutePoint[] {
+  return splitSegments(route)
+    .filter((segment) => measureRoute(segment).distanceM >= MIN_SEGMENT_M)
+    .flat();
+}

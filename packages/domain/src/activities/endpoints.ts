@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { emptyResponseSchema, type EndpointGroup } from '../api/endpoint.ts';
+import { createPageSchema, pageQuerySchema } from '../api/page.ts';
+import { idParamsSchema } from '../validation/id.ts';
+import {
+  activityDetailSchema,
+  activityFieldsSchema,
+  activityViewSchema,
+  newActivitySchema,
+  sharedActivitySchema,
+} from './activity.ts';
+
+export const activityEndpoints = {
+  listActivities: {
+    method: 'GET',
+    path: '/activities',
+    summary: 'List my activities, newest first, without their routes',
+    query: pageQuerySchema,
+    response: createPageSchema(activityViewSchema),
+  },
+  getActivity: {
+    method: 'GET',
+    path: '/activities/{id}',
+    summary: 'Get one of my activities with its route',
+    params: idParamsSchema,
+    response: activityDetailSchema,
+  },
+  createActivity: {
+    method: 'PUT',
+    path: '/activities/{id}',
+    summary: 'Save a manual workout, or a recording whose distance is measured from its route',
+    params: idParamsSchema,
+    body: newActivitySchema,
+    maxBodyBytes: 8 * 1024 * 1024,
+    response: activityViewSchema,
+  },
+  updateActivity: {
+    method: 'PATCH',
+    path: '/activities/{id}',
+    summary: 'Change the given fields of an activity',
+    params: idParamsSchema,
+    body: activityFieldsSchema.partial(),
+    response: activityViewSchema,
+  },
+  deleteActivity: {
+    method: 'DELETE',
+    path: '/activities/{id}',
+    summary: 'Delete an activity and its route',
+    params: idParamsSchema,
+    response: emptyResponseSchema,
+  },
+  previewSharedActivity: {
+    method: 'GET',
+    path: '/activities/{id}/share-preview',
+    summary: 'Preview what others would see of my activity, without and with its map',
+    params: idParamsSchema,
+    response: z.object({
+      withoutMap: sharedActivitySchema,
+      /** Null when there is no route, or all of it is hidden. */
+      withMap: sharedActivitySchema.nullable(),
+    }),
+  },
+} satisfies EndpointGroup;
