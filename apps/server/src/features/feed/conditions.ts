@@ -56,10 +56,13 @@ export function isEligible(
   ctx: ReadContext,
   { activity, from, to }: FeedFilters,
 ): RawBuilder<SqlBool> {
-  const conditions = [sql`events.status = 'published' and events.end_at > ${ctx.now}`];
-  if (activity) conditions.push(sql`events.activity = ${activity}`);
-  if (from) conditions.push(sql`events.start_at >= ${new Date(from)}`);
-  if (to) conditions.push(sql`events.start_at < ${new Date(to)}`);
+  const conditions = [
+    sql`events.status = 'published' and events.end_at > ${hideFromPlanner(ctx.now, 'timestamptz')}`,
+  ];
+  if (activity) conditions.push(sql`events.activity = ${hideFromPlanner(activity, 'text')}`);
+  if (from)
+    conditions.push(sql`events.start_at >= ${hideFromPlanner(new Date(from), 'timestamptz')}`);
+  if (to) conditions.push(sql`events.start_at < ${hideFromPlanner(new Date(to), 'timestamptz')}`);
   return sql`(${sql.join(conditions, sql` and `)} and ${canSeeEvent(ctx.userId)})`;
 }
 
@@ -85,4 +88,12 @@ export function isFirstMatchingDate(ctx: ReadContext, filters: FeedFilters): Raw
         and ${isInRange(ctx, filters)}
     )
   )`;
+}
+
+/**
+ * PostgreSQL plans a prepared statement again on each execution if its parameters' values lower the
+ * estimated cost, and planning this query takes longer than running it. A subquery hides the value.
+ */
+function hideFromPlanner(value: unknown, type: 'timestamptz' | 'text'): RawBuilder<unknown> {
+  return sql`(select ${value}::${sql.raw(type)})`;
 }

@@ -22,7 +22,7 @@ import {
   selectCosine,
 } from './conditions.ts';
 import { listCellsAround } from './grid.ts';
-import { listTiers } from './tiers.ts';
+import { listTiers, listTierScans } from './tiers.ts';
 
 /** A circle this small holds so little of its cell that scoring all its events is faster. */
 const SMALL_RADIUS_M = 2_000;
@@ -98,18 +98,17 @@ function selectEventsByTier(
   { interests, filters, after, limit }: RankingRequest,
   origin: Coordinates,
 ): RawBuilder<EventRank> {
-  const tiers = listTiers(origin, interests, filters)
-    .filter((tier) => after === null || tier.score <= after.score)
-    .map((tier) => ({
-      ...tier,
-      minStartAt: tier.score === after?.score ? after.startAt : '-infinity',
-    }));
+  const scans = listTierScans(
+    listTiers(origin, interests, filters),
+    after,
+    filters.from ?? ctx.now,
+  );
   return sql`(
     select tier.score, tier_events.start_at, tier_events.id
     from
-      jsonb_to_recordset(${JSON.stringify(tiers)}) as tier (
+      jsonb_to_recordset(${JSON.stringify(scans)}) as tier (
         score integer, activities text[], levels event_level[], cells integer[],
-        "minCosine" float8, "maxCosine" float8, "minStartAt" timestamptz
+        "minCosine" float8, "maxCosine" float8, "minStartAt" timestamptz, "maxStartAt" timestamptz
       ),
       lateral (
         select scan.start_at, scan.id
@@ -121,6 +120,7 @@ function selectEventsByTier(
             from events
             where (events.cell, events.activity, events.level) = (area.cell, pair.activity, pair.level)
               and events.start_at >= tier."minStartAt"
+              and events.start_at < tier."maxStartAt"
               and events.visibility = 'public'
               and ${selectCosine(origin)} >= tier."minCosine"
               and ${selectCosine(origin)} < tier."maxCosine"

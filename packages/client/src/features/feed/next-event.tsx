@@ -15,7 +15,7 @@ import { Touchable } from '../../ui/touchable.tsx';
 
 /** The soonest event that the user is going to. A cached list can hold ones since left or ended. */
 export function useNextEvent(now: Date): EventView | undefined {
-  const events = useApiList('listMyEvents', { query: { list: 'upcoming' } }).data?.pages[0]?.items;
+  const events = useApiList('listMyEvents', { query: { list: 'going' } }).data?.pages[0]?.items;
   return events?.find(
     (event) => event.registration.status === 'going' && getClosedReason(event, now) === null,
   );
