@@ -1,0 +1,35 @@
+import type { EventView } from '@turnout/domain/events/event.ts';
+import { toBboxParameter } from '@turnout/domain/geo/bounding-box.ts';
+import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
+import type { ReactElement, ReactNode } from 'react';
+import { useApiList } from '../../core/query/hooks.ts';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { QueryList } from '../../ui/query/query-list.tsx';
+import { CardsSkeleton } from '../../ui/skeleton.tsx';
+import { EventCard } from '../events/event-card.tsx';
+import { useNoEventsNotice } from './no-events-notice.ts';
+
+interface EventListProps {
+  bounds: BoundingBox;
+  header?: ReactNode;
+}
+
+/** The upcoming events in `bounds`, soonest first. */
+export function EventList({ bounds, header }: EventListProps): ReactElement {
+  const noEventsNotice = useNoEventsNotice();
+  const query = useApiList(
+    'listEventsInBounds',
+    { query: { bbox: toBboxParameter(bounds) } },
+    { isTransient: true },
+  );
+  return (
+    <QueryList
+      query={query}
+      getKey={(event: EventView) => event.id}
+      renderItem={(event) => <EventCard event={event} />}
+      header={header}
+      skeleton={<CardsSkeleton />}
+      empty={<EmptyState {...noEventsNotice} />}
+    />
+  );
+}
