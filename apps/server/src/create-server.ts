@@ -7,7 +7,10 @@ import { registerMarkdownPages } from './features/pages/markdown-pages.ts';
 import { createApp } from './http/create-app.ts';
 import { registerWebApp } from './http/web-app.ts';
 import { startWorker } from './jobs/worker.ts';
+import { connectBus } from './realtime/bus.ts';
+import { registerSockets } from './realtime/socket-server.ts';
 import { createRoutes } from './routes.ts';
+import { createSocketRoutes } from './socket-routes.ts';
 
 export interface ServerOptions extends Dependencies {
   /** The directory of the browser build. Without one, only the API is served. */
@@ -30,10 +33,12 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
   const services: Services = {
     ...dependencies,
     tokenKey: await importTokenKey(settings.jwtSecret),
+    bus: await connectBus(settings.databaseUrl, dependencies.logger),
   };
 
   const app = await createApp(services, createRoutes(services));
   await registerMarkdownPages(app);
+  await registerSockets(app, services, createSocketRoutes);
   await registerWebApp(app, webRoot);
 
   let worker: Runner | undefined;
@@ -47,6 +52,7 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
     close: async () => {
       await app.close();
       await worker?.stop();
+      await services.bus.close();
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { Services } from './core/services.ts';
 import { activityRoutes } from './features/activities/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
+import { createChatRoutes } from './features/chat/routes.ts';
 import { createRegistrationRoutes } from './features/events/registration-routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { exploreRoutes } from './features/explore/routes.ts';
@@ -15,6 +16,7 @@ export function createRoutes(services: Services): Route[] {
   return [
     ...activityRoutes,
     ...authRoutes,
+    ...createChatRoutes(services),
     ...eventRoutes,
     ...createRegistrationRoutes(services),
     ...exploreRoutes,

@@ -1,11 +1,13 @@
 import type { Command } from './core/outbox/command.ts';
 import { updateMeCommand } from './core/session/me.ts';
+import { chatCommands } from './features/chat/commands.ts';
 import { eventCommands } from './features/events/commands.ts';
 import { markNotificationsReadCommand } from './features/notifications/commands.ts';
 
 /** Every command that the outbox can store, so that it can replay them after a restart. */
 export const commands: Command[] = [
   updateMeCommand,
+  ...chatCommands,
   ...eventCommands,
   markNotificationsReadCommand,
 ];

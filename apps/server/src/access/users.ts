@@ -4,7 +4,7 @@ import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 export type UserIdOperand = string | Expression<string>;
 
 /** A subquery of the users whom `userId` has blocked or is blocked by: a block works both ways. */
-function selectBlockedIds(userId: UserIdOperand): RawBuilder<string> {
+export function selectBlockedIds(userId: UserIdOperand): RawBuilder<string> {
   return sql`(
     select blocked_id from blocks where blocker_id = ${userId}
     union all

@@ -1,5 +1,6 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { addMilliseconds, formatDuration, milliseconds, type Duration } from 'date-fns';
+import { countBy } from 'es-toolkit';
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { SystemContext } from './context.ts';
@@ -29,20 +30,45 @@ export async function consumeRateLimit(
   key: string,
   cost = 1,
 ): Promise<void> {
-  if (cost > limit.maxCount) throw createRateLimitError(limit);
+  const acceptedKeys = await addToCounters(ctx, limit, { [key]: cost });
+  if (!acceptedKeys.has(key)) throw createRateLimitError(limit);
+}
+
+/** Counts one use for each occurrence of a key in `keys`. Returns the refusals, by key. */
+export async function consumeRateLimits(
+  ctx: SystemContext,
+  limit: RateLimit,
+  keys: string[],
+): Promise<Map<string, ApiError>> {
+  const costsByKey = countBy(keys, (key) => key);
+  const acceptedKeys = await addToCounters(ctx, limit, costsByKey);
+  const refusedKeys = keys.filter((key) => !acceptedKeys.has(key));
+  return new Map(refusedKeys.map((key) => [key, createRateLimitError(limit)]));
+}
+
+/** Returns the keys that stayed within the limit. Rows are locked in key order, against deadlock. */
+async function addToCounters(
+  ctx: SystemContext,
+  limit: RateLimit,
+  costsByKey: Record<string, number>,
+): Promise<Set<string>> {
   const windowEndsAt = addMilliseconds(ctx.now, milliseconds(limit.window));
   const isWindowOpen = sql`counter.window_ends_at > ${ctx.now}`;
   const newCount = sql`excluded.used_count + case when ${isWindowOpen} then counter.used_count else 0 end`;
-  const { numAffectedRows } = await sql`
+  const { rows } = await sql<{ key: string }>`
     insert into rate_limit_counters as counter (limit_name, key, used_count, window_ends_at)
-    values (${limit.name}, ${key}, ${cost}, ${windowEndsAt})
+    select ${limit.name}, key, cost, ${windowEndsAt}
+    from unnest(${Object.keys(costsByKey)}::text[], ${Object.values(costsByKey)}::bigint[]) as request (key, cost)
+    where cost <= ${limit.maxCount}
+    order by key
     on conflict (limit_name, key) do update set
       used_count = ${newCount},
       window_ends_at =
         case when ${isWindowOpen} then counter.window_ends_at else excluded.window_ends_at end
     where ${newCount} <= ${limit.maxCount}
+    returning key
   `.execute(ctx.db);
-  if (numAffectedRows !== 1n) throw createRateLimitError(limit);
+  return new Set(rows.map((row) => row.key));
 }
 
 /** Takes back one use, for an attempt that was counted before its outcome was known. */

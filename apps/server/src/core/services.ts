@@ -1,6 +1,7 @@
 import type { CryptoKey } from 'jose';
 import type { Logger } from 'pino';
 import type { Database } from '../db/database.ts';
+import type { Bus } from '../realtime/bus.ts';
 import type { Settings } from './settings.ts';
 
 export interface Clock {
@@ -37,4 +38,5 @@ export interface Dependencies {
 /** The dependencies, plus what one server process derives from them at start. */
 export interface Services extends Dependencies {
   tokenKey: CryptoKey;
+  bus: Bus;
 }

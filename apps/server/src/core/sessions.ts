@@ -4,7 +4,8 @@ import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { chooseOrigin } from '@turnout/domain/users/origin.ts';
 import { subDays, subHours } from 'date-fns';
 import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
-import type { SystemContext, Viewer } from './context.ts';
+import { signalUserAccessChanged } from '../realtime/signals.ts';
+import type { SystemContext, SystemWriteContext, Viewer } from './context.ts';
 
 const TOKEN_ALGORITHM = 'HS256';
 const MAX_IDLE_DAYS = 60;
@@ -64,12 +65,17 @@ export async function authenticateToken(
   return { userId: session.userId, sessionId, origin: chooseOrigin(session, position) };
 }
 
-export async function endSession(ctx: SystemContext, sessionId: string): Promise<void> {
-  await ctx.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+export async function endSession(ctx: SystemWriteContext, sessionId: string): Promise<void> {
+  const session = await ctx.db
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .returning('userId')
+    .executeTakeFirst();
+  if (session) signalUserAccessChanged(ctx, [session.userId]);
 }
 
 export async function endUserSessions(
-  ctx: SystemContext,
+  ctx: SystemWriteContext,
   userId: string,
   keptSessionId: string | null = null,
 ): Promise<void> {
@@ -78,6 +84,7 @@ export async function endUserSessions(
     .where('userId', '=', userId)
     .where('id', 'is distinct from', keptSessionId)
     .execute();
+  signalUserAccessChanged(ctx, [userId]);
 }
 
 export async function deleteIdleSessions(ctx: SystemContext): Promise<void> {

@@ -6,6 +6,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Feed: undefined;
   Explore: undefined;
+  Chats: undefined;
   Profile: undefined;
 };
 
@@ -19,6 +20,8 @@ export type StackParamList = {
   NewEvent: undefined;
   EditEvent: { eventId: string };
   MyEvents: undefined;
+  Thread: { threadId: string };
+  DirectChat: { userId: string };
   Notifications: undefined;
   UnsentChanges: undefined;
   EditProfile: undefined;

@@ -4,6 +4,7 @@ import type { StackParamList, TabParamList } from '../core/routes.ts';
 const TAB_PATHS: Record<keyof TabParamList, string> = {
   Feed: '',
   Explore: 'explore',
+  Chats: 'chats',
   Profile: 'profile',
 };
 
@@ -17,6 +18,8 @@ const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs'>, string> = {
   EditEvent: 'events/:eventId/edit',
   Attendees: 'events/:eventId/attendees',
   MyEvents: 'my-events',
+  Thread: 'chats/:threadId',
+  DirectChat: 'chats/with/:userId',
   Notifications: 'notifications',
   UnsentChanges: 'unsent',
   EditProfile: 'profile/edit',

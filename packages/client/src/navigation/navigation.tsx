@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { useMemo, type ReactElement } from 'react';
 import type { Session } from '../core/session/session.ts';
 import { usePlatform } from '../platform/context.ts';
+import { SessionEffects } from '../session-effects.tsx';
 import { useTheme } from '../ui/theme.ts';
 import { createLinking } from './linking.ts';
 import { RootStack } from './root-stack.tsx';
@@ -17,6 +18,7 @@ export function Navigation({ session }: { session: Session | null }): ReactEleme
       documentTitle={{ enabled: false }}
     >
       <RootStack stage={useStage(session)} />
+      {session && <SessionEffects />}
     </NavigationContainer>
   );
 }

@@ -8,6 +8,8 @@ import { PasswordScreen } from '../screens/account/password-screen.tsx';
 import { SettingsScreen } from '../screens/account/settings-screen.tsx';
 import { SignInLinkScreen } from '../screens/account/sign-in-link-screen.tsx';
 import { SignInScreen } from '../screens/account/sign-in-screen.tsx';
+import { DirectChatScreen } from '../screens/chat/direct-chat-screen.tsx';
+import { ThreadScreen } from '../screens/chat/thread-screen.tsx';
 import { AttendeesScreen } from '../screens/events/attendees-screen.tsx';
 import { EditEventScreen } from '../screens/events/edit-event-screen.tsx';
 import { EventDetailScreen } from '../screens/events/event-detail-screen.tsx';
@@ -44,6 +46,8 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="NewEvent" component={NewEventScreen} />
           <Stack.Screen name="EditEvent" component={EditEventScreen} />
           <Stack.Screen name="MyEvents" component={MyEventsScreen} />
+          <Stack.Screen name="Thread" component={ThreadScreen} />
+          <Stack.Screen name="DirectChat" component={DirectChatScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />

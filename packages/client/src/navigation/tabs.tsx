@@ -6,10 +6,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/routes.ts';
+import { useUnreadThreadCount } from '../features/chat/unread.ts';
 import { ProfileScreen } from '../screens/account/profile-screen.tsx';
+import { ChatsScreen } from '../screens/chat/chats-screen.tsx';
 import { ExploreScreen } from '../screens/explore-screen.tsx';
 import { FeedScreen } from '../screens/feed-screen.tsx';
 import { useTheme } from '../ui/theme.ts';
@@ -20,17 +23,33 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function Tabs(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadThreadCount = useUnreadThreadCount();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: typography.captionStrong,
+        tabBarBadgeStyle: {
+          fontFamily: typography.captionStrong.fontFamily,
+          color: colors.onAccent,
+        },
         tabBarStyle: { height: sizes.header + insets.bottom },
       }}
     >
       <Tab.Screen name="Feed" component={FeedScreen} options={createIconOptions(House)} />
       <Tab.Screen name="Explore" component={ExploreScreen} options={createIconOptions(Compass)} />
+      <Tab.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={{
+          ...createIconOptions(MessageCircle),
+          ...(unreadThreadCount > 0 && {
+            tabBarBadge: unreadThreadCount,
+            tabBarAccessibilityLabel: `Chats, ${unreadThreadCount} unread`,
+          }),
+        }}
+      />
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}

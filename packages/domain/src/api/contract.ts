@@ -1,5 +1,6 @@
 import { activityEndpoints } from '../activities/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
+import { chatEndpoints } from '../chat/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { exploreEndpoints } from '../explore/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
@@ -13,6 +14,7 @@ import type { RequestInput, ResponseBody } from './endpoint.ts';
 export const contract = {
   ...activityEndpoints,
   ...authEndpoints,
+  ...chatEndpoints,
   ...eventEndpoints,
   ...exploreEndpoints,
   ...feedEndpoints,

@@ -15,3 +15,14 @@ export async function createThread(ctx: SystemWriteContext, kind: ThreadKind): P
 export async function deleteThreads(ctx: SystemWriteContext, threadIds: string[]): Promise<void> {
   await ctx.db.deleteFrom('threads').where(isAnyOf('id', threadIds)).execute();
 }
+
+/** Takes the row locks that serialise changes to these threads' messages. */
+export async function lockThreads(ctx: SystemWriteContext, threadIds: string[]): Promise<void> {
+  await ctx.db
+    .selectFrom('threads')
+    .select('id')
+    .where(isAnyOf('id', threadIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}

@@ -1,0 +1,112 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { canSeeEvent } from './events.ts';
+import { isNotBlocked, type UserIdOperand } from './users.ts';
+
+type ThreadIdOperand = string | Expression<string>;
+
+interface ThreadMember {
+  threadId: string;
+  userId: string;
+  joinedAt: Date;
+}
+
+type MemberFilter =
+  | { threadId: ThreadIdOperand; userId?: UserIdOperand }
+  | { threadId?: ThreadIdOperand; userId: UserIdOperand };
+
+/**
+ * A subquery of who may read which thread: an event's host and those going, a community's members,
+ * and the two users of a direct thread. Membership is derived, so it cannot disagree with them.
+ */
+export function selectThreadMembers({ threadId, userId }: MemberFilter): RawBuilder<ThreadMember> {
+  // PostgreSQL does not push a join condition into a branch that has joins, so each has the filter.
+  const matchFilter = (threadColumn: string, userColumn: string): RawBuilder<boolean> => sql`
+    ${threadId ? sql`${sql.ref(threadColumn)} = ${threadId}` : sql`true`}
+    and ${sql.ref(userColumn)} ${userId ? sql`= ${userId}` : sql`is not null`}
+  `;
+  return sql`(
+    select hosted.thread_id, hosted.host_id as user_id, hosted.created_at as joined_at
+    from events as hosted
+    where hosted.status <> 'draft' and ${matchFilter('hosted.threadId', 'hosted.hostId')}
+    union all
+    select attended.thread_id, attendee.user_id, attendee.created_at
+    from registrations as attendee join events as attended on attended.id = attendee.event_id
+    where attendee.status = 'going'
+      and attendee.user_id is distinct from attended.host_id
+      and ${matchFilter('attended.threadId', 'attendee.userId')}
+    union all
+    select club.thread_id, club_member.user_id, club_member.joined_at
+    from memberships as club_member join communities as club on club.id = club_member.community_id
+    where ${matchFilter('club.threadId', 'clubMember.userId')}
+    union all
+    select direct.thread_id, direct.user_id, direct.created_at
+    from direct_participants as direct
+    where ${matchFilter('direct.threadId', 'direct.userId')}
+      and ${isNotBlocked(sql.ref('direct.userId'), 'direct.peerId')}
+      and (
+        direct.is_host_inquiry
+        or direct.peer_id is null
+        or ${areConnected(sql.ref('direct.userId'), sql.ref('direct.peerId'))}
+      )
+  )`;
+}
+
+export function canReadThread(
+  userId: UserIdOperand,
+  threadId: ThreadIdOperand,
+): RawBuilder<boolean> {
+  return sql`exists ${selectThreadMembers({ threadId, userId })}`;
+}
+
+/** A direct thread becomes read-only once neither user could start it. */
+export function canWriteToThread(
+  userId: UserIdOperand,
+  threadId: ThreadIdOperand,
+  now: Date,
+): RawBuilder<boolean> {
+  const writerId = sql.ref<string>('writer.userId');
+  const peerId = sql.ref<string>('writer.peerId');
+  const canEitherStart = sql`(
+    ${areConnected(writerId, peerId)}
+    or ${canAskHost(writerId, peerId, now)}
+    or ${canAskHost(peerId, writerId, now)}
+  )`;
+  return sql`(
+    ${canReadThread(userId, threadId)}
+    and not exists (
+      select from direct_participants as writer
+      where writer.thread_id = ${threadId}
+        and writer.user_id = ${userId}
+        and (writer.peer_id is null or not ${canEitherStart})
+    )
+  )`;
+}
+
+export function areConnected(firstId: UserIdOperand, secondId: UserIdOperand): RawBuilder<boolean> {
+  return sql`exists (
+    select from connections as link
+    where link.status = 'accepted'
+      and (link.from_id, link.to_id) in ((${firstId}, ${secondId}), (${secondId}, ${firstId}))
+  )`;
+}
+
+/** Whether `userId` can see an upcoming event that `hostId` hosts. */
+export function canAskHost(
+  userId: UserIdOperand,
+  hostId: UserIdOperand,
+  now: Date,
+): RawBuilder<boolean> {
+  return sql`exists (
+    select from events
+    where events.host_id = ${hostId}
+      and events.end_at > ${now}
+      and events.status = 'published'
+      and ${canSeeEvent(userId)}
+  )`;
+}
+
+/** The one response for a thread that is missing and for one that the user may not read. */
+export function createThreadNotFoundError(): ApiError {
+  return new ApiError('not-found', "This chat isn't available");
+}

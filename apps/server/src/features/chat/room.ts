@@ -1,0 +1,92 @@
+import { CLOSE_CODES } from '@turnout/domain/realtime/frames.ts';
+import { isEqual } from 'es-toolkit';
+import { sql } from 'kysely';
+import { canReadThread } from '../../access/threads.ts';
+import { selectBlockedIds } from '../../access/users.ts';
+import type { SystemContext } from '../../core/context.ts';
+import {
+  encodeFrame,
+  sendEncodedFrames,
+  sendFrame,
+  type AuthenticatedSocket,
+} from '../../realtime/socket.ts';
+import { selectMessages, toMessage } from './message-view.ts';
+
+const DELIVERY_BATCH_SIZE = 500;
+
+export interface RoomSocket extends AuthenticatedSocket {
+  threadId: string;
+  /** Undefined until the user's right to read is confirmed. The socket receives nothing before. */
+  blockedIds?: string[];
+}
+
+/** One process's open sockets to one thread. */
+export interface Room {
+  threadId: string;
+  sockets: Set<RoomSocket>;
+  /** The sockets whose rights must be checked before the next delivery. */
+  uncheckedSockets: Set<RoomSocket>;
+  /** The last `changedSeq` that was delivered. Undefined until a socket has been admitted. */
+  cursor?: number;
+}
+
+/** Brings `room` up to date with the tables. Calls for one room must not overlap. */
+export async function refreshRoom(ctx: SystemContext, room: Room): Promise<void> {
+  let hasMore = true;
+  while (hasMore) {
+    await checkSockets(ctx, room);
+    hasMore = await deliverChanges(ctx, room);
+  }
+}
+
+export function closeAsForbidden({ webSocket }: AuthenticatedSocket): void {
+  webSocket.close(CLOSE_CODES.forbidden, 'The thread is not available');
+}
+
+/** Closes the sockets of non-members. Sends `ready` to a new one, and to one whose blocks changed. */
+async function checkSockets(ctx: SystemContext, room: Room): Promise<void> {
+  const sockets = [...room.uncheckedSockets];
+  if (sockets.length === 0) return;
+  room.uncheckedSockets.clear();
+
+  const readerId = sql.ref<string>('reader.id');
+  const { rows } = await sql<{ id: string; lastSeq: number; blockedIds: string[] }>`
+    select reader.id, threads.last_seq, array(${selectBlockedIds(readerId)} order by 1) as blocked_ids
+    from threads, unnest(${sockets.map((socket) => socket.userId)}::uuid[]) as reader (id)
+    where threads.id = ${room.threadId} and ${canReadThread(readerId, room.threadId)}
+  `.execute(ctx.db);
+  room.cursor ??= rows[0]?.lastSeq;
+
+  const blockedIdsByReaderId = new Map(rows.map((row) => [row.id, row.blockedIds]));
+  for (const socket of sockets) {
+    const blockedIds = blockedIdsByReaderId.get(socket.userId);
+    if (!blockedIds) closeAsForbidden(socket);
+    else if (!isEqual(blockedIds, socket.blockedIds)) sendFrame(socket, { type: 'ready' });
+    socket.blockedIds = blockedIds;
+  }
+}
+
+/** Sends the next changes after the room's cursor. Returns whether more may be waiting. */
+async function deliverChanges(ctx: SystemContext, room: Room): Promise<boolean> {
+  if (room.cursor === undefined) return false;
+  const rows = await selectMessages(ctx)
+    .where('threadId', '=', room.threadId)
+    .where('changedSeq', '>', room.cursor)
+    .orderBy('changedSeq')
+    .limit(sql.lit(DELIVERY_BATCH_SIZE))
+    .execute();
+  if (rows.length === 0) return false;
+  // A right may have been lost while the query ran.
+  await checkSockets(ctx, room);
+  room.cursor = rows.at(-1)?.changedSeq;
+
+  const frames = rows.map((row) => encodeFrame({ type: 'msg', message: toMessage(row) }));
+  const filterFrames = (blockedIds: (string | null | undefined)[]): Buffer[] =>
+    frames.filter((_frame, index) => !blockedIds.includes(rows[index]?.senderId));
+  for (const socket of room.sockets) {
+    const { blockedIds } = socket;
+    if (blockedIds)
+      sendEncodedFrames(socket, blockedIds.length > 0 ? filterFrames(blockedIds) : frames);
+  }
+  return rows.length === DELIVERY_BATCH_SIZE;
+}

@@ -1,0 +1,122 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
+import type { MessageContent } from '@turnout/domain/chat/message.ts';
+import { uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import {
+  canReadThread,
+  canWriteToThread,
+  createThreadNotFoundError,
+} from '../../access/threads.ts';
+import { createBatcher } from '../../core/batcher.ts';
+import {
+  createSystemContext,
+  type SystemWriteContext,
+  type WriteContext,
+} from '../../core/context.ts';
+import { consumeRateLimits, type RateLimit } from '../../core/rate-limit.ts';
+import type { Services } from '../../core/services.ts';
+import { runInTransaction } from '../../core/transaction.ts';
+import { isAnyOf } from '../../db/expressions.ts';
+import { appendMessages } from './append.ts';
+import { lockThreads } from './threads.ts';
+
+const MESSAGE_LIMIT: RateLimit = {
+  name: 'messages',
+  label: 'messages',
+  maxCount: 1000,
+  window: { minutes: 5 },
+};
+
+type OutgoingMessage = MessageContent & { id: string };
+type SendRequest = OutgoingMessage & { senderId: string };
+
+/** `repeated`: this sender had already sent a message with this id, and nothing changed. */
+type SendOutcome = 'stored' | 'repeated';
+
+/** Sends one message as `ctx.userId`, inside the caller's transaction. */
+export async function sendMessage(
+  ctx: WriteContext,
+  threadId: string,
+  message: OutgoingMessage,
+): Promise<SendOutcome> {
+  const [outcome] = await sendMessages(ctx, threadId, [{ ...message, senderId: ctx.userId }]);
+  if (outcome instanceof ApiError) throw outcome;
+  return outcome ?? 'repeated';
+}
+
+/** Simultaneous calls of the returned function for one thread share a transaction. */
+export function createMessageSender(
+  services: Services,
+): (threadId: string, request: SendRequest) => Promise<SendOutcome> {
+  return createBatcher<SendRequest, SendOutcome>((threadId, requests) =>
+    runInTransaction(createSystemContext(services), (ctx) => sendMessages(ctx, threadId, requests)),
+  );
+}
+
+/** Returns the outcome or the refusal of each request. */
+async function sendMessages(
+  ctx: SystemWriteContext,
+  threadId: string,
+  requests: SendRequest[],
+): Promise<(SendOutcome | ApiError)[]> {
+  await lockThreads(ctx, [threadId]);
+  const senderIdsByMessageId = await loadSenderIds(ctx, threadId, requests);
+  const newRequests = uniqBy(requests, ({ id }) => id).filter(
+    ({ id }) => !senderIdsByMessageId.has(id),
+  );
+
+  const refusalsBySenderId = await findRefusals(ctx, threadId, newRequests);
+  const acceptedRequests = newRequests.filter(({ senderId }) => !refusalsBySenderId.has(senderId));
+  const storedIds = new Set(await appendMessages(ctx, threadId, 'user', acceptedRequests));
+  const storedRequests = new Set(acceptedRequests.filter(({ id }) => storedIds.has(id)));
+  for (const { id, senderId } of storedRequests) senderIdsByMessageId.set(id, senderId);
+
+  return requests.map((request) => {
+    if (storedRequests.has(request)) return 'stored';
+    // A message whose reply was lost was not refused, even if its sender has left the thread since.
+    if (senderIdsByMessageId.get(request.id) === request.senderId) return 'repeated';
+    return (
+      refusalsBySenderId.get(request.senderId) ??
+      new ApiError('id-taken', `The id ${request.id} is already in use`)
+    );
+  });
+}
+
+/** The senders of those requested ids that the thread already holds. */
+async function loadSenderIds(
+  ctx: SystemWriteContext,
+  threadId: string,
+  requests: SendRequest[],
+): Promise<Map<string, string | null>> {
+  const messageIds = requests.map((request) => request.id);
+  const rows = await ctx.db
+    .selectFrom('messages')
+    .select(['id', 'threadId', 'senderId'])
+    .where(isAnyOf('id', messageIds))
+    .execute();
+  const threadRows = rows.filter((row) => row.threadId === threadId);
+  return new Map(threadRows.map((row) => [row.id, row.senderId]));
+}
+
+/** Checks each sender's right to write, and counts their requests against the rate limit. */
+async function findRefusals(
+  ctx: SystemWriteContext,
+  threadId: string,
+  requests: SendRequest[],
+): Promise<Map<string, ApiError>> {
+  const senderIds = requests.map((request) => request.senderId);
+  const senderId = sql.ref<string>('sender.id');
+  const { rows } = await sql<{ id: string; canRead: boolean }>`
+    select sender.id, ${canReadThread(senderId, threadId)} as can_read
+    from unnest(${senderIds}::uuid[]) as sender (id)
+    where not ${canWriteToThread(senderId, threadId, ctx.now)}
+  `.execute(ctx.db);
+  const refusals = new Map(rows.map(({ id, canRead }) => [id, createAccessRefusal(canRead)]));
+  const writerIds = senderIds.filter((id) => !refusals.has(id));
+  return new Map([...refusals, ...(await consumeRateLimits(ctx, MESSAGE_LIMIT, writerIds))]);
+}
+
+function createAccessRefusal(canRead: boolean): ApiError {
+  if (!canRead) return createThreadNotFoundError();
+  return new ApiError('forbidden', "You can't send messages in this chat any more");
+}

@@ -1,0 +1,55 @@
+import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import type { ThreadView } from '@turnout/domain/chat/thread.ts';
+import { addWeeks } from 'date-fns';
+import { sql, type RawBuilder } from 'kysely';
+import { selectThreadMembers } from '../../access/threads.ts';
+import type { ReadContext } from '../../core/context.ts';
+import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
+import { compareRow } from '../../db/expressions.ts';
+import { loadThreadViews } from './thread-view.ts';
+
+/** Orders threads by their last message, or by when the user joined if that is later. */
+export async function listThreads(
+  ctx: ReadContext,
+  cursor: string | undefined,
+): Promise<Page<ThreadView>> {
+  const listedThreads = ctx.db
+    .selectFrom(selectThreadMembers({ userId: ctx.userId }).as('members'))
+    .innerJoin('threads', 'threads.id', 'members.threadId')
+    .select([
+      'threads.id',
+      // A cursor holds milliseconds, and PostgreSQL microseconds.
+      sql<Date>`date_trunc('milliseconds', greatest(last_message_at, joined_at))`.as('activeAt'),
+    ])
+    .where(isListed(ctx.now));
+  let query = ctx.db
+    .selectFrom(listedThreads.as('listed'))
+    .select(['id', 'activeAt'])
+    .orderBy('activeAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1));
+  if (cursor) {
+    query = query.where(
+      compareRow(['activeAt', 'id'], '<', decodeCursor(cursor, timeAndIdCursorSchema)),
+    );
+  }
+  const { items, nextCursor } = toPage(await query.execute(), (row) => [row.activeAt, row.id]);
+  const threadIds = items.map((row) => row.id);
+  return { items: await loadThreadViews(ctx, threadIds), nextCursor };
+}
+
+/**
+ * A thread with no messages is listed only for a community or an upcoming event. A date of a series
+ * is listed from a week before it starts, so that 26 empty chats do not fill the list.
+ */
+function isListed(now: Date): RawBuilder<boolean> {
+  return sql`(
+    threads.last_seq > 0
+    or threads.kind = 'community'
+    or (
+      select end_at > ${now} and (series_id is null or start_at < ${addWeeks(now, 1)})
+      from events
+      where events.thread_id = members.thread_id
+    )
+  )`;
+}

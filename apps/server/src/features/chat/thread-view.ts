@@ -1,0 +1,85 @@
+import {
+  DELETED_USER_NAME,
+  MAX_UNREAD_COUNT,
+  type ThreadView,
+} from '@turnout/domain/chat/thread.ts';
+import { getOffsetMinutes } from '@turnout/domain/time/time-zone.ts';
+import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import {
+  canReadThread,
+  canWriteToThread,
+  createThreadNotFoundError,
+} from '../../access/threads.ts';
+import { isNotBlocked } from '../../access/users.ts';
+import type { ReadContext } from '../../core/context.ts';
+import { isAnyOf } from '../../db/expressions.ts';
+import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
+import { selectMessages, toMessage } from './message-view.ts';
+import { countUnreadMessages } from './unread.ts';
+
+/** Builds every thread response, in one query. Keeps the order of `threadIds` and omits hidden threads. */
+export async function loadThreadViews(
+  ctx: ReadContext,
+  threadIds: string[],
+): Promise<ThreadView[]> {
+  if (threadIds.length === 0) return [];
+  const threadId = sql.ref<string>('threads.id');
+  const rows = await ctx.db
+    .selectFrom('threads')
+    .where(isAnyOf('threads.id', threadIds))
+    .where(canReadThread(ctx.userId, threadId))
+    .select(['threads.id', 'threads.kind', 'threads.lastSeq'])
+    .select((eb) => [
+      canWriteToThread(ctx.userId, threadId, ctx.now).as('canWrite'),
+      countUnreadMessages(ctx.userId, MAX_UNREAD_COUNT).as('unreadCount'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('events')
+          .select(['events.id', 'title', 'activity', 'startAt', 'timeZone'])
+          .where('events.threadId', '=', threadId),
+      ).as('event'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('communities')
+          .select(['communities.id', 'name'])
+          .where('communities.threadId', '=', threadId),
+      ).as('community'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('directParticipants')
+          .innerJoin('users', 'users.id', 'directParticipants.peerId')
+          .select(USER_SUMMARY_COLUMNS)
+          .where('directParticipants.threadId', '=', threadId)
+          .where('directParticipants.userId', '=', ctx.userId),
+      ).as('peer'),
+      jsonObjectFrom(
+        selectMessages(ctx)
+          .where('messages.threadId', '=', threadId)
+          .where(isNotBlocked(ctx.userId, 'messages.senderId'))
+          .orderBy('seq', 'desc')
+          .limit(eb.lit(1)),
+      ).as('lastMessage'),
+    ])
+    .execute();
+
+  const views = rows.map(({ event, community, lastMessage, ...row }) => ({
+    ...row,
+    refId: event?.id ?? community?.id ?? null,
+    title: event?.title ?? community?.name ?? row.peer?.displayName ?? DELETED_USER_NAME,
+    event: event && {
+      activity: event.activity,
+      startAt: new Date(event.startAt).toISOString(),
+      startOffsetMinutes: getOffsetMinutes(new Date(event.startAt), event.timeZone),
+    },
+    lastMessage: lastMessage && toMessage(lastMessage),
+  }));
+  const viewsById = new Map(views.map((view) => [view.id, view]));
+  return threadIds.flatMap((id) => viewsById.get(id) ?? []);
+}
+
+export async function loadThreadView(ctx: ReadContext, threadId: string): Promise<ThreadView> {
+  const [thread] = await loadThreadViews(ctx, [threadId]);
+  if (!thread) throw createThreadNotFoundError();
+  return thread;
+}

@@ -1,0 +1,100 @@
+import { focusManager } from '@tanstack/react-query';
+import {
+  CLOSE_CODES,
+  type ClientFrame,
+  type ServerFrame,
+} from '@turnout/domain/realtime/frames.ts';
+import { computeBackoffMs } from '../backoff.ts';
+import type { SessionServices } from '../session/services.ts';
+import { startSocketAttempt, type SocketAttempt } from './socket-attempt.ts';
+
+interface SocketListeners {
+  onFrame: (frame: ServerFrame) => void;
+  /** Called when a connection ends or an attempt fails. Frames may be lost until the next `ready`. */
+  onDisconnect?: () => void;
+}
+
+/** An authenticated socket that reconnects with backoff until it or its session is closed. */
+export interface Socket {
+  /** Returns false, and sends nothing, unless the server has sent `ready`. */
+  sendFrame: (frame: ClientFrame) => boolean;
+  /** Drops the connection and opens a new one at once. */
+  reconnect: () => void;
+  close: () => void;
+}
+
+export function openSocket(
+  { api, connectivity, platform, signal, token }: SessionServices,
+  path: string,
+  { onFrame, onDisconnect }: SocketListeners,
+): Socket {
+  const url = platform.serverUrl.replace(/^http/, 'ws') + path;
+  let attempt: SocketAttempt | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let isReady = false;
+
+  function connect(): void {
+    if (signal.aborted) return;
+    const listeners = { onFrame: handleFrame, onEnd: handleEnd };
+    attempt = startSocketAttempt(platform.network.openSocket(url), token, listeners);
+  }
+
+  function disconnect(): void {
+    clearTimeout(retryTimer);
+    attempt?.close();
+    attempt = undefined;
+    isReady = false;
+  }
+
+  function reconnect(): void {
+    disconnect();
+    connect();
+    onDisconnect?.();
+  }
+
+  function handleFrame(frame: ServerFrame): void {
+    if (frame.type === 'ready') {
+      isReady = true;
+      failureCount = 0;
+    }
+    onFrame(frame);
+  }
+
+  function handleEnd(code?: number): void {
+    disconnect();
+    retryTimer = setTimeout(connect, computeBackoffMs(failureCount));
+    failureCount += 1;
+    // Only an HTTP refusal ends the session, since a late `auth` frame gets this code too.
+    if (code === CLOSE_CODES.unauthenticated) api.getMe().catch(() => undefined);
+    onDisconnect?.();
+  }
+
+  function close(): void {
+    disconnect();
+    signal.removeEventListener('abort', close);
+    for (const unsubscribe of unsubscribers) unsubscribe();
+  }
+
+  // A socket that looks open may not have survived the background or a change of network.
+  const unsubscribers = [
+    platform.network.subscribeToChanges(reconnect),
+    focusManager.subscribe((isFocused) => {
+      if (isFocused) reconnect();
+    }),
+    connectivity.subscribeToReconnect(() => {
+      if (!attempt) reconnect();
+    }),
+  ];
+  signal.addEventListener('abort', close);
+  connect();
+
+  return {
+    sendFrame: (frame) => {
+      if (isReady) attempt?.sendFrame(frame);
+      return isReady;
+    },
+    reconnect,
+    close,
+  };
+}

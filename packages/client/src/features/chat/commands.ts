@@ -1,0 +1,81 @@
+import type { ResponseOf } from '@turnout/domain/api/contract.ts';
+import { hasErrorCode } from '@turnout/domain/api/errors.ts';
+import type { MessageContent } from '@turnout/domain/chat/message.ts';
+import type { ThreadView, UnreadThread } from '@turnout/domain/chat/thread.ts';
+import type { Command } from '../../core/outbox/command.ts';
+import { getQueryKey } from '../../core/query/cache.ts';
+import { updateCachedEntities } from '../../core/query/update-entities.ts';
+import { mergeMessages } from './thread-log.ts';
+import { getThreadSync } from './thread-sync.ts';
+
+const MAX_DESCRIBED_TEXT_LENGTH = 60;
+
+interface MessageReference {
+  threadId: string;
+  messageId: string;
+}
+
+export type OutgoingMessage = MessageReference & MessageContent;
+
+export const sendMessageCommand: Command<OutgoingMessage> = {
+  type: 'chat.send-message',
+  describe: ({ text }) =>
+    text === '' || text.length > MAX_DESCRIBED_TEXT_LENGTH ? 'Send a message' : `Send “${text}”`,
+  // The outbox already keeps the order. A subject for the thread would let one refusal hold up the rest.
+  getSubject: ({ messageId }) => `message:${messageId}`,
+  send: ({ session }, { threadId, messageId, ...content }) =>
+    getThreadSync(session, threadId).sendMessage(messageId, content),
+};
+
+export const deleteMessageCommand: Command<MessageReference> = {
+  type: 'chat.delete-message',
+  describe: () => 'Delete a message',
+  getSubject: ({ messageId }) => `message:${messageId}`,
+  async send({ api, session }, { threadId, messageId }) {
+    try {
+      const message = await api.deleteMessage({ params: { id: threadId, messageId } });
+      getThreadSync(session, threadId).updateLog((log) => mergeMessages(log, [message]));
+    } catch (error) {
+      // A message that was deleted before it was sent does not exist on the server.
+      if (!hasErrorCode(error, 'not-found')) throw error;
+    }
+  },
+};
+
+interface ReadMarker {
+  threadId: string;
+  throughSeq: number;
+}
+
+export function isCoveredBy(thread: UnreadThread, { threadId, throughSeq }: ReadMarker): boolean {
+  return thread.id === threadId && thread.lastSeq <= throughSeq;
+}
+
+export const markThreadReadCommand: Command<ReadMarker> = {
+  type: 'chat.mark-read',
+  describe: () => 'Mark a chat as read',
+  getSubject: ({ threadId }) => `read-marker:${threadId}`,
+  isCollapsible: true,
+  async send({ api, queryClient }, marker) {
+    const { threadId, throughSeq } = marker;
+    await api.markThreadRead({ params: { id: threadId }, body: { throughSeq } });
+    updateCachedEntities(queryClient, isThreadView, (thread) =>
+      isCoveredBy(thread, marker) ? { ...thread, unreadCount: 0 } : thread,
+    );
+    queryClient.setQueryData<ResponseOf<'listUnreadThreads'>>(
+      getQueryKey('listUnreadThreads', {}),
+      (page) =>
+        page && { ...page, items: page.items.filter((thread) => !isCoveredBy(thread, marker)) },
+    );
+  },
+};
+
+function isThreadView(value: object): value is ThreadView {
+  return 'lastSeq' in value && 'unreadCount' in value;
+}
+
+export const chatCommands: Command[] = [
+  sendMessageCommand,
+  deleteMessageCommand,
+  markThreadReadCommand,
+];

@@ -1,0 +1,83 @@
+import { memo, type ReactElement } from 'react';
+import { useSession } from '../../core/session/context.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Bubble, BubbleRow } from '../../ui/bubble.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/tokens.ts';
+import { useNow } from '../../ui/use-now.ts';
+import { EntryStatus } from '../sync/entry-status.tsx';
+import { DELETED_MESSAGE_TEXT, formatClockTime, formatDay, getSenderName } from './labels.ts';
+import type { MessageRow, ShownMessage } from './message-rows.ts';
+import { SenderAvatar } from './sender-avatar.tsx';
+
+interface MessageItemProps extends MessageRow {
+  /** False in a direct thread, where the side shows who wrote. */
+  showsSenders: boolean;
+  onOpenMenu: (message: ShownMessage) => void;
+}
+
+export const MessageItem = memo(function MessageItem(props: MessageItemProps): ReactElement {
+  const { message, startsDay, startsGroup } = props;
+  return (
+    <Stack gap="md" style={{ paddingTop: startsGroup ? space.md : space.xs }}>
+      {startsDay && <DaySeparator instant={message.sentAt} />}
+      {message.kind === 'system' ? <Banner message={message.text} /> : <UserMessage {...props} />}
+    </Stack>
+  );
+});
+
+function DaySeparator({ instant }: { instant: string }): ReactElement {
+  return (
+    <Text role="heading" aria-level={2} variant="captionStrong" color="muted" align="center">
+      {formatDay(instant, useNow())}
+    </Text>
+  );
+}
+
+function UserMessage({
+  message,
+  startsGroup,
+  endsGroup,
+  showsSenders,
+  onOpenMenu,
+}: MessageItemProps): ReactElement {
+  const isOwn = message.senderId === useSession().userId;
+  const showsSender = showsSenders && !isOwn;
+  const avatar = startsGroup ? <SenderAvatar user={message.sender} size="small" /> : null;
+  return (
+    <BubbleRow isOwn={isOwn} avatar={showsSender ? avatar : undefined}>
+      {showsSender && startsGroup && (
+        <Text variant="captionStrong" color="muted" numberOfLines={1}>
+          {getSenderName(message)}
+        </Text>
+      )}
+      {message.isDeleted && <Bubble text={DELETED_MESSAGE_TEXT} variant="deleted" />}
+      {message.text !== '' && (
+        <Bubble
+          text={message.text}
+          variant={isOwn ? 'own' : 'other'}
+          onOpenMenu={() => onOpenMenu(message)}
+        />
+      )}
+      <MessageStatus message={message} showsTime={endsGroup} />
+    </BubbleRow>
+  );
+}
+
+function MessageStatus({
+  message: { sendEntry, deleteEntry, sentAt },
+  showsTime,
+}: {
+  message: ShownMessage;
+  showsTime: boolean;
+}): ReactElement | null {
+  if (sendEntry) return <EntryStatus entry={sendEntry} pendingLabel="sending" />;
+  if (deleteEntry) return <EntryStatus entry={deleteEntry} pendingLabel="deleting" />;
+  if (!showsTime) return null;
+  return (
+    <Text variant="caption" color="muted">
+      {formatClockTime(sentAt)}
+    </Text>
+  );
+}

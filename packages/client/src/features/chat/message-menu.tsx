@@ -1,0 +1,62 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { useSession } from '../../core/session/context.ts';
+import { ActionMenu, type MenuAction } from '../../ui/overlay/action-menu.tsx';
+import { useConfirm } from '../../ui/overlay/confirm.tsx';
+import { useToast } from '../../ui/overlay/toast.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { deleteMessageCommand } from './commands.ts';
+import { findLinks } from './links.ts';
+import type { ShownMessage } from './message-rows.ts';
+
+interface MessageMenuProps {
+  message: ShownMessage;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function MessageMenu({ message, isOpen, onClose }: MessageMenuProps): ReactElement {
+  const isOwn = message.senderId === useSession().userId;
+  const textActions = useTextActions(message.text);
+  const deleteAction = useDeleteAction(message);
+  const actions = [...textActions, ...(isOwn ? [deleteAction] : [])];
+  return <ActionMenu title="Message options" actions={actions} isOpen={isOpen} onClose={onClose} />;
+}
+
+function useTextActions(text: string): MenuAction[] {
+  const showToast = useToast();
+  const { onPress: copyText } = useAction(async () => {
+    if (await setStringAsync(text)) showToast('Copied');
+  });
+  if (text === '') return [];
+
+  const linkActions = findLinks(text).map(({ url, host }) => ({
+    label: `Open ${host}`,
+    icon: ExternalLink,
+    onPress: () =>
+      void Linking.openURL(url).catch(() => showToast("This link can't be opened", 'error')),
+  }));
+  return [...linkActions, { label: 'Copy text', icon: Copy, onPress: copyText }];
+}
+
+function useDeleteAction({ id: messageId, threadId, sendEntry }: ShownMessage): MenuAction {
+  const { outbox } = useSession();
+  const confirm = useConfirm();
+  const { onPress } = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Delete this message?',
+      message: 'It will be removed for everyone in this chat.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    // An unsent message may have reached the server already, so it is deleted there too.
+    await outbox.enqueue(deleteMessageCommand, { threadId, messageId });
+    if (sendEntry) await outbox.discardEntry(sendEntry);
+  });
+  return { label: 'Delete message', icon: Trash, isDestructive: true, onPress };
+}

@@ -1,0 +1,83 @@
+import type { Message } from '@turnout/domain/chat/message.ts';
+import type { UserSummary } from '@turnout/domain/users/user.ts';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
+import type { OutboxEntry } from '../../core/outbox/entry.ts';
+import type { OutgoingMessage } from './commands.ts';
+
+const MAX_GROUP_GAP_MINUTES = 5;
+
+/** A stored message, or one that is still in the outbox. */
+export interface ShownMessage extends Omit<Message, 'seq' | 'changedSeq'> {
+  /** The outbox entries that will send or delete this message. */
+  sendEntry?: OutboxEntry;
+  deleteEntry?: OutboxEntry;
+}
+
+export interface MessageRow {
+  message: ShownMessage;
+  startsDay: boolean;
+  /** A group is a run of one sender's messages. */
+  startsGroup: boolean;
+  endsGroup: boolean;
+}
+
+interface UnsentChanges {
+  sendEntries: OutboxEntry<OutgoingMessage>[];
+  deleteEntries: OutboxEntry<{ messageId: string }>[];
+  sender: UserSummary;
+  now: Date;
+}
+
+/** Draws the outbox over the stored messages. A message that is in both shows once, as sent. */
+export function applyUnsentChanges(
+  messages: Message[],
+  { sendEntries, deleteEntries, sender, now }: UnsentChanges,
+): ShownMessage[] {
+  const storedMessages = messages.map((message) => {
+    const deleteEntry = deleteEntries.find((entry) => entry.payload.messageId === message.id);
+    return deleteEntry ? { ...message, deleteEntry } : message;
+  });
+  const storedIds = new Set(messages.map((message) => message.id));
+  const unsentMessages = sendEntries
+    .filter((entry) => !storedIds.has(entry.payload.messageId))
+    .map((sendEntry): ShownMessage => {
+      const { messageId: id, threadId, text, photoUrl = null } = sendEntry.payload;
+      const sentAt = now.toISOString();
+      return {
+        id,
+        threadId,
+        kind: 'user',
+        senderId: sender.id,
+        sender,
+        text,
+        photoUrl,
+        isDeleted: false,
+        sentAt,
+        sendEntry,
+      };
+    });
+  return [...storedMessages, ...unsentMessages];
+}
+
+export function groupMessages(messages: ShownMessage[]): MessageRow[] {
+  return messages.map((message, index) => {
+    const previousMessage = messages[index - 1];
+    return {
+      message,
+      startsDay: !previousMessage || !isSameDay(previousMessage.sentAt, message.sentAt),
+      startsGroup: !isSameGroup(previousMessage, message),
+      endsGroup: !isSameGroup(message, messages[index + 1]),
+    };
+  });
+}
+
+function isSameGroup(earlier: ShownMessage | undefined, later: ShownMessage | undefined): boolean {
+  return (
+    earlier?.kind === 'user' &&
+    later?.kind === 'user' &&
+    earlier.senderId === later.senderId &&
+    differenceInMinutes(later.sentAt, earlier.sentAt) < MAX_GROUP_GAP_MINUTES &&
+    isSameDay(earlier.sentAt, later.sentAt)
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ThreadView } from '@turnout/domain/chat/thread.ts';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import type { Action } from '../../ui/action.ts';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { useNow } from '../../ui/use-now.ts';
+import { formatThreadSubtitle } from './labels.ts';
+
+export function ThreadHeader({ thread }: { thread: ThreadView | undefined }): ReactElement {
+  const now = useNow();
+  const subjectAction = useSubjectAction(thread);
+  return (
+    <ScreenHeader
+      title={thread?.title ?? 'Chat'}
+      subtitle={thread && formatThreadSubtitle(thread, now)}
+      actions={subjectAction && <IconButton {...subjectAction} icon={Info} />}
+    />
+  );
+}
+
+/** Opens the event, community or person that the thread belongs to. */
+function useSubjectAction(thread: ThreadView | undefined): Action | null {
+  const navigation = useNavigation();
+  if (!thread) return null;
+  const { kind, refId } = thread;
+  if (kind === 'event' && refId) {
+    return {
+      label: 'View event',
+      onPress: () => navigation.navigate('EventDetail', { eventId: refId }),
+    };
+  }
+  return null;
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ThreadView } from '@turnout/domain/chat/thread.ts';
+import { formatAge } from '@turnout/domain/time/age.ts';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useSession } from '../../core/session/context.ts';
+import { ActivityIcon } from '../../ui/activity-icon.tsx';
+import { CountBadge } from '../../ui/count-badge.tsx';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { Row, Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { useDraft } from './drafts.ts';
+import { formatPreview, formatThreadSubtitle, toSingleLine } from './labels.ts';
+import { SenderAvatar } from './sender-avatar.tsx';
+import { useIsReadOnDevice } from './unread.ts';
+
+export function ThreadRow({ thread, now }: { thread: ThreadView; now: Date }): ReactElement {
+  const navigation = useNavigation();
+  const { userId } = useSession();
+  const isReadOnDevice = useIsReadOnDevice();
+  const [draft] = useDraft(thread.id);
+  const unreadCount = isReadOnDevice(thread) ? 0 : thread.unreadCount;
+  const isUnread = unreadCount > 0;
+  const showsDraft = draft.trim() !== '' && !isUnread;
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Thread', { threadId: thread.id })}>
+      <Row gap="md" style={{ paddingVertical: space.md }}>
+        <ThreadIcon thread={thread} />
+        <Stack flex>
+          <Row justify="space-between">
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {thread.title}
+            </Text>
+            {thread.lastMessage && (
+              <Text
+                variant="caption"
+                color={isUnread ? 'accent' : 'muted'}
+                style={{ flexShrink: 0 }}
+              >
+                {formatAge(thread.lastMessage.sentAt, now)}
+              </Text>
+            )}
+          </Row>
+          {thread.event && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {formatThreadSubtitle(thread, now)}
+            </Text>
+          )}
+          <Row justify="space-between">
+            <Text variant="detail" color={isUnread ? 'text' : 'muted'} numberOfLines={1}>
+              {showsDraft ? `Draft: ${toSingleLine(draft)}` : formatPreview(thread, userId)}
+            </Text>
+            <CountBadge count={unreadCount} />
+          </Row>
+        </Stack>
+      </Row>
+    </Touchable>
+  );
+}
+
+function ThreadIcon({ thread }: { thread: ThreadView }): ReactElement {
+  if (thread.event) return <ActivityIcon activity={thread.event.activity} />;
+  if (thread.kind === 'direct') return <SenderAvatar user={thread.peer} size="medium" />;
+  return <IconTile icon={Users} size="regular" tone="accent" />;
+}

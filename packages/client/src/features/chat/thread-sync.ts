@@ -1,0 +1,57 @@
+import type { MessageContent } from '@turnout/domain/chat/message.ts';
+import type { SessionServices } from '../../core/session/services.ts';
+import { createSessionScoped } from '../../core/session/session-scoped.ts';
+import { connectThread, type ThreadConnection } from './thread-connection.ts';
+import { mergeMessages, trimLog } from './thread-log.ts';
+import { createThreadStore, type ThreadStore } from './thread-store.ts';
+
+/** One thread on this device, shared by its screens and the outbox. */
+export interface ThreadSync extends ThreadStore {
+  /** Keeps the thread live until the returned function is called. */
+  open: () => () => void;
+  /** Uses the socket when it is open, and otherwise HTTP, which also gives the reason for a refusal. */
+  sendMessage: (messageId: string, content: MessageContent) => Promise<void>;
+}
+
+const getSyncsByThreadId = createSessionScoped(() => new Map<string, ThreadSync>());
+
+export function getThreadSync(session: SessionServices, threadId: string): ThreadSync {
+  const syncsByThreadId = getSyncsByThreadId(session);
+  const sync = syncsByThreadId.get(threadId) ?? createThreadSync(session, threadId);
+  syncsByThreadId.set(threadId, sync);
+  return sync;
+}
+
+function createThreadSync(session: SessionServices, threadId: string): ThreadSync {
+  const threadStore = createThreadStore(session, threadId);
+  let connection: ThreadConnection | undefined;
+  let openCount = 0;
+  session.signal.addEventListener('abort', disconnect);
+
+  function disconnect(): void {
+    connection?.close();
+    connection = undefined;
+  }
+
+  function release(): void {
+    openCount -= 1;
+    if (openCount > 0) return;
+    disconnect();
+    threadStore.updateLog(trimLog);
+  }
+
+  return {
+    ...threadStore,
+    open: () => {
+      openCount += 1;
+      connection ??= connectThread(session, threadId, threadStore);
+      return release;
+    },
+    sendMessage: async (messageId, content) => {
+      const message =
+        (await connection?.sendMessage({ ...content, type: 'msg', id: messageId })) ??
+        (await session.api.sendMessage({ params: { id: threadId, messageId }, body: content }));
+      threadStore.updateLog((log) => mergeMessages(log, [message]));
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import type { Message } from '@turnout/domain/chat/message.ts';
+import { useMemo } from 'react';
+import { useOutboxEntries } from '../../core/outbox/hooks.ts';
+import { useMe } from '../../core/session/me.ts';
+import { useNow } from '../../ui/use-now.ts';
+import { deleteMessageCommand, sendMessageCommand } from './commands.ts';
+import { applyUnsentChanges, groupMessages, type MessageRow } from './message-rows.ts';
+
+export function useMessageRows(threadId: string, messages: Message[]): MessageRow[] {
+  const sender = useMe();
+  const now = useNow();
+  const isInThread = (payload: { threadId: string }): boolean => payload.threadId === threadId;
+  const sendEntries = useOutboxEntries(sendMessageCommand, isInThread);
+  const deleteEntries = useOutboxEntries(deleteMessageCommand, isInThread);
+  return useMemo(
+    () => groupMessages(applyUnsentChanges(messages, { sendEntries, deleteEntries, sender, now })),
+    [messages, sendEntries, deleteEntries, sender, now],
+  );
+}

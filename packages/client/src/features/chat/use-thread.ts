@@ -1,0 +1,30 @@
+import type { ThreadView } from '@turnout/domain/chat/thread.ts';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useApiList, useApiQuery } from '../../core/query/hooks.ts';
+import { useSession } from '../../core/session/context.ts';
+import { getVisibleData, type QueryState } from '../../ui/query/query-state.ts';
+import type { ThreadLog } from './thread-log.ts';
+import { getThreadSync } from './thread-sync.ts';
+
+export type ThreadLogQuery = QueryState<ThreadLog> & { data: ThreadLog };
+
+/** Keeps the thread live while the component is mounted. */
+export function useThreadLog(threadId: string): ThreadLogQuery {
+  const sync = getThreadSync(useSession(), threadId);
+  useEffect(() => sync.open(), [sync]);
+  const { log, error, isFetching } = useStore(sync.store);
+  return { data: log, error, isFetching, refetch: sync.fetchChanges };
+}
+
+export function useThread(threadId: string): ThreadView | undefined {
+  const query = useApiQuery('getThread', { params: { id: threadId } });
+  const listedThread = useListedThread(({ id }) => id === threadId);
+  return getVisibleData(query) ?? listedThread;
+}
+
+/** Searches the cached Chats list, so that a thread has its title before it loads, and offline. */
+export function useListedThread(isMatch: (thread: ThreadView) => boolean): ThreadView | undefined {
+  const pages = useApiList('listThreads', {}, { enabled: false }).data?.pages;
+  return pages?.flatMap((page) => page.items).find(isMatch);
+}

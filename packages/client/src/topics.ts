@@ -1,0 +1,8 @@
+import type { EndpointName } from '@turnout/domain/api/contract.ts';
+import type { UserTopic } from '@turnout/domain/realtime/topics.ts';
+
+/** The endpoints that are fetched again when `/ws/me` reports a change to a topic. */
+export const ENDPOINTS_BY_TOPIC: Record<UserTopic, EndpointName[]> = {
+  notifications: ['listNotifications'],
+  threads: ['listThreads', 'listUnreadThreads'],
+};
