@@ -55,6 +55,14 @@ test("the host's time zone overrides the place's, in any letter case", async () 
   });
 });
 
+test("a null time zone restores the place's", async () => {
+  const { id } = await createDraftEvent(host, { timeZone: 'America/New_York' });
+
+  const event = await host.api.updateEvent({ params: { id }, body: { timeZone: null } });
+
+  expect(event.timeZone).toBe('Europe/London');
+});
+
 test('moving an event to another time zone keeps its wall-clock time', async () => {
   const { id } = await createDraftEvent(host, JULY_EVENING);
 

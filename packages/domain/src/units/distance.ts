@@ -1,6 +1,6 @@
 import type { Units } from '../users/user.ts';
 
-const DISTANCE_UNITS = {
+export const DISTANCE_UNITS = {
   metric: { symbol: 'km', lengthM: 1000 },
   imperial: { symbol: 'mi', lengthM: 1609.344 },
 } satisfies Record<Units, { symbol: string; lengthM: number }>;
