@@ -1,5 +1,5 @@
 import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { selectVisibleEvents } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 import type { DB } from '../../db/tables.ts';
@@ -10,21 +10,25 @@ export function selectEventsInBounds(
   ctx: ReadContext,
   bounds: BoundingBox,
 ): SelectQueryBuilder<DB, 'events', object> {
-  const dates = selectVisibleEvents(ctx)
+  const upcomingEvents = selectVisibleEvents(ctx)
     // A literal lets a prepared statement use the partial index.
     .where('status', '=', sql.lit('published'))
-    .where('endAt', '>', ctx.now);
-  const firstDateId = dates
+    .where(preventIndexUse(sql`end_at > ${ctx.now}`));
+  const firstDateId = upcomingEvents
     .select('id')
     .where('seriesId', '=', sql.ref<string>('series.id'))
-    // `is true` hides the spatial index, which the planner would scan again for each series.
-    .where(sql<SqlBool>`${isRowInBounds(bounds)} is true`)
+    .where(preventIndexUse(isRowInBounds(bounds)))
     .orderBy('startAt')
     .orderBy('id')
     .limit(sql.lit(1));
   // The inner `events` shadows the outer one, so `series` passes the outer row's series id in.
-  return dates.where(isRowInBounds(bounds)).where(sql<SqlBool>`(
+  return upcomingEvents.where(isRowInBounds(bounds)).where(sql<SqlBool>`(
     events.series_id is null
     or events.id = (select ${firstDateId} from (select events.series_id as id) as series)
   )`);
+}
+
+/** The planner would intersect the selective index with a second one that is far slower to scan. */
+function preventIndexUse(condition: RawBuilder<SqlBool>): RawBuilder<SqlBool> {
+  return sql`(${condition}) is true`;
 }

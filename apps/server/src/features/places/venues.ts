@@ -33,16 +33,22 @@ function findNearbyEventPlaces(ctx: ReadContext, origin: Coordinates): Promise<P
 }
 
 function findMatchingEventPlaces(ctx: ReadContext, query: string): Promise<Place[]> {
-  return selectVisibleEvents(ctx)
+  const matches = selectVisibleEvents(ctx)
     .select(['placeLabel as label', 'lat', 'lon'])
-    .where(hasWordPrefixes('placeLabel', query))
+    .where(hasWordPrefixes('placeLabel', query));
+  // Each branch has its own index, and the second runs only if the first leaves the limit unfilled.
+  return matches
+    .where('status', '=', sql.lit('published'))
+    .unionAll(matches.where('status', '<>', sql.lit('published')))
     .limit(sql.lit(MATCHING_CANDIDATE_COUNT))
     .execute();
 }
 
 /** True when the label in `column` has every word of `query`, and its name has at least one. */
 function hasWordPrefixes(column: string, query: string): RawBuilder<SqlBool> {
-  const prefixes = sql`to_word_prefixes(${query.replace(UNFINISHED_WORD_PATTERN, '')})`;
+  const indexableQuery = query.replace(UNFINISHED_WORD_PATTERN, '');
+  // The longest prefix of a word implies the shorter ones.
+  const prefixes = sql`to_word_prefixes(${indexableQuery}, min_length => 5)`;
   return sql`(
     to_word_prefixes(${sql.ref(column)}) @> ${prefixes}
     and to_word_prefixes(split_part(${sql.ref(column)}, ',', 1)) && ${prefixes}

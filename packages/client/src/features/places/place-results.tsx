@@ -13,6 +13,8 @@ import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
 import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/tokens.ts';
 
 const PLACE_ICONS: Record<PlaceKind, LucideIcon> = {
   town: Building,
@@ -50,6 +52,9 @@ export function PlaceResults({ searchText, onSelect }: PlaceResultsProps): React
                 onPress={() => onSelect(place)}
               />
             ))}
+            <Text variant="caption" color="muted" style={{ paddingBottom: space.md }}>
+              Place names from GeoNames, CC BY 4.0
+            </Text>
           </View>
         )
       }

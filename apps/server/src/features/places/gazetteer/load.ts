@@ -1,3 +1,4 @@
+import KDBush from 'kdbush';
 import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { deserialize } from 'node:v8';
@@ -11,6 +12,7 @@ const DECOMPRESSION_CHUNK_SIZE = 1024 * 1024;
 
 export interface Gazetteer {
   places: PlaceTable;
+  spatialIndex: KDBush;
   names: GazetteerData['names'];
   matchNames: (queryWords: string[]) => WordMatches;
   matchRegions: (queryWords: string[]) => WordMatches;
@@ -32,10 +34,21 @@ async function loadGazetteer(): Promise<Gazetteer> {
     chunkSize: DECOMPRESSION_CHUNK_SIZE,
   });
   const data = gazetteerSchema.parse(deserialize(bytes));
+  const places = createPlaceTable(data.places);
   return {
-    places: createPlaceTable(data.places),
+    places,
+    spatialIndex: buildSpatialIndex(places),
     names: data.names,
     matchNames: createWordMatcher(data.names.words),
     matchRegions: createWordMatcher(data.regionWords),
   };
+}
+
+function buildSpatialIndex(places: PlaceTable): KDBush {
+  const spatialIndex = new KDBush(places.rowCount);
+  for (let index = 0; index < places.rowCount; index++) {
+    const { lat, lon } = places.getCoordinates(index);
+    spatialIndex.add(lon, lat);
+  }
+  return spatialIndex.finish();
 }
