@@ -3,6 +3,7 @@ import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { MultiLineString, MultiPolygon, Position } from 'geojson';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import polygonClipping, { type Ring } from 'polygon-clipping';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import { MAX_TILE_ZOOM } from '../src/adapters/map/map-files.ts';
@@ -10,14 +11,15 @@ import { unwrapLongitudes } from '../src/adapters/map/unwrap-longitudes.ts';
 
 type Atlas = Topology<{ countries: GeometryCollection; land: GeometryCollection }>;
 
-const TILE_OPTIONS = { version: 2, extent: 8192, maxZoom: MAX_TILE_ZOOM, tolerance: 6 };
-const INVERSION_MARGIN = 128;
+export const ATLAS_URL = new URL(import.meta.resolve('world-atlas/countries-10m.json'));
+
+const TILE_OPTIONS = { version: 2, extent: 8192, buffer: 64, maxZoom: MAX_TILE_ZOOM, tolerance: 6 };
+const POLYGON_TYPE = 3;
 const EMPTY_TILE = { features: [] };
 
 /** Cuts Natural Earth's 1:10m countries into vector tiles, so that a browser fetches one region only. */
 export async function writeBaseMapTiles(outputDirectory: string): Promise<void> {
-  const atlasUrl = new URL(import.meta.resolve('world-atlas/countries-10m.json'));
-  const atlas = JSON.parse(await readFile(atlasUrl, 'utf8')) as Atlas;
+  const atlas = JSON.parse(await readFile(ATLAS_URL, 'utf8')) as Atlas;
   const land = new GeoJSONVT(getLand(atlas), TILE_OPTIONS);
   const borders = new GeoJSONVT(getBorders(atlas), TILE_OPTIONS);
 
@@ -26,7 +28,7 @@ export async function writeBaseMapTiles(outputDirectory: string): Promise<void> 
       const columnDirectory = path.join(outputDirectory, `${zoom}/${x}`);
       await mkdir(columnDirectory, { recursive: true });
       for (let y = 0; y < 2 ** zoom; y++) {
-        // Empty tiles are written too, so that open sea causes no failed request.
+        // Empty tiles are written too, so that no request fails.
         const landTile = land.getTile(zoom, x, y) ?? EMPTY_TILE;
         const layers = {
           land: landTile,
@@ -42,20 +44,27 @@ export async function writeBaseMapTiles(outputDirectory: string): Promise<void> 
   }
 }
 
-/** Returns a square larger than the tile, with the polygons of `tile` as its holes. */
+/** Returns the part of the tile that its polygons do not cover. */
 function invertTile(tile: GeoJSONVTTile): GeoJSONVTTile {
-  const min = -INVERSION_MARGIN;
-  const max = TILE_OPTIONS.extent + INVERSION_MARGIN;
-  const square: [number, number][] = [
+  const min = -TILE_OPTIONS.buffer;
+  const max = TILE_OPTIONS.extent + TILE_OPTIONS.buffer;
+  const square: Ring = [
     [min, min],
     [max, min],
     [max, max],
     [min, max],
-    [min, min],
   ];
-  const rings = tile.features.flatMap((polygon) => (polygon.type === 1 ? [] : polygon.geometry));
-  const holes = rings.map((ring) => ring.toReversed());
-  return { features: [{ type: 3, tags: null, geometry: [square, ...holes] }] };
+  const rings = tile.features.flatMap((shape) =>
+    shape.type === POLYGON_TYPE ? shape.geometry : [],
+  );
+  // Exclusive or, because a ring inside another ring is a lake.
+  const polygons = polygonClipping.xor([square], ...rings.map((ring) => [ring]));
+  const geometry = polygons
+    .flat()
+    .map((ring): Ring => ring.map(([x, y]) => [Math.round(x), Math.round(y)]));
+  return geometry.length > 0
+    ? { features: [{ type: POLYGON_TYPE, tags: null, geometry }] }
+    : EMPTY_TILE;
 }
 
 function getLand(atlas: Atlas): MultiPolygon {

@@ -1,0 +1,50 @@
+import { jest } from '@jest/globals';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+import { tokenStorage } from '../../../apps/phone/src/adapters/token-storage.ts';
+import { emitUrl, setInitialUrl } from '../native/linking.ts';
+
+/** Runs the real entry point, and returns the root component that it registers. */
+function loadEntry() {
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  jest.requireActual('../../../apps/phone/src/main.tsx');
+  const [, getComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
+  return getComponent();
+}
+
+const Root = loadEntry();
+
+function toLink(path) {
+  return `turnout:/${path}`;
+}
+
+/** Starts the app from its icon, or from a link to `path`, such as `/events/new`. */
+export async function launchApp(path) {
+  setInitialUrl(path ? toLink(path) : null);
+  await render(<Root />);
+}
+
+/** Starts the app again with only what it has stored on the device. */
+export async function restartApp() {
+  await screen.unmount();
+  await launchApp();
+}
+
+/** Starts the app with `user`, from `createUser` or `createAccount`, already signed in. */
+export async function launchSignedIn(user, path) {
+  await tokenStorage.writeToken(user.token);
+  await launchApp(path);
+}
+
+/** Opens a link to `path` in the running app. */
+export function openLink(path) {
+  return act(() => emitUrl(toLink(path)));
+}
+
+export async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillField(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
