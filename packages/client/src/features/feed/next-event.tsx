@@ -4,12 +4,13 @@ import type { EventView } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useApiList } from '../../core/query/hooks.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
+import { useActivityStyle } from '../../ui/activity-style.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { makeStyles } from '../../ui/theme.ts';
 import { radius, space } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 
@@ -23,36 +24,31 @@ export function useNextEvent(now: Date): EventView | undefined {
 
 export function NextEventCard({ event, now }: { event: EventView; now: Date }): ReactElement {
   const navigation = useNavigation();
-  const styles = useStyles();
-  const startText = appendTimeZone(formatShortStart(event, now), event);
+  const { solid, tint } = useActivityStyle(event.activity);
+  const caption = `Up next · ${appendTimeZone(formatShortStart(event, now), event)}`;
 
   return (
     <Touchable
-      label={`Up next: ${event.title}, ${startText}`}
+      label={`${caption}, ${event.title}`}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
-      style={styles.card}
+      style={[styles.card, { backgroundColor: tint }]}
     >
       <Row gap="md">
         <ActivityIcon activity={event.activity} isSolid />
         <Stack flex>
-          <Text variant="detailStrong" color="accent">
-            {`Up next · ${startText}`}
+          <Text variant="detailStrong" style={{ color: solid }}>
+            {caption}
           </Text>
           <Text variant="cardTitle" numberOfLines={1}>
             {event.title}
           </Text>
         </Stack>
-        <Icon icon={ChevronRight} color="accent" />
+        <Icon icon={ChevronRight} color="muted" />
       </Row>
     </Touchable>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  card: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.card,
-    backgroundColor: colors.accentTint,
-  },
-}));
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius.card },
+});
