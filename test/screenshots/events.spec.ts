@@ -74,7 +74,7 @@ test('a Join that is refused', async ({ server, openApp }) => {
   await pressButton(page, `Join ${event.title}`);
   await getVisibleText(page, 'Discard').waitFor();
   await page.reload();
-  await captureWithText(page, '0 of 10 signed up', 'event-cancelled');
+  await captureWithText(page, '0 signed up', 'event-cancelled');
 });
 
 test('Event Detail for the host', async ({ server, openApp }) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { activitySchema } from '../interests/activity.ts';
 import { levelSchema } from '../interests/skill.ts';
+import type { Place } from '../places/place.ts';
 import { userSummarySchema } from '../users/user.ts';
 import { recurrenceSchema, visibilitySchema } from './event-input.ts';
 import { registrationSchema } from './registration.ts';
@@ -44,3 +45,7 @@ export const eventViewSchema = z.object({
   registration: registrationSchema,
 });
 export type EventView = z.infer<typeof eventViewSchema>;
+
+export function getEventPlace(event: Pick<EventView, 'placeLabel' | 'lat' | 'lon'>): Place {
+  return { label: event.placeLabel, lat: event.lat, lon: event.lon };
+}

@@ -2,6 +2,7 @@ import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import { countSpotsLeft } from '@turnout/domain/events/registration.ts';
 import { sql } from 'kysely';
 import type { SystemWriteContext } from '../../core/context.ts';
+import { signalThreadAccessChanged, signalUsers } from '../../realtime/signals.ts';
 import { announcePromotion } from './announcements.ts';
 import type { LockedEvent } from './locks.ts';
 
@@ -37,6 +38,7 @@ export async function admitUsers(
     on conflict (event_id, user_id)
     do update set status = excluded.status, queue_order = excluded.queue_order
   `.execute(ctx.db);
+  signalUsers(ctx, 'threads', userIds.slice(0, freeSpotCount));
 }
 
 /** Ends a user's registration or invitation, and passes a freed spot to the waitlist. */
@@ -53,6 +55,7 @@ export async function releaseSpot(
     .where('userId', '=', userId)
     .where('status', '<>', 'removed')
     .execute();
+  signalThreadAccessChanged(ctx, event.threadId, [userId]);
   await promoteFromWaitlist(ctx, event);
 }
 
@@ -77,6 +80,7 @@ export async function promoteFromWaitlist(
     .returning('userId')
     .execute();
   const promotedIds = promotedRows.map((row) => row.userId);
+  signalUsers(ctx, 'threads', promotedIds);
   await announcePromotion(ctx, event, promotedIds);
 }
 

@@ -31,7 +31,12 @@ export const setRegistrationCommand: Command<EventPayload & { isJoined: boolean 
   },
 };
 
-export const createEventCommand: Command<{ eventId: string; fields: EventFields }> = {
+export interface CreateEventPayload {
+  eventId: string;
+  fields: EventFields;
+}
+
+export const createEventCommand: Command<CreateEventPayload> = {
   type: 'events.create',
   describe: ({ fields }) => `Create ${fields.title}`,
   getSubject: getEventSubject,

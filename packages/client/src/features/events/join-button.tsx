@@ -11,12 +11,10 @@ import { useRegistrationEntry } from './use-registration-entry.ts';
 
 interface JoinButtonProps extends Pick<ButtonProps, 'size' | 'flex'> {
   event: EventView;
-  /** The look of Join. Use `tinted` beside another filled button. */
-  variant?: 'filled' | 'tinted';
 }
 
 /** Join, Join waitlist or Leave. Its parent shows the status of `useRegistrationEntry`. */
-export function JoinButton({ event, variant = 'filled', ...props }: JoinButtonProps): ReactElement {
+export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
   const outbox = useOutbox();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
@@ -47,12 +45,14 @@ export function JoinButton({ event, variant = 'filled', ...props }: JoinButtonPr
   }
 
   const label = isJoined ? 'Leave' : getJoinLabel(event);
+  // Joining is not a host's main action.
+  const joinVariant = event.isHost ? 'tinted' : 'filled';
   return (
     <Button
       {...props}
       label={label}
       accessibleName={`${label} ${event.title}`}
-      variant={isJoined ? 'neutral' : variant}
+      variant={isJoined ? 'neutral' : joinVariant}
       isBusy={isSending}
       onPress={onPress}
     />

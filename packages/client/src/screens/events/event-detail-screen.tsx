@@ -1,8 +1,9 @@
-import type { EventView } from '@turnout/domain/events/event.ts';
+import { getEventPlace, type EventView } from '@turnout/domain/events/event.ts';
 import { canChangeRegistration } from '@turnout/domain/events/lifecycle.ts';
 import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
+import { EventChatActions } from '../../features/chat/event-chat-actions.tsx';
 import { AboutSection } from '../../features/events/detail/about-section.tsx';
 import { AttendanceCard } from '../../features/events/detail/attendance-card.tsx';
 import { EventFacts } from '../../features/events/detail/event-facts.tsx';
@@ -16,11 +17,13 @@ import { UnsentEvent } from '../../features/events/detail/unsent-event.tsx';
 import { applyUnsentEdits, useUnsentEdits } from '../../features/events/unsent-edits.ts';
 import { useEvent } from '../../features/events/use-event.ts';
 import { useRegistrationEntry } from '../../features/events/use-registration-entry.ts';
+import { MapPreview } from '../../features/places/map-preview.tsx';
 import { EntryStatus } from '../../features/sync/entry-status.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Section } from '../../ui/section.tsx';
 import { DetailSkeleton } from '../../ui/skeleton.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { useNow } from '../../ui/use-now.ts';
@@ -66,10 +69,14 @@ function EventBody({ event }: { event: EventView }): ReactElement {
       <Stack gap="md">
         <EventNotice event={event} />
         <UnsentChanges eventId={event.id} />
-        <AttendanceCard event={event} />
         <EventFacts event={event} />
+        <AttendanceCard event={event} />
+        <EventChatActions event={event} />
       </Stack>
       <AboutSection description={event.description} />
+      <Section title="Location">
+        <MapPreview place={getEventPlace(event)} />
+      </Section>
       {event.seriesId !== null && <OtherDatesSection eventId={event.id} />}
     </>
   );

@@ -4,10 +4,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useApiList } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
+import { createEventCommand } from '../../features/events/commands.ts';
 import { EventCard } from '../../features/events/event-card.tsx';
-import { UnsentEventList } from '../../features/events/unsent-event-list.tsx';
+import { UnsentEventCard } from '../../features/events/unsent-event-card.tsx';
 import type { Action } from '../../ui/action.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -35,6 +37,8 @@ const EMPTY_STATES = {
 export function MyEventsScreen({ navigation }: ScreenProps<'MyEvents'>): ReactElement {
   const [list, setList] = useState<ListName>('upcoming');
   const query = useApiList('listMyEvents', { query: { list } });
+  const unsentEntries = useOutboxEntries(createEventCommand);
+  const hasUnsentEvents = unsentEntries.length > 0;
   const createAction: Action = {
     label: 'Create event',
     onPress: () => navigation.navigate('NewEvent'),
@@ -56,15 +60,22 @@ export function MyEventsScreen({ navigation }: ScreenProps<'MyEvents'>): ReactEl
       <QueryList
         key={list}
         query={query}
-        header={<UnsentEventList />}
+        header={
+          hasUnsentEvents &&
+          unsentEntries.map((entry) => <UnsentEventCard key={entry.id} entry={entry} />)
+        }
         getKey={(event) => event.id}
         renderItem={(event) => <EventCard event={event} />}
         skeleton={<CardsSkeleton />}
         empty={
-          <EmptyState
-            {...EMPTY_STATES[list]}
-            action={list === 'drafts' ? createAction : findAction}
-          />
+          hasUnsentEvents ? (
+            <></>
+          ) : (
+            <EmptyState
+              {...EMPTY_STATES[list]}
+              action={list === 'drafts' ? createAction : findAction}
+            />
+          )
         }
       />
     </Screen>

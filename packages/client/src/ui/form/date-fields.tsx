@@ -30,7 +30,7 @@ export function DateTimeField({ label, hint }: FieldLabelProps): ReactElement {
   return (
     <FieldFrame ref={ref} label={label} hint={hint} error={error}>
       <Row>
-        <View style={{ flex: 4 }}>
+        <View style={{ flex: 8 }}>
           <DateTimeInput
             label={`${label} date`}
             mode="date"
@@ -39,7 +39,7 @@ export function DateTimeField({ label, hint }: FieldLabelProps): ReactElement {
             isInvalid={Boolean(error)}
           />
         </View>
-        <View style={{ flex: 3 }}>
+        <View style={{ flex: 7 }}>
           <DateTimeInput
             label={`${label} time`}
             mode="time"

@@ -23,14 +23,12 @@ export function AttendanceCard({ event }: { event: EventView }): ReactElement {
       <Row>
         <Stack flex>
           <Text variant="bodyStrong">
-            {goingCount} of {capacity} {isOpen ? 'going' : 'signed up'}
+            {isOpen ? `${goingCount} of ${capacity} going` : `${goingCount} signed up`}
           </Text>
-          {isOpen && (
-            <Text variant="detail" color="muted">
-              {formatSpotsLeft(event)}
-              {waitlistCount > 0 && ` · ${waitlistCount} waiting`}
-            </Text>
-          )}
+          <Text variant="detail" color="muted">
+            {isOpen ? formatSpotsLeft(event) : `Capacity ${capacity}`}
+            {isOpen && waitlistCount > 0 && ` · ${waitlistCount} waiting`}
+          </Text>
         </Stack>
         <UserAvatarStack label="Attendees" users={event.attendees} totalCount={goingCount} />
         <Icon icon={ChevronRight} color="muted" />

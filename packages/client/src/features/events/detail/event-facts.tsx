@@ -3,7 +3,7 @@ import {
   formatStartDate,
   formatTimeRange,
 } from '@turnout/domain/events/event-time.ts';
-import type { EventView } from '@turnout/domain/events/event.ts';
+import { getEventPlace, type EventView } from '@turnout/domain/events/event.ts';
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { splitPlaceLabel, type Place } from '@turnout/domain/places/place.ts';
 import type { UserSummary } from '@turnout/domain/users/user.ts';
@@ -16,29 +16,23 @@ import { IconButton } from '../../../ui/icon-button.tsx';
 import { IconTile } from '../../../ui/icon-tile.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { RowGroup } from '../../../ui/row-group.tsx';
-import { Stack } from '../../../ui/stack.tsx';
 import { useAction } from '../../../ui/use-action.ts';
 import { useNow } from '../../../ui/use-now.ts';
-import { MapPreview } from '../../places/map-preview.tsx';
 import { UserAvatar } from '../../users/user-avatar.tsx';
 import { useDistanceText } from '../use-distance-text.ts';
 
 /** When and where the event is, and who hosts it. */
 export function EventFacts({ event }: { event: EventView }): ReactElement {
   const now = useNow();
-  const place = { label: event.placeLabel, lat: event.lat, lon: event.lon };
   return (
-    <Stack gap="md">
-      <RowGroup>
-        <TimeRow
-          dateText={formatStartDate(event, now)}
-          timeText={appendTimeZone(formatTimeRange(event, now), event)}
-        />
-        {event.host && <HostRow host={event.host} />}
-        <PlaceRow place={place} />
-      </RowGroup>
-      <MapPreview place={place} />
-    </Stack>
+    <RowGroup>
+      <TimeRow
+        dateText={formatStartDate(event, now)}
+        timeText={appendTimeZone(formatTimeRange(event, now), event)}
+      />
+      <PlaceRow place={getEventPlace(event)} />
+      {event.host && <HostRow host={event.host} />}
+    </RowGroup>
   );
 }
 
@@ -62,7 +56,7 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
     <ListRow
       leading={<IconTile icon={MapPin} />}
       title={name}
-      subtitle={[region, distanceText].filter(Boolean).join(' · ')}
+      subtitle={[distanceText, region].filter(Boolean).join(' · ')}
       actions={
         <IconButton
           icon={Navigation}

@@ -31,7 +31,7 @@ export function EventFooter({ event }: { event: EventView }): ReactElement {
     <>
       <RegistrationStatus event={event} />
       <Row>
-        <JoinButton event={event} variant={event.isHost ? 'tinted' : 'filled'} flex />
+        <JoinButton event={event} flex />
         {event.isHost && <EditButton eventId={event.id} />}
       </Row>
     </>

@@ -1,5 +1,6 @@
 import type { EventFields } from '@turnout/domain/events/event-input.ts';
 import { formatStartDate, formatTimeRange } from '@turnout/domain/events/event-time.ts';
+import { getEventPlace } from '@turnout/domain/events/event.ts';
 import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
@@ -10,7 +11,7 @@ import { useConfirm } from '../../../ui/overlay/confirm.tsx';
 import { RowGroup } from '../../../ui/row-group.tsx';
 import { ScreenHeader } from '../../../ui/screen-header.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { Row } from '../../../ui/stack.tsx';
+import { Row, Stack } from '../../../ui/stack.tsx';
 import { useAction } from '../../../ui/use-action.ts';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { useNow } from '../../../ui/use-now.ts';
@@ -48,16 +49,14 @@ export function UnsentEvent({ eventId, fields }: UnsentEventProps): ReactElement
         </Row>
       }
     >
-      <Banner
-        tone="warning"
-        icon={Smartphone}
-        message="Saved on this device. No one else can see it yet."
-      />
-      <UnsentChanges eventId={eventId} />
-      <RowGroup>
-        <TimeRow dateText={formatStartDate(times, now)} timeText={formatTimeRange(times, now)} />
-        <PlaceRow place={{ label: fields.placeLabel, lat: fields.lat, lon: fields.lon }} />
-      </RowGroup>
+      <Stack gap="md">
+        <Banner icon={Smartphone} message="Saved on this device. No one else can see it yet." />
+        <UnsentChanges eventId={eventId} />
+        <RowGroup>
+          <TimeRow dateText={formatStartDate(times, now)} timeText={formatTimeRange(times, now)} />
+          <PlaceRow place={getEventPlace(fields)} />
+        </RowGroup>
+      </Stack>
       <AboutSection description={fields.description} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { EventFields, SeriesScope } from '@turnout/domain/events/event-inpu
 import { useRef } from 'react';
 import { useOutbox } from '../../../core/outbox/hooks.ts';
 import type { SubmitOutcome } from '../../../core/outbox/outcome-waiters.ts';
+import { useToast } from '../../../ui/overlay/toast.tsx';
 import { createEventCommand, publishEventCommand, updateEventCommand } from '../commands.ts';
 import { discardEdits, listBlockedEdits, useUnsentEdits } from '../unsent-edits.ts';
 import { getChangedFields } from './event-fields.ts';
@@ -17,6 +18,7 @@ type SaveEvent = (
  */
 export function useSaveEvent(eventId: string, savedFields: EventFields | null): SaveEvent {
   const outbox = useOutbox();
+  const showToast = useToast();
   const unsentEdits = useUnsentEdits(eventId);
   const savedFieldsRef = useRef(savedFields);
 
@@ -34,8 +36,13 @@ export function useSaveEvent(eventId: string, savedFields: EventFields | null): 
     if (!shouldPublish) return outcome;
 
     const payload = { eventId, title: fields.title };
-    if (outcome === 'sent') return outbox.submit(publishEventCommand, payload);
-    await outbox.enqueue(publishEventCommand, payload);
-    return 'queued';
+    if (outcome === 'queued') {
+      await outbox.enqueue(publishEventCommand, payload);
+      return 'queued';
+    }
+    return outbox.submit(publishEventCommand, payload).catch((error: unknown) => {
+      showToast('Saved as a draft, but not published', 'error');
+      throw error;
+    });
   };
 }
