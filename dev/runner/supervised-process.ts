@@ -1,6 +1,6 @@
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function';
 import { StartupError } from './startup-error.ts';
 
 const KILL_TIMEOUT_MS = 5000;

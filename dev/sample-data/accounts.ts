@@ -4,7 +4,7 @@ import { hasErrorCode } from '@turnout/domain/api/errors.ts';
 import { ACTIVITIES, ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
 import type { Interest } from '@turnout/domain/interests/interest.ts';
 import type { ProfileChanges } from '@turnout/domain/users/user.ts';
-import { zipObject } from 'es-toolkit';
+import { zipObject } from 'es-toolkit/array';
 import type { SampleAccount } from '../app/src/control-contract.ts';
 import { toMessage } from '../runner/messages.ts';
 import type { Mailbox } from '../support/mailbox.ts';

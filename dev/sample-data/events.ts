@@ -1,7 +1,10 @@
 import { TZDate } from '@date-fns/tz';
 import type { ApiClient } from '@turnout/domain/api/client.ts';
 import type { EventFields } from '@turnout/domain/events/event-input.ts';
-import { addMinutes, isAfter, nextDay, parse } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { isAfter } from 'date-fns/isAfter';
+import { nextDay } from 'date-fns/nextDay';
+import { parse } from 'date-fns/parse';
 import type { SampleUsers } from './accounts.ts';
 import { DRAFT_EVENT, EVENTS, WEEKDAYS, type SampleEvent } from './fixtures/events.ts';
 import { createSampleId } from './sample-id.ts';

@@ -3,9 +3,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { createApiClient } from '@turnout/domain/api/client.ts';
 import { milliseconds } from 'date-fns';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { findFreePort } from '../../../dev/runner/network.ts';
 import { createTemporaryDatabase } from '../../../dev/support/databases.ts';
+
+// Each start runs the server and Metro, and loads the sample data.
+vi.setConfig({ testTimeout: 180_000, hookTimeout: 180_000 });
 
 function spawnDevCommand(args, environment = {}) {
   const child = spawn(process.execPath, ['dev/main.ts', ...args], {
