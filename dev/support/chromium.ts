@@ -1,6 +1,7 @@
 import which from 'which';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: it has no browser UI to start, which halves a test's CPU time. */
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Playwright launch options for the Chromium at `CHROMIUM_PATH`, or else the one on PATH. */
 export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {

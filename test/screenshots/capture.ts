@@ -19,7 +19,7 @@ export async function captureScreen(page, name) {
     const fileName = `${name}-${suffix}.png`;
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    await waitForStableImage(page);
+    await page.evaluate(waitForStableLayout);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
 
     const scrollWidth = await page.evaluate(() => document.documentElement.scrollWidth);
@@ -32,14 +32,21 @@ export async function captureScreen(page, name) {
   }
 }
 
-/** Lists and maps lay themselves out over several frames. A running timer never settles. */
-async function waitForStableImage(page, maxAttemptCount = 5) {
-  let previousImage = await page.screenshot({ type: 'jpeg' });
-  for (let attempt = 0; attempt < maxAttemptCount; attempt += 1) {
-    const image = await page.screenshot({ type: 'jpeg' });
-    if (image.equals(previousImage)) return;
-    previousImage = image;
+/** Runs in the page. Lists and maps lay themselves out over several frames. */
+async function waitForStableLayout() {
+  const requiredStableFrameCount = 6;
+  const maxFrameCount = 60;
+  let stableFrameCount = 0;
+  const observer = new MutationObserver(() => {
+    stableFrameCount = 0;
+  });
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  for (let frameIndex = 0; frameIndex < maxFrameCount; frameIndex += 1) {
+    await new Promise(requestAnimationFrame);
+    stableFrameCount += 1;
+    if (stableFrameCount === requiredStableFrameCount) break;
   }
+  observer.disconnect();
 }
 
 async function findSeriousViolations(page) {
