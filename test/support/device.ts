@@ -10,16 +10,20 @@ export function createDevice(server, commands, adapters = {}) {
     isOffline: false,
     /** The request reaches the server, and the client never sees the response. */
     shouldDropResponse: (_url, _init) => false,
+    /** The socket closes instead of delivering this frame from the server. */
+    shouldDropFrame: (_frame) => false,
+    areSocketsBlocked: false,
     isStorageFull: false,
   };
   const networkListeners = new Set();
+  const sockets = new Set();
   const storedValues = new Map();
   const platform = {
     serverUrl: server.url,
     storage: createStorage(storedValues, faults),
     tokenStorage: createTokenStorage(),
     location: { getPosition: async () => null },
-    network: createNetwork(faults, networkListeners),
+    network: createNetwork(faults, networkListeners, sockets),
     ...adapters,
   };
   const createDeviceAuth = () => createAuth({ platform, commands, createId: randomUUID });
@@ -40,7 +44,11 @@ export function createDevice(server, commands, adapters = {}) {
     },
     setOffline(isOffline) {
       faults.isOffline = isOffline;
+      if (isOffline) this.dropSockets();
       for (const listener of networkListeners) listener();
+    },
+    dropSockets() {
+      for (const socket of sockets) socket.close();
     },
     /** Discards everything held in memory, as killing the app does, and launches it again. */
     async restart() {
@@ -77,13 +85,25 @@ function createTokenStorage() {
   };
 }
 
-function createNetwork(faults, listeners) {
+function createNetwork(faults, listeners, sockets) {
   return {
     fetch: async (url, init) => {
       if (faults.isOffline) throw new TypeError('Network request failed');
       const response = await fetch(url, init);
       if (faults.shouldDropResponse(url, init)) throw new TypeError('Network request failed');
       return response;
+    },
+    openSocket: (url) => {
+      const socket = new WebSocket(url);
+      sockets.add(socket);
+      socket.addEventListener('close', () => sockets.delete(socket));
+      socket.addEventListener('message', (event) => {
+        if (!faults.shouldDropFrame(JSON.parse(event.data))) return;
+        event.stopImmediatePropagation();
+        socket.close();
+      });
+      if (faults.isOffline || faults.areSocketsBlocked) queueMicrotask(() => socket.close());
+      return socket;
     },
     subscribeToChanges: (listener) => {
       listeners.add(listener);

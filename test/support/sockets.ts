@@ -6,12 +6,15 @@ export async function openRawSocket(serverUrl, path) {
   const webSocket = new WebSocket(serverUrl.replace(/^http/, 'ws') + path);
   const frames = [];
   webSocket.addEventListener('message', ({ data }) => frames.push(JSON.parse(data)));
-  const closeCode = once(webSocket, 'close').then(([event]) => event.code);
+  let closeCode;
+  webSocket.addEventListener('close', ({ code }) => {
+    closeCode = code;
+  });
   onTestFinished(() => webSocket.close());
   await once(webSocket, 'open');
   return {
     webSocket,
-    closeCode,
+    getCloseCode: () => closeCode,
     sendFrame: (frame) => webSocket.send(JSON.stringify(frame)),
     listFrames: (type) => frames.filter((frame) => frame.type === type),
     listTexts: () => frames.flatMap((frame) => (frame.type === 'msg' ? frame.message.text : [])),

@@ -89,7 +89,7 @@ test('a frame over 16 kB closes the socket', async () => {
 
   socket.webSocket.send('x'.repeat(16 * 1024 + 1));
 
-  expect(await socket.closeCode).toBe(1009);
+  await expect.poll(socket.getCloseCode).toBe(1009);
 });
 
 test.each([{ type: 'auth', token: 'invalid' }, { type: 'ping' }])(
@@ -99,7 +99,7 @@ test.each([{ type: 'auth', token: 'invalid' }, { type: 'ping' }])(
 
     socket.sendFrame(frame);
 
-    expect(await socket.closeCode).toBe(4401);
+    await expect.poll(socket.getCloseCode).toBe(4401);
   },
 );
 
@@ -111,7 +111,7 @@ test("a stranger's socket is closed with 4403, like one to a missing thread", as
     const socket = await openRawSocket(server.url, `/ws/threads/${id}`);
     socket.sendFrame({ type: 'auth', token });
 
-    expect(await socket.closeCode).toBe(4403);
+    await expect.poll(socket.getCloseCode).toBe(4403);
     expect(socket.listFrames('ready')).toEqual([]);
   }
 });
@@ -122,7 +122,7 @@ test("signing out leaves the sockets of the user's other session open", async ()
   const otherSocket = await openThreadSocket(server.url, threadId, await addSession(server, ada));
 
   await ada.api.signOut();
-  await endingSocket.closeCode;
+  await expect.poll(endingSocket.getCloseCode).toBe(4401);
   await sendMessage(ben, threadId, 'still there?');
 
   await expect.poll(otherSocket.listTexts).toEqual(['still there?']);
