@@ -73,14 +73,14 @@ export default defineConfig(
     },
   },
   {
-    files: ['packages/*/src/**', 'apps/phone/src/**', 'apps/web/src/**'],
+    files: ['**/*.ts', '**/*.tsx'],
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
         ...['date-fns', 'lucide-react-native', 'echarts'].map((name) => ({
           name,
           allowTypeImports: true,
-          message: 'Import by subpath: the root import adds the whole library to the bundle.',
+          message: 'Import by subpath: the root import loads, or bundles, the whole library.',
         })),
       ],
     },

@@ -6,6 +6,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
+          isolate: false,
           include: ['{apps,packages,dev,bench}/**/*.test.ts'],
           testTimeout: 30_000,
         },
@@ -17,6 +18,8 @@ export default defineConfig({
           globalSetup: 'test/support/template-database.ts',
           // Each worker holds up to two connection pools, and PostgreSQL allows 100 connections by default.
           maxWorkers: 3,
+          // Each file has its own server and database. Importing the server takes longer than most files run.
+          isolate: false,
           sequence: { groupOrder: 1 },
           testTimeout: 60_000,
           hookTimeout: 60_000,

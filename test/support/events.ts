@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, addHours, startOfHour } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
 
 /** A public run in Leeds that starts in two days and lasts an hour, unless `fields` differ. */
 export function buildEventFields(fields = {}) {

@@ -3,7 +3,7 @@ import { createSmtpMailer } from '@turnout/server/adapters/smtp-mailer.ts';
 import { parseSettings } from '@turnout/server/core/settings.ts';
 import { createServer } from '@turnout/server/create-server.ts';
 import { connectDatabase } from '@turnout/server/db/database.ts';
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import { pino } from 'pino';
 import { createAdjustableClock } from '../../dev/support/adjustable-clock.ts';
 import { createTemporaryDatabase } from '../../dev/support/databases.ts';
