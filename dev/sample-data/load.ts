@@ -1,5 +1,6 @@
 import type { Mailbox } from '../support/mailbox.ts';
 import { signInSampleUsers, type SampleUsers } from './accounts.ts';
+import { loadSampleActivities } from './activities.ts';
 import { loadSampleEvents } from './events.ts';
 
 interface SampleDataOptions {
@@ -21,5 +22,6 @@ export async function loadSampleData({
 }: SampleDataOptions): Promise<SampleUsers> {
   const users = await signInSampleUsers(serverUrl, mailbox);
   await loadSampleEvents(users, now);
+  await loadSampleActivities(users, now);
   return users;
 }

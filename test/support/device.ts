@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createAuth } from '@turnout/client/core/session/auth.ts';
+import { createTrackingAdapter } from './tracking.ts';
 
 /**
  * Runs the real client code in Node, on in-memory storage and a network that a test controls
@@ -18,12 +19,14 @@ export function createDevice(server, commands, adapters = {}) {
   const networkListeners = new Set();
   const sockets = new Set();
   const storedValues = new Map();
+  const storage = createStorage(storedValues, faults);
   const platform = {
     serverUrl: server.url,
-    storage: createStorage(storedValues, faults),
+    storage,
     tokenStorage: createTokenStorage(),
     location: { getPosition: async () => null },
     network: createNetwork(faults, networkListeners, sockets),
+    tracking: createTrackingAdapter(storage),
     ...adapters,
   };
   const createDeviceAuth = () => createAuth({ platform, commands, createId: randomUUID });

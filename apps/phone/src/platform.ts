@@ -5,6 +5,7 @@ import { MapView } from './adapters/map-view.tsx';
 import { network } from './adapters/network.ts';
 import { storage } from './adapters/storage.ts';
 import { tokenStorage } from './adapters/token-storage.ts';
+import { tracking } from './adapters/tracking.ts';
 
 export function createPhonePlatform(serverUrl: string): Platform {
   return {
@@ -14,6 +15,7 @@ export function createPhonePlatform(serverUrl: string): Platform {
     tokenStorage,
     network,
     location,
+    tracking,
     MapView,
     DateTimeInput,
   };

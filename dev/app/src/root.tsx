@@ -5,7 +5,7 @@ import { DeskPage } from './desk/desk-page.tsx';
 import { initialDevState } from './initial-state.ts';
 import { MailboxPage } from './mailbox/mailbox-page.tsx';
 import { subscribeToClockOffset } from './platform/clock.ts';
-import { createDevPlatform } from './platform/dev-platform.ts';
+import { createDevPlatform, TAB_DEVICE_NAME } from './platform/dev-platform.ts';
 
 /** One bundle serves the desk, the mailbox and, at every other path, the app. */
 export function Root(): ReactElement {
@@ -18,7 +18,7 @@ export function Root(): ReactElement {
 
 function DevApp({ databaseId }: { databaseId: string }): ReactElement {
   // The desk names each of its frames. A tab of its own has no name.
-  const [platform] = useState(() => createDevPlatform(databaseId, window.name || 'tab'));
+  const [platform] = useState(() => createDevPlatform(databaseId, window.name || TAB_DEVICE_NAME));
   // After the clock moves, the app starts again, as it would for someone who returns later.
   useEffect(() => subscribeToClockOffset(() => window.location.reload()), []);
   return <App platform={platform} />;

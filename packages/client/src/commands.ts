@@ -1,5 +1,6 @@
 import type { Command } from './core/outbox/command.ts';
 import { updateMeCommand } from './core/session/me.ts';
+import { activityCommands } from './features/activities/commands.ts';
 import { chatCommands } from './features/chat/commands.ts';
 import { eventCommands } from './features/events/commands.ts';
 import { markNotificationsReadCommand } from './features/notifications/commands.ts';
@@ -7,6 +8,7 @@ import { markNotificationsReadCommand } from './features/notifications/commands.
 /** Every command that the outbox can store, so that it can replay them after a restart. */
 export const commands: Command[] = [
   updateMeCommand,
+  ...activityCommands,
   ...chatCommands,
   ...eventCommands,
   markNotificationsReadCommand,

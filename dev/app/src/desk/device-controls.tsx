@@ -1,7 +1,10 @@
-import { Stack } from '@turnout/client/ui/stack.tsx';
+import { IconButton } from '@turnout/client/ui/icon-button.tsx';
+import { Row, Stack } from '@turnout/client/ui/stack.tsx';
 import { SwitchRow } from '@turnout/client/ui/switch-row.tsx';
+import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactElement } from 'react';
 import { isDeviceOffline, setDeviceOffline } from '../platform/offline-switch.ts';
+import { requestWalk } from '../platform/simulated-gps.ts';
 
 const SWITCH_WIDTH = 108;
 
@@ -13,8 +16,16 @@ export function DeviceControls({ deviceName }: { deviceName: string }): ReactEle
     setIsOffline(value);
   };
   return (
-    <Stack style={{ width: SWITCH_WIDTH }}>
-      <SwitchRow label="Offline" value={isOffline} onChange={changeOffline} />
-    </Stack>
+    <Row gap="md">
+      <IconButton
+        icon={Footprints}
+        label="Walk 1 km"
+        variant="tinted"
+        onPress={() => requestWalk(deviceName)}
+      />
+      <Stack style={{ width: SWITCH_WIDTH }}>
+        <SwitchRow label="Offline" value={isOffline} onChange={changeOffline} />
+      </Stack>
+    </Row>
   );
 }

@@ -2,8 +2,11 @@ import { scopeStorage } from '@turnout/client/core/scoped-storage.ts';
 import type { Platform } from '@turnout/client/platform/platform.ts';
 import { createWebPlatform } from '@turnout/web/platform.ts';
 import { addOfflineSwitch } from './offline-switch.ts';
+import { createSimulatedGps } from './simulated-gps.ts';
 
 const TOKEN_KEY = 'session-token';
+/** The app in a tab of its own, outside the desk. It keeps the browser's real GPS. */
+export const TAB_DEVICE_NAME = 'tab';
 
 /**
  * The browser's adapters, wrapped to act as one simulated device. Its storage is separate from that
@@ -21,5 +24,7 @@ export function createDevPlatform(databaseId: string, deviceName: string): Platf
       deleteToken: () => storage.removeItem(TOKEN_KEY),
     },
     network: addOfflineSwitch(webPlatform.network, deviceName),
+    ...(deviceName !== TAB_DEVICE_NAME &&
+      createSimulatedGps(webPlatform.location, storage, deviceName)),
   };
 }

@@ -6,6 +6,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Feed: undefined;
   Explore: undefined;
+  Track: undefined;
   Chats: undefined;
   Profile: undefined;
 };
@@ -20,6 +21,10 @@ export type StackParamList = {
   NewEvent: undefined;
   EditEvent: { eventId: string };
   MyEvents: undefined;
+  ActivitySummary: undefined;
+  ManualWorkout: undefined;
+  ActivityDetail: { activityId: string };
+  EditActivity: { activityId: string };
   Thread: { threadId: string };
   DirectChat: { userId: string };
   Notifications: undefined;

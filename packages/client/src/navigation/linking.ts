@@ -4,6 +4,7 @@ import type { StackParamList, TabParamList } from '../core/routes.ts';
 const TAB_PATHS: Record<keyof TabParamList, string> = {
   Feed: '',
   Explore: 'explore',
+  Track: 'track',
   Chats: 'chats',
   Profile: 'profile',
 };
@@ -18,6 +19,10 @@ const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs'>, string> = {
   EditEvent: 'events/:eventId/edit',
   Attendees: 'events/:eventId/attendees',
   MyEvents: 'my-events',
+  ActivitySummary: 'track/summary',
+  ManualWorkout: 'activities/new',
+  ActivityDetail: 'activities/:activityId',
+  EditActivity: 'activities/:activityId/edit',
   Thread: 'chats/:threadId',
   DirectChat: 'chats/with/:userId',
   Notifications: 'notifications',

@@ -8,6 +8,10 @@ import { PasswordScreen } from '../screens/account/password-screen.tsx';
 import { SettingsScreen } from '../screens/account/settings-screen.tsx';
 import { SignInLinkScreen } from '../screens/account/sign-in-link-screen.tsx';
 import { SignInScreen } from '../screens/account/sign-in-screen.tsx';
+import { ActivityDetailScreen } from '../screens/activities/activity-detail-screen.tsx';
+import { ActivitySummaryScreen } from '../screens/activities/activity-summary-screen.tsx';
+import { EditActivityScreen } from '../screens/activities/edit-activity-screen.tsx';
+import { ManualWorkoutScreen } from '../screens/activities/manual-workout-screen.tsx';
 import { DirectChatScreen } from '../screens/chat/direct-chat-screen.tsx';
 import { ThreadScreen } from '../screens/chat/thread-screen.tsx';
 import { AttendeesScreen } from '../screens/events/attendees-screen.tsx';
@@ -46,6 +50,10 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="NewEvent" component={NewEventScreen} />
           <Stack.Screen name="EditEvent" component={EditEventScreen} />
           <Stack.Screen name="MyEvents" component={MyEventsScreen} />
+          <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
+          <Stack.Screen name="ActivitySummary" component={ActivitySummaryScreen} />
+          <Stack.Screen name="EditActivity" component={EditActivityScreen} />
+          <Stack.Screen name="ManualWorkout" component={ManualWorkoutScreen} />
           <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen name="DirectChat" component={DirectChatScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />

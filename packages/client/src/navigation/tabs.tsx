@@ -6,12 +6,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
+import Route from 'lucide-react-native/icons/route';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/routes.ts';
 import { useUnreadThreadCount } from '../features/chat/unread.ts';
 import { ProfileScreen } from '../screens/account/profile-screen.tsx';
+import { TrackScreen } from '../screens/activities/track-screen.tsx';
 import { ChatsScreen } from '../screens/chat/chats-screen.tsx';
 import { ExploreScreen } from '../screens/explore-screen.tsx';
 import { FeedScreen } from '../screens/feed-screen.tsx';
@@ -39,6 +41,7 @@ export function Tabs(): ReactElement {
     >
       <Tab.Screen name="Feed" component={FeedScreen} options={createIconOptions(House)} />
       <Tab.Screen name="Explore" component={ExploreScreen} options={createIconOptions(Compass)} />
+      <Tab.Screen name="Track" component={TrackScreen} options={createIconOptions(Route)} />
       <Tab.Screen
         name="Chats"
         component={ChatsScreen}

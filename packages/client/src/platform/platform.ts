@@ -4,6 +4,7 @@ import type { LocationAdapter } from './location.ts';
 import type { MapViewProps } from './map.ts';
 import type { NetworkAdapter } from './network.ts';
 import type { KeyValueStorage, TokenStorage } from './storage.ts';
+import type { TrackingAdapter } from './tracking.ts';
 
 /** Everything that differs between a phone and a browser. Each entry point passes one to `<App>`. */
 export interface Platform {
@@ -15,6 +16,7 @@ export interface Platform {
   tokenStorage: TokenStorage;
   network: NetworkAdapter;
   location: LocationAdapter;
+  tracking: TrackingAdapter;
   MapView: ComponentType<MapViewProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }

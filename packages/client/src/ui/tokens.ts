@@ -18,6 +18,7 @@ export const sizes = {
   iconLarge: 24,
   focusRing: 2,
   mapPreview: 168,
+  mapRoute: 256,
   mapPicker: 360,
   dialogWidth: 440,
   /** The width of the centred column. A window wider than this counts as wide. */

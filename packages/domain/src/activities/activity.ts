@@ -29,7 +29,7 @@ export const activityFieldsSchema = z.object({
     ),
   /** 0 when the activity has no distance. */
   distanceM: z
-    .number('Enter the distance as a number')
+    .number()
     .min(0, "Distance can't be negative")
     .max(MAX_DISTANCE_M, 'Distance can be at most 10,000 km (6,213 mi)'),
   notes: createTextSchema({ label: 'Notes', maxLength: 2000 }),

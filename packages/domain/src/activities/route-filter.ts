@@ -8,7 +8,7 @@ const DISTANCE_TOLERANCE_M = 0.01;
 const MAX_ACCURACY_M = 50;
 const MIN_STEP_M = 5;
 /** A step that takes longer than this is probably drift, and must be twice as long to count. */
-const SLOW_STEP_MS = 20_000;
+const SLOW_STEP_MS = 60_000;
 /** After a jump, this many consecutive fixes must agree before any of them counts. */
 const CONFIRMING_FIX_COUNT = 4;
 /** A longer run of dropped fixes is real travel above the speed limit, which must not count. */

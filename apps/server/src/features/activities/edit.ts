@@ -62,6 +62,6 @@ export async function deleteActivity(ctx: WriteContext, id: string): Promise<voi
 /** Allows a day, for a device whose clock or time zone is wrong. */
 function assertNotInFuture(ctx: WriteContext, startedAt: string): void {
   if (isAfter(startedAt, addDays(ctx.now, 1))) {
-    throw createFieldError('startedAt', "The date can't be in the future");
+    throw createFieldError('startedAt', "The start can't be in the future");
   }
 }

@@ -19,7 +19,7 @@ export interface Auth {
   publicApi: ApiClient;
   restoreSession: () => Promise<void>;
   signIn: (credentials: Credentials) => Promise<void>;
-  /** Also deletes the user's cache and unsent changes from the device. */
+  /** Also deletes the user's cache, unsent changes and unsaved recording from the device. */
   signOut: () => Promise<void>;
   /** Stops the session's activity, and leaves the user signed in on the device. */
   close: () => void;
@@ -80,6 +80,8 @@ export function createAuth(options: SessionOptions): Auth {
     session.api.signOut().catch(() => undefined);
     await Promise.all(session.outbox.store.getState().entries.map(session.outbox.discardEntry));
     await clearStorage(session.storage);
+    await platform.tracking.gps.stop();
+    await platform.tracking.recordings.deleteRecording(session.userId);
   }
 
   return {

@@ -1,0 +1,65 @@
+import type { FixTable } from '@turnout/client/platform/tracking.ts';
+import { getSampleIndex, type Fix } from '@turnout/domain/activities/route.ts';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+const SCHEMA = `
+  pragma journal_mode = wal;
+  create table if not exists fixes (
+    recording_id text not null,
+    sample_index integer not null,
+    t real not null,
+    lat real not null,
+    lon real not null,
+    accuracy real,
+    primary key (recording_id, sample_index)
+  ) without rowid;
+`;
+
+type FixRow = Pick<Fix, 't' | 'lat' | 'lon'> & { accuracy: number | null };
+
+let databasePromise: Promise<SQLiteDatabase> | undefined;
+
+async function openDatabase(): Promise<SQLiteDatabase> {
+  const database = await openDatabaseAsync('recordings.db');
+  await database.execAsync(SCHEMA);
+  return database;
+}
+
+/** Overlapping calls share one connection. After a failure, the next call tries again. */
+function getDatabase(): Promise<SQLiteDatabase> {
+  databasePromise ??= openDatabase().catch((error: unknown) => {
+    databasePromise = undefined;
+    throw error;
+  });
+  return databasePromise;
+}
+
+export const fixTable: FixTable = {
+  async insertFixes(recordingId, fixes) {
+    const database = await getDatabase();
+    // No transaction: calls of the background task overlap, and they share the connection.
+    for (const fix of fixes) {
+      const values = [
+        recordingId,
+        getSampleIndex(fix),
+        fix.t,
+        fix.lat,
+        fix.lon,
+        fix.accuracy ?? null,
+      ];
+      await database.runAsync('insert or ignore into fixes values (?, ?, ?, ?, ?, ?)', values);
+    }
+  },
+  async readFixes(recordingId) {
+    const database = await getDatabase();
+    const rows = await database.getAllAsync<FixRow>(
+      'select t, lat, lon, accuracy from fixes where recording_id = ? order by sample_index',
+      recordingId,
+    );
+    return rows.map((row) => ({ ...row, accuracy: row.accuracy ?? undefined }));
+  },
+  async deleteFixes(recordingId) {
+    const database = await getDatabase();
+    await database.runAsync('delete from fixes where recording_id = ?', recordingId);
+  },
+};

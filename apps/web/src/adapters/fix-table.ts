@@ -1,0 +1,25 @@
+import type { FixTable } from '@turnout/client/platform/tracking.ts';
+import { getSampleIndex, type Fix } from '@turnout/domain/activities/route.ts';
+import { createStore, promisifyRequest, update } from 'idb-keyval';
+
+/** Keyed by `[recordingId, sampleIndex]`. */
+const store = createStore('turnout-recordings', 'fixes');
+
+function toKeyRange(recordingId: string): IDBKeyRange {
+  return IDBKeyRange.bound([recordingId, 0], [recordingId, Infinity]);
+}
+
+export const fixTable: FixTable = {
+  async insertFixes(recordingId, fixes) {
+    for (const fix of fixes) {
+      await update<Fix>([recordingId, getSampleIndex(fix)], (storedFix) => storedFix ?? fix, store);
+    }
+  },
+  readFixes: (recordingId) =>
+    store('readonly', (fixes) => promisifyRequest<Fix[]>(fixes.getAll(toKeyRange(recordingId)))),
+  deleteFixes: (recordingId) =>
+    store('readwrite', (fixes) => {
+      fixes.delete(toKeyRange(recordingId));
+      return promisifyRequest(fixes.transaction);
+    }),
+};

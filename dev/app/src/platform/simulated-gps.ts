@@ -1,0 +1,74 @@
+import type { LocationAdapter } from '@turnout/client/platform/location.ts';
+import type { Platform } from '@turnout/client/platform/platform.ts';
+import { createRecordingStore } from '@turnout/client/platform/recording-store.ts';
+import type { KeyValueStorage } from '@turnout/client/platform/storage.ts';
+import type { TrackingAdapter } from '@turnout/client/platform/tracking.ts';
+import { FIX_INTERVAL_MS } from '@turnout/domain/activities/route.ts';
+import { fixTable } from '@turnout/web/adapters/fix-table.ts';
+import { WALK_POSITIONS } from './simulated-walk.ts';
+
+const WALK_REAL_DURATION_MS = 20_000;
+
+function toStorageKey(deviceName: string): string {
+  return `turnout.walk.${deviceName}`;
+}
+
+/** Called by the desk. The change raises a `storage` event in the device's frame. */
+export function requestWalk(deviceName: string): void {
+  sessionStorage.setItem(toStorageKey(deviceName), crypto.randomUUID());
+}
+
+/** A GPS that needs no permission prompt. Blocking the location in the browser still denies it. */
+export function createSimulatedGps(
+  location: LocationAdapter,
+  storage: KeyValueStorage,
+  deviceName: string,
+): Pick<Platform, 'location' | 'tracking'> {
+  return {
+    location: {
+      ...location,
+      getPermission: async () =>
+        (await location.getPermission()) === 'denied' ? 'denied' : 'precise',
+    },
+    tracking: createSimulatedTracking(storage, deviceName),
+  };
+}
+
+/** The fixes are stamped 5 s apart, so they pass the speed limit, and the recorder's clock follows them. */
+function createSimulatedTracking(storage: KeyValueStorage, deviceName: string): TrackingAdapter {
+  const recordings = createRecordingStore(storage, fixTable);
+  let remainingPositions: typeof WALK_POSITIONS = [];
+  let fixTimeMs = 0;
+  let timer: number | undefined;
+
+  window.addEventListener('storage', ({ key }) => {
+    if (key === toStorageKey(deviceName)) remainingPositions.push(...WALK_POSITIONS);
+  });
+
+  function emitNextFix(): void {
+    const position = remainingPositions.shift();
+    if (!position) return;
+    fixTimeMs = Math.max(Date.now(), fixTimeMs + FIX_INTERVAL_MS);
+    recordings.receiveFixes([{ ...position, t: fixTimeMs }]).catch(console.warn);
+  }
+
+  return {
+    recordings,
+    gps: {
+      runsInBackground: false,
+      isRunning: () => Promise.resolve(timer !== undefined),
+      start() {
+        timer ??= window.setInterval(emitNextFix, WALK_REAL_DURATION_MS / WALK_POSITIONS.length);
+        return Promise.resolve();
+      },
+      stop() {
+        window.clearInterval(timer);
+        timer = undefined;
+        remainingPositions = [];
+        fixTimeMs = 0;
+        return Promise.resolve();
+      },
+      openSettings: null,
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ActivityDetail } from '@turnout/domain/activities/activity.ts';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useOutbox } from '../../core/outbox/hooks.ts';
+import { MenuButton } from '../../ui/overlay/action-menu.tsx';
+import { useConfirm } from '../../ui/overlay/confirm.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { useGoBack } from '../../ui/use-go-back.ts';
+import { deleteActivityCommand } from './commands.ts';
+import { useActivityEntries } from './pending.ts';
+
+export function ActivityMenu({
+  activity: { route, ...activity },
+}: {
+  activity: ActivityDetail;
+}): ReactElement {
+  const navigation = useNavigation();
+  const outbox = useOutbox();
+  const confirm = useConfirm();
+  const goBack = useGoBack();
+  const entries = useActivityEntries(activity.id);
+
+  const deleteAction = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Delete this activity?',
+      message: "It leaves your history and totals. This can't be undone.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await outbox.enqueue(deleteActivityCommand, { activity });
+    // A refused change to the same activity would block the deletion.
+    await Promise.all(entries.filter(({ refusal }) => refusal !== null).map(outbox.discardEntry));
+    goBack();
+  });
+
+  return (
+    <MenuButton
+      label="Activity options"
+      actions={[
+        {
+          label: 'Edit',
+          icon: Pencil,
+          onPress: () => navigation.navigate('EditActivity', { activityId: activity.id }),
+        },
+        { label: 'Delete', icon: Trash2, isDestructive: true, onPress: deleteAction.onPress },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ActivityView } from '@turnout/domain/activities/activity.ts';
+import type { ReactElement } from 'react';
+import { useMe } from '../../core/session/me.ts';
+import { ActivityIcon } from '../../ui/activity-icon.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { RouteSketch } from '../../ui/route-sketch.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { sizes, space } from '../../ui/tokens.ts';
+import { EntryStatus } from '../sync/entry-status.tsx';
+import { listCompactFigures } from './figures.ts';
+import { formatStartTime, getActivityTitle, toInterestCategory } from './labels.ts';
+import { useActivityEntries } from './pending.ts';
+
+/** One of the user's own activities. Pressing it opens the activity. */
+export function ActivityRow({ activity }: { activity: ActivityView }): ReactElement {
+  const navigation = useNavigation();
+  const { units } = useMe();
+  const [entry] = useActivityEntries(activity.id);
+  const category = toInterestCategory(activity.type);
+  const figures = listCompactFigures(activity, units).map(({ value }) => value);
+
+  return (
+    <Stack>
+      <ListRow
+        title={getActivityTitle(activity)}
+        subtitle={`${formatStartTime(activity.startedAt)}\n${figures.join(' · ')}`}
+        leading={
+          activity.outline.length > 0 ? (
+            <RouteSketch lines={activity.outline} activity={category} size="tile" />
+          ) : (
+            <ActivityIcon activity={category} />
+          )
+        }
+        onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id })}
+      />
+      {entry && (
+        <Stack style={{ paddingLeft: sizes.control + space.md, paddingBottom: space.md }}>
+          <EntryStatus entry={entry} />
+        </Stack>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ActivityView } from '@turnout/domain/activities/activity.ts';
+import { useCallback } from 'react';
+import type { OutboxEntry } from '../../core/outbox/entry.ts';
+import { useOutboxEntries } from '../../core/outbox/hooks.ts';
+import { createActivityCommand, deleteActivityCommand, updateActivityCommand } from './commands.ts';
+
+/** Returns a function that applies the unsent changes to saved activities, and sorts them newest first. */
+export function useApplyPendingActivities(): (savedActivities: ActivityView[]) => ActivityView[] {
+  const creations = useOutboxEntries(createActivityCommand);
+  const updates = useOutboxEntries(updateActivityCommand);
+  const deletions = useOutboxEntries(deleteActivityCommand);
+
+  return useCallback(
+    (savedActivities) => {
+      const activities = [...creations.map(({ payload }) => payload.activity), ...savedActivities];
+      const activitiesById = new Map(activities.map((activity) => [activity.id, activity]));
+      for (const { payload } of updates) {
+        const activity = activitiesById.get(payload.activity.id);
+        if (activity) activitiesById.set(activity.id, { ...activity, ...payload.changes });
+      }
+      for (const { payload, refusal } of deletions) {
+        if (refusal === null) activitiesById.delete(payload.activity.id);
+      }
+      return [...activitiesById.values()].sort(
+        (a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt),
+      );
+    },
+    [creations, updates, deletions],
+  );
+}
+
+/** The unsent changes to one activity. */
+export function useActivityEntries(activityId: string): OutboxEntry[] {
+  const isMatch = ({ activity }: { activity: ActivityView }): boolean => activity.id === activityId;
+  return [
+    ...useOutboxEntries(createActivityCommand, isMatch),
+    ...useOutboxEntries(updateActivityCommand, isMatch),
+    ...useOutboxEntries(deleteActivityCommand, isMatch),
+  ];
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useApiList } from '../../core/query/hooks.ts';
+import { RowGroup } from '../../ui/row-group.tsx';
+import { Section } from '../../ui/section.tsx';
+import { ActivityRow } from './activity-row.tsx';
+import { useApplyPendingActivities } from './pending.ts';
+
+const RECENT_COUNT = 3;
+
+/** The newest activities, unsent ones included. Draws nothing while there are none to show. */
+export function RecentActivities(): ReactElement | null {
+  const { data } = useApiList('listActivities', {});
+  const applyPending = useApplyPendingActivities();
+  const activities = applyPending(data?.pages[0]?.items ?? []).slice(0, RECENT_COUNT);
+  if (activities.length === 0) return null;
+  return (
+    <Section title="Recent">
+      <RowGroup>
+        {activities.map((activity) => (
+          <ActivityRow key={activity.id} activity={activity} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ActivityDetail } from '@turnout/domain/activities/activity.ts';
+import type { Measures } from '@turnout/domain/activities/route.ts';
+import { computeSplits } from '@turnout/domain/activities/splits.ts';
+import { DISTANCE_UNITS } from '@turnout/domain/units/distance.ts';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMe } from '../../core/session/me.ts';
+import { useActivityStyle } from '../../ui/activity-style.ts';
+import { Card } from '../../ui/card.tsx';
+import { Section } from '../../ui/section.tsx';
+import { Row } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { radius, sizes, space } from '../../ui/tokens.ts';
+import { formatRate } from './figures.ts';
+import { toInterestCategory } from './labels.ts';
+
+/** One row for each kilometre or mile. A longer bar is a faster split. */
+export function SplitsSection({
+  activity: { type, route },
+}: {
+  activity: ActivityDetail;
+}): ReactElement | null {
+  const { units } = useMe();
+  const { solid } = useActivityStyle(toInterestCategory(type));
+  const { symbol, lengthM } = DISTANCE_UNITS[units];
+  const splits = useMemo(() => computeSplits(route, lengthM), [route, lengthM]);
+  if (splits.length === 0) return null;
+  const maxSpeed = Math.max(...splits.map(getSpeed));
+
+  return (
+    <Section title="Splits">
+      <Card>
+        {splits.map((split, index) => {
+          const endMark = `${Number((index + split.distanceM / lengthM).toFixed(2))} ${symbol}`;
+          const rate = formatRate(type, split, units);
+          return (
+            <Row key={index} accessible role="group" aria-label={`Split to ${endMark}: ${rate}`}>
+              <Text variant="detail" color="muted" style={styles.figure}>
+                {endMark}
+              </Text>
+              <Row flex>
+                <View
+                  style={[
+                    styles.bar,
+                    { backgroundColor: solid, width: `${(100 * getSpeed(split)) / maxSpeed}%` },
+                  ]}
+                />
+              </Row>
+              <Text variant="detailStrong" align="right" style={styles.figure}>
+                {rate}
+              </Text>
+            </Row>
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}
+
+function getSpeed({ distanceM, durationSec }: Measures): number {
+  return distanceM / durationSec;
+}
+
+const styles = StyleSheet.create({
+  figure: { minWidth: sizes.largeControl, fontVariant: ['tabular-nums'] },
+  bar: { height: space.md, borderRadius: radius.full },
+});

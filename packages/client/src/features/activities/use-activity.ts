@@ -1,0 +1,40 @@
+import type { ActivityDetail, ActivityView } from '@turnout/domain/activities/activity.ts';
+import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
+import type { RoutePoint } from '@turnout/domain/activities/route.ts';
+import { useMemo } from 'react';
+import { useOutboxEntries } from '../../core/outbox/hooks.ts';
+import { useApiList, useApiQuery } from '../../core/query/hooks.ts';
+import type { QueryState } from '../../ui/query/query-state.ts';
+import { createActivityCommand } from './commands.ts';
+import { useApplyPendingActivities } from './pending.ts';
+
+/**
+ * An activity with its unsent changes applied. Routes are too large to keep on the device, so
+ * until one loads, and offline, the outline from the cached list stands in for it.
+ */
+export function useActivity(id: string): QueryState<ActivityDetail> {
+  const [creation] = useOutboxEntries(createActivityCommand, ({ activity }) => activity.id === id);
+  const {
+    data: detail,
+    error,
+    isFetching,
+    refetch,
+  } = useApiQuery('getActivity', { params: { id } }, { enabled: !creation, isTransient: true });
+  const { data: list } = useApiList('listActivities', {}, { enabled: false });
+  const applyPending = useApplyPendingActivities();
+
+  const savedActivities = detail ? [detail] : (list?.pages.flatMap((page) => page.items) ?? []);
+  const activity = applyPending(savedActivities).find((candidate) => candidate.id === id);
+  const outline = activity?.outline;
+  const savedRoute = detail?.route;
+  const route = useMemo(() => {
+    if (creation) return filterRoute(creation.payload.route, creation.payload.activity.type);
+    return savedRoute ?? toUntimedRoute(outline ?? []);
+  }, [creation, savedRoute, outline]);
+
+  return { data: activity && { ...activity, route }, error, isFetching, refetch };
+}
+
+function toUntimedRoute(outline: ActivityView['outline']): RoutePoint[] {
+  return outline.flatMap((line, segment) => line.map((point) => ({ ...point, segment })));
+}

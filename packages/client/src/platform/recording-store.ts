@@ -1,0 +1,65 @@
+import { assignSegments, type Recording } from '@turnout/domain/activities/recording.ts';
+import type { Fix } from '@turnout/domain/activities/route.ts';
+import type { KeyValueStorage } from './storage.ts';
+import type { FixTable } from './tracking.ts';
+
+/** The user whose recording receives the device's fixes. */
+const ACTIVE_USER_KEY = 'recording-user';
+
+/** Holds at most one recording for each user. It needs no session, so a background task can use it. */
+export interface RecordingStore {
+  /** When this process created the store. Earlier fixes were received by a previous process. */
+  createdAtMs: number;
+  readRecording: (userId: string) => Promise<Recording | null>;
+  writeRecording: (recording: Recording) => Promise<void>;
+  /** Also deletes its fixes. */
+  deleteRecording: (userId: string) => Promise<void>;
+  readFixes: FixTable['readFixes'];
+  /** Stores the fixes that belong to the active recording. They can be late, repeated and unordered. */
+  receiveFixes: (fixes: Fix[]) => Promise<void>;
+  /** `listener` gets each received batch in order of time. Returns an unsubscribe function. */
+  subscribeToFixes: (listener: (fixes: Fix[]) => void) => () => void;
+}
+
+export function createRecordingStore(storage: KeyValueStorage, fixTable: FixTable): RecordingStore {
+  const listeners = new Set<(fixes: Fix[]) => void>();
+  const toKey = (userId: string): string => `recording:${userId}`;
+
+  async function readRecording(userId: string): Promise<Recording | null> {
+    const json = await storage.getItem(toKey(userId));
+    return json === null ? null : (JSON.parse(json) as Recording);
+  }
+
+  return {
+    createdAtMs: Date.now(),
+    readRecording,
+    readFixes: fixTable.readFixes,
+    async writeRecording(recording) {
+      if (recording.status === 'recording')
+        await storage.setItem(ACTIVE_USER_KEY, recording.userId);
+      await storage.setItem(toKey(recording.userId), JSON.stringify(recording));
+    },
+    async deleteRecording(userId) {
+      const recording = await readRecording(userId);
+      if (!recording) return;
+      await fixTable.deleteFixes(recording.id);
+      await storage.removeItem(toKey(userId));
+    },
+    async receiveFixes(fixes) {
+      const sortedFixes = [...fixes].sort((a, b) => a.t - b.t);
+      try {
+        const userId = await storage.getItem(ACTIVE_USER_KEY);
+        const recording = userId === null ? null : await readRecording(userId);
+        if (recording)
+          await fixTable.insertFixes(recording.id, assignSegments(recording, sortedFixes));
+      } finally {
+        // With the disk full, the recording continues in memory.
+        for (const listener of listeners) listener(sortedFixes);
+      }
+    },
+    subscribeToFixes(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import { activityFieldsSchema } from '@turnout/domain/activities/activity.ts';
+import type { Recording } from '@turnout/domain/activities/recording.ts';
+import { useEffect, type ReactElement } from 'react';
+import { useOutbox } from '../../core/outbox/hooks.ts';
+import type { ScreenProps } from '../../core/routes.ts';
+import { MOVEMENT_OPTIONS } from '../../features/activities/labels.ts';
+import { NotesField } from '../../features/activities/notes-field.tsx';
+import { enqueueRecording } from '../../features/tracking/enqueue-recording.ts';
+import { RecordingPanel } from '../../features/tracking/recording-panel.tsx';
+import { useDiscardRecording } from '../../features/tracking/use-discard-recording.ts';
+import { useRecorder, useRecorderState } from '../../features/tracking/use-recorder.ts';
+import { Button } from '../../ui/button.tsx';
+import { FieldFrame } from '../../ui/field-frame.tsx';
+import { useAppForm } from '../../ui/form/use-app-form.ts';
+import { useUnsavedChangesGuard } from '../../ui/form/use-unsaved-changes-guard.ts';
+import { validateWith } from '../../ui/form/validation.ts';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { DetailSkeleton } from '../../ui/skeleton.tsx';
+import { Row } from '../../ui/stack.tsx';
+
+type Navigation = ScreenProps<'ActivitySummary'>['navigation'];
+
+export function ActivitySummaryScreen({
+  navigation,
+}: ScreenProps<'ActivitySummary'>): ReactElement {
+  const recording = useRecorderState((state) => state.recording);
+  const isRestored = useRecorderState((state) => state.isRestored);
+  const isStopped = recording?.status === 'stopped';
+
+  // The recording was discarded, or the address was opened with nothing to save.
+  useEffect(() => {
+    if (isRestored && !isStopped && navigation.isFocused())
+      navigation.popTo('Tabs', { screen: 'Track' });
+  }, [isRestored, isStopped, navigation]);
+
+  if (isStopped) return <SummaryForm recording={recording} navigation={navigation} />;
+  return (
+    <Screen header={<ScreenHeader title="Summary" />}>
+      <DetailSkeleton />
+    </Screen>
+  );
+}
+
+function SummaryForm({
+  recording,
+  navigation,
+}: {
+  recording: Recording;
+  navigation: Navigation;
+}): ReactElement {
+  const outbox = useOutbox();
+  const recorder = useRecorder();
+  const discardAction = useDiscardRecording();
+  const form = useAppForm({
+    defaultValues: { notes: '' },
+    ...validateWith(activityFieldsSchema.pick({ notes: true })),
+    onSubmit: async ({ value }) => {
+      await enqueueRecording(outbox, recorder, recording, value.notes.trim());
+      navigation.replace('ActivityDetail', { activityId: recording.id });
+      await recorder.discard();
+    },
+  });
+  useUnsavedChangesGuard(form);
+
+  return (
+    <form.AppForm>
+      <Screen
+        header={<ScreenHeader title="Summary" />}
+        footer={
+          <>
+            <form.FormError />
+            <Row>
+              <Button {...discardAction} label="Discard" variant="neutral" flex />
+              <form.SubmitButton label="Save" flex />
+            </Row>
+          </>
+        }
+      >
+        <RecordingPanel recording={recording} />
+        <form.AppField name="notes">{() => <NotesField />}</form.AppField>
+        <FieldFrame label="Type">
+          <SegmentedControl
+            label="Type"
+            options={MOVEMENT_OPTIONS}
+            value={recording.type}
+            onChange={(type) => void recorder.setType(type)}
+          />
+        </FieldFrame>
+      </Screen>
+    </form.AppForm>
+  );
+}

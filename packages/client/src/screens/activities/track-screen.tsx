@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { MovementType } from '@turnout/domain/activities/movement-type.ts';
+import type { Recording } from '@turnout/domain/activities/recording.ts';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { ActivityFigures } from '../../features/activities/activity-figures.tsx';
+import { MOVEMENT_OPTIONS } from '../../features/activities/labels.ts';
+import { RecentActivities } from '../../features/activities/recent-activities.tsx';
+import { WellnessBanner } from '../../features/activities/wellness-banner.tsx';
+import { PermissionNotice } from '../../features/tracking/permission-notice.tsx';
+import { RecordingControls, StartControl } from '../../features/tracking/recorder-controls.tsx';
+import { RecordingPanel } from '../../features/tracking/recording-panel.tsx';
+import { useRecorderState } from '../../features/tracking/use-recorder.ts';
+import { usePlatform } from '../../platform/context.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { Stack } from '../../ui/stack.tsx';
+
+export function TrackScreen(): ReactElement {
+  const navigation = useNavigation();
+  const recording = useRecorderState((state) => state.recording);
+  const [type, setType] = useState<MovementType>('run');
+  const header = <ScreenHeader title="Track" variant="large" />;
+
+  if (recording) {
+    return (
+      <Screen header={header} footer={<RecordingControls status={recording.status} />}>
+        <Stack gap="md">
+          <PermissionNotice />
+          <RecordingNotice status={recording.status} />
+          <RecordingPanel recording={recording} />
+          <WellnessBanner />
+        </Stack>
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} footer={<StartControl type={type} />}>
+      <Stack gap="md">
+        <PermissionNotice />
+        <Card>
+          <SegmentedControl
+            label="Activity type"
+            options={MOVEMENT_OPTIONS}
+            value={type}
+            onChange={setType}
+          />
+          <ActivityFigures type={type} distanceM={0} durationSec={0} />
+        </Card>
+        <Button
+          label="Add a manual workout"
+          icon={Plus}
+          variant="tinted"
+          onPress={() => navigation.navigate('ManualWorkout')}
+        />
+        <WellnessBanner />
+      </Stack>
+      <RecentActivities />
+    </Screen>
+  );
+}
+
+function RecordingNotice({ status }: Pick<Recording, 'status'>): ReactElement | null {
+  const { runsInBackground } = usePlatform().tracking.gps;
+  if (status === 'interrupted') {
+    return (
+      <Banner
+        tone="warning"
+        message="Turnout closed while recording. Everything up to then is here."
+      />
+    );
+  }
+  if (status === 'stopped' || runsInBackground) return null;
+  return <Banner message="Keep this page open. A browser can't record in the background." />;
+}
