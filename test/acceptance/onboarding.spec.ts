@@ -25,8 +25,8 @@ test("onboarding saves each answer, and the units of the device's region", async
   const user = await createAccount(server);
   const page = await openApp({ user, locale: 'en-US' });
 
-  await fillOnboarding(page);
   await page.getByRole('switch', { name: 'Show me to people nearby' }).click();
+  await fillOnboarding(page);
   await page.getByRole('button', { name: 'Use my home area' }).click();
 
   await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { AddressInput } from '@turnout/domain/auth/credentials.ts';
 import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '../../ui/button.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
+import { useAction } from '../../ui/use-action.ts';
 import { useRequestCode } from './requests.ts';
 
 interface SendCodeButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'size'> {
@@ -12,14 +12,11 @@ interface SendCodeButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 's
 
 export function SendCodeButton({ address, onSent, ...props }: SendCodeButtonProps): ReactElement {
   const showToast = useToast();
-  const { mutate, isPending } = useMutation({
-    mutationFn: useRequestCode(),
-    networkMode: 'always',
-    onSuccess: () => {
-      showToast('Code sent');
-      onSent?.();
-    },
-    onError: (error) => showToast(error.message, 'error'),
+  const requestCode = useRequestCode();
+  const action = useAction(async () => {
+    await requestCode(address);
+    showToast('Code sent');
+    onSent?.();
   });
-  return <Button variant="plain" {...props} isBusy={isPending} onPress={() => mutate(address)} />;
+  return <Button variant="plain" {...props} {...action} />;
 }

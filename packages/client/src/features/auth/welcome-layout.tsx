@@ -28,7 +28,7 @@ export function WelcomeLayout({ children }: { children: ReactNode }): ReactEleme
       <Stack gap="xl" justify="center" style={styles.column}>
         <Illustration />
         <Intro title="Welcome to Turnout" align="center">
-          Find a run, a game or a class near you, and people to go with.
+          Find a run, a game or a class near you,{'\n'}and people to go with.
         </Intro>
         <Stack gap="lg">{children}</Stack>
       </Stack>

@@ -18,7 +18,7 @@ import { profileFormSchema, type ProfileFormValues } from './profile-form.ts';
 export const ONBOARDING_STEPS = [
   {
     name: 'identity',
-    title: 'First, who are you?',
+    title: 'A bit about you',
     explanation: "Tell us what to call you and where to look, and we'll find what's on.",
     schema: profileFormSchema.pick({ displayName: true, home: true }),
   },
@@ -109,15 +109,6 @@ export function OnboardingStep({
           <>
             <form.AppField name="displayName">{() => <NameField />}</form.AppField>
             <form.AppField name="home">{() => <HomeField />}</form.AppField>
-          </>
-        )}
-        {name === 'interests' && (
-          <form.AppField name="interests">{() => <InterestsField />}</form.AppField>
-        )}
-        {name === 'goals' && <form.AppField name="goals">{() => <GoalsField />}</form.AppField>}
-        {name === 'location' && (
-          <>
-            <LocationExplanation />
             <RowGroup>
               <form.AppField name="isDiscoverable">
                 {(field) => <field.SwitchField {...DISCOVERABILITY_LABELS} />}
@@ -125,6 +116,11 @@ export function OnboardingStep({
             </RowGroup>
           </>
         )}
+        {name === 'interests' && (
+          <form.AppField name="interests">{() => <InterestsField />}</form.AppField>
+        )}
+        {name === 'goals' && <form.AppField name="goals">{() => <GoalsField />}</form.AppField>}
+        {name === 'location' && <LocationExplanation />}
       </Screen>
     </form.AppForm>
   );

@@ -4,7 +4,7 @@ import { PlaceField } from '../places/place-field.tsx';
 
 export const DISCOVERABILITY_LABELS = {
   label: 'Show me to people nearby',
-  hint: 'People who like the same things can find you. They never see where you live.',
+  hint: 'People who like the same things can find you, but never your position.',
 };
 
 export function NameField(): ReactElement {
