@@ -6,6 +6,8 @@ import { isNotBlocked, selectConnectedIds, type UserIdOperand } from './users.ts
 
 // Each condition here reads the row named `events` in the enclosing query.
 
+const IS_VALID_INVITATION = sql`own.is_invited and own.status <> 'removed'`;
+
 export function canManageEvent(userId: UserIdOperand): RawBuilder<boolean> {
   return sql`((events.host_id = ${userId}) is true)`;
 }
@@ -13,7 +15,7 @@ export function canManageEvent(userId: UserIdOperand): RawBuilder<boolean> {
 /** A registered user keeps access after blocking the host, so that they can still leave. */
 export function canSeeEvent(userId: UserIdOperand): RawBuilder<SqlBool> {
   const isRegistered = hasRegistration(userId, sql`own.status in ('going', 'waitlist')`);
-  const isInvited = hasRegistration(userId, sql`own.is_invited and own.status <> 'removed'`);
+  const isInvited = hasRegistration(userId, IS_VALID_INVITATION);
   const isInAudience = sql`(events.visibility = 'public' or ${isInvited})`;
   return sql`(
     ${canManageEvent(userId)}
@@ -44,6 +46,13 @@ function hasRegistration(
   return sql`exists (
     select from registrations as own
     where own.event_id = events.id and own.user_id = ${userId} and ${condition}
+  )`;
+}
+
+/** A subquery of the events to which `userId` is invited. */
+export function selectInvitedEventIds(userId: string): RawBuilder<string> {
+  return sql`(
+    select event_id from registrations as own where own.user_id = ${userId} and ${IS_VALID_INVITATION}
   )`;
 }
 

@@ -2,7 +2,7 @@ import { DEFAULT_DISTANCE_KM, type FeedFilters } from '@turnout/domain/feed/feed
 import { toRadians, type Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { EARTH_RADIUS_M } from '@turnout/domain/geo/distance.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { canSeeEvent } from '../../access/events.ts';
+import { canSeeEvent, selectInvitedEventIds } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 
 // Each expression here reads the row named `events` in the enclosing query. Enum values are
@@ -44,10 +44,7 @@ export function isPersonalEvent(ctx: ReadContext): RawBuilder<SqlBool> {
   return sql`(
     ${isOfOwnCommunity(ctx)}
     or events.host_id = ${ctx.userId}
-    or events.id = any(array(
-      select event_id from registrations
-      where user_id = ${ctx.userId} and is_invited and status <> 'removed'
-    ))
+    or events.id = any(array${selectInvitedEventIds(ctx.userId)})
   )`;
 }
 
