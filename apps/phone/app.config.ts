@@ -49,11 +49,14 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Turnout uses your location to show events and communities near you, and how far away they are.',
+          'Turnout uses your location to show events and communities near you, and to record your route when you start an activity.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,
         motionUsagePermission: false,
+        // A recording starts with a tap, so these continue it on the while-in-use permission.
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],

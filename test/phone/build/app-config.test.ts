@@ -46,7 +46,11 @@ test('Android asks for exactly the permissions that the app uses', () => {
     'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.ACCESS_WIFI_STATE',
+    'android.permission.FOREGROUND_SERVICE',
+    'android.permission.FOREGROUND_SERVICE_LOCATION',
     'android.permission.INTERNET',
+    // expo-task-manager schedules persisted jobs, which require it.
+    'android.permission.RECEIVE_BOOT_COMPLETED',
   ]);
 });
 
@@ -61,8 +65,8 @@ test('iOS explains exactly the permissions that the app uses', () => {
   });
 });
 
-test('iOS declares no background mode', () => {
-  expect(config.infoPlist.UIBackgroundModes).toBeUndefined();
+test('iOS declares the background modes of expo-task-manager and of recording', () => {
+  expect(config.infoPlist.UIBackgroundModes.toSorted()).toEqual(['fetch', 'location']);
 });
 
 test('iOS needs no entitlement', () => {

@@ -4,7 +4,8 @@ import {
   type NewActivity,
 } from '@turnout/domain/activities/activity.ts';
 import { createFieldError } from '@turnout/domain/api/errors.ts';
-import { addDays, isAfter } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { isAfter } from 'date-fns/isAfter';
 import { claimClientId } from '../../core/client-id.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { insertRoute } from './stored-route.ts';
