@@ -1,4 +1,5 @@
-import { addDays, addHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { expect, test } from '../support/browser.ts';
 import { createPublishedEvent } from '../support/events.ts';
 import { createUser } from '../support/users.ts';

@@ -1,4 +1,6 @@
-import { addDays, addHours, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { expect, test } from '../support/browser.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
 import { createUser } from '../support/users.ts';

@@ -1,7 +1,7 @@
 import { createBoundsAround, getLongitudeSpan } from '@turnout/domain/geo/bounding-box.ts';
 import { wrapLongitude } from '@turnout/domain/geo/coordinates.ts';
 import { LEVELS, SKILLS } from '@turnout/domain/interests/skill.ts';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { range, uniqBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { createUser } from '../../support/users.ts';

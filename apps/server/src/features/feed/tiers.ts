@@ -4,7 +4,7 @@ import { ACTIVITIES, type Activity } from '@turnout/domain/interests/activity.ts
 import type { Interest } from '@turnout/domain/interests/interest.ts';
 import { LEVELS, type Level } from '@turnout/domain/interests/skill.ts';
 import { computeMatchScore, NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { getRadiusM, toCosine } from './conditions.ts';
 import { listCellsAround } from './grid.ts';
 
