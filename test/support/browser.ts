@@ -4,8 +4,9 @@ import { startTestServer } from './test-server.ts';
 
 const WEB_ROOT = path.resolve(import.meta.dirname, '../../apps/web/dist');
 const TOKEN_STORAGE_KEY = 'turnout.session-token';
-/** Chromium itself logs each refused or failed request as a console error. */
-const BROWSER_NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
+/** Each refused or failed request is logged as a console error, including that for the map's worker. */
+const BROWSER_NETWORK_MESSAGE =
+  /^(Failed to load resource|WebSocket connection to|Error: Worker failed to load)/;
 
 export { expect };
 
