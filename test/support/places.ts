@@ -6,3 +6,10 @@ export async function choosePlace(page, fieldLabel, placeName) {
   await dialog.getByRole('button', { name: placeName }).first().click();
   await dialog.waitFor({ state: 'hidden' });
 }
+
+/** Makes the page behave as a browser without WebGL, in which no map can load. */
+export function disableWebGl(page) {
+  return page.addInitScript(() => {
+    HTMLCanvasElement.prototype.getContext = () => null;
+  });
+}

@@ -1,5 +1,5 @@
 import { createBoundsAround, toBboxParameter } from '@turnout/domain/geo/bounding-box.ts';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createDraftEvent, createPublishedEvent } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';

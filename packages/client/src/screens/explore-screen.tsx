@@ -64,7 +64,6 @@ export function ExploreScreen(): ReactElement {
             <Stack flex>
               <SearchField
                 label="Search places"
-                selectTextOnFocus
                 value={search.text}
                 onChange={(text) => setSearch({ text, showsResults: text.trim() !== '' })}
               />
