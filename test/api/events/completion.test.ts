@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { afterAll, expect, test } from 'vitest';
 import { createPublishedEvent } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';

@@ -1,7 +1,7 @@
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { EventStatus } from '@turnout/domain/events/event.ts';
 import { COMPLETION_DELAY_HOURS } from '@turnout/domain/events/lifecycle.ts';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { SystemContext, SystemWriteContext, WriteContext } from '../../core/context.ts';
 import { announceCancellation } from './announcements.ts';
 import { assertStartInFuture } from './details.ts';

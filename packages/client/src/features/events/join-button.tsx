@@ -25,12 +25,6 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
   const isJoined =
     isWaiting && !isOnline ? entry.payload.isJoined : isActiveStatus(event.registration.status);
 
-  const { onPress } = useAction(async () => {
-    if (isJoined && !(await confirmLeaving())) return;
-    const payload = { eventId: event.id, title: event.title, isJoined: !isJoined };
-    await outbox.enqueue(setRegistrationCommand, payload);
-  });
-
   function confirmLeaving(): Promise<boolean> {
     const isWaitlisted = event.registration.status === 'waitlist';
     return confirm({
@@ -43,6 +37,12 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
       isDestructive: true,
     });
   }
+
+  const { onPress } = useAction(async () => {
+    if (isJoined && !(await confirmLeaving())) return;
+    const payload = { eventId: event.id, title: event.title, isJoined: !isJoined };
+    await outbox.enqueue(setRegistrationCommand, payload);
+  });
 
   const label = isJoined ? 'Leave' : getJoinLabel(event);
   // Joining is not a host's main action.
