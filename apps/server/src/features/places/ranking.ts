@@ -35,9 +35,7 @@ export function scoreProminence(kind: PlaceKind, population: number): number {
   return Math.log10(Math.max(population, MIN_POPULATION[kind]));
 }
 
-export const MAX_PROXIMITY_DISTANCE_M = 500_000;
-
 /** 3 at the origin, 1.5 at 45 km, and 0 from about 500 km. */
 export function scoreProximity(distanceM: number): number {
-  return Math.max(0, 1.5 * Math.log10(MAX_PROXIMITY_DISTANCE_M / (distanceM + 5000)));
+  return Math.max(0, 1.5 * Math.log10(500_000 / (distanceM + 5000)));
 }

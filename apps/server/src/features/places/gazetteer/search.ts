@@ -1,13 +1,6 @@
-import { createBoundsAround, isInBounds } from '@turnout/domain/geo/bounding-box.ts';
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
-import {
-  MAX_PROXIMITY_DISTANCE_M,
-  scoreNameMatch,
-  scoreProminence,
-  scoreProximity,
-  type ScoredPlace,
-} from '../ranking.ts';
+import { scoreNameMatch, scoreProminence, scoreProximity, type ScoredPlace } from '../ranking.ts';
 import type { Gazetteer } from './load.ts';
 import { MAX_QUERY_WORD_COUNT } from './word-index.ts';
 
@@ -27,18 +20,17 @@ export function searchGazetteer(
   limit: number,
 ): ScoredPlace[] {
   const { places } = gazetteer;
-  const nearbyBounds = origin && createBoundsAround(origin, MAX_PROXIMITY_DISTANCE_M);
+  const maxProximityScore = origin ? scoreProximity(0) : 0;
   let best: Candidate[] = [];
 
   forEachMatch(gazetteer, queryWords.slice(0, MAX_QUERY_WORD_COUNT), (placeIndex, nameScore) => {
     const threshold = best[limit - 1]?.score ?? -Infinity;
     let score =
       nameScore + scoreProminence(places.getKind(placeIndex), places.getPopulation(placeIndex));
-    const coordinates = places.getCoordinates(placeIndex);
-    // One letter matches tens of thousands of names, and most are too far away to need a distance.
-    if (nearbyBounds && isInBounds(nearbyBounds, coordinates)) {
-      score += scoreProximity(computeDistanceM(origin, coordinates));
-    }
+    // One letter matches tens of thousands of names, and most need no distance.
+    if (score + maxProximityScore <= threshold) return;
+    if (origin)
+      score += scoreProximity(computeDistanceM(origin, places.getCoordinates(placeIndex)));
     if (score > threshold) best = insertCandidate(best, { placeIndex, score }).slice(0, limit);
   });
 
@@ -54,13 +46,13 @@ function forEachMatch(
   queryWords: string[],
   visit: (placeIndex: number, nameScore: number) => void,
 ): void {
-  const { documentIndexes: nameIndexes, prefixMasks, exactMasks } = matchNames(queryWords);
+  const { prefixMasks, exactMasks } = matchNames(queryWords);
   const aliasMasks =
     queryWords.join('').length < MIN_ALIAS_PREFIX_LENGTH ? exactMasks : prefixMasks;
   const regionMasks = matchRegions(queryWords).prefixMasks;
   const allWordsMask = (1 << queryWords.length) - 1;
 
-  for (const nameIndex of nameIndexes) {
+  for (let nameIndex = 0; nameIndex < prefixMasks.length; nameIndex++) {
     const aliasIndex = nameIndex - places.rowCount;
     const prefixMask = aliasIndex < 0 ? prefixMasks[nameIndex] : aliasMasks[nameIndex];
     if (!prefixMask) continue;

@@ -6,8 +6,6 @@ export const MAX_QUERY_WORD_COUNT = 8;
 
 /** One bit mask for each document, in which bit `i` stands for query word `i`. */
 export interface WordMatches {
-  /** The documents that match at least one query word. */
-  documentIndexes: number[];
   /** Set where the query word is a prefix of a word of the document. */
   prefixMasks: Uint8Array;
   /** Set where the query word equals a word of the document. */
@@ -59,20 +57,16 @@ export function createWordMatcher(data: WordIndexData): (queryWords: string[]) =
   return (queryWords) => {
     const prefixMasks = new Uint8Array(data.documentCount);
     const exactMasks = new Uint8Array(data.documentCount);
-    const documentIndexes: number[] = [];
     queryWords.forEach((word, bitIndex) => {
-      for (const documentIndex of findPostings(word, `${word}\uffff`)) {
-        if (prefixMasks[documentIndex] === 0) documentIndexes.push(documentIndex);
-        setBit(prefixMasks, documentIndex, bitIndex);
-      }
-      for (const documentIndex of findPostings(word, `${word}\u0000`)) {
-        setBit(exactMasks, documentIndex, bitIndex);
-      }
+      setBit(prefixMasks, findPostings(word, `${word}\uffff`), bitIndex);
+      setBit(exactMasks, findPostings(word, `${word}\u0000`), bitIndex);
     });
-    return { documentIndexes, prefixMasks, exactMasks };
+    return { prefixMasks, exactMasks };
   };
 }
 
-function setBit(masks: Uint8Array, documentIndex: number, bitIndex: number): void {
-  masks[documentIndex] = (masks[documentIndex] ?? 0) | (1 << bitIndex);
+function setBit(masks: Uint8Array, documentIndexes: Uint32Array, bitIndex: number): void {
+  for (const documentIndex of documentIndexes) {
+    masks[documentIndex] = (masks[documentIndex] ?? 0) | (1 << bitIndex);
+  }
 }
