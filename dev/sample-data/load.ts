@@ -1,5 +1,6 @@
 import type { Mailbox } from '../support/mailbox.ts';
 import { signInSampleUsers, type SampleUsers } from './accounts.ts';
+import { loadSampleChats } from './chat.ts';
 import { loadSampleActivities } from './activities.ts';
 import { loadSampleEvents } from './events.ts';
 
@@ -23,5 +24,6 @@ export async function loadSampleData({
   const users = await signInSampleUsers(serverUrl, mailbox);
   await loadSampleEvents(users, now);
   await loadSampleActivities(users, now);
+  await loadSampleChats(users);
   return users;
 }

@@ -1,5 +1,8 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { addMilliseconds, formatDuration, milliseconds, type Duration } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { formatDuration } from 'date-fns/formatDuration';
+import { milliseconds } from 'date-fns/milliseconds';
 import { countBy } from 'es-toolkit';
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';

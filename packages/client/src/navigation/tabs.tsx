@@ -49,7 +49,8 @@ export function Tabs(): ReactElement {
           ...createIconOptions(MessageCircle),
           ...(unreadThreadCount > 0 && {
             tabBarBadge: unreadThreadCount,
-            tabBarAccessibilityLabel: `Chats, ${unreadThreadCount} unread`,
+            // Voice control needs the name to hold the visible text in its order: badge, then label.
+            tabBarAccessibilityLabel: `Unread: ${unreadThreadCount}, Chats`,
           }),
         }}
       />

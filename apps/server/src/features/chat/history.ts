@@ -51,7 +51,7 @@ export async function listMessageChanges(
  * Throws unless the user may read the thread. A block hides or reveals messages without changing
  * them, so a cursor is valid only together with the hash of the blocks under which it was issued.
  */
-export function loadSyncPosition(ctx: ReadContext, threadId: string): Promise<SyncPosition> {
+function loadSyncPosition(ctx: ReadContext, threadId: string): Promise<SyncPosition> {
   const blocksHash = sql<string>`(
     select md5(coalesce(string_agg(blocks::text, '' order by blocker_id, blocked_id), ''))
     from blocks
@@ -72,7 +72,7 @@ async function loadMessagePage(
 ): Promise<Page<Message>> {
   let query = selectVisibleMessages(ctx, threadId)
     .orderBy('seq', 'desc')
-    .limit(sql.lit(MESSAGE_PAGE_SIZE + 1));
+    .limit(MESSAGE_PAGE_SIZE + 1);
   if (beforeSeq !== undefined) query = query.where('seq', '<', beforeSeq);
   const rows = await query.execute();
   const items = rows.slice(0, MESSAGE_PAGE_SIZE).map(toMessage);

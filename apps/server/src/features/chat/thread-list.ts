@@ -1,30 +1,21 @@
 import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
 import type { ThreadView } from '@turnout/domain/chat/thread.ts';
-import { addWeeks } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
 import { sql, type RawBuilder } from 'kysely';
-import { selectThreadMembers } from '../../access/threads.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
 import { compareRow } from '../../db/expressions.ts';
+import { selectOwnThreads } from './own-threads.ts';
 import { loadThreadViews } from './thread-view.ts';
 
-/** Orders threads by their last message, or by when the user joined if that is later. */
 export async function listThreads(
   ctx: ReadContext,
   cursor: string | undefined,
 ): Promise<Page<ThreadView>> {
-  const listedThreads = ctx.db
-    .selectFrom(selectThreadMembers({ userId: ctx.userId }).as('members'))
-    .innerJoin('threads', 'threads.id', 'members.threadId')
-    .select([
-      'threads.id',
-      // A cursor holds milliseconds, and PostgreSQL microseconds.
-      sql<Date>`date_trunc('milliseconds', greatest(last_message_at, joined_at))`.as('activeAt'),
-    ])
-    .where(isListed(ctx.now));
   let query = ctx.db
-    .selectFrom(listedThreads.as('listed'))
+    .selectFrom(selectOwnThreads(ctx.userId))
     .select(['id', 'activeAt'])
+    .where(isListed(ctx.now))
     .orderBy('activeAt', 'desc')
     .orderBy('id', 'desc')
     .limit(sql.lit(PAGE_SIZE + 1));
@@ -49,7 +40,7 @@ function isListed(now: Date): RawBuilder<boolean> {
     or (
       select end_at > ${now} and (series_id is null or start_at < ${addWeeks(now, 1)})
       from events
-      where events.thread_id = members.thread_id
+      where events.thread_id = threads.id
     )
   )`;
 }

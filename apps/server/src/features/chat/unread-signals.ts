@@ -1,5 +1,4 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { chunk } from 'es-toolkit';
 import { selectThreadMembers } from '../../access/threads.ts';
 import { createCoalescer } from '../../core/coalescer.ts';
 import type { Services } from '../../core/services.ts';
@@ -22,11 +21,11 @@ export function relayUnreadSignals(
       .select('userId')
       .execute();
     const sockets = userSockets.listSockets(members.map((member) => member.userId));
-    const steps = sockets.length > 0 ? chunk(sockets, SOCKETS_PER_STEP) : [[]];
-    for (const stepSockets of steps) {
-      broadcastFrame(stepSockets, { type: 'changed', topic: 'threads' });
+    // The wait also applies with no sockets, which limits how often a busy thread runs the query.
+    do {
+      broadcastFrame(sockets.splice(0, SOCKETS_PER_STEP), { type: 'changed', topic: 'threads' });
       await sleep(STEP_INTERVAL_MS, undefined, { ref: false });
-    }
+    } while (sockets.length > 0);
   });
 
   function requestSignals(threadId: string): void {

@@ -1,22 +1,25 @@
 import { MAX_UNREAD_COUNT, type UnreadThread } from '@turnout/domain/chat/thread.ts';
 import { sql, type RawBuilder } from 'kysely';
-import { canReadThread, selectThreadMembers } from '../../access/threads.ts';
+import { canReadThread } from '../../access/threads.ts';
 import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
 import { signalUsers } from '../../realtime/signals.ts';
+import { selectOwnThreads } from './own-threads.ts';
 
 /** Bounds the scan where most messages after the read marker are the user's own or hidden. */
 const MAX_SCANNED_MESSAGE_COUNT = 1000;
 
 /** Counts up to `maxCount` of the unread messages in the row named `threads`. */
 export function countUnreadMessages(userId: string, maxCount: number): RawBuilder<number> {
+  // Given a constant limit above the average thread's length, the planner reads and sorts the whole
+  // thread. A subquery hides the value, so it walks the index and stops early.
   return sql`(
     select count(*) from (
       select from (
         select sender_id, is_deleted from messages
         where messages.thread_id = threads.id and messages.seq > ${selectReadSeq(userId)}
         order by messages.seq desc
-        limit ${sql.lit(MAX_SCANNED_MESSAGE_COUNT)}
+        limit (select ${sql.lit(MAX_SCANNED_MESSAGE_COUNT)})
       ) as recent
       where not recent.is_deleted
         and recent.sender_id is distinct from ${userId}
@@ -34,17 +37,8 @@ function selectReadSeq(userId: string): RawBuilder<number> {
 }
 
 export function listUnreadThreads(ctx: ReadContext): Promise<UnreadThread[]> {
-  const ownThreads = ctx.db
-    .selectFrom(selectThreadMembers({ userId: ctx.userId }).as('members'))
-    .innerJoin('threads', 'threads.id', 'members.threadId')
-    .select(['threads.id', 'threads.lastSeq']);
-  // Materialised, so that messages are counted for the user's threads only.
   return ctx.db
-    .with(
-      (cte) => cte('ownThreads').materialized(),
-      () => ownThreads,
-    )
-    .selectFrom('ownThreads as threads')
+    .selectFrom(selectOwnThreads(ctx.userId))
     .select(['id', 'lastSeq'])
     .where('lastSeq', '>', 0)
     .where(countUnreadMessages(ctx.userId, 1), '>', 0)
