@@ -2,12 +2,14 @@ import type { Services } from './core/services.ts';
 import { activityRoutes } from './features/activities/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { createChatRoutes } from './features/chat/routes.ts';
+import { communityRoutes } from './features/communities/routes.ts';
 import { createRegistrationRoutes } from './features/events/registration-routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { exploreRoutes } from './features/explore/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
+import { postRoutes } from './features/posts/routes.ts';
 import { systemRoutes } from './features/system/routes.ts';
 import { userRoutes } from './features/users/routes.ts';
 import type { Route } from './http/route.ts';
@@ -17,12 +19,14 @@ export function createRoutes(services: Services): Route[] {
     ...activityRoutes,
     ...authRoutes,
     ...createChatRoutes(services),
+    ...communityRoutes,
     ...eventRoutes,
     ...createRegistrationRoutes(services),
     ...exploreRoutes,
     ...feedRoutes,
     ...notificationRoutes,
     ...placeRoutes,
+    ...postRoutes,
     ...systemRoutes,
     ...userRoutes,
   ];

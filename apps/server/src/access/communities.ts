@@ -1,15 +1,70 @@
-import { createFieldError } from '@turnout/domain/api/errors.ts';
+import { ApiError, createFieldError } from '@turnout/domain/api/errors.ts';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { ReadContext } from '../core/context.ts';
+import type { DB, MembershipRole } from '../db/tables.ts';
+import { isNotBlocked, selectConnectedIds } from './users.ts';
 
-/** Only a community's hosts may act in its name. */
-export async function assertCommunityHost(ctx: ReadContext, communityId: string): Promise<void> {
-  await ctx.db
+/** A subquery of the communities of which `userId` is a member or a host. */
+export function selectOwnCommunityIds(userId: string): RawBuilder<string> {
+  return sql`(select own.community_id from memberships as own where own.user_id = ${userId})`;
+}
+
+/** Reads the row named `communities`. A block with its owner hides it from everyone but members. */
+export function canSeeCommunity(userId: string): RawBuilder<SqlBool> {
+  return sql`(
+    ${isNotBlocked(userId, 'communities.ownerId')} or communities.id in ${selectOwnCommunityIds(userId)}
+  )`;
+}
+
+/** Whether `userId` may see the row named `users` as the holder of the row named `memberships`. */
+export function canSeeMember(userId: string): RawBuilder<SqlBool> {
+  return sql`(
+    ${isNotBlocked(userId, 'users.id')}
+    and (
+      users.is_discoverable
+      or memberships.role = 'host'
+      or memberships.community_id in ${selectOwnCommunityIds(userId)}
+      or users.id in ${selectConnectedIds(userId)}
+    )
+  )`;
+}
+
+/** The start of every read of communities. */
+export function selectVisibleCommunities(
+  ctx: ReadContext,
+): SelectQueryBuilder<DB, 'communities', object> {
+  return ctx.db.selectFrom('communities').where(canSeeCommunity(ctx.userId));
+}
+
+/** The one response for a community that is missing and for one that the user may not see. */
+export function createCommunityNotFoundError(): ApiError {
+  return new ApiError('not-found', "This community isn't available");
+}
+
+export async function assertCommunityVisible(ctx: ReadContext, communityId: string): Promise<void> {
+  await selectVisibleCommunities(ctx)
+    .select('id')
+    .where('id', '=', communityId)
+    .executeTakeFirstOrThrow(createCommunityNotFoundError);
+}
+
+/** Null when the user is not a member. */
+export async function findCommunityRole(
+  ctx: ReadContext,
+  communityId: string,
+): Promise<MembershipRole | null> {
+  const membership = await ctx.db
     .selectFrom('memberships')
     .select('role')
     .where('communityId', '=', communityId)
     .where('userId', '=', ctx.userId)
-    .where('role', '=', 'host')
-    .executeTakeFirstOrThrow(() =>
-      createFieldError('communityId', "Only this community's hosts can do that", 'forbidden'),
-    );
+    .executeTakeFirst();
+  return membership?.role ?? null;
+}
+
+/** Only a community's hosts may act in its name. */
+export async function assertCommunityHost(ctx: ReadContext, communityId: string): Promise<void> {
+  if ((await findCommunityRole(ctx, communityId)) !== 'host') {
+    throw createFieldError('communityId', "Only this community's hosts can do that", 'forbidden');
+  }
 }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PostFilter, PostKind } from '@turnout/domain/posts/post.ts';
 
 // The screens and their parameters. `navigation/linking.ts` gives each one its path.
 
@@ -18,9 +19,19 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   EventDetail: { eventId: string };
   Attendees: { eventId: string };
-  NewEvent: undefined;
+  NewEvent: { communityId?: string } | undefined;
   EditEvent: { eventId: string };
   MyEvents: undefined;
+  Communities: undefined;
+  MyCommunities: undefined;
+  NewCommunity: undefined;
+  CommunityDetail: { communityId: string };
+  EditCommunity: { communityId: string };
+  CommunityMembers: { communityId: string };
+  CommunityEvents: { communityId: string };
+  PostComposer:
+    { eventId?: string; activityId?: string; communityId?: string; kind?: PostKind } | undefined;
+  Posts: PostFilter | undefined;
   ActivitySummary: undefined;
   ManualWorkout: undefined;
   ActivityDetail: { activityId: string };

@@ -1,11 +1,13 @@
 import { activityEndpoints } from '../activities/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
 import { chatEndpoints } from '../chat/endpoints.ts';
+import { communityEndpoints } from '../communities/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { exploreEndpoints } from '../explore/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
 import { placeEndpoints } from '../places/endpoints.ts';
+import { postEndpoints } from '../posts/endpoints.ts';
 import { systemEndpoints } from '../system/endpoints.ts';
 import { userEndpoints } from '../users/endpoints.ts';
 import type { RequestInput, ResponseBody } from './endpoint.ts';
@@ -15,11 +17,13 @@ export const contract = {
   ...activityEndpoints,
   ...authEndpoints,
   ...chatEndpoints,
+  ...communityEndpoints,
   ...eventEndpoints,
   ...exploreEndpoints,
   ...feedEndpoints,
   ...notificationEndpoints,
   ...placeEndpoints,
+  ...postEndpoints,
   ...systemEndpoints,
   ...userEndpoints,
 };

@@ -1,22 +1,17 @@
 import { z } from 'zod';
 import { createPageSchema } from '../api/page.ts';
 import { eventViewSchema } from '../events/event.ts';
+import { distanceKmSchema } from '../geo/distance-filter.ts';
 import { activitySchema } from '../interests/activity.ts';
 import { instantSchema } from '../time/instant.ts';
 
 export const DEFAULT_DISTANCE_KM = 25;
-const MIN_DISTANCE_KM = 1;
-const MAX_DISTANCE_KM = 50;
-const DISTANCE_MESSAGE = `Choose a distance from ${MIN_DISTANCE_KM} to ${MAX_DISTANCE_KM} km`;
 
 export const feedFiltersSchema = z.object({
   activity: activitySchema.optional(),
   from: instantSchema.optional().describe('Only events that start at or after this instant'),
   to: instantSchema.optional().describe('Only events that start before this instant'),
-  distanceKm: z.coerce
-    .number<number>(DISTANCE_MESSAGE)
-    .min(MIN_DISTANCE_KM, DISTANCE_MESSAGE)
-    .max(MAX_DISTANCE_KM, DISTANCE_MESSAGE)
+  distanceKm: distanceKmSchema
     .optional()
     .describe(
       `Without it the radius is ${DEFAULT_DISTANCE_KM} km, and does not apply to my communities' events or those that I host or am invited to`,

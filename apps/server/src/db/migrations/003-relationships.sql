@@ -19,7 +19,8 @@ create table memberships (
   community_id uuid not null references communities on delete cascade,
   user_id uuid not null references users on delete cascade,
   role membership_role not null,
-  joined_at timestamptz not null,
+  -- A cursor holds milliseconds.
+  joined_at timestamptz(3) not null,
   primary key (community_id, user_id)
 );
 create index memberships_by_user on memberships (user_id, community_id);

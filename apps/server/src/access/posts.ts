@@ -1,0 +1,28 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { ReadContext } from '../core/context.ts';
+import type { DB } from '../db/tables.ts';
+import { selectOwnCommunityIds } from './communities.ts';
+import { isNotBlocked, selectConnectedIds } from './users.ts';
+
+/** Reads the row named `posts`. The audience is whoever belongs to it at the time of the read. */
+export function canSeePost(userId: string): RawBuilder<SqlBool> {
+  const isInAudience = sql`(
+    posts.audience = 'public'
+    or (posts.audience = 'connections' and posts.author_id in ${selectConnectedIds(userId)})
+    or (posts.audience = 'community' and posts.community_id in ${selectOwnCommunityIds(userId)})
+  )`;
+  return sql`(
+    posts.author_id = ${userId} or (${isInAudience} and ${isNotBlocked(userId, 'posts.authorId')})
+  )`;
+}
+
+/** The start of every read of posts. */
+export function selectVisiblePosts(ctx: ReadContext): SelectQueryBuilder<DB, 'posts', object> {
+  return ctx.db.selectFrom('posts').where(canSeePost(ctx.userId));
+}
+
+/** The one response for a post that is missing and for one that the user may not see. */
+export function createPostNotFoundError(): ApiError {
+  return new ApiError('not-found', "This post isn't available");
+}

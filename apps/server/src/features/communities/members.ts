@@ -1,0 +1,44 @@
+import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { memberSchema, type Member } from '@turnout/domain/communities/community.ts';
+import { instantSchema } from '@turnout/domain/time/instant.ts';
+import { idSchema } from '@turnout/domain/validation/id.ts';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import { assertCommunityVisible, canSeeMember } from '../../access/communities.ts';
+import type { ReadContext } from '../../core/context.ts';
+import { decodeCursor, toPage } from '../../core/paging.ts';
+import { compareRow } from '../../db/expressions.ts';
+import type { DB } from '../../db/tables.ts';
+import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
+
+const cursorSchema = z.tuple([memberSchema.shape.role, instantSchema, idSchema]);
+
+/** Hosts first, and then the newest members. */
+export function selectVisibleMembers(
+  ctx: ReadContext,
+  communityId: string | Expression<string>,
+): SelectQueryBuilder<DB, 'memberships' | 'users', Member & { joinedAt: Date }> {
+  return ctx.db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select([...USER_SUMMARY_COLUMNS, 'memberships.role', 'memberships.joinedAt'])
+    .where('memberships.communityId', '=', communityId)
+    .where(canSeeMember(ctx.userId))
+    .orderBy('memberships.role', 'desc')
+    .orderBy('memberships.joinedAt', 'desc')
+    .orderBy('memberships.userId', 'desc');
+}
+
+export async function listMembers(
+  ctx: ReadContext,
+  communityId: string,
+  cursor: string | undefined,
+): Promise<Page<Member>> {
+  await assertCommunityVisible(ctx, communityId);
+  let query = selectVisibleMembers(ctx, communityId).limit(sql.lit(PAGE_SIZE + 1));
+  if (cursor) {
+    const columns = ['memberships.role', 'memberships.joinedAt', 'memberships.userId'];
+    query = query.where(compareRow(columns, '<', decodeCursor(cursor, cursorSchema)));
+  }
+  return toPage(await query.execute(), (row) => [row.role, row.joinedAt, row.id]);
+}

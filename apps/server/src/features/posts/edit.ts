@@ -1,0 +1,52 @@
+import { ApiError, createFieldError } from '@turnout/domain/api/errors.ts';
+import type { PostFields } from '@turnout/domain/posts/post.ts';
+import { assertCommunityHost, findCommunityRole } from '../../access/communities.ts';
+import { assertEventVisible } from '../../access/events.ts';
+import { selectVisiblePosts } from '../../access/posts.ts';
+import { claimClientId } from '../../core/client-id.ts';
+import type { WriteContext } from '../../core/context.ts';
+import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';
+import { shareActivity } from '../activities/sharing.ts';
+
+const POST_LIMIT: RateLimit = {
+  name: 'posts',
+  label: 'posts',
+  maxCount: 120,
+  window: { hours: 1 },
+};
+
+export async function createPost(ctx: WriteContext, id: string, fields: PostFields): Promise<void> {
+  if (!(await claimClientId(ctx, { table: 'posts', ownerColumn: 'authorId', id }))) return;
+  await consumeRateLimit(ctx, POST_LIMIT, ctx.userId);
+  await assertCanPostToCommunity(ctx, fields);
+  if (fields.eventId) await assertEventVisible(ctx, fields.eventId);
+  if (fields.activityId) await shareActivity(ctx, fields.activityId, fields);
+  await ctx.db
+    .insertInto('posts')
+    .values({ ...fields, id, authorId: ctx.userId, createdAt: ctx.now })
+    .execute();
+}
+
+/** Does nothing for a missing or hidden post, so a repeated request succeeds. */
+export async function deletePost(ctx: WriteContext, id: string): Promise<void> {
+  const post = await selectVisiblePosts(ctx)
+    .select('authorId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!post) return;
+  if (post.authorId !== ctx.userId) {
+    throw new ApiError('forbidden', 'Only its author can delete a post');
+  }
+  await ctx.db.deleteFrom('posts').where('id', '=', id).execute();
+}
+
+async function assertCanPostToCommunity(
+  ctx: WriteContext,
+  { communityId, kind }: PostFields,
+): Promise<void> {
+  if (!communityId) return;
+  if (kind === 'update') return assertCommunityHost(ctx, communityId);
+  if ((await findCommunityRole(ctx, communityId)) === null) {
+    throw createFieldError('communityId', 'Join this community to post in it', 'forbidden');
+  }
+}

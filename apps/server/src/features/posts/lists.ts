@@ -1,0 +1,54 @@
+import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import type { PostFilter, PostView } from '@turnout/domain/posts/post.ts';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { assertCommunityVisible } from '../../access/communities.ts';
+import { assertEventVisible } from '../../access/events.ts';
+import { selectVisiblePosts } from '../../access/posts.ts';
+import type { ReadContext } from '../../core/context.ts';
+import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
+import { compareRow } from '../../db/expressions.ts';
+import type { DB } from '../../db/tables.ts';
+import { loadPostViews } from './view.ts';
+
+/** The sort key of every list of posts, in descending order. */
+export interface PostKey {
+  createdAt: Date;
+  id: string;
+}
+
+export type PostPosition = [createdAt: string, id: string];
+
+export function toPostPosition({ createdAt, id }: PostKey): PostPosition {
+  return [createdAt.toISOString(), id];
+}
+
+/** The visible posts that follow `after`, newest first. */
+export function selectNewestPosts(
+  ctx: ReadContext,
+  after: PostPosition | null,
+): SelectQueryBuilder<DB, 'posts', PostKey> {
+  const posts = selectVisiblePosts(ctx)
+    .select(['posts.createdAt', 'posts.id'])
+    .orderBy('posts.createdAt', 'desc')
+    .orderBy('posts.id', 'desc');
+  return after ? posts.where(compareRow(['posts.createdAt', 'posts.id'], '<', after)) : posts;
+}
+
+export async function listPosts(
+  ctx: ReadContext,
+  { kind, ...ids }: PostFilter,
+  cursor: string | undefined,
+): Promise<Page<PostView>> {
+  if (ids.communityId) await assertCommunityVisible(ctx, ids.communityId);
+  if (ids.eventId) await assertEventVisible(ctx, ids.eventId);
+
+  let query = selectNewestPosts(ctx, cursor ? decodeCursor(cursor, timeAndIdCursorSchema) : null)
+    .where((eb) => eb.and(ids))
+    .limit(sql.lit(PAGE_SIZE + 1));
+  // A literal lets a prepared statement use the partial index.
+  if (kind) query = query.where('kind', '=', sql.lit(kind));
+
+  const { items, nextCursor } = toPage(await query.execute(), toPostPosition);
+  const postIds = items.map((row) => row.id);
+  return { items: await loadPostViews(ctx, postIds), nextCursor };
+}

@@ -1,0 +1,20 @@
+import { contract } from '@turnout/domain/api/contract.ts';
+import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
+import { createPost, deletePost } from './edit.ts';
+import { listPosts } from './lists.ts';
+import { loadPostView } from './view.ts';
+
+export const postRoutes: Route[] = [
+  defineRoute(contract.listPosts, (ctx, { query: { cursor, ...filter } }) =>
+    listPosts(ctx, filter, cursor),
+  ),
+  defineRoute(contract.getPost, (ctx, { params }) => loadPostView(ctx, params.id)),
+  defineWriteRoute(contract.createPost, {
+    apply: (ctx, { params, body }) => createPost(ctx, params.id, body),
+    respond: (ctx, { params }) => loadPostView(ctx, params.id),
+  }),
+  defineWriteRoute(contract.deletePost, {
+    apply: (ctx, { params }) => deletePost(ctx, params.id),
+    respond: () => ({}),
+  }),
+];

@@ -1,0 +1,62 @@
+import type { PostView } from '@turnout/domain/posts/post.ts';
+import { compact, keyBy } from 'es-toolkit/array';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { canSeeCommunity } from '../../access/communities.ts';
+import { createPostNotFoundError, selectVisiblePosts } from '../../access/posts.ts';
+import type { ReadContext } from '../../core/context.ts';
+import { isAnyOf } from '../../db/expressions.ts';
+import { loadSharedActivities } from '../activities/sharing.ts';
+import { loadEventViews } from '../events/view.ts';
+import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
+
+/** Builds every post response, in three queries. Keeps the order of `postIds` and omits hidden posts. */
+export async function loadPostViews(ctx: ReadContext, postIds: string[]): Promise<PostView[]> {
+  if (postIds.length === 0) return [];
+  const rows = await selectVisiblePosts(ctx)
+    .where(isAnyOf('posts.id', postIds))
+    .select(['id', 'kind', 'authorId', 'text', 'photoUrl', 'audience', 'createdAt'])
+    .select(['eventId', 'activityId', 'hasMap'])
+    .select((eb) => [
+      jsonObjectFrom(
+        eb
+          .selectFrom('users')
+          .select(USER_SUMMARY_COLUMNS)
+          .whereRef('users.id', '=', 'posts.authorId'),
+      )
+        .$notNull()
+        .as('author'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('communities')
+          .select(['communities.id', 'name', 'activities'])
+          .whereRef('communities.id', '=', 'posts.communityId')
+          .where(canSeeCommunity(ctx.userId)),
+      ).as('community'),
+    ])
+    .execute();
+
+  const [events, activitiesById] = await Promise.all([
+    loadEventViews(ctx, compact(rows.map((row) => row.eventId))),
+    loadSharedActivities(ctx, compact(rows.map((row) => row.activityId))),
+  ]);
+  const views = rows.map(({ hasMap, ...row }): PostView => {
+    const event = events.find(({ id }) => id === row.eventId) ?? null;
+    const sharedViews = row.activityId ? activitiesById.get(row.activityId) : undefined;
+    return {
+      ...row,
+      communityId: row.community?.id ?? null,
+      eventId: event?.id ?? null,
+      event,
+      activity: (hasMap ? sharedViews?.withMap : null) ?? sharedViews?.withoutMap ?? null,
+      createdAt: row.createdAt.toISOString(),
+    };
+  });
+  const viewsById = keyBy(views, (view) => view.id);
+  return postIds.flatMap((postId) => viewsById[postId] ?? []);
+}
+
+export async function loadPostView(ctx: ReadContext, postId: string): Promise<PostView> {
+  const [post] = await loadPostViews(ctx, [postId]);
+  if (!post) throw createPostNotFoundError();
+  return post;
+}

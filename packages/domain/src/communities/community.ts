@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { latitudeSchema, longitudeSchema } from '../geo/coordinates.ts';
+import { activitySchema, type Activity } from '../interests/activity.ts';
+import { MAX_PLACE_LABEL_LENGTH, type Place } from '../places/place.ts';
+import { userSummarySchema } from '../users/user.ts';
+import { createTextSchema } from '../validation/text.ts';
+
+export const communityFieldsSchema = z.object({
+  name: createTextSchema({ label: 'Name', minLength: 3, maxLength: 60 }),
+  description: createTextSchema({ label: 'Description', maxLength: 5000 }),
+  activities: z
+    .array(activitySchema)
+    .min(1, 'Choose at least one activity')
+    .overwrite((activities) => [...new Set(activities)]),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  areaLabel: createTextSchema({ label: 'Area', minLength: 1, maxLength: MAX_PLACE_LABEL_LENGTH }),
+});
+export type CommunityFields = z.infer<typeof communityFieldsSchema>;
+
+const membershipRoleSchema = z.enum(['member', 'host']);
+
+export const memberSchema = userSummarySchema.extend({ role: membershipRoleSchema });
+export type Member = z.infer<typeof memberSchema>;
+
+/** The part of a community that is shown beside its content. */
+export const communitySummarySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  activities: z.array(activitySchema),
+});
+
+/** A community as one user sees it. */
+export const communityViewSchema = communitySummarySchema.extend({
+  ownerId: z.string().nullable(),
+  threadId: z.string(),
+  description: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  areaLabel: z.string(),
+  createdAt: z.string(),
+  memberCount: z.number(),
+  /** The first few members whom the reader may see, hosts first. */
+  members: z.array(memberSchema),
+  /** The reader's role. Null when they are not a member. */
+  role: membershipRoleSchema.nullable(),
+});
+export type CommunityView = z.infer<typeof communityViewSchema>;
+
+/** The activity that gives a community its icon and hue. */
+export function getMainActivity({ activities }: { activities: Activity[] }): Activity {
+  return activities[0] ?? 'other';
+}
+
+export function getCommunityPlace({ areaLabel, lat, lon }: CommunityFields): Place {
+  return { label: areaLabel, lat, lon };
+}
