@@ -90,6 +90,16 @@ test('a recording survives a reload, and resumes without the time in between', a
   await expect(getFigure(page, 'Time: 6:00')).toBeVisible();
 });
 
+test('discarding in the Summary returns to an idle Track', async ({ server, openApp }) => {
+  const page = await openTrack(openApp, await createUser(server));
+  await startWalk(page);
+  await pressButton(page, 'Stop');
+  await page.getByRole('textbox', { name: 'Notes' }).fill('Started by mistake');
+  await pressButton(page, 'Discard');
+  await pressButton(page, 'Discard recording');
+  await expect(page.getByRole('button', { name: 'Start' })).toBeEnabled();
+});
+
 test('signing out warns about an unsaved recording', async ({ server, openApp }) => {
   const page = await openTrack(openApp, await createUser(server));
   await startWalk(page);

@@ -53,7 +53,14 @@ function createSimulatedTracking(storage: KeyValueStorage, deviceName: string): 
   }
 
   return {
-    recordings,
+    recordings: {
+      ...recordings,
+      writeRecording(recording) {
+        // After an earlier walk the recorder's clock is ahead, and the next walk must follow it.
+        if (recording.status === 'recording') fixTimeMs = recording.intervals.at(-1)?.startMs ?? 0;
+        return recordings.writeRecording(recording);
+      },
+    },
     gps: {
       runsInBackground: false,
       isRunning: () => Promise.resolve(timer !== undefined),
@@ -65,7 +72,6 @@ function createSimulatedTracking(storage: KeyValueStorage, deviceName: string): 
         window.clearInterval(timer);
         timer = undefined;
         remainingPositions = [];
-        fixTimeMs = 0;
         return Promise.resolve();
       },
       openSettings: null,

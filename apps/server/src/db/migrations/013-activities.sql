@@ -29,7 +29,7 @@ create table activity_routes (
 create table shared_routes (
   activity_id uuid primary key references activities on delete cascade,
   lines jsonb not null,
-  duration_sec integer not null,
+  duration_sec double precision not null,
   distance_m double precision not null
 );
 

@@ -4,6 +4,7 @@ import type {
   ActivityFields,
   ActivityView,
 } from '@turnout/domain/activities/activity.ts';
+import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';
 import type { Command } from '../../core/outbox/command.ts';
 import { getListKey, getQueryKey, type ListData } from '../../core/query/cache.ts';
@@ -26,7 +27,11 @@ export const createActivityCommand: Command<ActivityPayload & { route: Fix[] }> 
   isUpload: true,
   async send({ api, queryClient }, { activity: { id, outline, ...fields }, route }) {
     const savedActivity = await api.createActivity({ params: { id }, body: { ...fields, route } });
-    storeActivity(queryClient, id, savedActivity);
+    updateCachedDetail(queryClient, id, () => ({
+      ...savedActivity,
+      route: filterRoute(route, fields.type),
+    }));
+    await storeActivity(queryClient, id, savedActivity);
   },
 };
 
@@ -37,7 +42,9 @@ export const updateActivityCommand: Command<
   describe: ({ activity }) => `Edit your ${getActivityTitle(activity).toLowerCase()}`,
   getSubject: ({ activity }) => getActivitySubject(activity.id),
   async send({ api, queryClient }, { activity: { id }, changes }) {
-    storeActivity(queryClient, id, await api.updateActivity({ params: { id }, body: changes }));
+    const savedActivity = await api.updateActivity({ params: { id }, body: changes });
+    updateCachedDetail(queryClient, id, (detail) => detail && { ...detail, ...savedActivity });
+    await storeActivity(queryClient, id, savedActivity);
   },
 };
 
@@ -47,7 +54,7 @@ export const deleteActivityCommand: Command<ActivityPayload> = {
   getSubject: ({ activity }) => getActivitySubject(activity.id),
   async send({ api, queryClient }, { activity: { id } }) {
     await api.deleteActivity({ params: { id } });
-    storeActivity(queryClient, id, null);
+    await storeActivity(queryClient, id, null);
   },
 };
 
@@ -57,9 +64,27 @@ export const activityCommands: Command[] = [
   deleteActivityCommand,
 ];
 
-/** Puts `activity` in the cached list and detail. Null removes it from the list. */
-function storeActivity(queryClient: QueryClient, id: string, activity: ActivityView | null): void {
-  queryClient.setQueryData<ListData<'listActivities'>>(getListKey('listActivities', {}), (list) => {
+/** Creates no query, since a new one would be stored on the device with its route. */
+function updateCachedDetail(
+  queryClient: QueryClient,
+  id: string,
+  updateDetail: (detail?: ActivityDetail) => ActivityDetail | undefined,
+): void {
+  queryClient.setQueriesData(
+    { queryKey: getQueryKey('getActivity', { params: { id } }) },
+    updateDetail,
+  );
+}
+
+/** Puts `activity` in the cached list. Null removes it. */
+async function storeActivity(
+  queryClient: QueryClient,
+  id: string,
+  activity: ActivityView | null,
+): Promise<void> {
+  const queryKey = getListKey('listActivities', {});
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<ListData<'listActivities'>>(queryKey, (list) => {
     if (!list) return list;
     const pages = list.pages.map((page, index) => {
       const otherItems = page.items.filter((item) => item.id !== id);
@@ -67,10 +92,6 @@ function storeActivity(queryClient: QueryClient, id: string, activity: ActivityV
     });
     return { ...list, pages };
   });
-  queryClient.setQueryData<ActivityDetail>(
-    getQueryKey('getActivity', { params: { id } }),
-    (detail) => detail && { ...detail, ...activity },
-  );
   // Totals, milestones, profile counters and shared moments all derive from activities.
   void queryClient.invalidateQueries();
 }

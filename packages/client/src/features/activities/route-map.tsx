@@ -1,18 +1,17 @@
 import type { MovementType } from '@turnout/domain/activities/movement-type.ts';
 import type { RouteLines } from '@turnout/domain/activities/route.ts';
 import { computePaddedBounds } from '@turnout/domain/geo/extent.ts';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../platform/context.ts';
 import type { MapMarker } from '../../platform/map.ts';
 import { Card } from '../../ui/card.tsx';
-import { IconButton } from '../../ui/icon-button.tsx';
 import { Sheet } from '../../ui/overlay/sheet.tsx';
 import { RouteDot } from '../../ui/route-dot.tsx';
 import { RouteSketch } from '../../ui/route-sketch.tsx';
 import { Stack } from '../../ui/stack.tsx';
-import { sizes, space } from '../../ui/tokens.ts';
+import { sizes } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/touchable.tsx';
 import { MapUnavailable } from '../places/map-unavailable.tsx';
 import { toInterestCategory } from './labels.ts';
 
@@ -22,21 +21,20 @@ interface RouteProps {
   type: MovementType;
 }
 
-/** A static map of a route, with a button that opens an interactive one. */
+/** A static map of a route. Pressing it opens an interactive one. */
 export function RouteMapCard(props: RouteProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card padding="none">
       <View style={styles.map}>
         <RouteMap {...props} isInteractive={false} />
-        <View style={styles.expandButton}>
-          <IconButton
-            icon={Maximize2}
-            label="Expand map"
-            variant="floating"
-            onPress={() => setIsExpanded(true)}
-          />
-        </View>
+        <Touchable
+          label="Expand map"
+          onPress={() => setIsExpanded(true)}
+          style={[StyleSheet.absoluteFill, styles.overlay]}
+        >
+          {null}
+        </Touchable>
       </View>
       <RouteMapSheet {...props} isOpen={isExpanded} onClose={() => setIsExpanded(false)} />
     </Card>
@@ -97,5 +95,5 @@ function createEndMarkers(lines: RouteLines): MapMarker[] {
 
 const styles = StyleSheet.create({
   map: { height: sizes.mapRoute },
-  expandButton: { position: 'absolute', top: space.sm, right: space.sm },
+  overlay: { outlineOffset: -sizes.focusRing },
 });

@@ -2,10 +2,11 @@ import type { ActivityDetail } from '@turnout/domain/activities/activity.ts';
 import type { Measures } from '@turnout/domain/activities/route.ts';
 import { computeSplits } from '@turnout/domain/activities/splits.ts';
 import { DISTANCE_UNITS } from '@turnout/domain/units/distance.ts';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../core/session/me.ts';
 import { useActivityStyle } from '../../ui/activity-style.ts';
+import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Row } from '../../ui/stack.tsx';
@@ -13,6 +14,9 @@ import { Text } from '../../ui/text.tsx';
 import { radius, sizes, space } from '../../ui/tokens.ts';
 import { formatRate } from './figures.ts';
 import { toInterestCategory } from './labels.ts';
+
+/** A marathon shows in full. */
+const INITIAL_ROW_COUNT = 50;
 
 /** One row for each kilometre or mile. A longer bar is a faster split. */
 export function SplitsSection({
@@ -24,13 +28,14 @@ export function SplitsSection({
   const { solid } = useActivityStyle(toInterestCategory(type));
   const { symbol, lengthM } = DISTANCE_UNITS[units];
   const splits = useMemo(() => computeSplits(route, lengthM), [route, lengthM]);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (splits.length === 0) return null;
   const maxSpeed = Math.max(...splits.map(getSpeed));
 
   return (
     <Section title="Splits">
       <Card>
-        {splits.map((split, index) => {
+        {splits.slice(0, rowCount).map((split, index) => {
           const endMark = `${Number((index + split.distanceM / lengthM).toFixed(2))} ${symbol}`;
           const rate = formatRate(type, split, units);
           return (
@@ -52,6 +57,13 @@ export function SplitsSection({
             </Row>
           );
         })}
+        {rowCount < splits.length && (
+          <Button
+            label={`Show all ${splits.length} splits`}
+            variant="plain"
+            onPress={() => setRowCount(Infinity)}
+          />
+        )}
       </Card>
     </Section>
   );

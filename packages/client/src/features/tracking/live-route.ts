@@ -26,6 +26,7 @@ export interface LiveRoute {
 export function createLiveRoute(recording: Recording, initialFixes: Fix[]): LiveRoute {
   const fixesBySampleIndex = new Map<number, Fix>();
   const filter = createRouteFilter(recording.type);
+  let snapshot: RouteSnapshot = { distanceM: 0, lines: [] };
 
   function addFixes(fixes: Fix[]): void {
     for (const fix of assignSegments(recording, sortByTime(fixes))) {
@@ -35,16 +36,22 @@ export function createLiveRoute(recording: Recording, initialFixes: Fix[]): Live
     }
   }
 
+  /** Returns the same object until the route grows, so that the map is not drawn again for nothing. */
+  function getSnapshot(): RouteSnapshot {
+    const distanceM = filter.getDistanceM();
+    if (distanceM !== snapshot.distanceM) {
+      snapshot = { distanceM, lines: toRouteLines(filter.route, LIVE_POINT_COUNT) };
+    }
+    return snapshot;
+  }
+
   addFixes(initialFixes);
   if (recording.status !== 'recording') filter.flush();
 
   return {
     addFixes,
     listFixes: () => sortByTime(fixesBySampleIndex.values()),
-    getSnapshot: () => ({
-      distanceM: filter.getDistanceM(),
-      lines: toRouteLines(filter.route, LIVE_POINT_COUNT),
-    }),
+    getSnapshot,
   };
 }
 
