@@ -49,6 +49,7 @@ test('Android asks for exactly the permissions that the app uses', () => {
     'android.permission.FOREGROUND_SERVICE',
     'android.permission.FOREGROUND_SERVICE_LOCATION',
     'android.permission.INTERNET',
+    'android.permission.POST_NOTIFICATIONS',
     // expo-task-manager schedules persisted jobs, which require it.
     'android.permission.RECEIVE_BOOT_COMPLETED',
   ]);
