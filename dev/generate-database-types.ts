@@ -14,11 +14,13 @@ try {
     // These match the type parsers in `connectDatabase`.
     typeMapping: { int8: 'number', date: 'string' },
     customImports: {
+      AchievementCode: '@turnout/domain/achievements/milestones.ts',
       Activity: '@turnout/domain/interests/activity.ts',
       NotificationKind: '@turnout/domain/notifications/notification.ts',
     },
     overrides: {
       columns: {
+        'achievements.code': 'AchievementCode',
         'communities.activities': 'Activity[]',
         'event_series.every_weeks': '1 | 2',
         'events.activity': 'Activity',

@@ -1,4 +1,5 @@
 import type { Services } from './core/services.ts';
+import { achievementRoutes } from './features/achievements/routes.ts';
 import { activityRoutes } from './features/activities/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { createChatRoutes } from './features/chat/routes.ts';
@@ -16,6 +17,7 @@ import type { Route } from './http/route.ts';
 
 export function createRoutes(services: Services): Route[] {
   return [
+    ...achievementRoutes,
     ...activityRoutes,
     ...authRoutes,
     ...createChatRoutes(services),

@@ -1,3 +1,4 @@
+import { achievementEndpoints } from '../achievements/endpoints.ts';
 import { activityEndpoints } from '../activities/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
 import { chatEndpoints } from '../chat/endpoints.ts';
@@ -14,6 +15,7 @@ import type { RequestInput, ResponseBody } from './endpoint.ts';
 
 /** Every HTTP operation of the API, by name. */
 export const contract = {
+  ...achievementEndpoints,
   ...activityEndpoints,
   ...authEndpoints,
   ...chatEndpoints,

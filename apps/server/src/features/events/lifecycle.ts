@@ -3,6 +3,7 @@ import type { EventStatus } from '@turnout/domain/events/event.ts';
 import { COMPLETION_DELAY_HOURS } from '@turnout/domain/events/lifecycle.ts';
 import { subHours } from 'date-fns/subHours';
 import type { SystemContext, SystemWriteContext, WriteContext } from '../../core/context.ts';
+import { awardAchievements } from '../achievements/award.ts';
 import { announceCancellation } from './announcements.ts';
 import { assertStartInFuture } from './details.ts';
 import { assertEventOpen, getLaterDates, lockHostedSeries, type LockedEvent } from './locks.ts';
@@ -14,6 +15,7 @@ export async function publishEvent(ctx: WriteContext, eventId: string): Promise<
   const otherDates = dates.filter((date) => date.id !== event.id);
   await publishDate(ctx, event);
   await applyToDates(otherDates, (date) => publishDate(ctx, date));
+  await awardAchievements(ctx, ctx.userId);
 }
 
 export async function cancelEvent(
