@@ -53,7 +53,7 @@ async function startMetro(
   { directory, address, environment }: MetroOptions,
   cleanup: AsyncDisposableStack,
 ): Promise<Metro> {
-  const hostFlag = address.host.startsWith('127.') ? '--localhost' : '--lan';
+  const hostFlag = address.host === LOOPBACK_HOST ? '--localhost' : '--lan';
   const args = [EXPO_COMMAND, 'start', hostFlag, '--port', String(address.port)];
   const child = spawn(process.execPath, args, {
     cwd: directory,

@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { watch } from 'node:fs';
 import path from 'node:path';
 import { debounce, noop } from 'es-toolkit/function';
-import { superviseProcess, type SupervisedProcess } from './supervised-process.ts';
+import { superviseProcess } from './supervised-process.ts';
 
 const SERVER_ENTRY = path.resolve(import.meta.dirname, '../server.ts');
 const SOURCE_DIRECTORIES = ['../../apps/server/src', '../../packages/domain/src'];
