@@ -101,7 +101,7 @@ test('a sender at the rate limit is refused, and others are not', async () => {
 
   await expect(sendMessage(ada, threadId, 'hi')).rejects.toMatchObject({
     code: 'rate-limited',
-    message: 'Too many messages. The limit is 1000 in 5 minutes.',
+    message: 'Too many messages. The limit is 1000 in 5 minutes. Try again later.',
   });
   expect(await sendMessage(ben, threadId, 'hi')).toMatchObject({ seq: 2 });
 });

@@ -1,14 +1,14 @@
-import fastifyWebsocket, { type WebSocket } from '@fastify/websocket';
+import fastifyWebsocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { createSystemContext } from '../core/context.ts';
 import type { Services } from '../core/services.ts';
 import { authenticateToken } from '../core/sessions.ts';
 import { readFrames } from './frame-reader.ts';
+import { startHeartbeat } from './heartbeat.ts';
 import { createSessionWatcher } from './session-watcher.ts';
 import type { Socket, SocketHandlers, SocketRoute } from './socket.ts';
 
 const MAX_FRAME_BYTES = 16 * 1024;
-const HEARTBEAT_INTERVAL_MS = 30_000;
 
 /** `signal` is aborted when the server closes. */
 type SocketRouteFactory = (services: Services, signal: AbortSignal) => SocketRoute[];
@@ -49,20 +49,4 @@ export async function registerSockets(
       acceptSocket(route, { webSocket, stream: request.socket }, request.params),
     );
   }
-}
-
-/** Drops a socket that has not answered the previous protocol-level ping. */
-function startHeartbeat(webSockets: ReadonlySet<WebSocket>, signal: AbortSignal): void {
-  const unansweredSockets = new WeakSet<WebSocket>();
-  const timer = setInterval(() => {
-    for (const webSocket of webSockets) {
-      if (unansweredSockets.has(webSocket)) {
-        webSocket.terminate();
-      } else {
-        unansweredSockets.add(webSocket);
-        webSocket.once('pong', () => unansweredSockets.delete(webSocket)).ping();
-      }
-    }
-  }, HEARTBEAT_INTERVAL_MS);
-  signal.addEventListener('abort', () => clearInterval(timer));
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { userSummarySchema } from '../users/user.ts';
 import { createTextSchema } from '../validation/text.ts';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 export const MESSAGE_PAGE_SIZE = 50;
 
 export const messageContentSchema = z

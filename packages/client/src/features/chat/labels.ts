@@ -15,14 +15,15 @@ export function getSenderName({ sender }: Pick<Message, 'sender'>): string {
 export function formatPreview({ kind, lastMessage }: ThreadView, userId: string): string {
   if (!lastMessage) return 'No messages yet';
   if (lastMessage.isDeleted) return DELETED_MESSAGE_TEXT;
-  const text = toSingleLine(lastMessage.text) || 'Photo';
+  const text = formatContent(lastMessage.text);
   if (lastMessage.senderId === userId) return `You: ${text}`;
   if (lastMessage.kind === 'system' || kind === 'direct') return text;
   return `${getSenderName(lastMessage)}: ${text}`;
 }
 
-export function toSingleLine(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+/** A message's `text` on one line. A message with no text is a photo. */
+export function formatContent(text: string): string {
+  return text.replace(/\s+/g, ' ').trim() || 'Photo';
 }
 
 export function formatThreadSubtitle({ kind, event }: ThreadView, now: Date): string | undefined {

@@ -3,6 +3,7 @@ import type { ThreadView } from '@turnout/domain/chat/thread.ts';
 import { formatAge } from '@turnout/domain/time/age.ts';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
 import { CountBadge } from '../../ui/count-badge.tsx';
@@ -11,8 +12,9 @@ import { Row, Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { sendMessageCommand } from './commands.ts';
 import { useDraft } from './drafts.ts';
-import { formatPreview, formatThreadSubtitle, toSingleLine } from './labels.ts';
+import { formatContent, formatPreview, formatThreadSubtitle } from './labels.ts';
 import { SenderAvatar } from './sender-avatar.tsx';
 import { useIsReadOnDevice } from './unread.ts';
 
@@ -20,10 +22,9 @@ export function ThreadRow({ thread, now }: { thread: ThreadView; now: Date }): R
   const navigation = useNavigation();
   const { userId } = useSession();
   const isReadOnDevice = useIsReadOnDevice();
-  const [draft] = useDraft(thread.id);
+  const unsentPreview = useUnsentPreview(thread.id);
   const unreadCount = isReadOnDevice(thread) ? 0 : thread.unreadCount;
   const isUnread = unreadCount > 0;
-  const showsDraft = draft.trim() !== '' && !isUnread;
 
   return (
     <Touchable onPress={() => navigation.navigate('Thread', { threadId: thread.id })}>
@@ -51,7 +52,7 @@ export function ThreadRow({ thread, now }: { thread: ThreadView; now: Date }): R
           )}
           <Row justify="space-between">
             <Text variant="detail" color={isUnread ? 'text' : 'muted'} numberOfLines={1}>
-              {showsDraft ? `Draft: ${toSingleLine(draft)}` : formatPreview(thread, userId)}
+              {unsentPreview && !isUnread ? unsentPreview : formatPreview(thread, userId)}
             </Text>
             <CountBadge count={unreadCount} />
           </Row>
@@ -59,6 +60,17 @@ export function ThreadRow({ thread, now }: { thread: ThreadView; now: Date }): R
       </Row>
     </Touchable>
   );
+}
+
+/** Describes the thread's draft, or else its newest message in the outbox. */
+function useUnsentPreview(threadId: string): string | null {
+  const [draft] = useDraft(threadId);
+  const entry = useOutboxEntries(sendMessageCommand, (payload) => payload.threadId === threadId).at(
+    -1,
+  );
+  if (draft.trim() !== '') return `Draft: ${formatContent(draft)}`;
+  if (!entry) return null;
+  return `${entry.refusal === null ? 'Sending' : 'Not sent'}: ${formatContent(entry.payload.text)}`;
 }
 
 function ThreadIcon({ thread }: { thread: ThreadView }): ReactElement {

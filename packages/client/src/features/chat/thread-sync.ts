@@ -44,7 +44,10 @@ function createThreadSync(session: SessionServices, threadId: string): ThreadSyn
     ...threadStore,
     open: () => {
       openCount += 1;
-      connection ??= connectThread(session, threadId, threadStore);
+      // A failure from an earlier visit no longer holds: the user may have just joined again.
+      disconnect();
+      threadStore.store.setState({ error: null });
+      connection = connectThread(session, threadId, threadStore);
       return release;
     },
     sendMessage: async (messageId, content) => {
