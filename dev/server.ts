@@ -1,4 +1,5 @@
 // The server's development entry point. `runner/restartable-server.ts` forks it.
+import { createDiskPhotoStore } from '@turnout/server/adapters/disk-photo-store.ts';
 import { createSmtpMailer } from '@turnout/server/adapters/smtp-mailer.ts';
 import { parseSettings } from '@turnout/server/core/settings.ts';
 import { createServer } from '@turnout/server/create-server.ts';
@@ -19,6 +20,7 @@ const server = await createServer({
   logger,
   mailer,
   sms: createSmsToMailSender(mailer),
+  photos: createDiskPhotoStore(settings.photoDirectory),
   clock,
 });
 await server.runDueWork();

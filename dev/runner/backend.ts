@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { Message } from '../app/src/control-contract.ts';
 import { SAMPLE_ACCOUNTS } from '../sample-data/accounts.ts';
@@ -8,6 +9,8 @@ import type { Controls } from './control-api.ts';
 import type { DevDatabase } from './database.ts';
 import { toMessage } from './messages.ts';
 import { startRestartableServer, watchServerSource } from './restartable-server.ts';
+
+const PHOTO_ROOT = path.resolve(import.meta.dirname, '../../.data/photos');
 
 export interface Backend extends Controls {
   getServerUrl: () => Promise<string>;
@@ -30,7 +33,12 @@ export async function startBackend(
   cleanup.defer(mailbox.close);
 
   const server = startRestartableServer(() => ({
-    ...createLocalEnvironment({ databaseUrl: database.url, smtpUrl: mailbox.smtpUrl, port: 0 }),
+    ...createLocalEnvironment({
+      databaseUrl: database.url,
+      smtpUrl: mailbox.smtpUrl,
+      photoDirectory: path.join(PHOTO_ROOT, database.id),
+      port: 0,
+    }),
     PUBLIC_URL: publicUrl,
     CLOCK_OFFSET_MS: String(database.getClockOffsetMs()),
   }));

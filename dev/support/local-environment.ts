@@ -1,6 +1,7 @@
 interface LocalServerOptions {
   databaseUrl: string;
   smtpUrl: string;
+  photoDirectory: string;
   port: number;
 }
 
@@ -8,6 +9,7 @@ interface LocalServerOptions {
 export function createLocalEnvironment({
   databaseUrl,
   smtpUrl,
+  photoDirectory,
   port,
 }: LocalServerOptions): Record<string, string> {
   return {
@@ -18,5 +20,6 @@ export function createLocalEnvironment({
     JWT_SECRET: 'local-development-secret-never-for-production',
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'Turnout <hello@turnout.example>',
+    PHOTO_DIR: photoDirectory,
   };
 }

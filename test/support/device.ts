@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createAuth } from '@turnout/client/core/session/auth.ts';
+import { createPhotoAdapter } from './photo-adapter.ts';
 import { createTrackingAdapter } from './tracking.ts';
 
 /**
@@ -27,6 +28,7 @@ export function createDevice(server, commands, adapters = {}) {
     location: { getPosition: async () => null },
     network: createNetwork(faults, networkListeners, sockets),
     tracking: createTrackingAdapter(storage),
+    photos: createPhotoAdapter(),
     ...adapters,
   };
   const createDeviceAuth = () => createAuth({ platform, commands, createId: randomUUID });

@@ -1,4 +1,5 @@
 import { createApiClient } from '@turnout/domain/api/client.ts';
+import { createDiskPhotoStore } from '@turnout/server/adapters/disk-photo-store.ts';
 import { createSmtpMailer } from '@turnout/server/adapters/smtp-mailer.ts';
 import { parseSettings } from '@turnout/server/core/settings.ts';
 import { createServer } from '@turnout/server/create-server.ts';
@@ -9,6 +10,7 @@ import { createAdjustableClock } from '../../dev/support/adjustable-clock.ts';
 import { createTemporaryDatabase } from '../../dev/support/databases.ts';
 import { createLocalEnvironment } from '../../dev/support/local-environment.ts';
 import { startMailbox } from '../../dev/support/mailbox.ts';
+import { createPhotoDirectory } from '../../dev/support/photo-directory.ts';
 
 /**
  * Starts the real server in this process, with its own database, SMTP mailbox and port.
@@ -17,8 +19,14 @@ import { startMailbox } from '../../dev/support/mailbox.ts';
 export async function startTestServer({ now, extraEnvironment, ...serverOptions } = {}) {
   const database = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const mailbox = await startMailbox();
+  const photoDirectory = await createPhotoDirectory();
   const environment = {
-    ...createLocalEnvironment({ databaseUrl: database.url, smtpUrl: mailbox.smtpUrl, port: 0 }),
+    ...createLocalEnvironment({
+      databaseUrl: database.url,
+      smtpUrl: mailbox.smtpUrl,
+      photoDirectory: photoDirectory.path,
+      port: 0,
+    }),
     ...extraEnvironment,
   };
   const settings = parseSettings(environment);
@@ -26,8 +34,17 @@ export async function startTestServer({ now, extraEnvironment, ...serverOptions 
   const db = connectDatabase(database.url, logger);
   const clock = createAdjustableClock(now && new Date(now));
   const mailer = createSmtpMailer(settings);
+  const photos = createDiskPhotoStore(settings.photoDirectory);
 
-  const server = await createServer({ settings, db, clock, logger, mailer, ...serverOptions });
+  const server = await createServer({
+    settings,
+    db,
+    clock,
+    logger,
+    mailer,
+    photos,
+    ...serverOptions,
+  });
   const url = await server.listen();
   // The operating system chooses the port, so the public URL is known only after listening.
   settings.publicUrl = url;
@@ -50,6 +67,7 @@ export async function startTestServer({ now, extraEnvironment, ...serverOptions 
       await server.close();
       await db.destroy();
       await mailbox.close();
+      await photoDirectory.remove();
       await database.drop();
     },
   };

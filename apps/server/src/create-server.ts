@@ -3,6 +3,8 @@ import type { Dependencies, Services } from './core/services.ts';
 import { importTokenKey } from './core/sessions.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { runDueWork } from './due-work.ts';
+import { startEmailSender, type EmailSender } from './features/notifications/email-sender.ts';
+import { registerUnsubscribePage } from './features/notifications/unsubscribe.ts';
 import { registerMarkdownPages } from './features/pages/markdown-pages.ts';
 import { createApp } from './http/create-app.ts';
 import { registerWebApp } from './http/web-app.ts';
@@ -38,20 +40,24 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
 
   const app = await createApp(services, createRoutes(services));
   await registerMarkdownPages(app);
+  registerUnsubscribePage(app, services);
   await registerSockets(app, services, createSocketRoutes);
   await registerWebApp(app, webRoot);
 
   let worker: Runner | undefined;
+  let emailSender: EmailSender | undefined;
   return {
     services,
     listen: async () => {
       worker = await startWorker(services, () => runDueWork(services));
+      emailSender = startEmailSender(services);
       return app.listen({ host: settings.host, port: settings.port });
     },
     runDueWork: () => runDueWork(services),
     close: async () => {
       await app.close();
       await worker?.stop();
+      await emailSender?.stop();
       await services.bus.close();
     },
   };

@@ -5,14 +5,20 @@ import type { Services } from './core/services.ts';
 import { deleteIdleSessions } from './core/sessions.ts';
 import { deleteExpiredCodes } from './features/auth/codes.ts';
 import { completeEndedEvents } from './features/events/lifecycle.ts';
+import { sendOwedEmails } from './features/notifications/email.ts';
+import { storeDueReminders } from './features/notifications/reminders.ts';
+import { deleteUnusedPhotos } from './features/photos/sweep.ts';
 
 /** Each task finds what is due in our tables, so it is safe to run late, twice or concurrently. */
 const TASKS: ((ctx: SystemContext) => Promise<void>)[] = [
+  storeDueReminders,
   completeEndedEvents,
   deleteIdleSessions,
   deleteExpiredCodes,
   deleteExpiredRateLimitCounters,
   deleteExpiredIdempotencyKeys,
+  deleteUnusedPhotos,
+  sendOwedEmails,
 ];
 
 /** Runs every task, even after one fails, and then throws the failures together. */

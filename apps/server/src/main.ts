@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { pino } from 'pino';
+import { createDiskPhotoStore } from './adapters/disk-photo-store.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
 import { systemClock } from './adapters/system-clock.ts';
 import { parseSettings } from './core/settings.ts';
@@ -18,6 +19,7 @@ const server = await createServer({
   logger,
   clock: systemClock,
   mailer: createSmtpMailer(settings),
+  photos: createDiskPhotoStore(settings.photoDirectory),
   webRoot: existsSync(WEB_ROOT) ? WEB_ROOT : undefined,
 });
 await server.listen();

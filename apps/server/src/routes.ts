@@ -9,6 +9,7 @@ import { eventRoutes } from './features/events/routes.ts';
 import { exploreRoutes } from './features/explore/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
+import { photoRoutes } from './features/photos/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
 import { postRoutes } from './features/posts/routes.ts';
 import { systemRoutes } from './features/system/routes.ts';
@@ -27,6 +28,7 @@ export function createRoutes(services: Services): Route[] {
     ...exploreRoutes,
     ...feedRoutes,
     ...notificationRoutes,
+    ...photoRoutes,
     ...placeRoutes,
     ...postRoutes,
     ...systemRoutes,

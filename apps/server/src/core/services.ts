@@ -24,6 +24,15 @@ export interface SmsSender {
   sendSms: (sms: { to: string; text: string }) => Promise<void>;
 }
 
+/** Every server process must see the same files. */
+export interface PhotoStore {
+  /** Resolves once the file would survive a power cut. */
+  writeFile: (fileName: string, bytes: Uint8Array) => Promise<void>;
+  readFile: (fileName: string) => Promise<Uint8Array>;
+  /** Succeeds when the file does not exist. */
+  deleteFile: (fileName: string) => Promise<void>;
+}
+
 /** Everything that touches the outside. The entry point passes it to `createServer`. */
 export interface Dependencies {
   settings: Settings;
@@ -31,6 +40,7 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  photos: PhotoStore;
   /** Without one, the app does not offer sign-in by phone number. */
   sms?: SmsSender;
 }

@@ -8,6 +8,7 @@ const environmentSchema = z.object({
   JWT_SECRET: z.string().min(32, 'must have at least 32 characters'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
+  PHOTO_DIR: z.string().min(1, 'is required'),
   TRUST_PROXY: z.string().optional(),
   MAP_STYLE_URL: z.url().optional(),
 });
@@ -21,6 +22,7 @@ export interface Settings {
   jwtSecret: string;
   smtpUrl: string;
   mailFrom: string;
+  photoDirectory: string;
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` is trusted. */
   trustProxy: string | undefined;
   mapStyleUrl: string | undefined;
@@ -43,6 +45,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     jwtSecret: data.JWT_SECRET,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    photoDirectory: data.PHOTO_DIR,
     trustProxy: data.TRUST_PROXY,
     mapStyleUrl: data.MAP_STYLE_URL,
   };

@@ -1,10 +1,11 @@
 import { contract } from '@turnout/domain/api/contract.ts';
-import { API_PREFIX, type Endpoint } from '@turnout/domain/api/endpoint.ts';
+import { API_PREFIX, binaryBodySchema, type Endpoint } from '@turnout/domain/api/endpoint.ts';
 import { errorBodySchema } from '@turnout/domain/api/errors.ts';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyRequest, FastifySchema, RouteOptions } from 'fastify';
 import { createSystemContext, type Viewer } from '../core/context.ts';
 import type { Services } from '../core/services.ts';
 import { authenticateToken } from '../core/sessions.ts';
+import { addBinaryBodyRoute, streamBinaryBody } from './binary-body.ts';
 import { readBearerToken, readIdempotencyKey, readPosition } from './request-headers.ts';
 import type { Route } from './route.ts';
 
@@ -19,37 +20,49 @@ declare module 'fastify' {
 export function bindRoutes(app: FastifyInstance, services: Services, routes: Route[]): void {
   app.decorateRequest('viewer', null);
 
+  for (const [name, endpoint] of Object.entries<Endpoint>(contract)) {
+    const route = routes.find((candidate) => candidate.endpoint === endpoint);
+    if (!route) throw new Error(`Endpoint ${name} has no route`);
+    const options = toRouteOptions(services, name, route);
+    if (endpoint.body === binaryBodySchema) addBinaryBodyRoute(app, options);
+    else app.route(options);
+  }
+}
+
+function toRouteOptions(services: Services, name: string, route: Route): RouteOptions {
+  const { endpoint, responseHeaders } = route;
+
   async function authenticateRequest(request: FastifyRequest): Promise<void> {
     const ctx = createSystemContext(services);
     request.viewer = await authenticateToken(ctx, readBearerToken(request), readPosition(request));
   }
 
-  for (const [name, endpoint] of Object.entries<Endpoint>(contract)) {
-    const route = routes.find((candidate) => candidate.endpoint === endpoint);
-    if (!route) throw new Error(`Endpoint ${name} has no route`);
-    app.route({
-      method: endpoint.method,
-      url: API_PREFIX + endpoint.path.replace(/\{(\w+)\}/g, ':$1'),
-      schema: toFastifySchema(name, endpoint),
-      bodyLimit: endpoint.maxBodyBytes,
-      // `onRequest` runs before the body is read, so an anonymous upload is refused unread.
-      onRequest: endpoint.isPublic ? [] : [authenticateRequest],
-      preValidation: (request, _reply, done) => {
-        request.body ??= {};
-        done();
-      },
-      handler: async (request) => {
-        const input = {
-          params: request.params,
-          query: request.query,
-          body: request.body,
-          idempotencyKey: readIdempotencyKey(request),
-          ipAddress: request.ip,
-        };
-        return await route.handle({ ...createSystemContext(services), ...request.viewer }, input);
-      },
-    });
-  }
+  return {
+    method: endpoint.method,
+    url: API_PREFIX + endpoint.path.replace(/\{(\w+)\}/g, ':$1'),
+    schema: toFastifySchema(name, endpoint),
+    bodyLimit: endpoint.maxBodyBytes,
+    // `onRequest` runs before the body is read, so an anonymous upload is refused unread.
+    onRequest: endpoint.isPublic ? [] : [authenticateRequest],
+    preValidation: (request, _reply, done) => {
+      request.body ??= endpoint.body === binaryBodySchema ? streamBinaryBody(request) : {};
+      done();
+    },
+    handler: async (request, reply) => {
+      const input = {
+        params: request.params,
+        query: request.query,
+        body: request.body,
+        idempotencyKey: readIdempotencyKey(request),
+        ipAddress: request.ip,
+      };
+      const ctx = { ...createSystemContext(services), ...request.viewer };
+      const response = await route.handle(ctx, input);
+      if (endpoint.responseMediaType) reply.type(endpoint.responseMediaType);
+      if (responseHeaders) reply.headers(responseHeaders);
+      return response;
+    },
+  };
 }
 
 function toFastifySchema(name: string, endpoint: Endpoint): FastifySchema {
@@ -60,6 +73,8 @@ function toFastifySchema(name: string, endpoint: Endpoint): FastifySchema {
     ...(endpoint.params && { params: endpoint.params }),
     ...(endpoint.query && { querystring: endpoint.query }),
     ...(endpoint.body && { body: endpoint.body }),
+    ...(endpoint.body === binaryBodySchema && { consumes: ['*/*'] }),
+    ...(endpoint.responseMediaType && { produces: [endpoint.responseMediaType] }),
     response: { 200: endpoint.response, default: errorBodySchema },
   };
 }

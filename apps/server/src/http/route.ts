@@ -21,6 +21,8 @@ type PrivateEndpoint = Endpoint & { isPublic?: never };
 /** An endpoint with its handler. `bindRoutes` passes the context that the endpoint requires. */
 export interface Route {
   endpoint: Endpoint;
+  /** Added to a successful response. */
+  responseHeaders?: Record<string, string>;
   handle(ctx: SystemContext, input: RequestMetadata): unknown;
 }
 

@@ -7,6 +7,7 @@ import { eventEndpoints } from '../events/endpoints.ts';
 import { exploreEndpoints } from '../explore/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
+import { photoEndpoints } from '../photos/endpoints.ts';
 import { placeEndpoints } from '../places/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { systemEndpoints } from '../system/endpoints.ts';
@@ -24,6 +25,7 @@ export const contract = {
   ...exploreEndpoints,
   ...feedEndpoints,
   ...notificationEndpoints,
+  ...photoEndpoints,
   ...placeEndpoints,
   ...postEndpoints,
   ...systemEndpoints,

@@ -10,10 +10,13 @@ export interface Endpoint {
   isPublic?: true;
   params?: z.ZodType;
   query?: z.ZodType;
+  /** JSON, unless it is `binaryBodySchema`. */
   body?: z.ZodType;
   /** Overrides the default limit on the size of the request body. */
   maxBodyBytes?: number;
   response: z.ZodType;
+  /** Set it together with `binaryResponseSchema`. An error is still JSON. */
+  responseMediaType?: string;
 }
 
 export type EndpointGroup = Record<string, Endpoint>;
@@ -40,3 +43,13 @@ export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
 
 /** `{}` instead of status 204, so that a captive portal's empty reply is never taken for ours. */
 export const emptyResponseSchema = z.object({});
+
+/** A file of any content type. The caller passes its bytes, and the handler reads it in chunks. */
+export const binaryBodySchema: z.ZodType<AsyncIterable<Uint8Array>, BinaryBody> = z
+  .any()
+  .meta({ type: 'string', format: 'binary' });
+export type BinaryBody = Uint8Array<ArrayBuffer> | Blob;
+
+export const binaryResponseSchema: z.ZodType<Uint8Array> = z
+  .any()
+  .meta({ type: 'string', format: 'binary' });

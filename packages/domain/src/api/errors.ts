@@ -3,6 +3,7 @@ import { z } from 'zod';
 /** Codes are stable: clients branch on them. Messages are for users and may change. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
   'invalid-input': 400,
+  'photo-not-uploaded': 400,
   'sign-in-failed': 401,
   unauthenticated: 401,
   forbidden: 403,

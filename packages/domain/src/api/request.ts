@@ -1,5 +1,12 @@
 import type { Coordinates } from '../geo/coordinates.ts';
-import { API_PREFIX, IDEMPOTENCY_KEY_HEADER, POSITION_HEADER, type Endpoint } from './endpoint.ts';
+import {
+  API_PREFIX,
+  binaryBodySchema,
+  IDEMPOTENCY_KEY_HEADER,
+  POSITION_HEADER,
+  type BinaryBody,
+  type Endpoint,
+} from './endpoint.ts';
 import { ApiError, errorBodySchema, NetworkError, type ErrorCode } from './errors.ts';
 
 const READ_TIMEOUT_MS = 8_000;
@@ -38,13 +45,14 @@ export async function sendRequest(
   // A browser's `fetch` throws when it is called as a method of another object.
   const { fetch } = connection;
   try {
+    const content = encodeBody(endpoint, input);
     const response = await fetch(url, {
       method: endpoint.method,
-      headers: buildHeaders(connection, input, options),
-      body: input.body === undefined ? undefined : JSON.stringify(input.body),
+      headers: buildHeaders(connection, content?.mediaType, options),
+      body: content?.body,
       signal: controller.signal,
     });
-    const body = await readResponse(response);
+    const body = await readResponse(endpoint, response);
     connection.onSettled?.(null);
     return body;
   } catch (cause) {
@@ -69,9 +77,19 @@ function buildPath(endpoint: Endpoint, { params = {}, query = {} }: UntypedInput
   return API_PREFIX + path + (queryString === '' ? '' : `?${queryString}`);
 }
 
+function encodeBody(
+  endpoint: Endpoint,
+  { body }: UntypedInput,
+): { mediaType: string; body: BinaryBody | string } | undefined {
+  if (body === undefined) return undefined;
+  return endpoint.body === binaryBodySchema
+    ? { mediaType: 'application/octet-stream', body: body as BinaryBody }
+    : { mediaType: 'application/json', body: JSON.stringify(body) };
+}
+
 function buildHeaders(
   connection: Connection,
-  input: UntypedInput,
+  mediaType: string | undefined,
   options: RequestOptions,
 ): Record<string, string> {
   const headers: Record<string, string> = {};
@@ -79,12 +97,19 @@ function buildHeaders(
   if (connection.token) headers.authorization = `Bearer ${connection.token}`;
   if (position) headers[POSITION_HEADER] = `${position.lat},${position.lon}`;
   if (options.idempotencyKey) headers[IDEMPOTENCY_KEY_HEADER] = options.idempotencyKey;
-  if (input.body !== undefined) headers['content-type'] = 'application/json';
+  if (mediaType) headers['content-type'] = mediaType;
   return headers;
 }
 
 /** A body that fails to parse came from a proxy or captive portal, and counts as no response. */
-async function readResponse(response: Response): Promise<unknown> {
+async function readResponse({ responseMediaType }: Endpoint, response: Response): Promise<unknown> {
+  if (
+    response.ok &&
+    responseMediaType &&
+    response.headers.get('content-type') === responseMediaType
+  ) {
+    return new Uint8Array(await response.arrayBuffer());
+  }
   const body: unknown = await response.json();
   if (response.ok) return body;
   const { code, message, fields } = errorBodySchema.parse(body);

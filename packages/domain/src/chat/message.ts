@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { photoUrlSchema } from '../photos/photo.ts';
 import { userSummarySchema } from '../users/user.ts';
 import { createTextSchema } from '../validation/text.ts';
 
@@ -8,7 +9,7 @@ export const MESSAGE_PAGE_SIZE = 50;
 export const messageContentSchema = z
   .object({
     text: createTextSchema({ label: 'A message', maxLength: MAX_MESSAGE_LENGTH }).default(''),
-    photoUrl: z.string().max(200).nullish(),
+    photoUrl: photoUrlSchema.nullish(),
   })
   .refine(({ text, photoUrl }) => text !== '' || Boolean(photoUrl), {
     path: ['text'],

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { EndpointGroup } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/page.ts';
 import { idSchema } from '../validation/id.ts';
-import { notificationViewSchema } from './notification.ts';
+import { notificationViewSchema, reminderSchema } from './notification.ts';
 
 const unreadCountSchema = z.object({ unreadCount: z.number() });
 
@@ -20,5 +20,11 @@ export const notificationEndpoints = {
     summary: 'Mark the notification `throughId` and all older ones as read',
     body: z.object({ throughId: idSchema }),
     response: unreadCountSchema,
+  },
+  listReminders: {
+    method: 'GET',
+    path: '/reminders',
+    summary: 'List the next 50 reminders of the events that I am going to',
+    response: createPageSchema(reminderSchema),
   },
 } satisfies EndpointGroup;

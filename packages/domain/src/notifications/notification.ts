@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-const notificationKindSchema = z.enum(['waitlist-promoted', 'event-changed', 'event-cancelled']);
+const notificationKindSchema = z.enum([
+  'waitlist-promoted',
+  'event-changed',
+  'event-cancelled',
+  'event-reminder',
+  'host-message',
+]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
 export const notificationViewSchema = z.object({
@@ -14,3 +20,13 @@ export const notificationViewSchema = z.object({
   isRead: z.boolean(),
 });
 export type NotificationView = z.infer<typeof notificationViewSchema>;
+
+/** A notification that the server will store at `remindAt`, under the same id. */
+export const reminderSchema = notificationViewSchema
+  .pick({ id: true, title: true, body: true, path: true })
+  .extend({ remindAt: z.string() });
+export type Reminder = z.infer<typeof reminderSchema>;
+
+export function getEventPath(eventId: string): string {
+  return `/events/${eventId}`;
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates.ts';
 import { interestListSchema, interestSchema } from '../interests/interest.ts';
+import { photoUrlSchema } from '../photos/photo.ts';
 import { createTextSchema } from '../validation/text.ts';
 
 const MAX_GOAL_COUNT = 10;
@@ -30,6 +31,8 @@ export const meSchema = userSummarySchema.extend({
   units: unitsSchema,
   sharesLocation: z.boolean(),
   isDiscoverable: z.boolean(),
+  /** Whether notifications are also e-mailed. One-time codes always are. */
+  receivesEmail: z.boolean(),
   createdAt: z.string(),
 });
 export type Me = z.infer<typeof meSchema>;
@@ -38,6 +41,7 @@ export const goalSchema = createTextSchema({ label: 'A goal', minLength: 1, maxL
 
 export const profileFieldsSchema = z.object({
   displayName: createTextSchema({ label: 'Name', minLength: 1, maxLength: 50 }),
+  photoUrl: photoUrlSchema.nullable(),
   homeLat: latitudeSchema,
   homeLon: longitudeSchema,
   homeLabel: createTextSchema({ label: 'Home area', minLength: 1, maxLength: 200 }),
@@ -49,6 +53,7 @@ export const profileFieldsSchema = z.object({
   units: unitsSchema,
   sharesLocation: z.boolean(),
   isDiscoverable: z.boolean(),
+  receivesEmail: z.boolean(),
 });
 
 export const profileChangesSchema = profileFieldsSchema.partial().refine(

@@ -15,6 +15,7 @@ create table users (
   units units not null default 'metric',
   shares_location boolean not null default true,
   is_discoverable boolean not null default true,
+  receives_email boolean not null default true,
   created_at timestamptz not null,
   constraint users_have_an_address check (num_nonnulls(email, phone) > 0),
   constraint users_home_is_complete check (num_nonnulls(home_lat, home_lon, home_label) in (0, 3))

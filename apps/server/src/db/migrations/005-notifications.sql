@@ -2,6 +2,8 @@ create table notifications (
   id uuid primary key default gen_random_uuid(),
   seq bigint not null generated always as identity,
   user_id uuid not null references users on delete cascade,
+  -- The text names this user, so the notification is deleted with their account.
+  actor_id uuid references users on delete cascade,
   kind text not null,
   title text not null,
   body text not null,
@@ -11,3 +13,4 @@ create table notifications (
 );
 create index notifications_by_user on notifications (user_id, seq);
 create index notifications_unread on notifications (user_id, seq) where not is_read;
+create index notifications_by_actor on notifications (actor_id) where actor_id is not null;

@@ -17,6 +17,7 @@ import { consumeRateLimits, type RateLimit } from '../../core/rate-limit.ts';
 import type { Services } from '../../core/services.ts';
 import { runInTransaction } from '../../core/transaction.ts';
 import { isAnyOf } from '../../db/expressions.ts';
+import { findPhotoRefusals } from '../photos/attach.ts';
 import { appendMessages } from './append.ts';
 import { lockThreads } from './threads.ts';
 
@@ -66,7 +67,10 @@ async function sendMessages(
   );
 
   const refusalsBySenderId = await findRefusals(ctx, threadId, newRequests);
-  const acceptedRequests = newRequests.filter(({ senderId }) => !refusalsBySenderId.has(senderId));
+  const photoRefusals = await findPhotoRefusals(ctx, requests);
+  const acceptedRequests = newRequests.filter(
+    (request) => !refusalsBySenderId.has(request.senderId) && !photoRefusals.has(request),
+  );
   const storedIds = new Set(await appendMessages(ctx, threadId, 'user', acceptedRequests));
   const storedRequests = new Set(acceptedRequests.filter(({ id }) => storedIds.has(id)));
   for (const { id, senderId } of storedRequests) senderIdsByMessageId.set(id, senderId);
@@ -77,6 +81,7 @@ async function sendMessages(
     if (senderIdsByMessageId.get(request.id) === request.senderId) return 'repeated';
     return (
       refusalsBySenderId.get(request.senderId) ??
+      photoRefusals.get(request) ??
       new ApiError('id-taken', `The id ${request.id} is already in use`)
     );
   });

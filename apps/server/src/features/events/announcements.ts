@@ -1,5 +1,6 @@
 import { ACTIVE_STATUSES } from '@turnout/domain/events/registration.ts';
 import { formatSchedule, formatStart } from '@turnout/domain/events/schedule.ts';
+import { getEventPath } from '@turnout/domain/notifications/notification.ts';
 import { isEqual, pick } from 'es-toolkit';
 import type { SystemWriteContext } from '../../core/context.ts';
 import { postSystemMessage } from '../chat/system-message.ts';
@@ -15,7 +16,7 @@ export async function announcePromotion(
     kind: 'waitlist-promoted',
     title: `You're in: ${event.title}`,
     body: `A spot opened up, so you're going on ${formatStart(event)}.`,
-    path: getEventPath(event),
+    path: getEventPath(event.id),
   });
 }
 
@@ -28,7 +29,7 @@ export async function announceCancellation(
     kind: 'event-cancelled',
     title: `Cancelled: ${event.title}`,
     body: `It won't take place on ${formatStart(event)}.`,
-    path: getEventPath(event),
+    path: getEventPath(event.id),
   });
 }
 
@@ -52,7 +53,7 @@ export async function announceChanges(
     kind: 'event-changed',
     title: `Changed: ${after.title}`,
     body,
-    path: getEventPath(after),
+    path: getEventPath(after.id),
   });
 }
 
@@ -65,8 +66,4 @@ async function listRegistrantIds(ctx: SystemWriteContext, event: LockedEvent): P
     .where('status', 'in', ACTIVE_STATUSES)
     .execute();
   return rows.map((row) => row.userId);
-}
-
-function getEventPath(event: LockedEvent): string {
-  return `/events/${event.id}`;
 }

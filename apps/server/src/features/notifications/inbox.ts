@@ -1,8 +1,10 @@
 import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
 import type { NotificationView } from '@turnout/domain/notifications/notification.ts';
 import { z } from 'zod';
+import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
 import { decodeCursor, toPage } from '../../core/paging.ts';
+import { signalUsers } from '../../realtime/signals.ts';
 
 export async function listNotifications(
   ctx: ReadContext,
@@ -12,6 +14,7 @@ export async function listNotifications(
     .selectFrom('notifications')
     .select(['id', 'seq', 'kind', 'title', 'body', 'path', 'isRead', 'createdAt'])
     .where('userId', '=', ctx.userId)
+    .where(isNotBlocked(ctx.userId, 'actorId'))
     .orderBy('seq', 'desc')
     .limit(PAGE_SIZE + 1);
   if (cursor) query = query.where('seq', '<', decodeCursor(cursor, z.int()));
@@ -29,6 +32,7 @@ export async function countUnreadNotifications(ctx: ReadContext): Promise<number
     .select((eb) => eb.fn.countAll<number>().as('unreadCount'))
     .where('userId', '=', ctx.userId)
     .where((eb) => eb.not('isRead'))
+    .where(isNotBlocked(ctx.userId, 'actorId'))
     .executeTakeFirstOrThrow();
   return unreadCount;
 }
@@ -47,4 +51,5 @@ export async function markNotificationsRead(ctx: WriteContext, throughId: string
     .where((eb) => eb.not('isRead'))
     .where('seq', '<=', throughSeq)
     .execute();
+  signalUsers(ctx, 'notifications', [ctx.userId]);
 }

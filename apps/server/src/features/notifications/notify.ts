@@ -1,18 +1,50 @@
-import type { NotificationView } from '@turnout/domain/notifications/notification.ts';
+import type {
+  NotificationKind,
+  NotificationView,
+} from '@turnout/domain/notifications/notification.ts';
 import { sql } from 'kysely';
+import { isNotBlocked } from '../../access/users.ts';
 import type { SystemWriteContext } from '../../core/context.ts';
+import { signalUsers } from '../../realtime/signals.ts';
 
-export type NotificationContent = Pick<NotificationView, 'kind' | 'title' | 'body' | 'path'>;
+/** A closed app can poll hours late, so what changes someone's plans is also e-mailed. */
+const EMAILED_KINDS: NotificationKind[] = [
+  'waitlist-promoted',
+  'event-changed',
+  'event-cancelled',
+  'host-message',
+];
 
-/** Stores one notification for each user, in the transaction of the change that it reports. */
+export interface NotificationContent extends Pick<
+  NotificationView,
+  'kind' | 'title' | 'body' | 'path'
+> {
+  /**
+   * The user whom the notification is from. A block between them and a recipient hides it, and it is
+   * deleted with their account. Omit it for a notice about an event, which must always arrive.
+   */
+  actorId?: string;
+}
+
+/** Stores a notification, and any e-mail owed, for each user in the transaction of the change. */
 export async function notifyUsers(
   ctx: SystemWriteContext,
   userIds: string[],
-  { kind, title, body, path }: NotificationContent,
+  { kind, title, body, path, actorId }: NotificationContent,
 ): Promise<void> {
   if (userIds.length === 0) return;
   await sql`
-    insert into notifications (user_id, kind, title, body, path, created_at)
-    select unnest(${userIds}::uuid[]), ${kind}, ${title}, ${body}, ${path}, ${ctx.now}
+    with stored as (
+      insert into notifications (user_id, actor_id, kind, title, body, path, created_at)
+      select recipient.id, ${actorId ?? null}, ${kind}, ${title}, ${body}, ${path}, ${ctx.now}
+      from unnest(${userIds}::uuid[]) as recipient (id)
+      where ${actorId ? isNotBlocked(actorId, 'recipient.id') : sql`true`}
+      returning id, user_id
+    )
+    insert into notification_emails (notification_id, next_attempt_at)
+    select stored.id, ${ctx.now}
+    from stored join users on users.id = stored.user_id
+    where ${EMAILED_KINDS.includes(kind)} and users.receives_email and users.email is not null
   `.execute(ctx.db);
+  signalUsers(ctx, 'notifications', userIds);
 }

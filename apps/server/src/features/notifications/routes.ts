@@ -1,6 +1,7 @@
 import { contract } from '@turnout/domain/api/contract.ts';
 import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
 import { countUnreadNotifications, listNotifications, markNotificationsRead } from './inbox.ts';
+import { listReminders } from './reminders.ts';
 
 export const notificationRoutes: Route[] = [
   defineRoute(contract.listNotifications, async (ctx, { query }) => ({
@@ -11,4 +12,8 @@ export const notificationRoutes: Route[] = [
     apply: (ctx, { body }) => markNotificationsRead(ctx, body.throughId),
     respond: async (ctx) => ({ unreadCount: await countUnreadNotifications(ctx) }),
   }),
+  defineRoute(contract.listReminders, async (ctx) => ({
+    items: await listReminders(ctx),
+    nextCursor: null,
+  })),
 ];

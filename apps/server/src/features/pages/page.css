@@ -74,3 +74,16 @@ li + li {
 a {
   color: var(--accent);
 }
+
+button {
+  min-height: 3rem;
+  margin-top: 1rem;
+  padding: 0 1.5rem;
+  border: 0;
+  border-radius: 0.75rem;
+  background: var(--accent);
+  color: var(--background);
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
+}

@@ -3,9 +3,11 @@ import { snapHomeToGrid } from '@turnout/domain/users/home.ts';
 import type { ProfileChanges } from '@turnout/domain/users/user.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { acquireAdvisoryLock } from '../../core/transaction.ts';
+import { assertOwnPhoto } from '../photos/attach.ts';
 
 export async function updateProfile(ctx: WriteContext, changes: ProfileChanges): Promise<void> {
   const { interests, ...columns } = changes;
+  await assertOwnPhoto(ctx, columns.photoUrl);
   if (columns.homeLat !== undefined && columns.homeLon !== undefined) {
     const home = snapHomeToGrid({ lat: columns.homeLat, lon: columns.homeLon });
     columns.homeLat = home.lat;

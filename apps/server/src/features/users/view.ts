@@ -10,7 +10,7 @@ export async function loadMe(ctx: SystemContext, userId: string): Promise<Me> {
     .selectFrom('users')
     .select(USER_SUMMARY_COLUMNS)
     .select(['email', 'phone', 'homeLat', 'homeLon', 'homeLabel', 'goals', 'createdAt'])
-    .select(['units', 'sharesLocation', 'isDiscoverable'])
+    .select(['units', 'sharesLocation', 'isDiscoverable', 'receivesEmail'])
     .select((eb) => [
       eb('passwordHash', 'is not', null).$castTo<boolean>().as('hasPassword'),
       jsonArrayFrom(

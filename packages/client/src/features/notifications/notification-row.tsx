@@ -5,8 +5,10 @@ import type {
 } from '@turnout/domain/notifications/notification.ts';
 import { formatAge } from '@turnout/domain/time/age.ts';
 import type { LucideIcon } from 'lucide-react-native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../ui/icon-tile.tsx';
@@ -19,6 +21,8 @@ const ICONS_BY_KIND: Record<NotificationKind, LucideIcon> = {
   'waitlist-promoted': TicketCheck,
   'event-changed': CalendarClock,
   'event-cancelled': CalendarX,
+  'event-reminder': AlarmClock,
+  'host-message': Megaphone,
 };
 
 export function NotificationRow({
