@@ -1,6 +1,6 @@
 import { jest } from '@jest/globals';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import { tokenStorage } from '../../../apps/phone/src/adapters/token-storage.ts';
 import { emitUrl, setInitialUrl } from '../native/linking.ts';
 
@@ -47,4 +47,19 @@ export async function pressButton(name) {
 
 export async function fillField(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** React Navigation gives a tab the button role on iOS, and adds its position to its name. */
+export async function openTab(name) {
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  const pattern = new RegExp(`^${name}(,|$)`);
+  await userEvent.press(await screen.findByRole(role, { name: pattern }));
+}
+
+/** Sets the place field named `fieldLabel` to the first search result named `placeName`. */
+export async function choosePlace(fieldLabel, placeName) {
+  await pressButton(new RegExp(`^${fieldLabel}:`));
+  await fillField('Search places', placeName);
+  const [firstResult] = await screen.findAllByRole('button', { name: new RegExp(`^${placeName}`) });
+  await userEvent.press(firstResult);
 }

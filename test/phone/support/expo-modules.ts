@@ -1,12 +1,14 @@
 import { jest } from '@jest/globals';
 
-const standIns = new Map();
+// jest-expo provides an `ExpoGo` module, which makes libraries behave as they do inside Expo Go.
+const standIns = new Map([['ExpoGo', null]]);
 
 // jest-expo has already replaced these two lookups, with ones that return empty modules.
 const expoModulesCore = jest.requireMock('expo-modules-core');
 for (const lookupName of ['requireNativeModule', 'requireOptionalNativeModule']) {
   const findEmptyModule = expoModulesCore[lookupName];
-  expoModulesCore[lookupName] = (name) => standIns.get(name) ?? findEmptyModule(name);
+  expoModulesCore[lookupName] = (name) =>
+    standIns.has(name) ? standIns.get(name) : findEmptyModule(name);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { createApiClient } from '@turnout/domain/api/client.ts';
+import { createPublishedEvent } from '../../support/events.ts';
 import { nodeFetch } from './node-fetch.ts';
 
 export const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
@@ -37,4 +38,17 @@ export function reserveArea() {
 
 export function getMail(recipient) {
   return callFixture('/mail', { recipient });
+}
+
+/** An onboarded user whose home is at `area`. */
+function createResident(area) {
+  return createUser({ homeLat: area.lat, homeLon: area.lon });
+}
+
+/** A user, and another user's published "Park run", which is the only event near them. */
+export async function createUserNearEvent(eventFields) {
+  const area = await reserveArea();
+  const [user, host] = await Promise.all([createResident(area), createResident(area)]);
+  const event = await createPublishedEvent(host, { ...area, ...eventFields });
+  return { user, host, event, area };
 }

@@ -35,7 +35,8 @@ export function createBaseStyle(scheme: ColorScheme): StyleSpecification {
         source: 'atlas',
         'source-layer': 'sea',
         minzoom: MIN_AREA_ZOOM,
-        paint: { 'fill-color': colors.water },
+        // MapLibre draws a fully opaque fill before every heatmap, whatever the layer order.
+        paint: { 'fill-color': colors.water, 'fill-opacity': 0.99 },
       },
       {
         id: 'borders',
