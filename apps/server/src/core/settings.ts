@@ -28,15 +28,25 @@ export interface Settings {
   mapStyleUrl: string | undefined;
 }
 
-/** Throws an error that names every missing or invalid variable. */
-export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  const { data, error } = environmentSchema.safeParse(environment, {
+type Environment = Record<string, string | undefined>;
+
+/** Throws an error that names every missing or invalid variable of `schema`. */
+function parseEnvironment<Data>(schema: z.ZodType<Data>, environment: Environment): Data {
+  const result = schema.safeParse(environment, {
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),
   });
-  if (error) {
-    const lines = error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
-    throw new Error(`Invalid settings:\n${lines.join('\n')}`);
-  }
+  if (result.success) return result.data;
+  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new Error(`Invalid settings:\n${lines.join('\n')}`);
+}
+
+/** For commands that need no other setting. */
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}
+
+export function parseSettings(environment: Environment): Settings {
+  const data = parseEnvironment(environmentSchema, environment);
   return {
     databaseUrl: data.DATABASE_URL,
     host: data.HOST,

@@ -16,6 +16,7 @@ create table users (
   shares_location boolean not null default true,
   is_discoverable boolean not null default true,
   receives_email boolean not null default true,
+  card_token uuid not null unique default gen_random_uuid(),
   created_at timestamptz not null,
   constraint users_have_an_address check (num_nonnulls(email, phone) > 0),
   constraint users_home_is_complete check (num_nonnulls(home_lat, home_lon, home_label) in (0, 3))
