@@ -8,6 +8,7 @@ import { completeEndedEvents } from './features/events/lifecycle.ts';
 import { sendOwedEmails } from './features/notifications/email.ts';
 import { storeDueReminders } from './features/notifications/reminders.ts';
 import { deleteUnusedPhotos } from './features/photos/sweep.ts';
+import { deleteExpiredReports } from './features/safety/reports.ts';
 
 /** Each task finds what is due in our tables, so it is safe to run late, twice or concurrently. */
 const TASKS: ((ctx: SystemContext) => Promise<void>)[] = [
@@ -15,6 +16,7 @@ const TASKS: ((ctx: SystemContext) => Promise<void>)[] = [
   completeEndedEvents,
   deleteIdleSessions,
   deleteExpiredCodes,
+  deleteExpiredReports,
   deleteExpiredRateLimitCounters,
   deleteExpiredIdempotencyKeys,
   deleteUnusedPhotos,

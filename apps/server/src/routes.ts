@@ -9,9 +9,11 @@ import { eventRoutes } from './features/events/routes.ts';
 import { exploreRoutes } from './features/explore/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
+import { peopleRoutes } from './features/people/routes.ts';
 import { photoRoutes } from './features/photos/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
 import { postRoutes } from './features/posts/routes.ts';
+import { safetyRoutes } from './features/safety/routes.ts';
 import { systemRoutes } from './features/system/routes.ts';
 import { userRoutes } from './features/users/routes.ts';
 import type { Route } from './http/route.ts';
@@ -29,8 +31,10 @@ export function createRoutes(services: Services): Route[] {
     ...feedRoutes,
     ...notificationRoutes,
     ...photoRoutes,
+    ...peopleRoutes,
     ...placeRoutes,
     ...postRoutes,
+    ...safetyRoutes,
     ...systemRoutes,
     ...userRoutes,
   ];

@@ -4,6 +4,8 @@ import { activityCommands } from './features/activities/commands.ts';
 import { chatCommands } from './features/chat/commands.ts';
 import { eventCommands } from './features/events/commands.ts';
 import { markNotificationsReadCommand } from './features/notifications/commands.ts';
+import { setConnectionCommand } from './features/people/commands.ts';
+import { safetyCommands } from './features/safety/commands.ts';
 
 /** Every command that the outbox can store, so that it can replay them after a restart. */
 export const commands: Command[] = [
@@ -12,4 +14,6 @@ export const commands: Command[] = [
   ...chatCommands,
   ...eventCommands,
   markNotificationsReadCommand,
+  setConnectionCommand,
+  ...safetyCommands,
 ];

@@ -5,5 +5,6 @@ import type { UserTopic } from '@turnout/domain/realtime/topics.ts';
 export const ENDPOINTS_BY_TOPIC: Record<UserTopic, EndpointName[]> = {
   achievements: ['getMyStats', 'listMilestones'],
   notifications: ['listNotifications'],
+  people: ['getPerson', 'listPeople', 'listConnections', 'listConnectionRequests', 'listBlocks'],
   threads: ['listThreads', 'listUnreadThreads'],
 };

@@ -1,4 +1,4 @@
-import { createFieldError } from '@turnout/domain/api/errors.ts';
+import { createFieldError, type ApiError } from '@turnout/domain/api/errors.ts';
 import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
 import { instantSchema } from '@turnout/domain/time/instant.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
@@ -15,8 +15,12 @@ export function decodeCursor<Position>(cursor: string, schema: z.ZodType<Positio
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw createFieldError('cursor', 'cursor must be a nextCursor value from this list');
+    throw createInvalidCursorError();
   }
+}
+
+export function createInvalidCursorError(): ApiError {
+  return createFieldError('cursor', 'cursor must be a nextCursor value from this list');
 }
 
 /** Builds a page from a query limited to `pageSize + 1` rows: the extra row proves a next page. */

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PostFilter, PostKind } from '@turnout/domain/posts/post.ts';
+import type { SubjectKind } from '@turnout/domain/safety/report.ts';
 
 // The screens and their parameters. `navigation/linking.ts` gives each one its path.
 
@@ -38,6 +39,11 @@ export type StackParamList = {
   EditActivity: { activityId: string };
   Thread: { threadId: string };
   DirectChat: { userId: string };
+  People: { list: 'suggested' | 'connections' } | undefined;
+  Person: { userId: string };
+  ConnectionRequests: undefined;
+  Report: { subjectKind: SubjectKind; subjectId: string };
+  BlockedPeople: undefined;
   Notifications: undefined;
   UnsentChanges: undefined;
   EditProfile: undefined;

@@ -20,6 +20,11 @@ import { EventDetailScreen } from '../screens/events/event-detail-screen.tsx';
 import { MyEventsScreen } from '../screens/events/my-events-screen.tsx';
 import { NewEventScreen } from '../screens/events/new-event-screen.tsx';
 import { NotificationsScreen } from '../screens/notifications-screen.tsx';
+import { BlockedPeopleScreen } from '../screens/people/blocked-people-screen.tsx';
+import { ConnectionRequestsScreen } from '../screens/people/connection-requests-screen.tsx';
+import { PeopleScreen } from '../screens/people/people-screen.tsx';
+import { PersonScreen } from '../screens/people/person-screen.tsx';
+import { ReportScreen } from '../screens/people/report-screen.tsx';
 import { UnsentChangesScreen } from '../screens/unsent-changes-screen.tsx';
 import type { Stage } from './stage.ts';
 import { Tabs } from './tabs.tsx';
@@ -56,6 +61,11 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="ManualWorkout" component={ManualWorkoutScreen} />
           <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen name="DirectChat" component={DirectChatScreen} />
+          <Stack.Screen name="People" component={PeopleScreen} />
+          <Stack.Screen name="Person" component={PersonScreen} />
+          <Stack.Screen name="ConnectionRequests" component={ConnectionRequestsScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />

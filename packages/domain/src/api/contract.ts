@@ -7,9 +7,11 @@ import { eventEndpoints } from '../events/endpoints.ts';
 import { exploreEndpoints } from '../explore/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
+import { peopleEndpoints } from '../people/endpoints.ts';
 import { photoEndpoints } from '../photos/endpoints.ts';
 import { placeEndpoints } from '../places/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
+import { safetyEndpoints } from '../safety/endpoints.ts';
 import { systemEndpoints } from '../system/endpoints.ts';
 import { userEndpoints } from '../users/endpoints.ts';
 import type { RequestInput, ResponseBody } from './endpoint.ts';
@@ -26,8 +28,10 @@ export const contract = {
   ...feedEndpoints,
   ...notificationEndpoints,
   ...photoEndpoints,
+  ...peopleEndpoints,
   ...placeEndpoints,
   ...postEndpoints,
+  ...safetyEndpoints,
   ...systemEndpoints,
   ...userEndpoints,
 };

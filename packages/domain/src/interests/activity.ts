@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+/** Add an activity just before `other`: the server stores interests by their index here. */
 export const ACTIVITY_LABELS = {
   run: 'Run',
   walk: 'Walk',

@@ -5,7 +5,7 @@ import type { Level } from '../interests/skill.ts';
 export const MATCH_WEIGHTS = { sharedActivity: 3, sameSkill: 2, near: 1, sharedCommunity: 1 };
 /** The greatest distance that earns `MATCH_WEIGHTS.near`. */
 export const NEAR_DISTANCE_M = 10_000;
-const MAX_SCORED_COMMUNITY_COUNT = 3;
+export const MAX_SCORED_COMMUNITY_COUNT = 3;
 
 /** An event, which has one activity, or another user, who has one for each interest. */
 export interface MatchCandidate {

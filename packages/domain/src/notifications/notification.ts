@@ -4,6 +4,8 @@ const notificationKindSchema = z.enum([
   'waitlist-promoted',
   'event-changed',
   'event-cancelled',
+  'connection-requested',
+  'connection-accepted',
   'event-reminder',
   'host-message',
 ]);

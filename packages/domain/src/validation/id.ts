@@ -4,3 +4,4 @@ import { z } from 'zod';
 export const idSchema = z.guid('This is not a valid id').toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
+export const userIdParamsSchema = z.object({ userId: idSchema });

@@ -29,6 +29,8 @@ create table connections (
   from_id uuid not null references users on delete cascade,
   to_id uuid not null references users on delete cascade,
   status connection_status not null,
+  -- A declined request is kept after its sender withdraws it, so that they cannot ask again.
+  is_withdrawn boolean not null default false check (status = 'declined' or not is_withdrawn),
   created_at timestamptz not null,
   primary key (from_id, to_id),
   check (from_id <> to_id)

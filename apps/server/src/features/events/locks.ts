@@ -26,6 +26,14 @@ export function lockEvent(ctx: SystemWriteContext, eventId: string): Promise<Loc
     .executeTakeFirstOrThrow(createEventNotFoundError);
 }
 
+export function lockUpcomingHostedEvents(ctx: WriteContext): Promise<LockedEvent[]> {
+  return selectForUpdate(ctx)
+    .where('hostId', '=', ctx.userId)
+    .where('status', '=', 'published')
+    .where('endAt', '>', ctx.now)
+    .execute();
+}
+
 export interface LockedSeries {
   event: LockedEvent;
   /** Every date of the event's series in start order, or only `event` when it has no series. */

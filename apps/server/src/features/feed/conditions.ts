@@ -1,9 +1,8 @@
 import { DEFAULT_DISTANCE_KM, type FeedFilters } from '@turnout/domain/feed/feed.ts';
-import { toRadians, type Coordinates } from '@turnout/domain/geo/coordinates.ts';
-import { EARTH_RADIUS_M } from '@turnout/domain/geo/distance.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { canSeeEvent, selectInvitedEventIds } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
+import { selectCosine, toCosine } from '../../db/distance.ts';
 
 // Each expression here reads the row named `events` in the enclosing query. Enum values are
 // literals so that a prepared statement can use the partial indexes.
@@ -12,24 +11,8 @@ export function getRadiusM({ distanceKm = DEFAULT_DISTANCE_KM }: FeedFilters): n
   return distanceKm * 1000;
 }
 
-/** The cosine of the central angle that spans `distanceM`. It falls as the distance grows. */
-export function toCosine(distanceM: number): number {
-  return Math.cos(distanceM / EARTH_RADIUS_M);
-}
-
-/** `toCosine` of the distance from `origin`, as the dot product of two unit vectors. */
-export function selectCosine(origin: Coordinates): RawBuilder<number> {
-  const lat = toRadians(origin.lat);
-  const lon = toRadians(origin.lon);
-  return sql`(
-    events.unit_x * ${Math.cos(lat) * Math.cos(lon)}
-    + events.unit_y * ${Math.cos(lat) * Math.sin(lon)}
-    + events.unit_z * ${Math.sin(lat)}
-  )`;
-}
-
 export function isWithinDistance({ origin }: ReadContext, distanceM: number): RawBuilder<SqlBool> {
-  return origin ? sql`(${selectCosine(origin)} >= ${toCosine(distanceM)})` : sql`false`;
+  return origin ? sql`(${selectCosine('events', origin)} >= ${toCosine(distanceM)})` : sql`false`;
 }
 
 /** Null for an event with no community. */

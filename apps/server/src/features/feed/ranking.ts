@@ -10,6 +10,7 @@ import {
 } from '@turnout/domain/matching/score.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { ReadContext } from '../../core/context.ts';
+import { selectCosine } from '../../db/distance.ts';
 import { isRowInBounds } from '../places/geometry.ts';
 import {
   getRadiusM,
@@ -19,7 +20,6 @@ import {
   isOfOwnCommunity,
   isPersonalEvent,
   isWithinDistance,
-  selectCosine,
 } from './conditions.ts';
 import { listCellsAround } from './grid.ts';
 import { listTiers, listTierScans } from './tiers.ts';
@@ -122,8 +122,8 @@ function selectEventsByTier(
               and events.start_at >= tier."minStartAt"
               and events.start_at < tier."maxStartAt"
               and events.visibility = 'public'
-              and ${selectCosine(origin)} >= tier."minCosine"
-              and ${selectCosine(origin)} < tier."maxCosine"
+              and ${selectCosine('events', origin)} >= tier."minCosine"
+              and ${selectCosine('events', origin)} < tier."maxCosine"
               and ${isOfOwnCommunity(ctx)} is not true
               and ${isEligible(ctx, filters)}
               and ${isRankedAfter(after)}

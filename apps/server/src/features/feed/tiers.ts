@@ -5,7 +5,8 @@ import type { Interest } from '@turnout/domain/interests/interest.ts';
 import { LEVELS, type Level } from '@turnout/domain/interests/skill.ts';
 import { computeMatchScore, NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
 import { addHours } from 'date-fns/addHours';
-import { getRadiusM, toCosine } from './conditions.ts';
+import { toCosine } from '../../db/distance.ts';
+import { getRadiusM } from './conditions.ts';
 import { listCellsAround } from './grid.ts';
 
 /** Greater than any cosine, so the innermost band includes the origin itself. */

@@ -4,8 +4,10 @@ import type { ProfileChanges } from '@turnout/domain/users/user.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { acquireAdvisoryLock } from '../../core/transaction.ts';
 import { assertOwnPhoto } from '../photos/attach.ts';
+import { refreshMatchProfiles } from './match-profile.ts';
 
 export async function updateProfile(ctx: WriteContext, changes: ProfileChanges): Promise<void> {
+  await acquireAdvisoryLock(ctx, `profile:${ctx.userId}`);
   const { interests, ...columns } = changes;
   await assertOwnPhoto(ctx, columns.photoUrl);
   if (columns.homeLat !== undefined && columns.homeLon !== undefined) {
@@ -17,10 +19,10 @@ export async function updateProfile(ctx: WriteContext, changes: ProfileChanges):
     await ctx.db.updateTable('users').set(columns).where('id', '=', ctx.userId).execute();
   }
   if (interests) await replaceInterests(ctx, interests);
+  await refreshMatchProfiles(ctx, [ctx.userId]);
 }
 
 async function replaceInterests(ctx: WriteContext, interests: Interest[]): Promise<void> {
-  await acquireAdvisoryLock(ctx, `interests:${ctx.userId}`);
   await ctx.db.deleteFrom('interests').where('userId', '=', ctx.userId).execute();
   if (interests.length === 0) return;
   await ctx.db

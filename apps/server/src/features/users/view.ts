@@ -1,9 +1,22 @@
+import type { Interest } from '@turnout/domain/interests/interest.ts';
 import type { Me } from '@turnout/domain/users/user.ts';
+import type { ExpressionBuilder, RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SystemContext } from '../../core/context.ts';
+import type { DB } from '../../db/tables.ts';
 
 /** The columns of a `UserSummary`. */
 export const USER_SUMMARY_COLUMNS = ['users.id', 'users.displayName', 'users.photoUrl'] as const;
+
+export function selectInterests(eb: ExpressionBuilder<DB, 'users'>): RawBuilder<Interest[]> {
+  return jsonArrayFrom(
+    eb
+      .selectFrom('interests')
+      .select(['activity', 'skill'])
+      .whereRef('interests.userId', '=', 'users.id')
+      .orderBy('activity'),
+  );
+}
 
 export async function loadMe(ctx: SystemContext, userId: string): Promise<Me> {
   const row = await ctx.db
@@ -13,13 +26,7 @@ export async function loadMe(ctx: SystemContext, userId: string): Promise<Me> {
     .select(['units', 'sharesLocation', 'isDiscoverable', 'receivesEmail'])
     .select((eb) => [
       eb('passwordHash', 'is not', null).$castTo<boolean>().as('hasPassword'),
-      jsonArrayFrom(
-        eb
-          .selectFrom('interests')
-          .select(['activity', 'skill'])
-          .whereRef('interests.userId', '=', 'users.id')
-          .orderBy('activity'),
-      ).as('interests'),
+      selectInterests(eb).as('interests'),
     ])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();

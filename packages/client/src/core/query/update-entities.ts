@@ -9,17 +9,41 @@ export function updateCachedEntities<Entity extends object>(
   isMatch: (value: object) => value is Entity,
   updateEntity: (entity: Entity) => Entity,
 ): void {
-  /** Returns `value` itself when nothing inside it matches. */
   function updateValue(value: unknown): unknown {
-    if (typeof value !== 'object' || value === null) return value;
-    if (isMatch(value)) return updateEntity(value);
-    const entries: [string, unknown][] = Object.entries(value);
-    const children = entries.map(([, child]) => updateValue(child));
-    if (entries.every(([, child], index) => child === children[index])) return value;
-    if (Array.isArray(value)) return children;
-    return Object.fromEntries(entries.map(([key], index) => [key, children[index]]));
+    if (!isObject(value)) return value;
+    return isMatch(value) ? updateEntity(value) : mapChildren(value, updateValue);
   }
+  updateQueries(queryClient, updateValue);
+}
 
+/** Removes the matching items from every array of every cached response, at any depth. */
+export function removeCachedItems(
+  queryClient: QueryClient,
+  isMatch: (item: object) => boolean,
+): void {
+  const isKept = (item: unknown): boolean => !isObject(item) || !isMatch(item);
+  function updateValue(value: unknown): unknown {
+    if (!isObject(value)) return value;
+    const hasMatch = Array.isArray(value) && !value.every(isKept);
+    return mapChildren(hasMatch ? value.filter(isKept) : value, updateValue);
+  }
+  updateQueries(queryClient, updateValue);
+}
+
+function isObject(value: unknown): value is object {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Returns `parent` itself when no child changes. */
+function mapChildren(parent: object, updateChild: (child: unknown) => unknown): object {
+  const entries: [string, unknown][] = Object.entries(parent);
+  const children = entries.map(([, child]) => updateChild(child));
+  if (entries.every(([, child], index) => child === children[index])) return parent;
+  if (Array.isArray(parent)) return children;
+  return Object.fromEntries(entries.map(([key], index) => [key, children[index]]));
+}
+
+function updateQueries(queryClient: QueryClient, updateValue: (data: unknown) => unknown): void {
   for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
     const updatedData = updateValue(state.data);
     if (updatedData === state.data) continue;

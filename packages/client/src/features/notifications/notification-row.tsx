@@ -10,6 +10,8 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -21,6 +23,8 @@ const ICONS_BY_KIND: Record<NotificationKind, LucideIcon> = {
   'waitlist-promoted': TicketCheck,
   'event-changed': CalendarClock,
   'event-cancelled': CalendarX,
+  'connection-requested': UserPlus,
+  'connection-accepted': UserCheck,
   'event-reminder': AlarmClock,
   'host-message': Megaphone,
 };

@@ -14,7 +14,7 @@ import { Sheet } from '../../ui/overlay/sheet.tsx';
 import { Row } from '../../ui/stack.tsx';
 
 /** People are matched by equal goals, which a shared list makes likely. */
-const SUGGESTED_GOALS = [
+export const SUGGESTED_GOALS = [
   'Meet new people',
   'Get fitter',
   'Build a routine',

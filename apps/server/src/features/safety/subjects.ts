@@ -1,0 +1,55 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
+import type { SubjectKind } from '@turnout/domain/safety/report.ts';
+import { sql } from 'kysely';
+import { canReadThread } from '../../access/threads.ts';
+import { isNotBlocked } from '../../access/users.ts';
+import type { ReadContext } from '../../core/context.ts';
+import { loadCommunityView } from '../communities/view.ts';
+import { loadEventView } from '../events/view.ts';
+import { loadProfile } from '../people/view.ts';
+import { loadPostView } from '../posts/view.ts';
+
+interface SubjectCopy {
+  reportedUserId: string | null;
+  text: string;
+  photoUrl?: string | null;
+}
+
+/** Reads the subject as the user sees it, and throws its own `not-found` when they may not. */
+export async function copySubject(
+  ctx: ReadContext,
+  kind: SubjectKind,
+  id: string,
+): Promise<SubjectCopy> {
+  switch (kind) {
+    case 'post': {
+      const { authorId, text, photoUrl } = await loadPostView(ctx, id);
+      return { reportedUserId: authorId, text, photoUrl };
+    }
+    case 'message':
+      return copyMessage(ctx, id);
+    case 'event': {
+      const { hostId, title, placeLabel, description } = await loadEventView(ctx, id);
+      return { reportedUserId: hostId, text: [title, placeLabel, description].join('\n') };
+    }
+    case 'community': {
+      const { ownerId, name, areaLabel, description } = await loadCommunityView(ctx, id);
+      return { reportedUserId: ownerId, text: [name, areaLabel, description].join('\n') };
+    }
+    case 'person': {
+      const { displayName, goals, photoUrl } = await loadProfile(ctx, id);
+      return { reportedUserId: id, text: [displayName, ...goals].join('\n'), photoUrl };
+    }
+  }
+}
+
+function copyMessage(ctx: ReadContext, messageId: string): Promise<SubjectCopy> {
+  return ctx.db
+    .selectFrom('messages')
+    .select(['senderId as reportedUserId', 'text', 'photoUrl'])
+    .where('id', '=', messageId)
+    .where('isDeleted', '=', false)
+    .where(canReadThread(ctx.userId, sql.ref('messages.threadId')))
+    .where(isNotBlocked(ctx.userId, 'messages.senderId'))
+    .executeTakeFirstOrThrow(() => new ApiError('not-found', "This message isn't available"));
+}

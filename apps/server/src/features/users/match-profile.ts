@@ -1,0 +1,62 @@
+import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
+import { sql, type NotNull } from 'kysely';
+import type { SystemContext } from '../../core/context.ts';
+import { isAnyOf } from '../../db/expressions.ts';
+import { getGazetteer, type Gazetteer } from '../places/gazetteer/load.ts';
+import { findNearestArea } from '../places/gazetteer/spatial.ts';
+import { tokenizeText } from '../places/tokenize.ts';
+import { encodeSkillBits } from './skill-bits.ts';
+import { selectInterests } from './view.ts';
+
+/** Derives these users' rows of `match_profiles` again. Calls for one user must not overlap. */
+export async function refreshMatchProfiles(
+  { db }: Pick<SystemContext, 'db'>,
+  userIds: string[],
+): Promise<void> {
+  const users = await db
+    .selectFrom('users')
+    .select(['id as userId', 'homeLat as lat', 'homeLon as lon', 'isDiscoverable'])
+    .select(['displayName', 'goals', 'sharesLocation'])
+    .select((eb) => selectInterests(eb).as('interests'))
+    .where(isAnyOf('id', userIds))
+    .where('homeLat', 'is not', null)
+    .$narrowType<{ lat: NotNull; lon: NotNull }>()
+    .execute();
+  await db.deleteFrom('matchProfiles').where(isAnyOf('userId', userIds)).execute();
+  if (users.length === 0) return;
+
+  const gazetteer = await getGazetteer();
+  const profiles = users.map(({ displayName, goals, sharesLocation, interests, ...user }) => {
+    const areaName = sharesLocation ? findAreaName(gazetteer, user) : null;
+    return {
+      ...user,
+      skillBits: sql<number>`${encodeSkillBits(interests)}`,
+      goals: goals.map(normalizeGoal),
+      nameWords: toSearchWords(displayName),
+      areaWords: toSearchWords(areaName ?? ''),
+      areaName,
+    };
+  });
+  await db.insertInto('matchProfiles').values(profiles).execute();
+}
+
+export function normalizeGoal(goal: string): string {
+  return goal.toLowerCase();
+}
+
+/** One `like` pattern for each word of `searchText`, matching the start of a stored word. */
+export function toWordPatterns(searchText = ''): string[] {
+  return tokenizeText(searchText).map((word) => `% ${word}%`);
+}
+
+function toSearchWords(text: string): string {
+  return ` ${tokenizeText(text).join(' ')}`;
+}
+
+/** "Otley" for a town, and "Headingley, Leeds" for a neighbourhood. */
+function findAreaName(gazetteer: Gazetteer, home: Coordinates): string | null {
+  const area = findNearestArea(gazetteer, home);
+  if (!area) return null;
+  const partCount = area.kind === 'neighbourhood' ? 2 : 1;
+  return area.label.split(',').slice(0, partCount).join(',');
+}

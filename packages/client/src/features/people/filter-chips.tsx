@@ -1,0 +1,88 @@
+import { LEVEL_LABELS, SKILLS } from '@turnout/domain/interests/skill.ts';
+import { MAX_SEARCH_LENGTH, type PeopleFilters } from '@turnout/domain/people/person.ts';
+import { union } from 'es-toolkit/array';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useMe } from '../../core/session/me.ts';
+import { ACTIVITY_OPTIONS } from '../../ui/activity-style.ts';
+import { Button } from '../../ui/button.tsx';
+import { ChipRow } from '../../ui/chip-row.tsx';
+import { Chip } from '../../ui/chip.tsx';
+import { FilterChip } from '../../ui/filter-chip.tsx';
+import { Sheet } from '../../ui/overlay/sheet.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
+import { SUGGESTED_GOALS } from '../profile/goals-field.tsx';
+
+const SKILL_OPTIONS = SKILLS.map((skill) => ({ value: skill, label: LEVEL_LABELS[skill] }));
+
+interface PeopleFilterChipsProps {
+  filters: PeopleFilters;
+  onChange: (filters: PeopleFilters) => void;
+}
+
+export function PeopleFilterChips({ filters, onChange }: PeopleFilterChipsProps): ReactElement {
+  const goals = union(useMe().goals, SUGGESTED_GOALS);
+  const goalOptions = goals.map((goal) => ({ value: goal, label: goal }));
+  return (
+    <ChipRow label="Filters" layout="scroll">
+      <FilterChip
+        label="Activity"
+        options={[{ value: null, label: 'Any activity' }, ...ACTIVITY_OPTIONS]}
+        value={filters.activity ?? null}
+        onChange={(activity) => onChange({ ...filters, activity: activity ?? undefined })}
+      />
+      <FilterChip
+        label="Skill"
+        options={[{ value: null, label: 'Any skill' }, ...SKILL_OPTIONS]}
+        value={filters.skill ?? null}
+        onChange={(skill) => onChange({ ...filters, skill: skill ?? undefined })}
+      />
+      <FilterChip
+        label="Goal"
+        options={[{ value: null, label: 'Any goal' }, ...goalOptions]}
+        value={filters.goal ?? null}
+        onChange={(goal) => onChange({ ...filters, goal: goal ?? undefined })}
+      />
+      <AreaChip area={filters.area ?? ''} onChange={(area) => onChange({ ...filters, area })} />
+    </ChipRow>
+  );
+}
+
+function AreaChip({
+  area,
+  onChange,
+}: {
+  area: string;
+  onChange: (area: string) => void;
+}): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  const hasArea = area.trim() !== '';
+  const label = hasArea ? area.trim() : 'Any area';
+  return (
+    <>
+      <Chip
+        label={label}
+        accessibleName={`Area: ${label}`}
+        trailingIcon={ChevronDown}
+        isSelected={hasArea}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        title="Area"
+        isOpen={isOpen}
+        onClose={closeSheet}
+        footer={<Button label="Show people" onPress={closeSheet} />}
+      >
+        <SearchField
+          label="Town or neighbourhood"
+          autoFocus
+          maxLength={MAX_SEARCH_LENGTH}
+          value={area}
+          onChange={onChange}
+          onSubmitEditing={closeSheet}
+        />
+      </Sheet>
+    </>
+  );
+}

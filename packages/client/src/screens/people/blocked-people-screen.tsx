@@ -1,0 +1,43 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { BlockedUserRow } from '../../features/safety/blocked-user-row.tsx';
+import { useBlockedUsers, useBlocksQuery } from '../../features/safety/use-blocked-users.ts';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { QueryView } from '../../ui/query/query-view.tsx';
+import { RowGroup } from '../../ui/row-group.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+
+export function BlockedPeopleScreen(): ReactElement {
+  const query = useBlocksQuery();
+  const users = useBlockedUsers();
+  return (
+    <Screen header={<ScreenHeader title="Blocked people" />}>
+      {users.length > 0 ? (
+        <Stack gap="md">
+          <Text variant="detail" color="muted">
+            You and these people can’t see or contact each other. They aren’t told.
+          </Text>
+          <RowGroup>
+            {users.map((user) => (
+              <BlockedUserRow key={user.id} user={user} />
+            ))}
+          </RowGroup>
+        </Stack>
+      ) : (
+        <QueryView query={query} skeleton={<RowsSkeleton count={3} />}>
+          {() => (
+            <EmptyState
+              icon={ShieldCheck}
+              message="You haven't blocked anyone"
+              hint="Block is in the menu of every profile, post and message."
+            />
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
