@@ -59,8 +59,8 @@ export function canReadThread(
   return sql`exists ${selectThreadMembers({ threadId, userId })}`;
 }
 
-/** A direct thread becomes read-only once neither user could start it. */
-export function canWriteToThread(
+/** Every reader may write, except in a direct thread that neither of its users could start now. */
+export function isThreadReadOnly(
   userId: UserIdOperand,
   threadId: ThreadIdOperand,
   now: Date,
@@ -72,14 +72,11 @@ export function canWriteToThread(
     or ${canAskHost(writerId, peerId, now)}
     or ${canAskHost(peerId, writerId, now)}
   )`;
-  return sql`(
-    ${canReadThread(userId, threadId)}
-    and not exists (
-      select from direct_participants as writer
-      where writer.thread_id = ${threadId}
-        and writer.user_id = ${userId}
-        and (writer.peer_id is null or not ${canEitherStart})
-    )
+  return sql`exists (
+    select from direct_participants as writer
+    where writer.thread_id = ${threadId}
+      and writer.user_id = ${userId}
+      and (writer.peer_id is null or not ${canEitherStart})
   )`;
 }
 

@@ -4,8 +4,8 @@ import { uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import {
   canReadThread,
-  canWriteToThread,
   createThreadNotFoundError,
+  isThreadReadOnly,
 } from '../../access/threads.ts';
 import { createBatcher } from '../../core/batcher.ts';
 import {
@@ -60,13 +60,14 @@ async function sendMessages(
   threadId: string,
   requests: SendRequest[],
 ): Promise<(SendOutcome | ApiError)[]> {
-  await lockThreads(ctx, [threadId]);
+  const [thread] = await lockThreads(ctx, [threadId]);
+  const isDirect = thread?.kind === 'direct';
   const senderIdsByMessageId = await loadSenderIds(ctx, threadId, requests);
   const newRequests = uniqBy(requests, ({ id }) => id).filter(
     ({ id }) => !senderIdsByMessageId.has(id),
   );
 
-  const refusalsBySenderId = await findRefusals(ctx, threadId, newRequests);
+  const refusalsBySenderId = await findRefusals(ctx, { threadId, isDirect }, newRequests);
   const photoRefusals = await findPhotoRefusals(ctx, requests);
   const acceptedRequests = newRequests.filter(
     (request) => !refusalsBySenderId.has(request.senderId) && !photoRefusals.has(request),
@@ -106,17 +107,23 @@ async function loadSenderIds(
 /** Checks each sender's right to write, and counts their requests against the rate limit. */
 async function findRefusals(
   ctx: SystemWriteContext,
-  threadId: string,
+  { threadId, isDirect }: { threadId: string; isDirect: boolean },
   requests: SendRequest[],
 ): Promise<Map<string, ApiError>> {
   const senderIds = requests.map((request) => request.senderId);
   const senderId = sql.ref<string>('sender.id');
-  const { rows } = await sql<{ id: string; canRead: boolean }>`
-    select sender.id, ${canReadThread(senderId, threadId)} as can_read
+  // The read-only rule is a large query that can hold for direct threads only.
+  const { rows } = await sql<{ id: string; canRead: boolean; isReadOnly: boolean }>`
+    select
+      sender.id,
+      ${canReadThread(senderId, threadId)} as can_read,
+      ${isDirect ? isThreadReadOnly(senderId, threadId, ctx.now) : sql`false`} as is_read_only
     from unnest(${senderIds}::uuid[]) as sender (id)
-    where not ${canWriteToThread(senderId, threadId, ctx.now)}
   `.execute(ctx.db);
-  const refusals = new Map(rows.map(({ id, canRead }) => [id, createAccessRefusal(canRead)]));
+  const refusedRows = rows.filter(({ canRead, isReadOnly }) => !canRead || isReadOnly);
+  const refusals = new Map(
+    refusedRows.map(({ id, canRead }) => [id, createAccessRefusal(canRead)]),
+  );
   const writerIds = senderIds.filter((id) => !refusals.has(id));
   return new Map([...refusals, ...(await consumeRateLimits(ctx, MESSAGE_LIMIT, writerIds))]);
 }

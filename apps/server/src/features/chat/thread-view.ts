@@ -8,8 +8,8 @@ import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import {
   canReadThread,
-  canWriteToThread,
   createThreadNotFoundError,
+  isThreadReadOnly,
 } from '../../access/threads.ts';
 import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
@@ -31,7 +31,7 @@ export async function loadThreadViews(
     .where(canReadThread(ctx.userId, threadId))
     .select(['threads.id', 'threads.kind', 'threads.lastSeq'])
     .select((eb) => [
-      canWriteToThread(ctx.userId, threadId, ctx.now).as('canWrite'),
+      eb.not(isThreadReadOnly(ctx.userId, threadId, ctx.now)).as('canWrite'),
       countUnreadMessages(ctx.userId, MAX_UNREAD_COUNT).as('unreadCount'),
       jsonObjectFrom(
         eb

@@ -17,10 +17,13 @@ export async function deleteThreads(ctx: SystemWriteContext, threadIds: string[]
 }
 
 /** Takes the row locks that serialise changes to these threads' messages. */
-export async function lockThreads(ctx: SystemWriteContext, threadIds: string[]): Promise<void> {
-  await ctx.db
+export function lockThreads(
+  ctx: SystemWriteContext,
+  threadIds: string[],
+): Promise<{ kind: ThreadKind }[]> {
+  return ctx.db
     .selectFrom('threads')
-    .select('id')
+    .select('kind')
     .where(isAnyOf('id', threadIds))
     .orderBy('id')
     .forNoKeyUpdate()
