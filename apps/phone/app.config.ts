@@ -36,6 +36,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: palettes.light.accent,
     },
+    // Without it, Android 12 and later can show a scheduled reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Expo's project template or a library declares these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -45,6 +47,17 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    'expo-background-task',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Turnout uses the camera when you take a photo for a message, a post or your profile.',
+        photosPermission:
+          'Turnout uses the photos that you choose for a message, a post or your profile.',
+        microphonePermission: false,
+      },
+    ],
     [
       'expo-location',
       {
@@ -57,6 +70,14 @@ const config: ExpoConfig = {
         // A recording starts with a tap, so these continue it on the while-in-use permission.
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/adaptive-icon.png',
+        color: palettes.light.accent,
+        enableRemoteNotifications: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],

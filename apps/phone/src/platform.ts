@@ -3,6 +3,8 @@ import { DateTimeInput } from './adapters/date-time-input.tsx';
 import { location } from './adapters/location.ts';
 import { MapView } from './adapters/map-view.tsx';
 import { network } from './adapters/network.ts';
+import { notifications } from './adapters/notifications.ts';
+import { photos } from './adapters/photos.ts';
 import { storage } from './adapters/storage.ts';
 import { tokenStorage } from './adapters/token-storage.ts';
 import { tracking } from './adapters/tracking.ts';
@@ -16,6 +18,8 @@ export function createPhonePlatform(serverUrl: string): Platform {
     network,
     location,
     tracking,
+    photos,
+    notifications,
     MapView,
     DateTimeInput,
   };

@@ -3,6 +3,7 @@ import { DateTimeInput } from './adapters/date-time-input.tsx';
 import { location } from './adapters/location.ts';
 import { MapView } from './adapters/map/map-view.tsx';
 import { network } from './adapters/network.ts';
+import { photos } from './adapters/photos.ts';
 import { storage } from './adapters/storage.ts';
 import { tokenStorage } from './adapters/token-storage.ts';
 import { tracking } from './adapters/tracking.ts';
@@ -16,6 +17,7 @@ export function createWebPlatform(serverUrl: string): Platform {
     network,
     location,
     tracking,
+    photos,
     MapView,
     DateTimeInput,
   };

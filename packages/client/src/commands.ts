@@ -5,11 +5,13 @@ import { chatCommands } from './features/chat/commands.ts';
 import { eventCommands } from './features/events/commands.ts';
 import { markNotificationsReadCommand } from './features/notifications/commands.ts';
 import { setConnectionCommand } from './features/people/commands.ts';
+import { setProfilePhotoCommand } from './features/profile/commands.ts';
 import { safetyCommands } from './features/safety/commands.ts';
 
 /** Every command that the outbox can store, so that it can replay them after a restart. */
 export const commands: Command[] = [
   updateMeCommand,
+  setProfilePhotoCommand,
   ...activityCommands,
   ...chatCommands,
   ...eventCommands,

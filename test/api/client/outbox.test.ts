@@ -26,7 +26,7 @@ const setRegistration = defineCommand('setRegistration', {
     isJoined ? api.joinEvent({ params }) : api.leaveEvent({ params }),
 });
 const stalledUpload = defineCommand('stalledUpload', {
-  isUpload: true,
+  isUpload: () => true,
   send: () => new Promise(() => {}),
 });
 

@@ -46,12 +46,15 @@ test('Android asks for exactly the permissions that the app uses', () => {
     'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.ACCESS_WIFI_STATE',
+    'android.permission.CAMERA',
     'android.permission.FOREGROUND_SERVICE',
     'android.permission.FOREGROUND_SERVICE_LOCATION',
     'android.permission.INTERNET',
     'android.permission.POST_NOTIFICATIONS',
+    'android.permission.POST_NOTIFICATIONS',
     // expo-task-manager schedules persisted jobs, which require it.
     'android.permission.RECEIVE_BOOT_COMPLETED',
+    'android.permission.SCHEDULE_EXACT_ALARM',
   ]);
 });
 
@@ -62,12 +65,18 @@ test('iOS explains exactly the permissions that the app uses', () => {
   expect(Object.fromEntries(descriptions)).toEqual({
     // expo-dev-client removes its own entry from release builds.
     NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
+    NSCameraUsageDescription: expect.stringContaining('Turnout uses the camera'),
+    NSPhotoLibraryUsageDescription: expect.stringContaining('Turnout uses the photos'),
     NSLocationWhenInUseUsageDescription: expect.stringContaining('Turnout uses your location'),
   });
 });
 
-test('iOS declares the background modes of expo-task-manager and of recording', () => {
-  expect(config.infoPlist.UIBackgroundModes.toSorted()).toEqual(['fetch', 'location']);
+test('iOS declares the background modes of expo-task-manager, recording and polling', () => {
+  expect(config.infoPlist.UIBackgroundModes.toSorted()).toEqual([
+    'fetch',
+    'location',
+    'processing',
+  ]);
 });
 
 test('iOS needs no entitlement', () => {

@@ -3,6 +3,8 @@ import type { DateTimeInputProps } from './date-time-input.ts';
 import type { LocationAdapter } from './location.ts';
 import type { MapViewProps } from './map.ts';
 import type { NetworkAdapter } from './network.ts';
+import type { NotificationAdapter } from './notifications.ts';
+import type { PhotoAdapter } from './photos.ts';
 import type { KeyValueStorage, TokenStorage } from './storage.ts';
 import type { TrackingAdapter } from './tracking.ts';
 
@@ -17,6 +19,9 @@ export interface Platform {
   network: NetworkAdapter;
   location: LocationAdapter;
   tracking: TrackingAdapter;
+  photos: PhotoAdapter;
+  /** Without one, notifications are shown inside the app. */
+  notifications?: NotificationAdapter;
   MapView: ComponentType<MapViewProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }

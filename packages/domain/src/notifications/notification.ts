@@ -32,3 +32,8 @@ export type Reminder = z.infer<typeof reminderSchema>;
 export function getEventPath(eventId: string): string {
   return `/events/${eventId}`;
 }
+
+/** The id of the event that a notification's `path` belongs to, if any. */
+export function findEventId(path: string): string | undefined {
+  return /^\/events\/([\w-]+)/.exec(path)?.[1];
+}

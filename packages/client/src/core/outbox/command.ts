@@ -20,8 +20,8 @@ export interface Command<Payload = unknown> {
   getDependencies?(payload: Payload): string[];
   /** When set, a new entry replaces the unsent entries of the same type and subject. */
   isCollapsible?: boolean;
-  /** When set, it is sent in a lane of its own, and holds up only the changes that depend on it. */
-  isUpload?: boolean;
+  /** When true, it is sent in a lane of its own, and holds up only the changes that depend on it. */
+  isUpload?(payload: Payload): boolean;
   /** Sends the request and puts the response in the query cache. The entry is removed afterwards. */
   send(ctx: CommandContext, payload: Payload): Promise<void>;
   /** Releases what the payload refers to, such as a file, once the entry is sent or discarded. */

@@ -34,7 +34,7 @@ function listPrerequisites(entry: OutboxEntry): string[] {
 export type Lane = 'changes' | 'uploads';
 
 function getLane(entry: OutboxEntry): Lane {
-  return entry.command.isUpload ? 'uploads' : 'changes';
+  return entry.command.isUpload?.(entry.payload) ? 'uploads' : 'changes';
 }
 
 /** The oldest waiting entry of `lane` that depends on no earlier entry. */

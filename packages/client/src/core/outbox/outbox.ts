@@ -29,9 +29,11 @@ export async function openOutbox(session: SessionServices, commands: Command[]):
   const { connectivity, signal } = session;
   const entries = await loadEntryStore(scopeStorage(session.storage, 'outbox'), commands);
   const waiters = createOutcomeWaiters(connectivity);
+  const entriesInFlight = new Set<OutboxEntry>();
   const senders = LANES.map((lane) =>
     createSender({
-      findNextEntry: () => findNextEntry(entries.getEntries(), lane),
+      // A request in the other lane keeps its turn, even if its entry has been discarded since.
+      findNextEntry: () => findNextEntry([...entriesInFlight, ...entries.getEntries()], lane),
       sendEntry,
       settleEntry,
       signal,
@@ -42,9 +44,14 @@ export async function openOutbox(session: SessionServices, commands: Command[]):
     for (const sender of senders) sender.resume();
   }
 
-  async function sendEntry({ id, command, payload }: OutboxEntry): Promise<void> {
-    const api = createApiClient(session.connection, { idempotencyKey: id });
-    await command.send({ api, queryClient: session.queryClient, session }, payload);
+  async function sendEntry(entry: OutboxEntry): Promise<void> {
+    const api = createApiClient(session.connection, { idempotencyKey: entry.id });
+    entriesInFlight.add(entry);
+    try {
+      await entry.command.send({ api, queryClient: session.queryClient, session }, entry.payload);
+    } finally {
+      entriesInFlight.delete(entry);
+    }
   }
 
   async function settleEntry(entry: OutboxEntry, error: ApiError | null): Promise<void> {
@@ -52,6 +59,8 @@ export async function openOutbox(session: SessionServices, commands: Command[]):
     if (error && !reportOutcome) await entries.setRefusal(entry.id, error.message);
     else await removeEntry(entry);
     reportOutcome?.(error);
+    // An entry in the other lane may have been waiting for this one.
+    resumeSending();
   }
 
   async function removeEntry({ id, command, payload }: OutboxEntry): Promise<void> {

@@ -58,6 +58,14 @@ export function createAuth(options: SessionOptions): Auth {
     replaceState({ status: 'signed-out', hasSessionExpired: true });
     await deleteCredentials(platform);
     await session?.clearQueryStorage();
+    await clearPhotosAndNotifications();
+  }
+
+  /** These are held outside the user's storage, where the next user would otherwise find them. */
+  async function clearPhotosAndNotifications(): Promise<void> {
+    await Promise.all([platform.photos.clearCache(), platform.notifications?.clearAll()]).catch(
+      console.warn,
+    );
   }
 
   async function restoreSession(): Promise<void> {
@@ -80,6 +88,7 @@ export function createAuth(options: SessionOptions): Auth {
     session.api.signOut().catch(() => undefined);
     await Promise.all(session.outbox.store.getState().entries.map(session.outbox.discardEntry));
     await clearStorage(session.storage);
+    await clearPhotosAndNotifications();
     await platform.tracking.gps.stop();
     await platform.tracking.recordings.deleteRecording(session.userId);
   }

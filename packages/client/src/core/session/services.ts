@@ -73,9 +73,13 @@ export function createSessionServices(
     queryClient: createQueryClient(),
     connectivity,
     position,
-    storage: scopeStorage(platform.storage, `user:${user.id}`),
+    storage: getUserStorage(platform, user.id),
     signal,
   };
+}
+
+export function getUserStorage(platform: Platform, userId: string): KeyValueStorage {
+  return scopeStorage(platform.storage, `user:${userId}`);
 }
 
 /** Sends a request only so that `connectivity` records its outcome. */

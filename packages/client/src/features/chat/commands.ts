@@ -5,6 +5,7 @@ import type { ThreadView, UnreadThread } from '@turnout/domain/chat/thread.ts';
 import type { Command } from '../../core/outbox/command.ts';
 import { getQueryKey } from '../../core/query/cache.ts';
 import { updateCachedEntities } from '../../core/query/update-entities.ts';
+import { withPhotoUpload } from '../photos/upload.ts';
 import { mergeMessages } from './thread-log.ts';
 import { getThreadSync } from './thread-sync.ts';
 
@@ -17,7 +18,7 @@ interface MessageReference {
 
 export type OutgoingMessage = MessageReference & MessageContent;
 
-export const sendMessageCommand: Command<OutgoingMessage> = {
+export const sendMessageCommand = withPhotoUpload<OutgoingMessage>({
   type: 'chat.send-message',
   describe: ({ text }) =>
     text === '' || text.length > MAX_DESCRIBED_TEXT_LENGTH ? 'Send a message' : `Send “${text}”`,
@@ -25,7 +26,7 @@ export const sendMessageCommand: Command<OutgoingMessage> = {
   getSubject: ({ messageId }) => `message:${messageId}`,
   send: ({ session }, { threadId, messageId, ...content }) =>
     getThreadSync(session, threadId).sendMessage(messageId, content),
-};
+});
 
 export const deleteMessageCommand: Command<MessageReference> = {
   type: 'chat.delete-message',

@@ -1,12 +1,16 @@
 import { messageContentSchema } from '@turnout/domain/chat/message.ts';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement } from 'react';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { useState, type ReactElement } from 'react';
 import { useSession } from '../../core/session/context.ts';
 import { ErrorText } from '../../ui/error-text.tsx';
 import { GrowingInput } from '../../ui/growing-input.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
+import { PickedPhoto } from '../../ui/photo-frame.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { saveUnsentPhoto } from '../photos/upload.ts';
+import { usePhotoPicker } from '../photos/use-photo-picker.tsx';
 import { sendMessageCommand } from './commands.ts';
 import { useDraft } from './drafts.ts';
 
@@ -17,19 +21,26 @@ interface ComposerProps {
 }
 
 export function Composer({ threadId, onQueued }: ComposerProps): ReactElement {
-  const { outbox, createId } = useSession();
+  const session = useSession();
   const [text, setText] = useDraft(threadId);
-  const { data: content, error } = messageContentSchema.safeParse({ text });
-  const errorMessage = text.trim() === '' ? undefined : error?.issues[0]?.message;
+  const [pickedUri, setPickedUri] = useState<string | null>(null);
+  const { openPicker, sourceMenu } = usePhotoPicker(setPickedUri);
+  const { data: trimmedText = '', error } = messageContentSchema.shape.text.safeParse(text);
+  const errorMessage = error?.issues[0]?.message;
+  const canSend = !error && (trimmedText !== '' || pickedUri !== null);
 
   const { onPress: sendMessage } = useAction(async () => {
-    if (!content) return;
+    if (!canSend) return;
     // Cleared first, so that a second tap or further typing cannot send the same text twice.
     setText('');
+    setPickedUri(null);
     try {
-      await outbox.enqueue(sendMessageCommand, { ...content, threadId, messageId: createId() });
+      const photoUrl = pickedUri && (await saveUnsentPhoto(session, pickedUri));
+      const message = { threadId, messageId: session.createId(), text: trimmedText, photoUrl };
+      await session.outbox.enqueue(sendMessageCommand, message);
     } catch (enqueueError) {
       setText(text);
+      setPickedUri(pickedUri);
       throw enqueueError;
     }
     onQueued();
@@ -38,16 +49,21 @@ export function Composer({ threadId, onQueued }: ComposerProps): ReactElement {
   return (
     <>
       {errorMessage ? <ErrorText message={errorMessage} /> : null}
+      {pickedUri !== null && (
+        <PickedPhoto uri={pickedUri} variant="attachment" onRemove={() => setPickedUri(null)} />
+      )}
       <Row align="flex-end">
+        <IconButton icon={ImagePlus} label="Add a photo" variant="tinted" onPress={openPicker} />
         <GrowingInput label="Message" value={text} onChange={setText} onSubmit={sendMessage} />
         <IconButton
           icon={ArrowUp}
           label="Send"
           variant="filled"
-          isDisabled={!content}
+          isDisabled={!canSend}
           onPress={sendMessage}
         />
       </Row>
+      {sourceMenu}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/tokens.ts';
 import { useNow } from '../../ui/use-now.ts';
+import { Photo } from '../photos/photo.tsx';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { DELETED_MESSAGE_TEXT, formatClockTime, formatDay, getSenderName } from './labels.ts';
 import type { MessageRow, ShownMessage } from './message-rows.ts';
@@ -53,6 +54,14 @@ function UserMessage({
         </Text>
       )}
       {message.isDeleted && <Bubble text={DELETED_MESSAGE_TEXT} variant="deleted" />}
+      {message.photoUrl !== null && (
+        <Photo
+          photoUrl={message.photoUrl}
+          label={isOwn ? 'Your photo' : `Photo from ${getSenderName(message)}`}
+          variant="message"
+          onOpenMenu={() => onOpenMenu(message)}
+        />
+      )}
       {message.text !== '' && (
         <Bubble
           text={message.text}

@@ -27,7 +27,12 @@ export const setRegistrationCommand: Command<EventPayload & { isJoined: boolean 
     updateCachedEvent(queryClient, eventId, (event) =>
       applyRegistrationState(event, state, session.meStore.getState()),
     );
-    void invalidateEndpoints(queryClient, ['getEvent', 'listAttendees', 'listMyEvents']);
+    void invalidateEndpoints(queryClient, [
+      'getEvent',
+      'listAttendees',
+      'listMyEvents',
+      'listReminders',
+    ]);
   },
 };
 

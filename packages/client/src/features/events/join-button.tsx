@@ -1,11 +1,11 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { countSpotsLeft, isActiveStatus } from '@turnout/domain/events/registration.ts';
 import type { ReactElement } from 'react';
-import { useOutbox } from '../../core/outbox/hooks.ts';
-import { useIsOnline } from '../../core/session/context.ts';
+import { useIsOnline, useSession } from '../../core/session/context.ts';
 import { Button, type ButtonProps } from '../../ui/button.tsx';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { requestNotificationPermissionOnce } from '../notifications/permission.ts';
 import { setRegistrationCommand } from './commands.ts';
 import { useRegistrationEntry } from './use-registration-entry.ts';
 
@@ -15,7 +15,7 @@ interface JoinButtonProps extends Pick<ButtonProps, 'size' | 'flex'> {
 
 /** Join, Join waitlist or Leave. Its parent shows the status of `useRegistrationEntry`. */
 export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
-  const outbox = useOutbox();
+  const session = useSession();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const entry = useRegistrationEntry(event.id);
@@ -41,7 +41,8 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
   const { onPress } = useAction(async () => {
     if (isJoined && !(await confirmLeaving())) return;
     const payload = { eventId: event.id, title: event.title, isJoined: !isJoined };
-    await outbox.enqueue(setRegistrationCommand, payload);
+    await session.outbox.enqueue(setRegistrationCommand, payload);
+    if (payload.isJoined) requestNotificationPermissionOnce(session).catch(console.warn);
   });
 
   const label = isJoined ? 'Leave' : getJoinLabel(event);

@@ -2,6 +2,7 @@ import type { UserSummary } from '@turnout/domain/users/user.ts';
 import type { ComponentProps, ReactElement } from 'react';
 import { AvatarStack } from '../../ui/avatar-stack.tsx';
 import { Avatar, type AvatarProps } from '../../ui/avatar.tsx';
+import { PhotoImage } from '../photos/photo-image.tsx';
 
 interface UserAvatarProps extends Pick<AvatarProps, 'size'> {
   user: UserSummary;
@@ -19,6 +20,9 @@ export function UserAvatarStack({ users, ...props }: UserAvatarStackProps): Reac
   return <AvatarStack {...props} people={users.map(toAvatarProps)} />;
 }
 
-function toAvatarProps(user: UserSummary): AvatarProps {
-  return { name: user.displayName };
+function toAvatarProps({ displayName, photoUrl }: UserSummary): AvatarProps {
+  return {
+    name: displayName,
+    image: photoUrl ? <PhotoImage photoUrl={photoUrl} size="avatar" /> : null,
+  };
 }

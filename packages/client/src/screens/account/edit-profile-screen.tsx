@@ -9,6 +9,7 @@ import {
   profileFormSchema,
   toProfileFormValues,
 } from '../../features/profile/profile-form.ts';
+import { ProfilePhotoEditor } from '../../features/profile/profile-photo-editor.tsx';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
 import { useUnsavedChangesGuard } from '../../ui/form/use-unsaved-changes-guard.ts';
 import { validateWith } from '../../ui/form/validation.ts';
@@ -48,6 +49,7 @@ export function EditProfileScreen(): ReactElement {
           </>
         }
       >
+        <ProfilePhotoEditor />
         <form.AppField name="displayName">{() => <NameField />}</form.AppField>
         <form.AppField name="home">{() => <HomeField />}</form.AppField>
         <form.AppField name="interests">{() => <InterestsField />}</form.AppField>

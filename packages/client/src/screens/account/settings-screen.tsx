@@ -4,6 +4,7 @@ import type { ScreenProps } from '../../core/routes.ts';
 import { useMe } from '../../core/session/me.ts';
 import { LegalRow } from '../../features/auth/legal.tsx';
 import { useSignOut } from '../../features/auth/use-sign-out.ts';
+import { NotificationSettings } from '../../features/profile/notification-settings.tsx';
 import { PrivacySettings } from '../../features/profile/privacy-settings.tsx';
 import { useSaveSetting } from '../../features/profile/use-save-setting.ts';
 import { Button } from '../../ui/button.tsx';
@@ -35,6 +36,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onChange={(units) => saveSetting({ units })}
         />
       </Section>
+      <NotificationSettings />
       <PrivacySettings />
       <Section title="Account">
         <RowGroup>

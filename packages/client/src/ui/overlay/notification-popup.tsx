@@ -1,0 +1,98 @@
+import Bell from 'lucide-react-native/icons/bell';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { Animated, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../icon-button.tsx';
+import { IconTile } from '../icon-tile.tsx';
+import { useEntranceProgress } from '../motion.ts';
+import { Row, Stack } from '../stack.tsx';
+import { Text } from '../text.tsx';
+import { makeStyles } from '../theme.ts';
+import { floatingShadow, radius, sizes, space } from '../tokens.ts';
+import { Touchable } from '../touchable.tsx';
+import { useAnnouncement } from '../use-announcement.ts';
+
+const DURATION_MS = 7000;
+
+interface NotificationPopupProps {
+  title: string;
+  body: string;
+  onOpen: () => void;
+  /** Called when it is opened, dismissed or timed out. */
+  onClose: () => void;
+}
+
+/** A notification inside the app. It floats below the header, whose controls stay usable. */
+export function NotificationPopup({
+  title,
+  body,
+  onOpen,
+  onClose,
+}: NotificationPopupProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const opacity = useEntranceProgress();
+  useAnnouncement(title);
+
+  const [isHovered, setIsHovered] = useState(false);
+  const handleTimeout = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isHovered) return;
+    const timer = setTimeout(() => handleTimeout(), DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isHovered]);
+
+  function handlePress(): void {
+    onClose();
+    onOpen();
+  }
+
+  return (
+    <View role="alert" style={[styles.region, { top: insets.top + sizes.header }]}>
+      <Animated.View
+        onPointerEnter={() => setIsHovered(true)}
+        onPointerLeave={() => setIsHovered(false)}
+        style={[styles.popup, { opacity }]}
+      >
+        <Touchable role="link" onPress={handlePress} style={styles.content}>
+          <Row gap="md">
+            <IconTile icon={Bell} tone="accent" />
+            <Stack flex>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {title}
+              </Text>
+              <Text variant="detail" color="muted" numberOfLines={2}>
+                {body}
+              </Text>
+            </Stack>
+          </Row>
+        </Touchable>
+        <IconButton icon={X} label="Dismiss" variant="muted" onPress={onClose} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  region: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  popup: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
+    pointerEvents: 'auto',
+  },
+  content: { flex: 1, paddingVertical: space.md, paddingLeft: space.md },
+}));
