@@ -158,6 +158,21 @@ test('an author deletes their message', async ({ server, openApp }) => {
   expect(await listAllTexts(ben, threadId)).toEqual(['']);
 });
 
+test('blocking a sender from their message hides their messages', async ({ server, openApp }) => {
+  const { host, ada, ben, threadId } = await createEventChat(server);
+  await sendMessage(host, threadId, 'Welcome');
+  await sendMessage(ben, threadId, 'Buy my gels');
+  const page = await openApp({ user: ada, path: `/chats/${threadId}` });
+
+  await getBubble(page, 'Buy my gels').click();
+  await page.getByRole('button', { name: 'Block Ben' }).click();
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+
+  await expect(page.getByText('Ben is blocked')).toBeVisible();
+  await expect(getBubble(page, 'Welcome')).toBeVisible();
+  await expect(getBubble(page, 'Buy my gels')).toBeHidden();
+});
+
 test('someone who has not joined asks the host, and sees the answer', async ({
   server,
   openApp,

@@ -81,4 +81,7 @@ test('thread', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(page.getByText('sending')).toBeVisible();
   await captureScreen(page, 'thread-offline');
+
+  await page.getByRole('button', { name: 'Thanks!' }).click();
+  await captureScreen(page, 'message-menu');
 });

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
+import CircleUser from 'lucide-react-native/icons/circle-user';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,6 +11,7 @@ import { ActionMenu, type MenuAction } from '../../ui/overlay/action-menu.tsx';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useSafetyActions } from '../safety/use-safety-actions.ts';
 import { deleteMessageCommand } from './commands.ts';
 import { findLinks } from './links.ts';
 import type { ShownMessage } from './message-rows.ts';
@@ -23,7 +26,8 @@ export function MessageMenu({ message, isOpen, onClose }: MessageMenuProps): Rea
   const isOwn = message.senderId === useSession().userId;
   const textActions = useTextActions(message.text);
   const deleteAction = useDeleteAction(message);
-  const actions = [...textActions, ...(isOwn ? [deleteAction] : [])];
+  const senderActions = useSenderActions(message);
+  const actions = [...textActions, ...(isOwn ? [deleteAction] : senderActions)];
   return <ActionMenu title="Message options" actions={actions} isOpen={isOpen} onClose={onClose} />;
 }
 
@@ -41,6 +45,14 @@ function useTextActions(text: string): MenuAction[] {
       void Linking.openURL(url).catch(() => showToast("This link can't be opened", 'error')),
   }));
   return [...linkActions, { label: 'Copy text', icon: Copy, onPress: copyText }];
+}
+
+function useSenderActions({ id, sender }: ShownMessage): MenuAction[] {
+  const navigation = useNavigation();
+  const safetyActions = useSafetyActions({ kind: 'message', id, author: sender });
+  if (!sender) return safetyActions;
+  const openProfile = (): void => navigation.navigate('Person', { userId: sender.id });
+  return [{ label: 'View profile', icon: CircleUser, onPress: openProfile }, ...safetyActions];
 }
 
 function useDeleteAction({ id: messageId, threadId, sendEntry }: ShownMessage): MenuAction {

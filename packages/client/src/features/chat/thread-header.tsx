@@ -24,12 +24,17 @@ export function ThreadHeader({ thread }: { thread: ThreadView | undefined }): Re
 function useSubjectAction(thread: ThreadView | undefined): Action | null {
   const navigation = useNavigation();
   if (!thread) return null;
-  const { kind, refId } = thread;
-  if (kind === 'event' && refId) {
+  const { kind, refId, peer } = thread;
+  if (peer)
     return {
-      label: 'View event',
-      onPress: () => navigation.navigate('EventDetail', { eventId: refId }),
+      label: 'View profile',
+      onPress: () => navigation.navigate('Person', { userId: peer.id }),
     };
-  }
-  return null;
+  if (!refId) return null;
+  return kind === 'event'
+    ? { label: 'View event', onPress: () => navigation.navigate('EventDetail', { eventId: refId }) }
+    : {
+        label: 'View community',
+        onPress: () => navigation.navigate('CommunityDetail', { communityId: refId }),
+      };
 }
