@@ -13,6 +13,5 @@ create table weight_entries (
   -- Null once deleted. The row stays, so that an older entry that arrives later cannot restore it.
   kg double precision check (kg between 20 and 400),
   logged_at timestamptz not null,
-  id uuid not null default gen_random_uuid(),
   primary key (user_id, date)
 );

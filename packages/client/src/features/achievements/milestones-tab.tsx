@@ -1,0 +1,87 @@
+import { MILESTONES, type MilestoneView } from '@turnout/domain/achievements/milestones.ts';
+import { formatDistance } from '@turnout/domain/units/distance.ts';
+import type { Units } from '@turnout/domain/users/user.ts';
+import { format } from 'date-fns/format';
+import { partition } from 'es-toolkit/array';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../core/query/hooks.ts';
+import { useMe } from '../../core/session/me.ts';
+import { Medal } from '../../ui/medal.tsx';
+import { ProgressBar } from '../../ui/progress-bar.tsx';
+import { QueryView } from '../../ui/query/query-view.tsx';
+import { RowGroup } from '../../ui/row-group.tsx';
+import { ScrollArea } from '../../ui/scroll-area.tsx';
+import { Section } from '../../ui/section.tsx';
+import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { Row, Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/tokens.ts';
+import { ACHIEVEMENT_STYLES, getAchievementTitle } from './labels.ts';
+
+export function MilestonesTab(): ReactElement {
+  const query = useApiQuery('listMilestones', {});
+  return (
+    <ScrollArea><Stack gap="xl" padding="lg">
+      <QueryView query={query} skeleton={<RowsSkeleton />}>
+        {({ items }) => {
+          const [earned, unearned] = partition(items, ({ earnedAt }) => earnedAt !== null);
+          const nearestFirst = unearned.sort((a, b) => getFraction(b) - getFraction(a));
+          return (
+            <>
+              <MilestoneSection title="Earned" milestones={earned} />
+              <MilestoneSection title="Up next" milestones={nearestFirst} />
+            </>
+          );
+        }}
+      </QueryView>
+    </Stack></ScrollArea>
+  );
+}
+
+interface MilestoneSectionProps {
+  title: string;
+  milestones: MilestoneView[];
+}
+
+function MilestoneSection({ title, milestones }: MilestoneSectionProps): ReactElement | null {
+  if (milestones.length === 0) return null;
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {milestones.map((milestone) => (
+          <MilestoneRow key={milestone.code} milestone={milestone} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function MilestoneRow({ milestone }: { milestone: MilestoneView }): ReactElement {
+  const { units } = useMe();
+  const { code, value, earnedAt } = milestone;
+  const title = getAchievementTitle(code, units);
+  return (
+    <Row gap="md" style={{ paddingVertical: space.md }}>
+      <Medal {...ACHIEVEMENT_STYLES[code]} isEarned={earnedAt !== null} />
+      <Stack flex gap="xs">
+        <Text variant="bodyStrong">{title}</Text>
+        {!earnedAt && <ProgressBar label={title} value={value} max={MILESTONES[code].target} />}
+        <Text variant="detail" color="muted">
+          {earnedAt ? format(earnedAt, 'd MMMM yyyy') : describeRemainder(milestone, units)}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+function getFraction({ code, value }: MilestoneView): number {
+  return value / MILESTONES[code].target;
+}
+
+function describeRemainder({ code, value }: MilestoneView, units: Units): string {
+  const { metric, target } = MILESTONES[code];
+  if (code === 'first-activity') return 'Record an activity or add a workout';
+  if (code === 'first-hosted-event') return 'Publish an event';
+  if (metric === 'totalDistanceM') return `${formatDistance(target - value, units)} to go`;
+  return `${value} of ${target}`;
+}

@@ -1,0 +1,78 @@
+import { xor } from 'es-toolkit/array';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useApiList } from '../../../core/query/hooks.ts';
+import { CheckboxRow } from '../../../ui/checkbox-row.tsx';
+import { EmptyState } from '../../../ui/empty-state.tsx';
+import { Sheet } from '../../../ui/overlay/sheet.tsx';
+import { QueryList } from '../../../ui/query/query-list.tsx';
+import { SearchField } from '../../../ui/search-field.tsx';
+import { RowsSkeleton } from '../../../ui/skeleton.tsx';
+import { Stack } from '../../../ui/stack.tsx';
+import { space } from '../../../ui/tokens.ts';
+import { UserAvatar } from '../../users/user-avatar.tsx';
+
+interface ConnectionListProps {
+  selectedIds: string[];
+  onChange: (selectedIds: string[]) => void;
+  /** Marks the connections who are already on the event's register. */
+  getRowState?: (userId: string) => { hint?: string; isDisabled?: boolean };
+}
+
+interface ConnectionPickerProps extends ConnectionListProps {
+  isOpen: boolean;
+  onClose: () => void;
+  footer: ReactNode;
+}
+
+export function ConnectionPicker({
+  isOpen,
+  onClose,
+  footer,
+  ...listProps
+}: ConnectionPickerProps): ReactElement {
+  return (
+    <Sheet title="Invite connections" layout="fixed" isOpen={isOpen} onClose={onClose} footer={footer}>
+      <ConnectionList {...listProps} />
+    </Sheet>
+  );
+}
+
+function ConnectionList({ selectedIds, onChange, getRowState }: ConnectionListProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const q = searchText.trim();
+  const query = useApiList('listConnections', q ? { query: { q } } : {}, {
+    isTransient: q !== '',
+    keepsPreviousData: true,
+  });
+
+  return (
+    <>
+      <Stack style={{ paddingHorizontal: space.lg, paddingTop: space.xs }}>
+        <SearchField label="Search connections" value={searchText} onChange={setSearchText} />
+      </Stack>
+      <QueryList
+        query={query}
+        variant="rows"
+        getKey={(person) => person.id}
+        renderItem={(person) => (
+          <CheckboxRow
+            {...getRowState?.(person.id)}
+            label={person.displayName}
+            leading={<UserAvatar user={person} />}
+            value={selectedIds.includes(person.id)}
+            onChange={() => onChange(xor(selectedIds, [person.id]))}
+          />
+        )}
+        skeleton={<RowsSkeleton />}
+        empty={
+          <EmptyState
+            icon={Users}
+            message={q ? 'No connection has that name' : 'You have no connections yet'}
+            hint="Connect with someone from People on your Profile, and then invite them."
+          />
+        }
+      />
+    </>
+  );
+}

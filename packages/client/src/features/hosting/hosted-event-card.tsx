@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
+import type { HostedEvent } from '@turnout/domain/hosting/register.ts';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { Divider } from '../../ui/divider.tsx';
+import { Row, Stack } from '../../ui/stack.tsx';
+import { Stat } from '../../ui/stat.tsx';
+import { Tag } from '../../ui/tag.tsx';
+import { space } from '../../ui/tokens.ts';
+import { useNow } from '../../ui/use-now.ts';
+import { EventCardHeading } from '../events/event-card.tsx';
+import { getStatusTag } from '../events/labels.ts';
+import { useRegister } from './use-register.ts';
+
+const REGISTER_PREFETCH_HOURS = 48;
+
+export function HostedEventCard({ event, checkedInCount }: HostedEvent): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const isOpen = getClosedReason(event, now) === null;
+  const statusTag = isOpen ? null : getStatusTag(event, now);
+  // Stores the register on the device before the host reaches a venue with no signal.
+  const startsSoon = differenceInHours(event.startAt, now) < REGISTER_PREFETCH_HOURS;
+  useRegister(event.id, { enabled: isOpen && startsSoon });
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+      footer={
+        event.status !== 'draft' && (
+          <Stack gap="md" style={{ paddingVertical: space.xs }}>
+            <Divider />
+            <Row align="flex-start">
+              <Stat flex label="Registered" value={`${event.goingCount}/${event.capacity}`} />
+              <Stat flex label="Waitlist" value={event.waitlistCount} />
+              <Stat flex label="Checked in" value={checkedInCount} />
+            </Row>
+            <Button
+              label="Attendance"
+              accessibleName={`Attendance for ${event.title}`}
+              icon={ClipboardCheck}
+              variant="tinted"
+              onPress={() => navigation.navigate('Attendance', { eventId: event.id })}
+            />
+          </Stack>
+        )
+      }
+    >
+      <EventCardHeading event={event} />
+      {statusTag && (
+        <Row>
+          <Tag {...statusTag} />
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import type { EventView } from '@turnout/domain/events/event.ts';
+import type { Registrant } from '@turnout/domain/hosting/register.ts';
+import type { ReactElement } from 'react';
+import { isEntryOf, type OutboxEntry } from '../../core/outbox/entry.ts';
+import { useOutbox } from '../../core/outbox/hooks.ts';
+import { useIsOnline } from '../../core/session/context.ts';
+import { CheckboxRow } from '../../ui/checkbox-row.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Row, Stack } from '../../ui/stack.tsx';
+import { space } from '../../ui/tokens.ts';
+import { useAction } from '../../ui/use-action.ts';
+import { EntryStatus } from '../sync/entry-status.tsx';
+import { UserAvatar } from '../users/user-avatar.tsx';
+import { setCheckInCommand } from './commands.ts';
+import { REGISTER_STATUS_LABELS } from './register.ts';
+import { RegistrantMenu } from './registrant-menu.tsx';
+import { useRegistrantEntries } from './use-register.ts';
+
+interface RegistrantRowProps {
+  event: EventView;
+  registrant: Registrant;
+}
+
+export function RegistrantRow({ event, registrant }: RegistrantRowProps): ReactElement {
+  const outbox = useOutbox();
+  const { id: userId, displayName, status, checkedIn, waitlistPosition } = registrant;
+  const payload = { eventId: event.id, userId, displayName };
+  const isOnline = useIsOnline();
+  // Online, a line that came and went would move the rows under the host's thumb.
+  const entries = useRegistrantEntries(payload).filter(({ refusal }) => refusal ?? !isOnline);
+  const checkInAction = useAction(() =>
+    outbox.enqueue(setCheckInCommand, { ...payload, checkedIn: !checkedIn }),
+  );
+  const avatar = <UserAvatar user={registrant} />;
+  const statusLabel = REGISTER_STATUS_LABELS[status];
+
+  return (
+    <Stack>
+      <Row gap="xs">
+        <Stack flex>
+          {status === 'going' && event.status !== 'cancelled' ? (
+            <CheckboxRow
+              label={displayName}
+              leading={avatar}
+              value={checkedIn}
+              onChange={checkInAction.onPress}
+            />
+          ) : (
+            <ListRow
+              title={displayName}
+              subtitle={waitlistPosition ? `${statusLabel} #${waitlistPosition}` : statusLabel}
+              leading={avatar}
+            />
+          )}
+        </Stack>
+        <RegistrantMenu event={event} status={status} payload={payload} />
+      </Row>
+      {entries.map((entry) => (
+        <Stack key={entry.id} style={{ paddingBottom: space.md }}>
+          <EntryStatus entry={entry} pendingLabel={getPendingLabel(entry)} />
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+/** The checkbox shows what an unsent check-in does. Other changes need naming. */
+function getPendingLabel(entry: OutboxEntry): string | undefined {
+  const description = entry.command.describe(entry.payload);
+  return isEntryOf(entry, setCheckInCommand) ? undefined : `Waiting to send: ${description}`;
+}

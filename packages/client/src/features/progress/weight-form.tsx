@@ -1,0 +1,90 @@
+import {
+  createWeightSchema,
+  weightDateSchema,
+  type WeightEntry,
+} from '@turnout/domain/progress/weight.ts';
+import { toWeightAmount, WEIGHT_UNITS } from '@turnout/domain/units/weight.ts';
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+import { useOutbox } from '../../core/outbox/hooks.ts';
+import { useMe } from '../../core/session/me.ts';
+import { Button } from '../../ui/button.tsx';
+import { submitForm } from '../../ui/form/submit-form.ts';
+import { useAppForm } from '../../ui/form/use-app-form.ts';
+import { validateWith } from '../../ui/form/validation.ts';
+import { useConfirm } from '../../ui/overlay/confirm.tsx';
+import { Row } from '../../ui/stack.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { changeWeightCommand } from './commands.ts';
+import { computeLoggedAt, toWeightDate } from './weights.ts';
+
+const pastDateSchema = weightDateSchema.refine(
+  (date) => date <= toWeightDate(new Date()),
+  "The date can't be in the future",
+);
+
+interface WeightFormProps {
+  entries: WeightEntry[];
+  /** The entry to correct, or null to log a new one. */
+  entry: WeightEntry | null;
+  onDone: () => void;
+}
+
+export function WeightForm({ entries, entry, onDone }: WeightFormProps): ReactElement {
+  const outbox = useOutbox();
+  const confirm = useConfirm();
+  const { units } = useMe();
+  const weightSchema = createWeightSchema(units);
+  const [defaultValues] = useState(() => ({
+    amount: entry && toWeightAmount(entry.kg, units),
+    date: entry?.date ?? toWeightDate(new Date()),
+  }));
+
+  async function saveChange(date: string, kg: number | null): Promise<void> {
+    const replacedEntry = entries.find((other) => other.date === date);
+    const loggedAt = computeLoggedAt(new Date(), replacedEntry);
+    await outbox.enqueue(changeWeightCommand, { date, kg, loggedAt });
+    onDone();
+  }
+
+  const form = useAppForm({
+    defaultValues,
+    ...validateWith(z.object({ amount: weightSchema, date: pastDateSchema })),
+    onSubmit: async ({ value: { amount, date } }) => {
+      // Saving the rounded amount unchanged would alter the stored kilograms.
+      if (amount === defaultValues.amount) onDone();
+      else await saveChange(date, weightSchema.parse(amount));
+    },
+  });
+  const deleteAction = useAction(async () => {
+    const question = { title: 'Delete this entry?', confirmLabel: 'Delete', isDestructive: true };
+    if (await confirm(question)) await saveChange(defaultValues.date, null);
+  });
+
+  return (
+    <form.AppForm>
+      <form.AppField name="amount">
+        {(field) => (
+          <field.NumberField
+            label="Weight"
+            format="decimal"
+            unit={WEIGHT_UNITS[units].symbol}
+            autoFocus
+            selectTextOnFocus
+            onSubmitEditing={() => void submitForm(form)}
+          />
+        )}
+      </form.AppField>
+      {!entry && (
+        <form.AppField name="date">
+          {(field) => <field.DateField label="Date" hint="A second entry for a day replaces the first." />}
+        </form.AppField>
+      )}
+      <form.FormError />
+      <Row>
+        {entry && <Button {...deleteAction} label="Delete" variant="danger" flex />}
+        <form.SubmitButton label="Save" flex />
+      </Row>
+    </form.AppForm>
+  );
+}

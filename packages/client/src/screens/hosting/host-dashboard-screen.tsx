@@ -1,0 +1,47 @@
+import type { HostedEventsList } from '@turnout/domain/hosting/register.ts';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useApiList } from '../../core/query/hooks.ts';
+import type { ScreenProps } from '../../core/routes.ts';
+import { EVENT_LIST_OPTIONS } from '../../features/events/labels.ts';
+import { HostedEventCard } from '../../features/hosting/hosted-event-card.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { QueryList } from '../../ui/query/query-list.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { CardsSkeleton } from '../../ui/skeleton.tsx';
+
+const EMPTY_MESSAGES: Record<HostedEventsList, string> = {
+  upcoming: "You aren't hosting anything soon",
+  past: "You haven't hosted an event yet",
+  drafts: 'You have no drafts',
+};
+
+export function HostDashboardScreen({ navigation }: ScreenProps<'HostDashboard'>): ReactElement {
+  const [list, setList] = useState<HostedEventsList>('upcoming');
+  const query = useApiList('listHostedEvents', { query: { list } });
+  const createAction = { label: 'Create event', onPress: () => navigation.navigate('NewEvent') };
+
+  return (
+    <Screen
+      layout="fixed"
+      header={
+        <ScreenHeader title="Host Dashboard" actions={<IconButton {...createAction} icon={Plus} />}>
+          <SegmentedControl label="Show" options={EVENT_LIST_OPTIONS} value={list} onChange={setList} />
+        </ScreenHeader>
+      }
+    >
+      <QueryList
+        key={list}
+        query={query}
+        getKey={({ event }) => event.id}
+        renderItem={(hostedEvent) => <HostedEventCard {...hostedEvent} />}
+        skeleton={<CardsSkeleton />}
+        empty={<EmptyState icon={Megaphone} message={EMPTY_MESSAGES[list]} action={createAction} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import type { ProgressTab, ScreenProps } from '../core/routes.ts';
+import { MilestonesTab } from '../features/achievements/milestones-tab.tsx';
+import { HistoryTab } from '../features/progress/history-tab.tsx';
+import { WeightFooter } from '../features/progress/weight-footer.tsx';
+import { WeightTab } from '../features/progress/weight-tab.tsx';
+import type { Option } from '../ui/option.ts';
+import { ScreenHeader } from '../ui/screen-header.tsx';
+import { Screen } from '../ui/screen.tsx';
+import { SegmentedControl } from '../ui/segmented-control.tsx';
+
+const TAB_OPTIONS: Option<ProgressTab>[] = [
+  { value: 'weight', label: 'Weight' },
+  { value: 'history', label: 'History' },
+  { value: 'milestones', label: 'Milestones' },
+];
+const TAB_COMPONENTS = { weight: WeightTab, history: HistoryTab, milestones: MilestonesTab };
+
+export function ProgressScreen({ navigation, route }: ScreenProps<'Progress'>): ReactElement {
+  // A link can hold any text as its `tab`.
+  const tab = TAB_OPTIONS.find(({ value }) => value === route.params?.tab)?.value ?? 'weight';
+  const Tab = TAB_COMPONENTS[tab];
+  return (
+    <Screen
+      layout="fixed"
+      header={
+        <ScreenHeader title="Progress">
+          <SegmentedControl
+            label="Show"
+            options={TAB_OPTIONS}
+            value={tab}
+            onChange={(newTab) => navigation.setParams({ tab: newTab })}
+          />
+        </ScreenHeader>
+      }
+      footer={tab === 'weight' && <WeightFooter />}
+    >
+      <Tab />
+    </Screen>
+  );
+}
