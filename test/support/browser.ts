@@ -30,6 +30,13 @@ export const test = baseTest.extend({
     const errorMessages = [];
 
     await use(async ({ user, path = '/', beforeLoad, ...contextOptions } = {}) => {
+      // What a test's setup earned is not celebrated over the screen under test.
+      if (user)
+        await server.db
+          .updateTable('achievements')
+          .set({ isCelebrated: true })
+          .where('userId', '=', user.id)
+          .execute();
       const localStorage = user ? [{ name: TOKEN_STORAGE_KEY, value: user.token }] : [];
       const context = await browser.newContext({
         baseURL: server.url,

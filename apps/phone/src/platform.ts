@@ -1,5 +1,6 @@
 import type { Platform } from '@turnout/client/platform/platform.ts';
 import { DateTimeInput } from './adapters/date-time-input.tsx';
+import { getFirstWeekday } from './adapters/first-weekday.ts';
 import { location } from './adapters/location.ts';
 import { MapView } from './adapters/map-view.tsx';
 import { network } from './adapters/network.ts';
@@ -22,5 +23,7 @@ export function createPhonePlatform(serverUrl: string): Platform {
     notifications,
     MapView,
     DateTimeInput,
+    loadLineChart: async () => (await import('./adapters/line-chart.ts')).LineChart,
+    getFirstWeekday,
   };
 }

@@ -8,11 +8,13 @@ import { createRegistrationRoutes } from './features/events/registration-routes.
 import { eventRoutes } from './features/events/routes.ts';
 import { exploreRoutes } from './features/explore/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
+import { hostingRoutes } from './features/hosting/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { peopleRoutes } from './features/people/routes.ts';
 import { photoRoutes } from './features/photos/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
 import { postRoutes } from './features/posts/routes.ts';
+import { progressRoutes } from './features/progress/routes.ts';
 import { safetyRoutes } from './features/safety/routes.ts';
 import { systemRoutes } from './features/system/routes.ts';
 import { userRoutes } from './features/users/routes.ts';
@@ -29,10 +31,12 @@ export function createRoutes(services: Services): Route[] {
     ...createRegistrationRoutes(services),
     ...exploreRoutes,
     ...feedRoutes,
+    ...hostingRoutes,
     ...notificationRoutes,
     ...photoRoutes,
     ...peopleRoutes,
     ...placeRoutes,
+    ...progressRoutes,
     ...postRoutes,
     ...safetyRoutes,
     ...systemRoutes,

@@ -1,5 +1,6 @@
 import type { Platform } from '@turnout/client/platform/platform.ts';
 import { DateTimeInput } from './adapters/date-time-input.tsx';
+import { getFirstWeekday } from './adapters/first-weekday.ts';
 import { location } from './adapters/location.ts';
 import { MapView } from './adapters/map/map-view.tsx';
 import { network } from './adapters/network.ts';
@@ -20,5 +21,7 @@ export function createWebPlatform(serverUrl: string): Platform {
     photos,
     MapView,
     DateTimeInput,
+    loadLineChart: async () => (await import('./adapters/line-chart.ts')).LineChart,
+    getFirstWeekday,
   };
 }

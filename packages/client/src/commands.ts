@@ -3,9 +3,11 @@ import { updateMeCommand } from './core/session/me.ts';
 import { activityCommands } from './features/activities/commands.ts';
 import { chatCommands } from './features/chat/commands.ts';
 import { eventCommands } from './features/events/commands.ts';
+import { hostingCommands } from './features/hosting/commands.ts';
 import { markNotificationsReadCommand } from './features/notifications/commands.ts';
 import { setConnectionCommand } from './features/people/commands.ts';
 import { setProfilePhotoCommand } from './features/profile/commands.ts';
+import { changeWeightCommand } from './features/progress/commands.ts';
 import { safetyCommands } from './features/safety/commands.ts';
 
 /** Every command that the outbox can store, so that it can replay them after a restart. */
@@ -15,6 +17,8 @@ export const commands: Command[] = [
   ...activityCommands,
   ...chatCommands,
   ...eventCommands,
+  ...hostingCommands,
+  changeWeightCommand,
   markNotificationsReadCommand,
   setConnectionCommand,
   ...safetyCommands,

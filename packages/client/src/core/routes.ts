@@ -13,6 +13,8 @@ export type TabParamList = {
   Profile: undefined;
 };
 
+export type ProgressTab = 'weight' | 'history' | 'milestones';
+
 export type StackParamList = {
   SignIn: undefined;
   SignInLink: { token: string };
@@ -23,6 +25,9 @@ export type StackParamList = {
   NewEvent: { communityId?: string } | undefined;
   EditEvent: { eventId: string };
   MyEvents: undefined;
+  HostDashboard: undefined;
+  Attendance: { eventId: string };
+  Progress: { tab?: ProgressTab } | undefined;
   Communities: undefined;
   MyCommunities: undefined;
   NewCommunity: undefined;

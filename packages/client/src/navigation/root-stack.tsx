@@ -19,12 +19,15 @@ import { EditEventScreen } from '../screens/events/edit-event-screen.tsx';
 import { EventDetailScreen } from '../screens/events/event-detail-screen.tsx';
 import { MyEventsScreen } from '../screens/events/my-events-screen.tsx';
 import { NewEventScreen } from '../screens/events/new-event-screen.tsx';
+import { AttendanceScreen } from '../screens/hosting/attendance-screen.tsx';
+import { HostDashboardScreen } from '../screens/hosting/host-dashboard-screen.tsx';
 import { NotificationsScreen } from '../screens/notifications-screen.tsx';
 import { BlockedPeopleScreen } from '../screens/people/blocked-people-screen.tsx';
 import { ConnectionRequestsScreen } from '../screens/people/connection-requests-screen.tsx';
 import { PeopleScreen } from '../screens/people/people-screen.tsx';
 import { PersonScreen } from '../screens/people/person-screen.tsx';
 import { ReportScreen } from '../screens/people/report-screen.tsx';
+import { ProgressScreen } from '../screens/progress-screen.tsx';
 import { UnsentChangesScreen } from '../screens/unsent-changes-screen.tsx';
 import type { Stage } from './stage.ts';
 import { Tabs } from './tabs.tsx';
@@ -55,6 +58,9 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="NewEvent" component={NewEventScreen} />
           <Stack.Screen name="EditEvent" component={EditEventScreen} />
           <Stack.Screen name="MyEvents" component={MyEventsScreen} />
+          <Stack.Screen name="HostDashboard" component={HostDashboardScreen} />
+          <Stack.Screen name="Attendance" component={AttendanceScreen} />
+          <Stack.Screen name="Progress" component={ProgressScreen} />
           <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
           <Stack.Screen name="ActivitySummary" component={ActivitySummaryScreen} />
           <Stack.Screen name="EditActivity" component={EditActivityScreen} />

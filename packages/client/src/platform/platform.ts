@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { LineChartProps } from './chart.ts';
 import type { DateTimeInputProps } from './date-time-input.ts';
 import type { LocationAdapter } from './location.ts';
 import type { MapViewProps } from './map.ts';
@@ -24,4 +25,7 @@ export interface Platform {
   notifications?: NotificationAdapter;
   MapView: ComponentType<MapViewProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  loadLineChart: () => Promise<ComponentType<LineChartProps>>;
+  /** The day on which the device's calendar starts a week: 0 for Sunday, 1 for Monday, and so on. */
+  getFirstWeekday: () => number;
 }

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 
 const ENTRANCE_DURATION_MS = 220;
 const PULSE_DURATION_MS = 1600;
+const BURST_DURATION_MS = 1800;
 
 /** Returns a value that eases from 0 to 1 on mount. */
 export function useEntranceProgress(): Animated.Value {
@@ -12,6 +13,11 @@ export function useEntranceProgress(): Animated.Value {
 /** Returns a value that runs from 0 to 1 repeatedly. */
 export function usePulseProgress(): Animated.Value {
   return useProgress(createPulse);
+}
+
+/** Returns a value that runs from 0 to 1 once, fast at first and then slowly. */
+export function useBurstProgress(): Animated.Value {
+  return useProgress(createBurst);
 }
 
 /** Runs the animation on mount. With reduced motion the value goes directly to 1 instead. */
@@ -45,4 +51,12 @@ function createEntrance(progress: Animated.Value): Animated.CompositeAnimation {
 
 function createPulse(progress: Animated.Value): Animated.CompositeAnimation {
   return Animated.loop(Animated.timing(progress, { ...TIMING, duration: PULSE_DURATION_MS }));
+}
+
+function createBurst(progress: Animated.Value): Animated.CompositeAnimation {
+  return Animated.timing(progress, {
+    ...TIMING,
+    duration: BURST_DURATION_MS,
+    easing: Easing.bezier(0.2, 0.7, 0.4, 1),
+  });
 }

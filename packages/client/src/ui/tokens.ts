@@ -17,6 +17,7 @@ export const sizes = {
   icon: 20,
   iconLarge: 24,
   focusRing: 2,
+  chart: 168,
   mapPreview: 168,
   mapRoute: 256,
   mapPicker: 360,

@@ -6,11 +6,13 @@ import { communityEndpoints } from '../communities/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { exploreEndpoints } from '../explore/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
+import { hostingEndpoints } from '../hosting/endpoints.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
 import { peopleEndpoints } from '../people/endpoints.ts';
 import { photoEndpoints } from '../photos/endpoints.ts';
 import { placeEndpoints } from '../places/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
+import { progressEndpoints } from '../progress/endpoints.ts';
 import { safetyEndpoints } from '../safety/endpoints.ts';
 import { systemEndpoints } from '../system/endpoints.ts';
 import { userEndpoints } from '../users/endpoints.ts';
@@ -26,10 +28,12 @@ export const contract = {
   ...eventEndpoints,
   ...exploreEndpoints,
   ...feedEndpoints,
+  ...hostingEndpoints,
   ...notificationEndpoints,
   ...photoEndpoints,
   ...peopleEndpoints,
   ...placeEndpoints,
+  ...progressEndpoints,
   ...postEndpoints,
   ...safetyEndpoints,
   ...systemEndpoints,

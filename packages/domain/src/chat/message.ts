@@ -3,7 +3,7 @@ import { photoUrlSchema } from '../photos/photo.ts';
 import { userSummarySchema } from '../users/user.ts';
 import { createTextSchema } from '../validation/text.ts';
 
-const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_MESSAGE_LENGTH = 2000;
 export const MESSAGE_PAGE_SIZE = 50;
 
 export const messageContentSchema = z

@@ -7,6 +7,9 @@ const notificationKindSchema = z.enum([
   'connection-requested',
   'connection-accepted',
   'event-reminder',
+  'event-invitation',
+  'event-removal',
+  'event-readmission',
   'host-message',
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;

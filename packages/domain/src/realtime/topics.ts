@@ -1,3 +1,9 @@
 /** What `/ws/me` can report as changed for one user. The client then fetches it over HTTP. */
-export const USER_TOPICS = ['achievements', 'notifications', 'people', 'threads'] as const;
+export const USER_TOPICS = [
+  'achievements',
+  'hosting',
+  'notifications',
+  'people',
+  'threads',
+] as const;
 export type UserTopic = (typeof USER_TOPICS)[number];

@@ -58,7 +58,10 @@ export async function announceChanges(
 }
 
 /** Those going and those on the waitlist. */
-async function listRegistrantIds(ctx: SystemWriteContext, event: LockedEvent): Promise<string[]> {
+export async function listRegistrantIds(
+  ctx: SystemWriteContext,
+  event: LockedEvent,
+): Promise<string[]> {
   const rows = await ctx.db
     .selectFrom('registrations')
     .select('userId')

@@ -6,6 +6,7 @@ import type { SystemContext, SystemWriteContext, WriteContext } from '../../core
 import { awardAchievements } from '../achievements/award.ts';
 import { announceCancellation } from './announcements.ts';
 import { assertStartInFuture } from './details.ts';
+import { sendDraftInvitations } from './invitations.ts';
 import { assertEventOpen, getLaterDates, lockHostedSeries, type LockedEvent } from './locks.ts';
 import { applyToDates } from './series.ts';
 
@@ -15,6 +16,7 @@ export async function publishEvent(ctx: WriteContext, eventId: string): Promise<
   const otherDates = dates.filter((date) => date.id !== event.id);
   await publishDate(ctx, event);
   await applyToDates(otherDates, (date) => publishDate(ctx, date));
+  await sendDraftInvitations(ctx, dates);
   await awardAchievements(ctx, ctx.userId);
 }
 

@@ -34,6 +34,11 @@ export function lockUpcomingHostedEvents(ctx: WriteContext): Promise<LockedEvent
     .execute();
 }
 
+export async function lockHostedEvent(ctx: WriteContext, eventId: string): Promise<LockedEvent> {
+  await findHostedEvent(ctx, eventId);
+  return lockEvent(ctx, eventId);
+}
+
 export interface LockedSeries {
   event: LockedEvent;
   /** Every date of the event's series in start order, or only `event` when it has no series. */
@@ -63,7 +68,8 @@ export function assertEventOpen(event: LockedEvent, now: Date): void {
   if (closedReason) throw new ApiError('event-closed', closedReason);
 }
 
-async function findHostedEvent(
+/** Throws unless the user may manage the event. */
+export async function findHostedEvent(
   ctx: ReadContext,
   eventId: string,
 ): Promise<{ seriesId: string | null }> {

@@ -5,6 +5,7 @@ import type { SystemWriteContext } from '../../core/context.ts';
 import { signalThreadAccessChanged, signalUsers } from '../../realtime/signals.ts';
 import { announcePromotion } from './announcements.ts';
 import type { LockedEvent } from './locks.ts';
+import { signalRegisterChanged } from './register-signal.ts';
 
 // Only this module sets a registration to `going`. Each function counts after the event's row
 // lock is held, so under READ COMMITTED it sees every earlier change from any process.
@@ -39,6 +40,7 @@ export async function admitUsers(
     do update set status = excluded.status, queue_order = excluded.queue_order
   `.execute(ctx.db);
   signalUsers(ctx, 'threads', userIds.slice(0, freeSpotCount));
+  signalRegisterChanged(ctx, event);
 }
 
 /** Ends a user's registration or invitation, and passes a freed spot to the waitlist. */
@@ -56,6 +58,7 @@ export async function releaseSpot(
     .where('status', '<>', 'removed')
     .execute();
   signalThreadAccessChanged(ctx, event.threadId, [userId]);
+  signalRegisterChanged(ctx, event);
   await promoteFromWaitlist(ctx, event);
 }
 
@@ -81,6 +84,7 @@ export async function promoteFromWaitlist(
     .execute();
   const promotedIds = promotedRows.map((row) => row.userId);
   signalUsers(ctx, 'threads', promotedIds);
+  signalRegisterChanged(ctx, event);
   await announcePromotion(ctx, event, promotedIds);
 }
 

@@ -1,15 +1,11 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
-import {
-  ACTIVE_STATUSES,
-  isActiveStatus,
-  type RegistrationStatus,
-} from '@turnout/domain/events/registration.ts';
+import { isActiveStatus, type RegistrationStatus } from '@turnout/domain/events/registration.ts';
 import { formatStart } from '@turnout/domain/events/schedule.ts';
 import { getEventPath } from '@turnout/domain/notifications/notification.ts';
 import { isNotBlocked } from '../../access/users.ts';
-import type { SystemWriteContext, WriteContext } from '../../core/context.ts';
-import { lockEvent, lockHostedEvent } from '../events/locks.ts';
+import type { WriteContext } from '../../core/context.ts';
+import { lockHostedEvent } from '../events/locks.ts';
 import { loadRegistrationStates } from '../events/registration-view.ts';
 import { admitUsers, releaseSpot } from '../events/waitlist.ts';
 import { notifyUsers } from '../notifications/notify.ts';
@@ -50,24 +46,6 @@ export async function readmitRegistrant(
     body: `You're ${isGoing ? 'going again on' : 'on the waitlist for'} ${formatStart(event)}.`,
     path: getEventPath(eventId),
   });
-}
-
-/** Silently removes `userId` from the events of `hostId` that have not ended. A block does this. */
-export async function removeFromHostedEvents(
-  ctx: SystemWriteContext,
-  { hostId, userId }: { hostId: string; userId: string },
-): Promise<void> {
-  const events = await ctx.db
-    .selectFrom('registrations')
-    .innerJoin('events', 'events.id', 'registrations.eventId')
-    .select('events.id')
-    .where('registrations.userId', '=', userId)
-    .where('registrations.status', 'in', ACTIVE_STATUSES)
-    .where('events.hostId', '=', hostId)
-    .where('events.endAt', '>', ctx.now)
-    .orderBy('events.id')
-    .execute();
-  for (const { id } of events) await releaseSpot(ctx, await lockEvent(ctx, id), userId, 'removed');
 }
 
 async function loadStatus(

@@ -3,6 +3,7 @@ import type { Command } from '../../core/outbox/command.ts';
 import { invalidateEndpoints } from '../../core/query/cache.ts';
 import { applyRegistrationState } from './apply-registration.ts';
 import { storeEvent, updateCachedEvent } from './cache.ts';
+import { formatPeopleCount } from './labels.ts';
 
 interface EventPayload {
   eventId: string;
@@ -94,6 +95,18 @@ export const deleteDraftCommand: Command<EventPayload> = {
   },
 };
 
+export const inviteCommand: Command<EventPayload & { userIds: string[]; scope: SeriesScope }> = {
+  type: 'events.invite',
+  describe: ({ title, userIds }) => `Invite ${formatPeopleCount(userIds.length)} to ${title}`,
+  // A subject of its own, so that a refused invitation cannot hold up publishing.
+  getSubject: ({ eventId }) => `invitations:${eventId}`,
+  getDependencies: (payload) => [getEventSubject(payload)],
+  async send({ api, queryClient }, { eventId, userIds, scope }) {
+    await api.inviteConnections({ params: { id: eventId }, body: { userIds, scope } });
+    void invalidateEndpoints(queryClient, ['listRegistrants']);
+  },
+};
+
 export const eventCommands: Command[] = [
   setRegistrationCommand,
   createEventCommand,
@@ -101,4 +114,5 @@ export const eventCommands: Command[] = [
   publishEventCommand,
   cancelEventCommand,
   deleteDraftCommand,
+  inviteCommand,
 ];

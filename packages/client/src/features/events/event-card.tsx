@@ -23,14 +23,7 @@ import { useRegistrationEntry } from './use-registration-entry.ts';
 export function EventCard({ event }: { event: EventView }): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const activityStyle = useActivityStyle(event.activity);
-  const distanceText = useDistanceText(event);
   const isWaiting = useRegistrationEntry(event.id)?.refusal === null;
-
-  const startText = appendTimeZone(formatShortStart(event, now), event);
-  const placeText = [splitPlaceLabel(event.placeLabel).name, distanceText]
-    .filter(Boolean)
-    .join(' · ');
   const statusTag = isWaiting ? null : getStatusTag(event, now);
 
   return (
@@ -38,26 +31,40 @@ export function EventCard({ event }: { event: EventView }): ReactElement {
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
       footer={<EventCardFooter event={event} isOpen={canChangeRegistration(event, now)} />}
     >
-      <Row gap="md" align="flex-start">
-        <ActivityIcon activity={event.activity} />
-        <Stack flex>
-          <Text variant="detailStrong" style={{ color: activityStyle.solid }}>
-            {startText}
-          </Text>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {event.title}
-          </Text>
-          <Text variant="detail" color="muted" numberOfLines={2}>
-            {placeText}
-          </Text>
-        </Stack>
-      </Row>
+      <EventCardHeading event={event} />
       <Row wrap>
         <Tag label={`${ACTIVITY_LABELS[event.activity]} · ${LEVEL_LABELS[event.level]}`} />
         {event.visibility === 'invite' && <Tag label={VISIBILITY_LABELS.invite} />}
         {statusTag && <Tag {...statusTag} />}
       </Row>
     </Card>
+  );
+}
+
+export function EventCardHeading({ event }: { event: EventView }): ReactElement {
+  const now = useNow();
+  const activityStyle = useActivityStyle(event.activity);
+  const distanceText = useDistanceText(event);
+  const startText = appendTimeZone(formatShortStart(event, now), event);
+  const placeText = [splitPlaceLabel(event.placeLabel).name, distanceText]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Row gap="md" align="flex-start">
+      <ActivityIcon activity={event.activity} />
+      <Stack flex>
+        <Text variant="detailStrong" style={{ color: activityStyle.solid }}>
+          {startText}
+        </Text>
+        <Text variant="cardTitle" numberOfLines={2}>
+          {event.title}
+        </Text>
+        <Text variant="detail" color="muted" numberOfLines={2}>
+          {placeText}
+        </Text>
+      </Stack>
+    </Row>
   );
 }
 

@@ -6,6 +6,21 @@ import type { Tone } from '../../ui/tones.ts';
 export const RECURRENCE_LABELS = { 1: 'Weekly', 2: 'Every 2 weeks' };
 export const VISIBILITY_LABELS = { public: 'Public', invite: 'Invite-only' };
 
+export const SCOPE_OPTIONS = [
+  { value: 'this', label: 'This date' },
+  { value: 'later', label: 'This and later' },
+] as const;
+
+export const EVENT_LIST_OPTIONS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+  { value: 'drafts', label: 'Drafts' },
+] as const;
+
+export function formatPeopleCount(count: number): string {
+  return count === 1 ? '1 person' : `${count} people`;
+}
+
 export function formatSpotsLeft(event: Pick<EventView, 'capacity' | 'goingCount'>): string {
   const spotCount = countSpotsLeft(event);
   if (spotCount <= 0) return 'Full';

@@ -6,12 +6,15 @@ import type {
 import { formatAge } from '@turnout/domain/time/age.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -26,6 +29,9 @@ const ICONS_BY_KIND: Record<NotificationKind, LucideIcon> = {
   'connection-requested': UserPlus,
   'connection-accepted': UserCheck,
   'event-reminder': AlarmClock,
+  'event-invitation': MailOpen,
+  'event-removal': UserX,
+  'event-readmission': CalendarCheck,
   'host-message': Megaphone,
 };
 

@@ -1,8 +1,8 @@
-import { useCalendars } from 'expo-localization';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
+import { usePlatform } from '../../platform/context.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Card } from '../../ui/card.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -14,10 +14,12 @@ import { Text } from '../../ui/text.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { useApplyPendingActivities } from '../activities/pending.ts';
 import { PeriodTotals } from './period-totals.tsx';
-import { getPeriodWindow, toActivityTotal, type PeriodSelection, type PeriodUnit } from './periods.ts';
-
-/** expo-localization numbers weekdays from 1, for Sunday. */
-const MONDAY = 2;
+import {
+  getPeriodWindow,
+  toActivityTotal,
+  type PeriodSelection,
+  type PeriodUnit,
+} from './periods.ts';
 
 const UNIT_OPTIONS: Option<PeriodUnit>[] = [
   { value: 'week', label: 'Week' },
@@ -28,7 +30,7 @@ const UNIT_OPTIONS: Option<PeriodUnit>[] = [
 export function TotalsCard(): ReactElement {
   const [selection, setSelection] = useState<PeriodSelection>({ unit: 'week', periodsAgo: 0 });
   const { unit, periodsAgo } = selection;
-  const firstWeekday = (useCalendars()[0].firstWeekday ?? MONDAY) - 1;
+  const firstWeekday = usePlatform().getFirstWeekday();
   const periodWindow = getPeriodWindow(selection, { now: useNow(), firstWeekday });
   const { boundaries, label } = periodWindow;
   const query = useApiQuery('listActivityTotals', {

@@ -17,6 +17,7 @@ import { UnsentEvent } from '../../features/events/detail/unsent-event.tsx';
 import { applyUnsentEdits, useUnsentEdits } from '../../features/events/unsent-edits.ts';
 import { useEvent } from '../../features/events/use-event.ts';
 import { useRegistrationEntry } from '../../features/events/use-registration-entry.ts';
+import { HostActions } from '../../features/hosting/host-actions.tsx';
 import { MapPreview } from '../../features/places/map-preview.tsx';
 import { EntryStatus } from '../../features/sync/entry-status.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
@@ -69,6 +70,7 @@ function EventBody({ event }: { event: EventView }): ReactElement {
       <Stack gap="md">
         <EventNotice event={event} />
         <UnsentChanges eventId={event.id} />
+        {event.isHost && <HostActions event={event} />}
         <EventFacts event={event} />
         <AttendanceCard event={event} />
         <EventChatActions event={event} />

@@ -9,11 +9,11 @@ import { useApiList } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { createEventCommand } from '../../features/events/commands.ts';
 import { EventCard } from '../../features/events/event-card.tsx';
+import { EVENT_LIST_OPTIONS } from '../../features/events/labels.ts';
 import { UnsentEventCard } from '../../features/events/unsent-event-card.tsx';
 import type { Action } from '../../ui/action.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
-import type { Option } from '../../ui/option.ts';
 import { QueryList } from '../../ui/query/query-list.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -21,12 +21,6 @@ import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { CardsSkeleton } from '../../ui/skeleton.tsx';
 
 type ListName = Exclude<MyEventsList, 'going'>;
-
-const LIST_OPTIONS: Option<ListName>[] = [
-  { value: 'upcoming', label: 'Upcoming' },
-  { value: 'past', label: 'Past' },
-  { value: 'drafts', label: 'Drafts' },
-];
 
 const EMPTY_STATES = {
   upcoming: { icon: CalendarDays, message: 'You have nothing coming up' },
@@ -53,7 +47,12 @@ export function MyEventsScreen({ navigation }: ScreenProps<'MyEvents'>): ReactEl
       layout="fixed"
       header={
         <ScreenHeader title="My events" actions={<IconButton {...createAction} icon={Plus} />}>
-          <SegmentedControl label="Show" options={LIST_OPTIONS} value={list} onChange={setList} />
+          <SegmentedControl
+            label="Show"
+            options={EVENT_LIST_OPTIONS}
+            value={list}
+            onChange={setList}
+          />
         </ScreenHeader>
       }
     >

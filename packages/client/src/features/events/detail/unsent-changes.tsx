@@ -5,7 +5,7 @@ import { Card } from '../../../ui/card.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { EntryStatus } from '../../sync/entry-status.tsx';
-import { cancelEventCommand } from '../commands.ts';
+import { cancelEventCommand, inviteCommand } from '../commands.ts';
 import { useUnsentEdits } from '../unsent-edits.ts';
 
 /** The host's waiting and refused changes to one event. */
@@ -13,6 +13,7 @@ export function UnsentChanges({ eventId }: { eventId: string }): ReactElement | 
   const entries: OutboxEntry[] = [
     ...useUnsentEdits(eventId),
     ...useOutboxEntries(cancelEventCommand, (payload) => payload.eventId === eventId),
+    ...useOutboxEntries(inviteCommand, (payload) => payload.eventId === eventId),
   ];
   if (entries.length === 0) return null;
   return (

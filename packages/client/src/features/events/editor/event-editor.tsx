@@ -5,15 +5,12 @@ import { useUnsavedChangesGuard } from '../../../ui/form/use-unsaved-changes-gua
 import { useToast } from '../../../ui/overlay/toast.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Row } from '../../../ui/stack.tsx';
+import { InviteesField } from '../invitations/invitees-field.tsx';
+import { SCOPE_OPTIONS } from '../labels.ts';
 import { eventFormOptions } from './form-options.ts';
 import { BasicsSection, DetailsSection, ScheduleSection } from './form-sections.tsx';
 import { eventFormSchema, type EventFormValues } from './form-values.ts';
 import { useSaveEvent } from './use-save-event.ts';
-
-const SCOPE_OPTIONS = [
-  { value: 'this', label: 'This date' },
-  { value: 'later', label: 'This and later' },
-];
 
 /** `initialValues` and `savedFields` are read on mount only, so a refetch never disturbs the form. */
 interface EventEditorProps {
@@ -43,7 +40,11 @@ export function EventEditor({
     onSubmit: async ({ value, meta: { shouldPublish } }) => {
       // A draft series is edited as a whole.
       const scope = isDraft ? 'later' : value.scope;
-      const outcome = await saveEvent(eventFormSchema.parse(value), { scope, shouldPublish });
+      const outcome = await saveEvent(eventFormSchema.parse(value), {
+        scope,
+        shouldPublish,
+        inviteeIds: value.inviteeIds,
+      });
       // Event Detail shows a queued change as waiting to send.
       if (outcome === 'sent') showToast(shouldPublish ? 'Event published' : 'Saved');
       onSaved();
@@ -82,6 +83,7 @@ export function EventEditor({
         <BasicsSection form={form} />
         <ScheduleSection form={form} canChangeRecurrence={isDraft} />
         <DetailsSection form={form} />
+        <form.AppField name="inviteeIds">{() => <InviteesField />}</form.AppField>
       </Screen>
     </form.AppForm>
   );

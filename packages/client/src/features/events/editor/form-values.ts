@@ -25,6 +25,8 @@ export interface EventFormValues extends Pick<
   /** `everyWeeks` is null for a single event, and `count` is then ignored. */
   recurrence: { everyWeeks: Recurrence['everyWeeks'] | null; count: number | null };
   scope: SeriesScope;
+  /** Connections to invite on saving, besides those who are invited already. */
+  inviteeIds: string[];
 }
 
 export const BLANK_VALUES: EventFormValues = {
@@ -40,6 +42,7 @@ export const BLANK_VALUES: EventFormValues = {
   visibility: 'public',
   recurrence: { everyWeeks: null, count: 8 },
   scope: 'this',
+  inviteeIds: [],
 };
 
 /** Validates `EventFormValues` by the API's own rules, and converts them to `EventFields`. */

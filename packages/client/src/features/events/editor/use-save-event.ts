@@ -3,13 +3,18 @@ import { useRef } from 'react';
 import { useOutbox } from '../../../core/outbox/hooks.ts';
 import type { SubmitOutcome } from '../../../core/outbox/outcome-waiters.ts';
 import { useToast } from '../../../ui/overlay/toast.tsx';
-import { createEventCommand, publishEventCommand, updateEventCommand } from '../commands.ts';
+import {
+  createEventCommand,
+  inviteCommand,
+  publishEventCommand,
+  updateEventCommand,
+} from '../commands.ts';
 import { discardEdits, listBlockedEdits, useUnsentEdits } from '../unsent-edits.ts';
 import { getChangedFields } from './event-fields.ts';
 
 type SaveEvent = (
   fields: EventFields,
-  options: { scope: SeriesScope; shouldPublish: boolean },
+  options: { scope: SeriesScope; shouldPublish: boolean; inviteeIds: string[] },
 ) => Promise<SubmitOutcome>;
 
 /**
@@ -28,14 +33,17 @@ export function useSaveEvent(eventId: string, savedFields: EventFields | null): 
     return outbox.submit(updateEventCommand, { eventId, title: fields.title, changes, scope });
   }
 
-  return async (fields, { scope, shouldPublish }) => {
+  return async (fields, { scope, shouldPublish, inviteeIds }) => {
     // The form holds the input of a refused entry, so this save replaces that entry.
     await discardEdits(outbox, listBlockedEdits(unsentEdits));
     const outcome = await submitFields(fields, scope);
     savedFieldsRef.current = fields;
+    const payload = { eventId, title: fields.title };
+    if (inviteeIds.length > 0) {
+      await outbox.enqueue(inviteCommand, { ...payload, userIds: inviteeIds, scope });
+    }
     if (!shouldPublish) return outcome;
 
-    const payload = { eventId, title: fields.title };
     if (outcome === 'queued') {
       await outbox.enqueue(publishEventCommand, payload);
       return 'queued';
