@@ -20,6 +20,7 @@ export function createLocalEnvironment({
     JWT_SECRET: 'local-development-secret-never-for-production',
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'Turnout <hello@turnout.example>',
+    OPERATOR_EMAIL: 'operator@turnout.example',
     PHOTO_DIR: photoDirectory,
   };
 }

@@ -12,7 +12,7 @@ function listMail(user) {
 }
 
 function listOwedEmails() {
-  return server.db.selectFrom('notificationEmails').selectAll().execute();
+  return server.db.selectFrom('owedEmails').selectAll().execute();
 }
 
 async function cancelJoinedEvent(user, title = 'Park run') {

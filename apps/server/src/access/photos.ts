@@ -20,6 +20,8 @@ export const PHOTO_ATTACHMENTS: PhotoAttachment[] = [
       and ${isNotBlocked(userId, 'messages.senderId')}
     `,
   },
+  // A report keeps its photo from the sweep, and shows it to no user.
+  { table: 'reports', canSeeRow: () => sql`false` },
 ];
 
 /** A condition on `photos`. Nobody can see a photo whose owner has deleted their account. */

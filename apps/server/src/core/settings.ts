@@ -9,6 +9,7 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
   PHOTO_DIR: z.string().min(1, 'is required'),
+  OPERATOR_EMAIL: z.string().includes('@', 'must hold an e-mail address'),
   TRUST_PROXY: z.string().optional(),
   MAP_STYLE_URL: z.url().optional(),
 });
@@ -22,6 +23,8 @@ export interface Settings {
   jwtSecret: string;
   smtpUrl: string;
   mailFrom: string;
+  /** Receives an e-mail for each report. */
+  operatorEmail: string;
   photoDirectory: string;
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` is trusted. */
   trustProxy: string | undefined;
@@ -55,6 +58,7 @@ export function parseSettings(environment: Environment): Settings {
     jwtSecret: data.JWT_SECRET,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    operatorEmail: data.OPERATOR_EMAIL,
     photoDirectory: data.PHOTO_DIR,
     trustProxy: data.TRUST_PROXY,
     mapStyleUrl: data.MAP_STYLE_URL,

@@ -9,7 +9,8 @@ const MAX_IDS_PER_PAYLOAD = 150;
 const RECONNECT_DELAY_MS = 500;
 
 /** The `thread-` topics carry thread ids, and the others user ids. */
-export type BusTopic = 'thread-messages' | 'thread-access' | 'user-access' | `user:${UserTopic}`;
+export type BusTopic =
+  'mail-queued' | 'thread-messages' | 'thread-access' | 'user-access' | `user:${UserTopic}`;
 
 type Payload = [topic: BusTopic, ids: string[]];
 

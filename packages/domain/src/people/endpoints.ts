@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { profileStatsSchema } from '../achievements/profile-stats.ts';
 import type { EndpointGroup } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/page.ts';
 import { eventViewSchema } from '../events/event.ts';
@@ -26,6 +27,13 @@ export const peopleEndpoints = {
     summary: "Get a person's profile",
     params: userIdParamsSchema,
     response: personProfileSchema,
+  },
+  getPersonStats: {
+    method: 'GET',
+    path: '/people/{userId}/stats',
+    summary: "Get a person's counters and achievements",
+    params: userIdParamsSchema,
+    response: profileStatsSchema,
   },
   listPersonEvents: {
     method: 'GET',

@@ -1,9 +1,13 @@
--- The e-mails that are owed. A row is written with its notification, and deleted once it is sent.
-create table notification_emails (
-  notification_id uuid primary key references notifications on delete cascade,
+-- The e-mails that are owed. A row is written with the change that it reports, and deleted once it is sent.
+create table owed_emails (
+  id uuid primary key default gen_random_uuid(),
+  notification_id uuid unique references notifications on delete cascade,
+  -- A complete e-mail, for a recipient who is not a user.
+  mail jsonb check ((mail is null) <> (notification_id is null)),
   attempt_count integer not null default 0,
-  next_attempt_at timestamptz not null
+  next_attempt_at timestamptz not null,
+  created_at timestamptz not null
 );
-create index notification_emails_by_due_time on notification_emails (next_attempt_at);
+create index owed_emails_by_due_time on owed_emails (next_attempt_at);
 
 create index events_awaiting_reminders on events (start_at) where status = 'published';

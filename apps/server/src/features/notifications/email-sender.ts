@@ -8,18 +8,20 @@ export interface EmailSender {
   stop: () => Promise<void>;
 }
 
-/** Sends e-mails as soon as their notifications commit. The due work retries, and covers a lost signal. */
+/** Sends e-mails as soon as they are committed. The due work retries, and covers a lost signal. */
 export function startEmailSender(services: Services): EmailSender {
   const controller = new AbortController();
   const requestRun = createCoalescer(() =>
     sendOwedEmails(createSystemContext(services), controller.signal),
   );
   let lastRun = Promise.resolve();
-  services.bus.subscribe('user:notifications', () => {
+  function startRun(): void {
     lastRun = requestRun('owed-emails').catch((error: unknown) =>
-      services.logger.error({ err: error }, 'Sending notification e-mails failed'),
+      services.logger.error({ err: error }, 'Sending e-mails failed'),
     );
-  });
+  }
+  services.bus.subscribe('user:notifications', startRun);
+  services.bus.subscribe('mail-queued', startRun);
   return {
     stop: () => {
       controller.abort();

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
-import type { SystemContext } from '../../core/context.ts';
+import type { SystemContext, SystemWriteContext } from '../../core/context.ts';
 import type { Mail } from '../../core/services.ts';
 import { createUnsubscribeUrl } from './unsubscribe.ts';
 
@@ -13,16 +13,34 @@ const FIRST_RETRY_DELAY_SEC = 15;
 const MAX_RETRY_DELAY_SEC = 1800;
 const MAX_AGE_DAYS = 3;
 
-interface OwedEmail {
-  notificationId: string;
-  attemptCount: number;
+interface EmailedNotification {
   userId: string;
-  /** Null when the user has turned e-mail off since the notification was stored. */
-  address: string | null;
+  address: string;
   title: string;
   body: string;
   path: string;
+}
+
+interface OwedEmail {
+  id: string;
+  attemptCount: number;
   createdAt: Date;
+  mail: Mail | null;
+  /** Also null when the user has turned e-mail off since the notification was stored. */
+  notification: EmailedNotification | null;
+}
+
+/** Stores `mail` in the current transaction. It is sent after the commit, and retried on failure. */
+export async function queueMail(
+  ctx: SystemWriteContext,
+  mail: Omit<Mail, 'headers'>,
+): Promise<void> {
+  const { id } = await ctx.db
+    .insertInto('owedEmails')
+    .values({ mail: JSON.stringify(mail), nextAttemptAt: ctx.now, createdAt: ctx.now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  ctx.runAfterCommit(() => ctx.services.bus.publish('mail-queued', [id]));
 }
 
 /** Sends until nothing is due or `signal` aborts, or a whole batch fails because SMTP is down. */
@@ -39,30 +57,29 @@ export async function sendOwedEmails(ctx: SystemContext, signal?: AbortSignal): 
 async function leaseDueEmails(ctx: SystemContext): Promise<OwedEmail[]> {
   const { rows } = await sql<OwedEmail>`
     with due as (
-      select notification_id from notification_emails
+      select id from owed_emails
       where next_attempt_at <= ${ctx.now}
       order by attempt_count, next_attempt_at
       limit ${BATCH_SIZE}
       for update skip locked
     )
-    update notification_emails as owed
+    update owed_emails as owed
     set attempt_count = attempt_count + 1, next_attempt_at = ${addMinutes(ctx.now, LEASE_MINUTES)}
     from due
-      join notifications on notifications.id = due.notification_id
-      join users on users.id = notifications.user_id
-    where owed.notification_id = due.notification_id
-    returning
-      owed.notification_id, attempt_count, user_id, title, body, path, notifications.created_at,
-      case when users.receives_email then users.email end as address
+    where owed.id = due.id
+    returning owed.id, attempt_count, created_at, mail, (
+      select json_build_object('userId', user_id, 'address', email, 'title', title, 'body', body, 'path', path)
+      from notifications join users on users.id = notifications.user_id
+      where notifications.id = owed.notification_id and receives_email and email is not null
+    ) as notification
   `.execute(ctx.db);
   return rows;
 }
 
 async function attemptEmail(ctx: SystemContext, email: OwedEmail): Promise<'done' | 'failed'> {
   try {
-    if (email.address) {
-      await ctx.services.mailer.sendMail({ to: email.address, ...(await composeMail(ctx, email)) });
-    }
+    const mail = email.notification ? await composeMail(ctx, email.notification) : email.mail;
+    if (mail) await ctx.services.mailer.sendMail(addDeliveryHeaders(ctx, email.id, mail));
   } catch (error) {
     await recordFailure(ctx, email, error);
     return 'failed';
@@ -71,10 +88,11 @@ async function attemptEmail(ctx: SystemContext, email: OwedEmail): Promise<'done
   return 'done';
 }
 
-async function composeMail(ctx: SystemContext, email: OwedEmail): Promise<Omit<Mail, 'to'>> {
+async function composeMail(ctx: SystemContext, email: EmailedNotification): Promise<Mail> {
   const { publicUrl } = ctx.services.settings;
   const unsubscribeUrl = await createUnsubscribeUrl(ctx.services, email.userId);
   return {
+    to: email.address,
     subject: email.title,
     text: [
       email.title,
@@ -83,35 +101,39 @@ async function composeMail(ctx: SystemContext, email: OwedEmail): Promise<Omit<M
       `Stop these e-mails:\n${unsubscribeUrl}`,
     ].join('\n\n'),
     headers: {
-      // The same on every attempt, so that a mailbox can drop a duplicate.
-      'Message-ID': `<${email.notificationId}@${new URL(publicUrl).hostname}>`,
       'List-Unsubscribe': `<${unsubscribeUrl}>`,
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
-      'Auto-Submitted': 'auto-generated',
     },
   };
 }
 
+function addDeliveryHeaders(ctx: SystemContext, emailId: string, mail: Mail): Mail {
+  const headers = {
+    ...mail.headers,
+    // The same on every attempt, so that a mailbox can drop a duplicate.
+    'Message-ID': `<${emailId}@${new URL(ctx.services.settings.publicUrl).hostname}>`,
+    'Auto-Submitted': 'auto-generated',
+  };
+  return { ...mail, headers };
+}
+
 async function recordFailure(ctx: SystemContext, email: OwedEmail, error: unknown): Promise<void> {
-  const { notificationId, attemptCount } = email;
-  const logFields = { err: error, notificationId, attemptCount };
+  const { id, attemptCount } = email;
+  const logFields = { err: error, emailId: id, attemptCount };
   if (email.createdAt < subDays(ctx.now, MAX_AGE_DAYS)) {
-    ctx.services.logger.error(logFields, 'Notification e-mail failed and is abandoned');
+    ctx.services.logger.error(logFields, 'E-mail failed and is abandoned');
     await deleteOwedEmail(ctx, email);
     return;
   }
-  ctx.services.logger.warn(logFields, 'Notification e-mail failed and will be retried');
+  ctx.services.logger.warn(logFields, 'E-mail failed and will be retried');
   const delaySec = Math.min(FIRST_RETRY_DELAY_SEC * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_SEC);
   await ctx.db
-    .updateTable('notificationEmails')
+    .updateTable('owedEmails')
     .set({ nextAttemptAt: addSeconds(ctx.now, delaySec) })
-    .where('notificationId', '=', notificationId)
+    .where('id', '=', id)
     .execute();
 }
 
-async function deleteOwedEmail(ctx: SystemContext, { notificationId }: OwedEmail): Promise<void> {
-  await ctx.db
-    .deleteFrom('notificationEmails')
-    .where('notificationId', '=', notificationId)
-    .execute();
+async function deleteOwedEmail(ctx: SystemContext, { id }: OwedEmail): Promise<void> {
+  await ctx.db.deleteFrom('owedEmails').where('id', '=', id).execute();
 }

@@ -41,8 +41,8 @@ export async function notifyUsers(
       where ${actorId ? isNotBlocked(actorId, 'recipient.id') : sql`true`}
       returning id, user_id
     )
-    insert into notification_emails (notification_id, next_attempt_at)
-    select stored.id, ${ctx.now}
+    insert into owed_emails (notification_id, next_attempt_at, created_at)
+    select stored.id, ${ctx.now}, ${ctx.now}
     from stored join users on users.id = stored.user_id
     where ${EMAILED_KINDS.includes(kind)} and users.receives_email and users.email is not null
   `.execute(ctx.db);

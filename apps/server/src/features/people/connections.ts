@@ -118,7 +118,13 @@ async function notifyPeer(
   const { displayName } = await loadPerson(ctx, ctx.userId);
   const { action, body } = NOTIFICATION_TEXTS[kind];
   const path = getPersonPath(ctx.userId);
-  await notifyUsers(ctx, [peerId], { kind, title: `${displayName} ${action}`, body, path });
+  await notifyUsers(ctx, [peerId], {
+    kind,
+    title: `${displayName} ${action}`,
+    body,
+    path,
+    actorId: ctx.userId,
+  });
   signalUsers(ctx, 'people', [peerId]);
 }
 

@@ -1,14 +1,19 @@
 import { contract, type ResponseOf } from '@turnout/domain/api/contract.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
+import { loadProfileStats } from '../achievements/view.ts';
 import { addConnection, removeConnection } from './connections.ts';
 import { listConnectionRequests, listConnections, listPlannedEvents } from './lists.ts';
 import { listSuggestions } from './suggestions.ts';
-import { findPerson, loadProfile } from './view.ts';
+import { findPerson, loadPerson, loadProfile } from './view.ts';
 
 export const peopleRoutes: Route[] = [
   defineRoute(contract.listPeople, (ctx, { query }) => listSuggestions(ctx, query)),
   defineRoute(contract.getPerson, (ctx, { params }) => loadProfile(ctx, params.userId)),
+  defineRoute(contract.getPersonStats, async (ctx, { params }) => {
+    const person = await loadPerson(ctx, params.userId);
+    return loadProfileStats(ctx, person.id);
+  }),
   defineRoute(contract.listPersonEvents, (ctx, { params, query }) =>
     listPlannedEvents(ctx, params.userId, query.cursor),
   ),

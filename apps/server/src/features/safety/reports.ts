@@ -1,9 +1,10 @@
 import { createFieldError } from '@turnout/domain/api/errors.ts';
-import type { ReportFields } from '@turnout/domain/safety/report.ts';
+import { REPORT_REASON_LABELS, type ReportFields } from '@turnout/domain/safety/report.ts';
 import { subDays } from 'date-fns/subDays';
 import { claimClientId } from '../../core/client-id.ts';
 import type { SystemContext, WriteContext } from '../../core/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';
+import { queueMail } from '../notifications/email.ts';
 import { copySubject } from './subjects.ts';
 
 const RETENTION_DAYS = 90;
@@ -30,6 +31,26 @@ export async function createReport(
     .insertInto('reports')
     .values({ ...fields, ...copy, id, reporterId: ctx.userId, createdAt: ctx.now })
     .execute();
+  await alertOperator(ctx, id, fields);
+}
+
+/** The e-mail holds neither the copy nor the reporter, because a mailbox would keep them for good. */
+function alertOperator(
+  ctx: WriteContext,
+  id: string,
+  { subjectKind, subjectId, reason }: ReportFields,
+): Promise<void> {
+  return queueMail(ctx, {
+    to: ctx.services.settings.operatorEmail,
+    subject: `Reported ${subjectKind}: ${REPORT_REASON_LABELS[reason]}`,
+    text: [
+      `Report: ${id}`,
+      `Subject: ${subjectKind} ${subjectId}`,
+      `Reason: ${REPORT_REASON_LABELS[reason]}`,
+      '',
+      `The server keeps a copy of what was reported for ${RETENTION_DAYS} days.`,
+    ].join('\n'),
+  });
 }
 
 export async function deleteExpiredReports(ctx: SystemContext): Promise<void> {

@@ -8,6 +8,7 @@ import { space } from '../../ui/tokens.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { Photo } from '../photos/photo.tsx';
 import { EntryStatus } from '../sync/entry-status.tsx';
+import { ProfileLink } from '../users/profile-link.tsx';
 import { DELETED_MESSAGE_TEXT, formatClockTime, formatDay, getSenderName } from './labels.ts';
 import type { MessageRow, ShownMessage } from './message-rows.ts';
 import { SenderAvatar } from './sender-avatar.tsx';
@@ -45,7 +46,12 @@ function UserMessage({
 }: MessageItemProps): ReactElement {
   const isOwn = message.senderId === useSession().userId;
   const showsSender = showsSenders && !isOwn;
-  const avatar = startsGroup ? <SenderAvatar user={message.sender} size="small" /> : null;
+  const senderAvatar = message.sender ? (
+    <ProfileLink user={message.sender} />
+  ) : (
+    <SenderAvatar user={null} size="small" />
+  );
+  const avatar = startsGroup ? senderAvatar : null;
   return (
     <BubbleRow isOwn={isOwn} avatar={showsSender ? avatar : undefined}>
       {showsSender && startsGroup && (

@@ -30,6 +30,7 @@ export const setConnectionCommand: Command<ConnectionPayload> = {
     void invalidateEndpoints(queryClient, [
       'listConnections',
       'listConnectionRequests',
+      'getPersonStats',
       'listPosts',
     ]);
   },

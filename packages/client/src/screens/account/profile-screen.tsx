@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings from 'lucide-react-native/icons/settings';
 import UserPen from 'lucide-react-native/icons/user-pen';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
 import {
@@ -18,6 +19,7 @@ import { Screen } from '../../ui/screen.tsx';
 
 const MENU_ITEMS = [
   { screen: 'MyEvents', title: 'My events', icon: CalendarDays },
+  { screen: 'People', title: 'People', icon: UserSearch },
   { screen: 'Notifications', title: 'Notifications', icon: Bell },
   { screen: 'EditProfile', title: 'Edit profile', icon: UserPen },
   { screen: 'Settings', title: 'Settings', icon: Settings },

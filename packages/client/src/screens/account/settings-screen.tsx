@@ -45,6 +45,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             title={me.hasPassword ? 'Change password' : 'Set a password'}
             onPress={() => navigation.navigate('Password')}
           />
+          <ListRow title="Blocked people" onPress={() => navigation.navigate('BlockedPeople')} />
         </RowGroup>
       </Section>
       <Section title="About">

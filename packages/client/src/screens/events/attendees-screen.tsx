@@ -13,7 +13,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { RowsSkeleton } from '../../ui/skeleton.tsx';
 import { Tag } from '../../ui/tag.tsx';
 
-export function AttendeesScreen({ route }: ScreenProps<'Attendees'>): ReactElement {
+export function AttendeesScreen({ route, navigation }: ScreenProps<'Attendees'>): ReactElement {
   const { eventId } = route.params;
   const event = getVisibleData(useEvent(eventId));
   const query = useApiList('listAttendees', { params: { id: eventId } });
@@ -32,6 +32,7 @@ export function AttendeesScreen({ route }: ScreenProps<'Attendees'>): ReactEleme
             leading={<UserAvatar user={user} />}
             title={user.displayName}
             trailing={user.id === event?.hostId && <Tag label="Host" tone="accent" />}
+            onPress={() => navigation.navigate('Person', { userId: user.id })}
           />
         )}
         skeleton={<RowsSkeleton />}

@@ -4,6 +4,10 @@ import type { ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { useSession } from '../../core/session/context.ts';
+import {
+  AchievementsSection,
+  ProfileCounters,
+} from '../../features/achievements/profile-stats.tsx';
 import { ConnectionFooter } from '../../features/people/connection-footer.tsx';
 import { PersonHeader } from '../../features/people/person-header.tsx';
 import { PersonMenu } from '../../features/people/person-menu.tsx';
@@ -49,12 +53,15 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
 }
 
 function ProfileBody({ person, isMe }: { person: PersonProfile; isMe: boolean }): ReactElement {
+  const stats = useApiQuery('getPersonStats', { params: { userId: person.id } }).data;
   return (
     <>
       <PersonHeader person={person} isMe={isMe} />
+      {stats && <ProfileCounters counters={stats.counters} />}
       {person.connectionStatus === 'connected' && <PlannedEvents userId={person.id} />}
       <InterestsSection interests={person.interests} />
       <GoalsSection goals={person.goals} />
+      {stats && <AchievementsSection achievements={stats.achievements} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   appendTimeZone,
   formatStartDate,
@@ -70,7 +71,15 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
 }
 
 function HostRow({ host }: { host: UserSummary }): ReactElement {
-  return <ListRow leading={<UserAvatar user={host} />} title={host.displayName} subtitle="Host" />;
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<UserAvatar user={host} />}
+      title={host.displayName}
+      subtitle="Host"
+      onPress={() => navigation.navigate('Person', { userId: host.id })}
+    />
+  );
 }
 
 /** Each URL opens that vendor's maps app when it is installed, and its website otherwise. */

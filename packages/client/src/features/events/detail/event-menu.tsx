@@ -11,6 +11,7 @@ import { useConfirm } from '../../../ui/overlay/confirm.tsx';
 import { useAction } from '../../../ui/use-action.ts';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { useNow } from '../../../ui/use-now.ts';
+import { useSafetyActions } from '../../safety/use-safety-actions.ts';
 import { cancelEventCommand, deleteDraftCommand, setRegistrationCommand } from '../commands.ts';
 import { discardEdits, useUnsentEdits } from '../unsent-edits.ts';
 
@@ -25,6 +26,7 @@ export function EventMenu({ event }: { event: EventView }): ReactElement | null 
     useCancelAction(event, 'later'),
     useDeleteDraftAction(event),
     useRemoveCancelledAction(event),
+    ...useSafetyActions({ kind: 'event', id: event.id, author: event.host }),
   ].filter((action) => action !== null);
   return actions.length > 0 ? <MenuButton label="Event options" actions={actions} /> : null;
 }
