@@ -1,4 +1,4 @@
-import type { FixTable } from '@turnout/client/platform/tracking.ts';
+import type { FixTable } from '@turnout/client/platform/recording-store.ts';
 import { getSampleIndex, type Fix } from '@turnout/domain/activities/route.ts';
 import { createStore, promisifyRequest, update } from 'idb-keyval';
 

@@ -8,6 +8,7 @@ import { fixTable } from '@turnout/web/adapters/fix-table.ts';
 import { WALK_POSITIONS } from './simulated-walk.ts';
 
 const WALK_REAL_DURATION_MS = 20_000;
+const TICK_INTERVAL_MS = WALK_REAL_DURATION_MS / WALK_POSITIONS.length;
 
 function toStorageKey(deviceName: string): string {
   return `turnout.walk.${deviceName}`;
@@ -37,19 +38,24 @@ export function createSimulatedGps(
 /** The fixes are stamped 5 s apart, so they pass the speed limit, and the recorder's clock follows them. */
 function createSimulatedTracking(storage: KeyValueStorage, deviceName: string): TrackingAdapter {
   const recordings = createRecordingStore(storage, fixTable);
-  let remainingPositions: typeof WALK_POSITIONS = [];
+  let walk: { startMs: number; emittedCount: number } | null = null;
   let fixTimeMs = 0;
   let timer: number | undefined;
 
   window.addEventListener('storage', ({ key }) => {
-    if (key === toStorageKey(deviceName)) remainingPositions.push(...WALK_POSITIONS);
+    if (key === toStorageKey(deviceName)) walk ??= { startMs: Date.now(), emittedCount: 0 };
   });
 
-  function emitNextFix(): void {
-    const position = remainingPositions.shift();
-    if (!position) return;
-    fixTimeMs = Math.max(Date.now(), fixTimeMs + FIX_INTERVAL_MS);
-    recordings.receiveFixes([{ ...position, t: fixTimeMs }]).catch(console.warn);
+  /** Goes by elapsed time, so that the walk takes as long on a slow computer. */
+  function emitDueFixes(): void {
+    if (!walk) return;
+    const dueCount = Math.ceil((Date.now() - walk.startMs) / TICK_INTERVAL_MS);
+    const fixes = WALK_POSITIONS.slice(walk.emittedCount, dueCount).map((position) => {
+      fixTimeMs = Math.max(Date.now(), fixTimeMs + FIX_INTERVAL_MS);
+      return { ...position, t: fixTimeMs };
+    });
+    walk = dueCount < WALK_POSITIONS.length ? { ...walk, emittedCount: dueCount } : null;
+    recordings.receiveFixes(fixes).catch(console.warn);
   }
 
   return {
@@ -65,13 +71,13 @@ function createSimulatedTracking(storage: KeyValueStorage, deviceName: string): 
       runsInBackground: false,
       isRunning: () => Promise.resolve(timer !== undefined),
       start() {
-        timer ??= window.setInterval(emitNextFix, WALK_REAL_DURATION_MS / WALK_POSITIONS.length);
+        timer ??= window.setInterval(emitDueFixes, TICK_INTERVAL_MS);
         return Promise.resolve();
       },
       stop() {
         window.clearInterval(timer);
         timer = undefined;
-        remainingPositions = [];
+        walk = null;
         return Promise.resolve();
       },
       openSettings: null,

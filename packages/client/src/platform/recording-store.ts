@@ -1,10 +1,18 @@
 import { assignSegments, type Recording } from '@turnout/domain/activities/recording.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';
 import type { KeyValueStorage } from './storage.ts';
-import type { FixTable } from './tracking.ts';
 
 /** The user whose recording receives the device's fixes. */
 const ACTIVE_USER_KEY = 'recording-user';
+
+/** Durable and append-only, so the cost of a write does not grow with the recording. */
+export interface FixTable {
+  /** Skips each fix whose `getSampleIndex` is already stored. */
+  insertFixes: (recordingId: string, fixes: Fix[]) => Promise<void>;
+  /** In order of time. */
+  readFixes: (recordingId: string) => Promise<Fix[]>;
+  deleteFixes: (recordingId: string) => Promise<void>;
+}
 
 /** Holds at most one recording for each user. It needs no session, so a background task can use it. */
 export interface RecordingStore {

@@ -1,4 +1,3 @@
-import type { SharedActivityView } from '@turnout/domain/activities/activity.ts';
 import { routeLinesSchema } from '@turnout/domain/activities/route.ts';
 import type { ResponseOf } from '@turnout/domain/api/contract.ts';
 import type { SystemContext, WriteContext } from '../../core/context.ts';
