@@ -6,6 +6,7 @@ import { isAfter } from 'date-fns/isAfter';
 import { nextDay } from 'date-fns/nextDay';
 import { parse } from 'date-fns/parse';
 import type { SampleUsers } from './accounts.ts';
+import { findOwnedCommunityId } from './communities.ts';
 import { DRAFT_EVENT, EVENTS, WEEKDAYS, type SampleEvent } from './fixtures/events.ts';
 import { createSampleId } from './sample-id.ts';
 
@@ -25,7 +26,10 @@ async function loadPublishedEvent(
   const host = users[sample.host];
   if (sample.recurrence && (await hasUpcomingDate(host.api, sample.title, now))) return;
 
-  const body = toEventFields(sample, now);
+  const body = {
+    ...toEventFields(sample, now),
+    communityId: findOwnedCommunityId(users, sample.host),
+  };
   const params = { id: createSampleId(host.id, `event ${sample.title} ${body.startAt}`) };
   const event = await host.api.createEvent({ params, body });
   if (event.status !== 'draft') return;

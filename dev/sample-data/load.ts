@@ -2,6 +2,7 @@ import type { Mailbox } from '../support/mailbox.ts';
 import { signInSampleUsers, type SampleUsers } from './accounts.ts';
 import { loadSampleChats } from './chat.ts';
 import { loadSampleActivities } from './activities.ts';
+import { loadSampleCommunities } from './communities.ts';
 import { loadSampleConnections } from './connections.ts';
 import { loadSampleEvents } from './events.ts';
 
@@ -24,6 +25,7 @@ export async function loadSampleData({
 }: SampleDataOptions): Promise<SampleUsers> {
   const users = await signInSampleUsers(serverUrl, mailbox);
   await loadSampleConnections(users);
+  await loadSampleCommunities(users);
   await loadSampleEvents(users, now);
   await loadSampleActivities(users, now);
   await loadSampleChats(users);

@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browser.ts';
 import {
   answerDialog,
+  chooseCreateOption,
   chooseEventOption,
   fillRequiredEventFields,
   getVisibleText,
@@ -24,7 +25,7 @@ test('check 2: a published event appears on the Feed and map for a second user w
   const [host, neighbour] = await createUsers(server, 2);
   const hostPage = await openApp({ user: host });
 
-  await pressButton(hostPage, 'Create event');
+  await chooseCreateOption(hostPage, 'Host an event');
   await fillRequiredEventFields(hostPage, 'Lakeside 5K');
   await hostPage.getByRole('textbox', { name: 'Capacity' }).fill('2');
   await pressButton(hostPage, 'Publish');

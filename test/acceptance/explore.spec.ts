@@ -9,7 +9,7 @@ test('a cluster zooms in to pins, and a pin opens its event', async ({ server, o
   await createPublishedEvent(host, { title: 'Moor yoga', lat: 53.814 });
   const page = await openApp({ user: await createUser(server), path: '/explore' });
 
-  await page.getByRole('button', { name: '2 events' }).click();
+  await page.getByRole('button', { name: 'Group of 2 pins' }).click();
   await page.getByRole('button', { name: 'Moor yoga' }).click();
 
   await expect(page.getByRole('heading', { name: 'Moor yoga' })).toBeVisible();
@@ -20,9 +20,9 @@ test('events at the same place open from a list', async ({ server, openApp }) =>
   await createPublishedEvent(host, { title: 'Moor run' });
   await createPublishedEvent(host, { title: 'Moor yoga' });
   const page = await openApp({ user: await createUser(server), path: '/explore' });
-  const dialog = page.getByRole('dialog', { name: 'Events at this place' });
+  const dialog = page.getByRole('dialog', { name: 'At this place' });
 
-  await page.getByRole('button', { name: '2 events' }).click();
+  await page.getByRole('button', { name: 'Group of 2 pins' }).click();
   await dialog.getByRole('button', { name: 'Moor yoga' }).first().click();
 
   await expect(page.getByRole('heading', { name: 'Moor yoga' })).toBeVisible();

@@ -38,7 +38,7 @@ test('explore', async ({ server, openApp }) => {
   const host = await createUser(server);
   for (const fields of SAMPLE_EVENTS) await createPublishedEvent(host, fields);
   const page = await openApp({ user: await createUser(server), path: '/explore' });
-  const cluster = page.getByRole('button', { name: '3 events' });
+  const cluster = page.getByRole('button', { name: 'Group of 3 pins' });
 
   await expect(cluster).toBeVisible();
   await captureScreen(page, 'explore');

@@ -22,6 +22,12 @@ export async function chooseEventOption(page, name) {
   await answerDialog(page, 'Event options', name);
 }
 
+/** Opens the Feed's Create menu and chooses `name`. */
+export async function chooseCreateOption(page, name) {
+  await pressButton(page, 'Create');
+  await answerDialog(page, 'Create', name);
+}
+
 /** Earlier screens of the stack stay in the document, hidden. */
 export function getVisibleText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });

@@ -2,10 +2,12 @@ import type { Command } from './core/outbox/command.ts';
 import { updateMeCommand } from './core/session/me.ts';
 import { activityCommands } from './features/activities/commands.ts';
 import { chatCommands } from './features/chat/commands.ts';
+import { communityCommands } from './features/communities/commands.ts';
 import { eventCommands } from './features/events/commands.ts';
 import { hostingCommands } from './features/hosting/commands.ts';
 import { markNotificationsReadCommand } from './features/notifications/commands.ts';
 import { setConnectionCommand } from './features/people/commands.ts';
+import { postCommands } from './features/posts/commands.ts';
 import { setProfilePhotoCommand } from './features/profile/commands.ts';
 import { changeWeightCommand } from './features/progress/commands.ts';
 import { safetyCommands } from './features/safety/commands.ts';
@@ -16,7 +18,9 @@ export const commands: Command[] = [
   setProfilePhotoCommand,
   ...activityCommands,
   ...chatCommands,
+  ...communityCommands,
   ...eventCommands,
+  ...postCommands,
   ...hostingCommands,
   changeWeightCommand,
   markNotificationsReadCommand,

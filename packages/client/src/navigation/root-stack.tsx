@@ -14,6 +14,13 @@ import { EditActivityScreen } from '../screens/activities/edit-activity-screen.t
 import { ManualWorkoutScreen } from '../screens/activities/manual-workout-screen.tsx';
 import { DirectChatScreen } from '../screens/chat/direct-chat-screen.tsx';
 import { ThreadScreen } from '../screens/chat/thread-screen.tsx';
+import { CommunitiesScreen } from '../screens/communities/communities-screen.tsx';
+import { CommunityDetailScreen } from '../screens/communities/community-detail-screen.tsx';
+import { CommunityEventsScreen } from '../screens/communities/community-events-screen.tsx';
+import { CommunityMembersScreen } from '../screens/communities/community-members-screen.tsx';
+import { EditCommunityScreen } from '../screens/communities/edit-community-screen.tsx';
+import { MyCommunitiesScreen } from '../screens/communities/my-communities-screen.tsx';
+import { NewCommunityScreen } from '../screens/communities/new-community-screen.tsx';
 import { AttendeesScreen } from '../screens/events/attendees-screen.tsx';
 import { EditEventScreen } from '../screens/events/edit-event-screen.tsx';
 import { EventDetailScreen } from '../screens/events/event-detail-screen.tsx';
@@ -27,6 +34,8 @@ import { ConnectionRequestsScreen } from '../screens/people/connection-requests-
 import { PeopleScreen } from '../screens/people/people-screen.tsx';
 import { PersonScreen } from '../screens/people/person-screen.tsx';
 import { ReportScreen } from '../screens/people/report-screen.tsx';
+import { PostComposerScreen } from '../screens/posts/post-composer-screen.tsx';
+import { PostsScreen } from '../screens/posts/posts-screen.tsx';
 import { ProgressScreen } from '../screens/progress-screen.tsx';
 import { UnsentChangesScreen } from '../screens/unsent-changes-screen.tsx';
 import type { Stage } from './stage.ts';
@@ -61,6 +70,15 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="HostDashboard" component={HostDashboardScreen} />
           <Stack.Screen name="Attendance" component={AttendanceScreen} />
           <Stack.Screen name="Progress" component={ProgressScreen} />
+          <Stack.Screen name="Communities" component={CommunitiesScreen} />
+          <Stack.Screen name="MyCommunities" component={MyCommunitiesScreen} />
+          <Stack.Screen name="NewCommunity" component={NewCommunityScreen} />
+          <Stack.Screen name="CommunityDetail" component={CommunityDetailScreen} />
+          <Stack.Screen name="EditCommunity" component={EditCommunityScreen} />
+          <Stack.Screen name="CommunityMembers" component={CommunityMembersScreen} />
+          <Stack.Screen name="CommunityEvents" component={CommunityEventsScreen} />
+          <Stack.Screen name="PostComposer" component={PostComposerScreen} />
+          <Stack.Screen name="Posts" component={PostsScreen} />
           <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
           <Stack.Screen name="ActivitySummary" component={ActivitySummaryScreen} />
           <Stack.Screen name="EditActivity" component={EditActivityScreen} />

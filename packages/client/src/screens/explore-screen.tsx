@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { createBoundsAround, getBoundsCenter } from '@turnout/domain/geo/bounding-box.ts';
 import { splitPlaceLabel, type PlaceResult } from '@turnout/domain/places/place.ts';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { EventList } from '../features/explore/event-list.tsx';
@@ -16,12 +19,12 @@ import { ScreenHeader } from '../ui/screen-header.tsx';
 import { Screen } from '../ui/screen.tsx';
 import { SearchField } from '../ui/search-field.tsx';
 import { Row, Stack } from '../ui/stack.tsx';
-import { space } from '../ui/tokens.ts';
 
 /** With no map to zoom out, the list covers a wider area. */
 const MAPLESS_LIST_RADIUS_M = 25_000;
 
 export function ExploreScreen(): ReactElement {
+  const navigation = useNavigation();
   const viewport = useViewport();
   const [mode, setMode] = useState<'map' | 'list' | 'map-unavailable'>('map');
   const [search, setSearch] = useState({ text: '', showsResults: false });
@@ -60,7 +63,7 @@ export function ExploreScreen(): ReactElement {
             mode !== 'map-unavailable' && <Button {...modeAction} variant="tinted" size="compact" />
           }
         >
-          <Row style={{ paddingBottom: space.sm }}>
+          <Row>
             <Stack flex>
               <SearchField
                 label="Search places"
@@ -73,6 +76,24 @@ export function ExploreScreen(): ReactElement {
               label="Back to my area"
               variant="tinted"
               onPress={showMyArea}
+            />
+          </Row>
+          <Row>
+            <Button
+              flex
+              label="Communities"
+              icon={UsersRound}
+              variant="neutral"
+              size="compact"
+              onPress={() => navigation.navigate('Communities')}
+            />
+            <Button
+              flex
+              label="People"
+              icon={UserSearch}
+              variant="neutral"
+              size="compact"
+              onPress={() => navigation.navigate('People')}
             />
           </Row>
         </ScreenHeader>

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FeedItem } from '@turnout/domain/feed/feed.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useApiList } from '../core/query/hooks.ts';
 import { EventCard } from '../features/events/event-card.tsx';
+import { CreateButton } from '../features/feed/create-button.tsx';
 import { FilterChips } from '../features/feed/filter-chips.tsx';
 import { hasFilters, NO_FILTERS, toFeedFilters } from '../features/feed/filter-choices.ts';
 import { NextEventCard, useNextEvent } from '../features/feed/next-event.tsx';
 import { NotificationBell } from '../features/notifications/notification-bell.tsx';
+import { applyToFeed, usePendingPosts } from '../features/posts/pending.ts';
+import { PostCard } from '../features/posts/post-card.tsx';
+import { Banner } from '../ui/banner.tsx';
 import { EmptyState } from '../ui/empty-state.tsx';
-import { IconButton } from '../ui/icon-button.tsx';
 import { QueryList } from '../ui/query/query-list.tsx';
 import { ScreenHeader } from '../ui/screen-header.tsx';
 import { Screen } from '../ui/screen.tsx';
@@ -29,7 +31,18 @@ export function FeedScreen(): ReactElement {
   );
   const centerName = useCenterName();
   const nextEvent = useNextEvent(now);
-  const openEditor = (): void => navigation.navigate('NewEvent');
+  const pendingPosts = usePendingPosts();
+  const applyPendingPosts = useCallback(
+    (items: FeedItem[]) => applyToFeed(pendingPosts, items),
+    [pendingPosts],
+  );
+  const noEventsNotice = {
+    icon: CalendarPlus,
+    message: 'No events nearby yet — host one',
+    action: { label: 'Host an event', onPress: () => navigation.navigate('NewEvent') },
+  };
+  // The feed starts with an event whenever it has one.
+  const hasOnlyPosts = feed.data?.pages[0]?.items[0]?.kind === 'post';
 
   const header = (
     <ScreenHeader
@@ -38,7 +51,7 @@ export function FeedScreen(): ReactElement {
       actions={
         <>
           <NotificationBell />
-          <IconButton icon={Plus} label="Create event" variant="filled" onPress={openEditor} />
+          <CreateButton />
         </>
       }
     >
@@ -53,11 +66,14 @@ export function FeedScreen(): ReactElement {
       action={{ label: 'Clear filters', onPress: () => setChoices(NO_FILTERS) }}
     />
   ) : (
-    <EmptyState
-      icon={CalendarPlus}
-      message="No events nearby yet — host one"
-      action={{ label: 'Host an event', onPress: openEditor }}
-    />
+    <EmptyState {...noEventsNotice} />
+  );
+
+  const listHeader = (nextEvent ?? hasOnlyPosts) && (
+    <>
+      {nextEvent && <NextEventCard event={nextEvent} now={now} />}
+      {hasOnlyPosts && <Banner {...noEventsNotice} />}
+    </>
   );
 
   return (
@@ -68,7 +84,8 @@ export function FeedScreen(): ReactElement {
         query={feed}
         getKey={getItemKey}
         renderItem={renderItem}
-        header={nextEvent && <NextEventCard event={nextEvent} now={now} />}
+        transformItems={hasFilters(choices) ? undefined : applyPendingPosts}
+        header={listHeader}
         skeleton={<CardsSkeleton />}
         empty={emptyState}
       />
@@ -82,9 +99,9 @@ function useCenterName(): string | null | undefined {
 }
 
 function getItemKey(item: FeedItem): string {
-  return item.event.id;
+  return item.kind === 'event' ? `event:${item.event.id}` : `post:${item.post.id}`;
 }
 
 function renderItem(item: FeedItem): ReactElement {
-  return <EventCard event={item.event} />;
+  return item.kind === 'event' ? <EventCard event={item.event} /> : <PostCard post={item.post} />;
 }

@@ -9,6 +9,13 @@ const eventPinSchema = coordinatesSchema.extend({
   activity: activitySchema,
 });
 
+const communityPinSchema = coordinatesSchema.extend({
+  kind: z.literal('community'),
+  id: z.string(),
+  name: z.string(),
+  activity: activitySchema,
+});
+
 const clusterSchema = coordinatesSchema.extend({
   kind: z.literal('cluster'),
   count: z.int(),
@@ -17,5 +24,9 @@ const clusterSchema = coordinatesSchema.extend({
 });
 export type Cluster = z.infer<typeof clusterSchema>;
 
-export const pinSchema = z.discriminatedUnion('kind', [eventPinSchema, clusterSchema]);
+export const pinSchema = z.discriminatedUnion('kind', [
+  eventPinSchema,
+  communityPinSchema,
+  clusterSchema,
+]);
 export type Pin = z.infer<typeof pinSchema>;

@@ -6,7 +6,8 @@ export const feedEndpoints = {
   listFeed: {
     method: 'GET',
     path: '/feed',
-    summary: 'List upcoming events, best match first',
+    summary:
+      'List upcoming events, best match first, with a post after every third unless a filter is given',
     query: pageQuerySchema.extend(feedFiltersSchema.shape),
     response: feedPageSchema,
   },

@@ -3,6 +3,7 @@ import { createPageSchema } from '../api/page.ts';
 import { eventViewSchema } from '../events/event.ts';
 import { distanceKmSchema } from '../geo/distance-filter.ts';
 import { activitySchema } from '../interests/activity.ts';
+import { postViewSchema } from '../posts/post.ts';
 import { instantSchema } from '../time/instant.ts';
 
 export const DEFAULT_DISTANCE_KM = 25;
@@ -21,6 +22,7 @@ export type FeedFilters = z.infer<typeof feedFiltersSchema>;
 
 const feedItemSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('event'), event: eventViewSchema }),
+  z.object({ kind: z.literal('post'), post: postViewSchema }),
 ]);
 export type FeedItem = z.infer<typeof feedItemSchema>;
 

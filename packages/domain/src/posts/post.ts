@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { sharedActivitySchema } from '../activities/activity.ts';
 import { communitySummarySchema } from '../communities/community.ts';
 import { eventViewSchema } from '../events/event.ts';
+import { photoUrlSchema } from '../photos/photo.ts';
 import { userSummarySchema } from '../users/user.ts';
 import { idSchema } from '../validation/id.ts';
 import { createTextSchema } from '../validation/text.ts';
@@ -16,7 +17,7 @@ export type PostKind = z.infer<typeof postKindSchema>;
 export const postFieldsSchema = z
   .object({
     text: createTextSchema({ label: 'A post', maxLength: 2000 }).default(''),
-    photoUrl: z.string().max(200).nullish(),
+    photoUrl: photoUrlSchema.nullish(),
     audience: audienceSchema,
     kind: postKindSchema.default('moment'),
     communityId: idSchema.nullish(),

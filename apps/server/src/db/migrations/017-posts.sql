@@ -11,10 +11,9 @@ create table posts (
   kind post_kind not null default 'moment',
   audience post_audience not null,
   text text not null check (char_length(text) <= 2000),
-  photo_url text,
+  photo_url text references photos (url) on delete set null,
   -- A cursor holds milliseconds.
   created_at timestamptz(3) not null,
-  constraint posts_have_content check (text <> '' or photo_url is not null),
   constraint community_posts_have_a_community
     check (community_id is not null or (audience <> 'community' and kind <> 'update'))
 );

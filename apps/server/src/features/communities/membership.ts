@@ -7,6 +7,7 @@ import type { WriteContext } from '../../core/context.ts';
 import { acquireAdvisoryLock } from '../../core/transaction.ts';
 import type { MembershipRole } from '../../db/tables.ts';
 import { signalThreadAccessChanged } from '../../realtime/signals.ts';
+import { awardAchievements } from '../achievements/award.ts';
 
 /** It bounds the feed's work, and lets one response hold all of a user's communities. */
 const MAX_MEMBERSHIP_COUNT = 200;
@@ -48,6 +49,7 @@ export async function addMembership(
     .executeTakeFirstOrThrow();
   if (numInsertedOrUpdatedRows === 0n) return;
   await assertWithinMembershipLimit(ctx);
+  await awardAchievements(ctx, ctx.userId);
   signalThreadAccessChanged(ctx, community.threadId, [ctx.userId]);
 }
 

@@ -1,9 +1,12 @@
+import { getMainActivity } from '@turnout/domain/communities/community.ts';
 import type { Cluster, Pin } from '@turnout/domain/explore/pin.ts';
 import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
 import { sql } from 'kysely';
+import { selectVisibleCommunities } from '../../access/communities.ts';
 import { selectVisibleEvents } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { isAnyOf } from '../../db/expressions.ts';
+import { isRowInBounds } from '../places/geometry.ts';
 import { getCellSize, mergeOverlappingGroups, type PointGroup } from './clustering.ts';
 import { selectEventsInBounds } from './events-in-bounds.ts';
 
@@ -16,12 +19,21 @@ export async function listPins(ctx: ReadContext, bounds: BoundingBox): Promise<P
   const groups = mergeOverlappingGroups(await loadGridCells(ctx, bounds), bounds);
   const singleIds = groups.filter(({ count }) => count === 1).map(({ memberId }) => memberId);
   const clusters = groups.filter(({ count }) => count > 1).map(toCluster);
-  return [...clusters, ...(await loadEventPins(ctx, singleIds))];
+  const singlePins = await Promise.all([
+    loadEventPins(ctx, singleIds),
+    loadCommunityPins(ctx, singleIds),
+  ]);
+  return [...clusters, ...singlePins.flat()];
 }
 
 function loadGridCells(ctx: ReadContext, bounds: BoundingBox): Promise<GridCell[]> {
   const { width, height } = getCellSize(bounds);
-  const points = selectEventsInBounds(ctx, bounds).select(['id', 'lat', 'lon']);
+  const communityPoints = selectVisibleCommunities(ctx)
+    .where(isRowInBounds(bounds))
+    .select(['id', 'lat', 'lon']);
+  const points = selectEventsInBounds(ctx, bounds)
+    .select(['id', 'lat', 'lon'])
+    .unionAll(communityPoints);
   return ctx.db
     .selectFrom(points.as('points'))
     .select(({ fn }) => [
@@ -45,6 +57,18 @@ async function loadEventPins(ctx: ReadContext, eventIds: string[]): Promise<Pin[
     .orderBy('startAt')
     .execute();
   return events.map((event) => ({ kind: 'event', ...event }));
+}
+
+async function loadCommunityPins(ctx: ReadContext, communityIds: string[]): Promise<Pin[]> {
+  const communities = await selectVisibleCommunities(ctx)
+    .select(['id', 'name', 'activities', 'lat', 'lon'])
+    .where(isAnyOf('id', communityIds))
+    .execute();
+  return communities.map((community) => ({
+    ...community,
+    kind: 'community',
+    activity: getMainActivity(community),
+  }));
 }
 
 function toCluster({ lat, lon, count, west, south, east, north }: PointGroup): Cluster {

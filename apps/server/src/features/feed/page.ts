@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
-import type { FeedFilters, FeedPage } from '@turnout/domain/feed/feed.ts';
+import type { FeedFilters, FeedItem, FeedPage } from '@turnout/domain/feed/feed.ts';
 import type { Interest } from '@turnout/domain/interests/interest.ts';
 import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
 import { instantSchema } from '@turnout/domain/time/instant.ts';
@@ -8,34 +8,86 @@ import { idSchema } from '@turnout/domain/validation/id.ts';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import type { ReadContext } from '../../core/context.ts';
-import { decodeCursor, toPage } from '../../core/paging.ts';
+import { decodeCursor, encodeCursor, timeAndIdCursorSchema } from '../../core/paging.ts';
 import { loadEventViews } from '../events/view.ts';
 import { getGazetteer } from '../places/gazetteer/load.ts';
 import { findNearestArea } from '../places/gazetteer/spatial.ts';
-import { rankEvents } from './ranking.ts';
+import { toPostPosition, type PostKey } from '../posts/lists.ts';
+import { loadPostViews } from '../posts/view.ts';
+import { findFeedPosts } from './posts.ts';
+import { rankEvents, type EventRank } from './ranking.ts';
 
-const cursorSchema = z.object({
+/** `PAGE_SIZE` is a multiple of this plus one, so the pattern continues across pages. */
+const EVENTS_PER_POST = 3;
+
+const rankSchema = z.object({
   score: z.int32().nonnegative(),
   startAt: instantSchema.transform((instant) => new Date(instant)),
   id: idSchema,
 });
+
+/** The last event and the last post of the pages so far. */
+const cursorSchema = z.object({
+  event: rankSchema.nullable(),
+  post: timeAndIdCursorSchema.nullable(),
+});
+type FeedPosition = z.infer<typeof cursorSchema>;
+
+type FeedKey = { kind: 'event'; key: EventRank } | { kind: 'post'; key: PostKey };
 
 export async function loadFeedPage(
   ctx: ReadContext,
   filters: FeedFilters,
   cursor: string | undefined,
 ): Promise<FeedPage> {
-  const after = cursor ? decodeCursor(cursor, cursorSchema) : null;
+  const after = cursor ? decodeCursor(cursor, cursorSchema) : { event: null, post: null };
+  const limit = PAGE_SIZE + 1;
+  const isFiltered = Object.keys(filters).length > 0;
   const { interests, homeLabel } = await loadFeedProfile(ctx);
-  const ranks = await rankEvents(ctx, { interests, filters, after, limit: PAGE_SIZE + 1 });
-  const page = toPage(ranks, (rank) => rank);
-  const eventIds = page.items.map((rank) => rank.id);
-  const events = await loadEventViews(ctx, eventIds);
+  const [ranks, postKeys] = await Promise.all([
+    rankEvents(ctx, { interests, filters, after: after.event, limit }),
+    isFiltered ? [] : findFeedPosts(ctx, { after: after.post, limit }),
+  ]);
+
+  const keys = interleaveKeys(ranks, postKeys);
+  const pageKeys = keys.slice(0, PAGE_SIZE);
   return {
-    items: events.map((event) => ({ kind: 'event', event })),
-    nextCursor: page.nextCursor,
+    items: await loadFeedItems(ctx, pageKeys),
+    nextCursor:
+      keys.length > PAGE_SIZE ? encodeCursor(pageKeys.reduce(advancePosition, after)) : null,
     centerName: await findCenterName(ctx.origin, homeLabel),
   };
+}
+
+/** When either kind runs out, the other continues. */
+function interleaveKeys(ranks: EventRank[], postKeys: PostKey[]): FeedKey[] {
+  const events = ranks.map((key): FeedKey => ({ kind: 'event', key }));
+  const posts = postKeys.map((key): FeedKey => ({ kind: 'post', key }));
+  const keys: FeedKey[] = [];
+  while (events.length > 0 || posts.length > 0) {
+    keys.push(...events.splice(0, EVENTS_PER_POST), ...posts.splice(0, 1));
+  }
+  return keys;
+}
+
+function advancePosition(position: FeedPosition, { kind, key }: FeedKey): FeedPosition {
+  return kind === 'event'
+    ? { ...position, event: key }
+    : { ...position, post: toPostPosition(key) };
+}
+
+async function loadFeedItems(ctx: ReadContext, keys: FeedKey[]): Promise<FeedItem[]> {
+  const listIds = (kind: FeedKey['kind']): string[] =>
+    keys.filter((feedKey) => feedKey.kind === kind).map(({ key }) => key.id);
+  const [events, posts] = await Promise.all([
+    loadEventViews(ctx, listIds('event')),
+    loadPostViews(ctx, listIds('post')),
+  ]);
+  return keys.flatMap(({ kind, key }): FeedItem[] =>
+    kind === 'event'
+      ? events.filter(({ id }) => id === key.id).map((event) => ({ kind, event }))
+      : posts.filter(({ id }) => id === key.id).map((post) => ({ kind, post })),
+  );
 }
 
 function loadFeedProfile(

@@ -1,6 +1,7 @@
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import type { Place } from '@turnout/domain/places/place.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { selectVisibleCommunities } from '../../access/communities.ts';
 import { selectVisibleEvents } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { selectPlanarDistance } from './geometry.ts';
@@ -13,12 +14,13 @@ const UNFINISHED_WORD_PATTERN = /(?<=\S)[\s,.-]+[^\s,.-]{1,2}$/;
 
 /**
  * Returns the visible places that users named and that may match `query`. The text index finds
- * rare words anywhere. The nearest events cover the first letters, and words that are too common.
+ * rare words anywhere. The nearest places cover the first letters, and words that are too common.
  */
 export async function findVenueCandidates(ctx: ReadContext, query: string): Promise<Place[]> {
   const candidateLists = await Promise.all([
     ctx.origin ? findNearbyEventPlaces(ctx, ctx.origin) : [],
     findMatchingEventPlaces(ctx, query),
+    findCommunityAreas(ctx, query),
   ]);
   return candidateLists.flat();
 }
@@ -41,6 +43,21 @@ function findMatchingEventPlaces(ctx: ReadContext, query: string): Promise<Place
     .where('status', '=', sql.lit('published'))
     .unionAll(matches.where('status', '<>', sql.lit('published')))
     .limit(sql.lit(MATCHING_CANDIDATE_COUNT))
+    .execute();
+}
+
+function findCommunityAreas(ctx: ReadContext, query: string): Promise<Place[]> {
+  const areas = selectVisibleCommunities(ctx).select(['areaLabel as label', 'lat', 'lon']);
+  const matchingAreas = areas
+    .where(hasWordPrefixes('areaLabel', query))
+    .limit(sql.lit(MATCHING_CANDIDATE_COUNT));
+  if (!ctx.origin) return matchingAreas.execute();
+  const nearbyAreas = areas
+    .orderBy(selectPlanarDistance(ctx.origin))
+    .limit(sql.lit(NEARBY_CANDIDATE_COUNT));
+  return ctx.db
+    .selectFrom(sql<Place>`(${matchingAreas} union all ${nearbyAreas})`.as('areas'))
+    .selectAll()
     .execute();
 }
 

@@ -7,6 +7,7 @@ import { claimClientId } from '../../core/client-id.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';
 import { shareActivity } from '../activities/sharing.ts';
+import { assertOwnPhoto } from '../photos/attach.ts';
 
 const POST_LIMIT: RateLimit = {
   name: 'posts',
@@ -20,6 +21,7 @@ export async function createPost(ctx: WriteContext, id: string, fields: PostFiel
   await consumeRateLimit(ctx, POST_LIMIT, ctx.userId);
   await assertCanPostToCommunity(ctx, fields);
   if (fields.eventId) await assertEventVisible(ctx, fields.eventId);
+  await assertOwnPhoto(ctx, fields.photoUrl);
   if (fields.activityId) await shareActivity(ctx, fields.activityId, fields);
   await ctx.db
     .insertInto('posts')

@@ -5,6 +5,7 @@ import { canChangeRegistration } from '@turnout/domain/events/lifecycle.ts';
 import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
 import { LEVEL_LABELS } from '@turnout/domain/interests/skill.ts';
 import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
 import { useActivityStyle } from '../../ui/activity-style.ts';
@@ -36,6 +37,7 @@ export function EventCard({ event }: { event: EventView }): ReactElement {
         <Tag label={`${ACTIVITY_LABELS[event.activity]} · ${LEVEL_LABELS[event.level]}`} />
         {event.visibility === 'invite' && <Tag label={VISIBILITY_LABELS.invite} />}
         {statusTag && <Tag {...statusTag} />}
+        {event.communityName !== null && <Tag icon={UsersRound} label={event.communityName} />}
       </Row>
     </Card>
   );

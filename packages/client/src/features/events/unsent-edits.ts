@@ -35,7 +35,7 @@ export function applyUnsentEdits(
 }
 
 /** The first refused entry, and the later ones that it holds up. */
-export function listBlockedEdits(entries: OutboxEntry[]): OutboxEntry[] {
+export function listBlockedEdits<Entry extends OutboxEntry>(entries: Entry[]): Entry[] {
   return dropWhile(entries, (entry) => entry.refusal === null);
 }
 

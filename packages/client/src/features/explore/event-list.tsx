@@ -6,6 +6,7 @@ import { useApiList } from '../../core/query/hooks.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
 import { CardsSkeleton } from '../../ui/skeleton.tsx';
+import { CommunitiesInBounds } from '../communities/communities-in-bounds.tsx';
 import { EventCard } from '../events/event-card.tsx';
 import { useNoEventsNotice } from './no-events-notice.ts';
 
@@ -14,7 +15,7 @@ interface EventListProps {
   header?: ReactNode;
 }
 
-/** The upcoming events in `bounds`, soonest first. */
+/** The upcoming events in `bounds`, soonest first, below the communities there. */
 export function EventList({ bounds, header }: EventListProps): ReactElement {
   const noEventsNotice = useNoEventsNotice();
   const query = useApiList(
@@ -27,7 +28,12 @@ export function EventList({ bounds, header }: EventListProps): ReactElement {
       query={query}
       getKey={(event: EventView) => event.id}
       renderItem={(event) => <EventCard event={event} />}
-      header={header}
+      header={
+        <>
+          {header}
+          <CommunitiesInBounds bounds={bounds} />
+        </>
+      }
       skeleton={<CardsSkeleton />}
       empty={<EmptyState {...noEventsNotice} />}
     />

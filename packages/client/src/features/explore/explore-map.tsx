@@ -23,7 +23,7 @@ import { EventList } from './event-list.tsx';
 import { useNoEventsNotice } from './no-events-notice.ts';
 import type { Viewport } from './viewport.ts';
 
-/** Zooming in cannot separate the pins of a smaller cluster, so its events are listed instead. */
+/** Zooming in cannot separate the pins of a smaller cluster, so its members are listed instead. */
 const MIN_ZOOMABLE_CLUSTER_RADIUS_M = 75;
 const CLUSTER_ZOOM_PADDING_FACTOR = 1.5;
 
@@ -62,7 +62,8 @@ export function ExploreMap({ viewport, onUnavailable }: ExploreMapProps): ReactE
 
   function openPin(pin: Pin): void {
     if (pin.kind === 'cluster') openCluster(pin);
-    else navigation.navigate('EventDetail', { eventId: pin.id });
+    else if (pin.kind === 'event') navigation.navigate('EventDetail', { eventId: pin.id });
+    else navigation.navigate('CommunityDetail', { communityId: pin.id });
   }
 
   const markers = pins.map((pin) => ({ ...toPinMarker(pin), onPress: () => openPin(pin) }));
@@ -89,7 +90,7 @@ export function ExploreMap({ viewport, onUnavailable }: ExploreMapProps): ReactE
         </View>
       )}
       <Sheet
-        title="Events at this place"
+        title="At this place"
         layout="fixed"
         // A sheet covers every screen, so it hides while one of its events is open.
         isOpen={listedBounds !== null && isFocused}
@@ -109,7 +110,7 @@ function toPinMarker(pin: Pin): MapMarker {
         key: `${lat},${lon}:${pin.count}`,
         lat,
         lon,
-        label: `${pin.count} events`,
+        label: `Group of ${pin.count} pins`,
         content: <ClusterPin count={pin.count} />,
       };
     case 'event':
@@ -119,6 +120,14 @@ function toPinMarker(pin: Pin): MapMarker {
         lon,
         label: pin.title,
         content: <ActivityPin activity={pin.activity} />,
+      };
+    case 'community':
+      return {
+        key: `${pin.id}:${pin.activity}`,
+        lat,
+        lon,
+        label: `${pin.name}, community`,
+        content: <ActivityPin activity={pin.activity} shape="square" />,
       };
   }
 }

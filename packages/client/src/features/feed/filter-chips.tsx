@@ -1,3 +1,4 @@
+import type { Activity } from '@turnout/domain/interests/activity.ts';
 import { formatDistance } from '@turnout/domain/units/distance.ts';
 import type { Units } from '@turnout/domain/users/user.ts';
 import type { ReactElement } from 'react';
@@ -30,17 +31,9 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ choices, onChange }: FilterChipsProps): ReactElement {
-  const { units } = useMe();
-  const distanceOptions = DISTANCES_KM[units].map((distanceKm) => ({
-    value: distanceKm,
-    label: formatDistance(distanceKm * 1000, units),
-  }));
-
   return (
     <ChipRow label="Filters" layout="scroll">
-      <FilterChip
-        label="Activity"
-        options={[{ value: null, label: 'Any activity' }, ...ACTIVITY_OPTIONS]}
+      <ActivityChip
         value={choices.activity}
         onChange={(activity) => onChange({ ...choices, activity })}
       />
@@ -50,12 +43,45 @@ export function FilterChips({ choices, onChange }: FilterChipsProps): ReactEleme
         value={choices.date}
         onChange={(date) => onChange({ ...choices, date })}
       />
-      <FilterChip
-        label="Distance"
-        options={[{ value: null, label: 'Nearby' }, ...distanceOptions]}
+      <DistanceChip
         value={choices.distanceKm}
         onChange={(distanceKm) => onChange({ ...choices, distanceKm })}
       />
     </ChipRow>
+  );
+}
+
+interface ChipProps<Value> {
+  /** Null means no filter. */
+  value: Value | null;
+  onChange: (value: Value | null) => void;
+}
+
+export function ActivityChip(props: ChipProps<Activity>): ReactElement {
+  return (
+    <FilterChip
+      {...props}
+      label="Activity"
+      options={[{ value: null, label: 'Any activity' }, ...ACTIVITY_OPTIONS]}
+    />
+  );
+}
+
+/** For a distance in kilometres, which it shows in the user's units. */
+export function DistanceChip({
+  defaultLabel = 'Nearby',
+  ...props
+}: ChipProps<number> & { defaultLabel?: string }): ReactElement {
+  const { units } = useMe();
+  const distanceOptions = DISTANCES_KM[units].map((distanceKm) => ({
+    value: distanceKm,
+    label: formatDistance(distanceKm * 1000, units),
+  }));
+  return (
+    <FilterChip
+      {...props}
+      label="Distance"
+      options={[{ value: null, label: defaultLabel }, ...distanceOptions]}
+    />
   );
 }

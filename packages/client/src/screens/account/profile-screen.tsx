@@ -4,8 +4,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings from 'lucide-react-native/icons/settings';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import UserSearch from 'lucide-react-native/icons/user-search';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
+import { PostsSection } from '../../features/posts/posts-section.tsx';
 import {
   GoalsSection,
   InterestsSection,
@@ -19,6 +21,7 @@ import { Screen } from '../../ui/screen.tsx';
 
 const MENU_ITEMS = [
   { screen: 'MyEvents', title: 'My events', icon: CalendarDays },
+  { screen: 'MyCommunities', title: 'My communities', icon: UsersRound },
   { screen: 'People', title: 'People', icon: UserSearch },
   { screen: 'Notifications', title: 'Notifications', icon: Bell },
   { screen: 'EditProfile', title: 'Edit profile', icon: UserPen },
@@ -43,6 +46,7 @@ export function ProfileScreen(): ReactElement {
       </RowGroup>
       <InterestsSection interests={me.interests} />
       <GoalsSection goals={me.goals} />
+      <PostsSection filter={{ authorId: me.id }} canPost />
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ import { useEvent } from '../../features/events/use-event.ts';
 import { useRegistrationEntry } from '../../features/events/use-registration-entry.ts';
 import { HostActions } from '../../features/hosting/host-actions.tsx';
 import { MapPreview } from '../../features/places/map-preview.tsx';
+import { PostsSection } from '../../features/posts/posts-section.tsx';
 import { EntryStatus } from '../../features/sync/entry-status.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
@@ -80,6 +81,12 @@ function EventBody({ event }: { event: EventView }): ReactElement {
         <MapPreview place={getEventPlace(event)} />
       </Section>
       {event.seriesId !== null && <OtherDatesSection eventId={event.id} />}
+      {event.status !== 'draft' && (
+        <PostsSection
+          filter={{ eventId: event.id }}
+          canPost={event.isHost || event.registration.status === 'going'}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,6 @@
+import { getMainActivity } from '@turnout/domain/communities/community.ts';
 import { useState, type ReactElement } from 'react';
+import { useApiQuery } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { useSession } from '../../core/session/context.ts';
 import { useMe } from '../../core/session/me.ts';
@@ -7,14 +9,23 @@ import { createDefaultValues } from '../../features/events/editor/form-values.ts
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { useNow } from '../../ui/use-now.ts';
 
-export function NewEventScreen({ navigation }: ScreenProps<'NewEvent'>): ReactElement {
+export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): ReactElement {
   const [eventId] = useState(useSession().createId);
-  const initialValues = createDefaultValues(useMe(), useNow());
+  const communityId = route.params?.communityId ?? null;
+  // Read from the cache only: the form takes its values on mount.
+  const { data: community } = useApiQuery(
+    'getCommunity',
+    { params: { id: communityId ?? '' } },
+    { enabled: false },
+  );
+  const defaultValues = createDefaultValues(useMe(), useNow());
+  const activity = community ? getMainActivity(community) : defaultValues.activity;
+
   return (
     <EventEditor
       header={<ScreenHeader title="New event" />}
       eventId={eventId}
-      initialValues={initialValues}
+      initialValues={{ ...defaultValues, communityId, activity }}
       savedFields={null}
       isDraft
       onSaved={() => navigation.replace('EventDetail', { eventId })}

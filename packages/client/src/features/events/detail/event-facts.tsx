@@ -11,6 +11,7 @@ import type { UserSummary } from '@turnout/domain/users/user.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { IconButton } from '../../../ui/icon-button.tsx';
@@ -33,6 +34,9 @@ export function EventFacts({ event }: { event: EventView }): ReactElement {
       />
       <PlaceRow place={getEventPlace(event)} />
       {event.host && <HostRow host={event.host} />}
+      {event.communityId && event.communityName && (
+        <CommunityRow communityId={event.communityId} name={event.communityName} />
+      )}
     </RowGroup>
   );
 }
@@ -78,6 +82,18 @@ function HostRow({ host }: { host: UserSummary }): ReactElement {
       title={host.displayName}
       subtitle="Host"
       onPress={() => navigation.navigate('Person', { userId: host.id })}
+    />
+  );
+}
+
+function CommunityRow({ communityId, name }: { communityId: string; name: string }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<IconTile icon={UsersRound} />}
+      title={name}
+      subtitle="Community"
+      onPress={() => navigation.navigate('CommunityDetail', { communityId })}
     />
   );
 }

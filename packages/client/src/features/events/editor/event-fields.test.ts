@@ -1,6 +1,6 @@
 import type { EventFields } from '@turnout/domain/events/event-input.ts';
 import { expect, test } from 'vitest';
-import { getChangedFields } from './event-fields.ts';
+import { getChangedFields } from '../../../core/outbox/changed-fields.ts';
 import { eventFormSchema, toFormValues } from './form-values.ts';
 
 const SAVED_FIELDS: EventFields = {

@@ -7,6 +7,7 @@ import { Section } from '../../../ui/section.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { PlaceField } from '../../places/place-field.tsx';
 import { RECURRENCE_LABELS, VISIBILITY_LABELS } from '../labels.ts';
+import { CommunityField } from './community-field.tsx';
 import { eventFormOptions } from './form-options.ts';
 import { computeMovedEnd } from './form-values.ts';
 import { TimeZoneField } from './time-zone-field.tsx';
@@ -36,6 +37,7 @@ export const BasicsSection = withForm({
       <form.AppField name="activity">
         {(field) => <field.ChoiceField label="Activity" options={ACTIVITY_OPTIONS} />}
       </form.AppField>
+      <form.AppField name="communityId">{() => <CommunityField />}</form.AppField>
     </Stack>
   ),
 });

@@ -22,6 +22,7 @@ export interface EventFormValues extends Pick<
   /** Null selects the time zone of `place`. */
   timeZone: string | null;
   capacity: number | null;
+  communityId: string | null;
   /** `everyWeeks` is null for a single event, and `count` is then ignored. */
   recurrence: { everyWeeks: Recurrence['everyWeeks'] | null; count: number | null };
   scope: SeriesScope;
@@ -40,6 +41,7 @@ export const BLANK_VALUES: EventFormValues = {
   timeZone: null,
   capacity: 20,
   visibility: 'public',
+  communityId: null,
   recurrence: { everyWeeks: null, count: 8 },
   scope: 'this',
   inviteeIds: [],
@@ -86,6 +88,7 @@ export function toFormValues({ lat, lon, placeLabel, ...fields }: EventFields): 
     ...fields,
     place: { label: placeLabel, lat, lon },
     timeZone: fields.timeZone ?? null,
+    communityId: fields.communityId ?? null,
     recurrence: fields.recurrence ?? BLANK_VALUES.recurrence,
   };
 }

@@ -1,5 +1,6 @@
 import type { EventFields, SeriesScope } from '@turnout/domain/events/event-input.ts';
 import { useRef } from 'react';
+import { getChangedFields } from '../../../core/outbox/changed-fields.ts';
 import { useOutbox } from '../../../core/outbox/hooks.ts';
 import type { SubmitOutcome } from '../../../core/outbox/outcome-waiters.ts';
 import { useToast } from '../../../ui/overlay/toast.tsx';
@@ -10,7 +11,6 @@ import {
   updateEventCommand,
 } from '../commands.ts';
 import { discardEdits, listBlockedEdits, useUnsentEdits } from '../unsent-edits.ts';
-import { getChangedFields } from './event-fields.ts';
 
 type SaveEvent = (
   fields: EventFields,

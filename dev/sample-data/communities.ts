@@ -1,0 +1,44 @@
+import type { SampleUsers } from './accounts.ts';
+import { COMMUNITIES, type SampleCommunity } from './fixtures/communities.ts';
+import type { Username } from './fixtures/people.ts';
+import { createSampleId } from './sample-id.ts';
+
+export async function loadSampleCommunities(users: SampleUsers): Promise<void> {
+  await Promise.all(COMMUNITIES.map((sample) => loadCommunity(users, sample)));
+}
+
+/** The id of the sample community that `username` owns, or null. */
+export function findOwnedCommunityId(users: SampleUsers, username: Username): string | null {
+  const sample = COMMUNITIES.find(({ owner }) => owner === username);
+  return sample ? getCommunityId(users, sample) : null;
+}
+
+function getCommunityId(users: SampleUsers, { owner, name }: SampleCommunity): string {
+  return createSampleId(users[owner].id, `community ${name}`);
+}
+
+/** An existing community is left alone, so that a developer's changes to it are kept. */
+async function loadCommunity(users: SampleUsers, sample: SampleCommunity): Promise<void> {
+  const { owner, area, members, posts, ...fields } = sample;
+  const communityId = getCommunityId(users, sample);
+  const { items: ownCommunities } = await users[owner].api.listMyCommunities();
+  if (ownCommunities.some(({ id }) => id === communityId)) return;
+
+  const params = { id: communityId };
+  const body = { ...fields, areaLabel: area.label, lat: area.lat, lon: area.lon };
+  await users[owner].api.createCommunity({ params, body });
+  await Promise.all(members.map((username) => users[username].api.joinCommunity({ params })));
+
+  for (const [author, text] of posts) {
+    const isUpdate = author === owner;
+    await users[author].api.createPost({
+      params: { id: createSampleId(communityId, text) },
+      body: {
+        text,
+        communityId,
+        kind: isUpdate ? 'update' : 'moment',
+        audience: isUpdate ? 'public' : 'community',
+      },
+    });
+  }
+}

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  getMainActivity,
+  type CommunityFields,
+  type CommunityView,
+} from '@turnout/domain/communities/community.ts';
+import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
+import type { ReactElement, ReactNode } from 'react';
+import { useOutboxEntries } from '../../core/outbox/hooks.ts';
+import { ActivityIcon } from '../../ui/activity-icon.tsx';
+import { useActivityStyle } from '../../ui/activity-style.ts';
+import { Card } from '../../ui/card.tsx';
+import { Row, Stack } from '../../ui/stack.tsx';
+import { Tag } from '../../ui/tag.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useDistanceText } from '../events/use-distance-text.ts';
+import { EntryStatus } from '../sync/entry-status.tsx';
+import { UserAvatarStack } from '../users/user-avatar.tsx';
+import { createCommunityCommand } from './commands.ts';
+import { formatMemberCount, ROLE_LABELS } from './labels.ts';
+import { MembershipButton, MembershipStatus } from './membership-button.tsx';
+
+const AVATAR_COUNT = 3;
+
+export function CommunityCard({ community }: { community: CommunityView }): ReactElement {
+  const { id, members, memberCount, role } = community;
+  return (
+    <CommunityCardFrame communityId={id} fields={community}>
+      <Row>
+        <Row flex wrap>
+          <UserAvatarStack label="Members" users={members.slice(0, AVATAR_COUNT)} />
+          <Text variant="detail" color="muted">
+            {formatMemberCount(memberCount)}
+          </Text>
+        </Row>
+        {role ? (
+          <Tag label={ROLE_LABELS[role]} tone="accent" />
+        ) : (
+          <MembershipButton community={community} size="compact" />
+        )}
+      </Row>
+      <MembershipStatus communityId={id} />
+    </CommunityCardFrame>
+  );
+}
+
+/** The new communities that are still in the outbox, and so in no list from the server. */
+export function UnsentCommunityCards(): ReactElement[] {
+  return useOutboxEntries(createCommunityCommand).map((entry) => (
+    <CommunityCardFrame key={entry.id} {...entry.payload}>
+      <EntryStatus entry={entry} />
+    </CommunityCardFrame>
+  ));
+}
+
+interface CommunityCardFrameProps {
+  communityId: string;
+  fields: CommunityFields;
+  /** The footer. */
+  children: ReactNode;
+}
+
+function CommunityCardFrame({
+  communityId,
+  fields,
+  children,
+}: CommunityCardFrameProps): ReactElement {
+  const navigation = useNavigation();
+  const mainActivity = getMainActivity(fields);
+  const { solid } = useActivityStyle(mainActivity);
+  const distanceText = useDistanceText(fields);
+
+  return (
+    <Card onPress={() => navigation.navigate('CommunityDetail', { communityId })} footer={children}>
+      <Row gap="md" align="flex-start">
+        <ActivityIcon activity={mainActivity} isSolid />
+        <Stack flex>
+          <Text variant="detailStrong" numberOfLines={1} style={{ color: solid }}>
+            {fields.activities.map((activity) => ACTIVITY_LABELS[activity]).join(' · ')}
+          </Text>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {fields.name}
+          </Text>
+          <Text variant="detail" color="muted" numberOfLines={2}>
+            {[splitPlaceLabel(fields.areaLabel).name, distanceText].filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+      </Row>
+      {fields.description !== '' && (
+        <Text variant="detail" numberOfLines={2}>
+          {fields.description}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { getCommunityPlace, type CommunityView } from '@turnout/domain/communities/community.ts';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { RowGroup } from '../../ui/row-group.tsx';
+import { PlaceRow } from '../events/detail/event-facts.tsx';
+import { formatMemberCount } from './labels.ts';
+
+/** Where the community meets, and who is in it. */
+export function CommunityFacts({ community }: { community: CommunityView }): ReactElement {
+  const navigation = useNavigation();
+  const hostNames = community.members
+    .filter((member) => member.role === 'host')
+    .map((host) => host.displayName);
+
+  return (
+    <RowGroup>
+      <PlaceRow place={getCommunityPlace(community)} />
+      <ListRow
+        leading={<IconTile icon={Users} />}
+        title={formatMemberCount(community.memberCount)}
+        subtitle={hostNames.length > 0 ? `Hosted by ${hostNames.join(', ')}` : undefined}
+        onPress={() => navigation.navigate('CommunityMembers', { communityId: community.id })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,24 @@
+import { getMainActivity, type CommunityFields } from '@turnout/domain/communities/community.ts';
+import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
+import type { ReactElement } from 'react';
+import { ACTIVITY_STYLES } from '../../ui/activity-style.ts';
+import { Hero } from '../../ui/hero.tsx';
+import { Row } from '../../ui/stack.tsx';
+import { Tag } from '../../ui/tag.tsx';
+
+export function CommunityHero({ community }: { community: CommunityFields }): ReactElement {
+  return (
+    <Hero activity={getMainActivity(community)} title={community.name}>
+      <Row wrap>
+        {community.activities.map((activity) => (
+          <Tag
+            key={activity}
+            tone="surface"
+            icon={ACTIVITY_STYLES[activity].icon}
+            label={ACTIVITY_LABELS[activity]}
+          />
+        ))}
+      </Row>
+    </Hero>
+  );
+}

@@ -1,0 +1,65 @@
+import type { CommunityView } from '@turnout/domain/communities/community.ts';
+import type { ReactElement } from 'react';
+import { useOutbox } from '../../core/outbox/hooks.ts';
+import { useIsOnline } from '../../core/session/context.ts';
+import { useMe } from '../../core/session/me.ts';
+import { Button, type ButtonProps } from '../../ui/button.tsx';
+import { useConfirm } from '../../ui/overlay/confirm.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { EntryStatus } from '../sync/entry-status.tsx';
+import { setMembershipCommand } from './commands.ts';
+import { useCommunityEntries } from './queries.ts';
+
+interface MembershipButtonProps extends Pick<ButtonProps, 'size' | 'flex'> {
+  community: CommunityView;
+}
+
+/** Join or Leave. It draws nothing for the owner, who cannot leave. */
+export function MembershipButton({
+  community: { id, name, role, ownerId },
+  ...props
+}: MembershipButtonProps): ReactElement | null {
+  const me = useMe();
+  const outbox = useOutbox();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const waitingEntry = useCommunityEntries(setMembershipCommand, id).find(
+    (entry) => entry.refusal === null,
+  );
+  // Offline, the button reverses the waiting change.
+  const isJoined = waitingEntry && !isOnline ? waitingEntry.payload.isJoined : role !== null;
+
+  function confirmLeaving(): Promise<boolean> {
+    return confirm({
+      title: 'Leave this community?',
+      message: "You'll lose its chat and its members' posts. You can join again later.",
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+      isDestructive: true,
+    });
+  }
+
+  const { onPress } = useAction(async () => {
+    if (isJoined && !(await confirmLeaving())) return;
+    await outbox.enqueue(setMembershipCommand, { communityId: id, name, isJoined: !isJoined });
+  });
+
+  if (ownerId === me.id) return null;
+  const label = isJoined ? 'Leave' : 'Join';
+  return (
+    <Button
+      {...props}
+      label={label}
+      accessibleName={`${label} ${name}`}
+      variant={isJoined ? 'neutral' : 'filled'}
+      isBusy={waitingEntry !== undefined && isOnline}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The user's waiting or refused Join or Leave, if there is one. */
+export function MembershipStatus({ communityId }: { communityId: string }): ReactElement | null {
+  const entry = useCommunityEntries(setMembershipCommand, communityId).at(-1);
+  return entry ? <EntryStatus entry={entry} /> : null;
+}

@@ -1,0 +1,24 @@
+import { getMainActivity } from '@turnout/domain/communities/community.ts';
+import type { ReactElement } from 'react';
+import { ChoiceField } from '../../../ui/form/choice-fields.tsx';
+import { useMyCommunities } from '../../users/use-my-communities.ts';
+
+/** For a community's id, or null. It draws nothing for a user who hosts no community. */
+export function CommunityField(): ReactElement | null {
+  const options = useMyCommunities()
+    .filter((community) => community.role === 'host')
+    .map((community) => ({
+      value: community.id,
+      label: community.name,
+      activity: getMainActivity(community),
+    }));
+  if (options.length === 0) return null;
+
+  return (
+    <ChoiceField
+      label="Community"
+      options={[{ value: null, label: 'No community' }, ...options]}
+      hint="Its members see the event in their feeds."
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { useSelector } from '@tanstack/react-form';
+import { getMainActivity } from '@turnout/domain/communities/community.ts';
+import type { Audience } from '@turnout/domain/posts/post.ts';
+import { withForm } from '../../../ui/form/use-app-form.ts';
+import { Stack } from '../../../ui/stack.tsx';
+import { SwitchRow } from '../../../ui/switch-row.tsx';
+import { useMyCommunities } from '../../users/use-my-communities.ts';
+import { AUDIENCE_LABELS } from '../labels.ts';
+import { postFormOptions } from './form-options.ts';
+
+const AUDIENCE_OPTIONS = Object.entries(AUDIENCE_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
+const AUDIENCE_HINTS: Record<Audience, string> = {
+  community: 'Only members of the community. Anyone can join it.',
+  connections: "Only the people you're connected with.",
+  public: 'Anyone on Turnout.',
+};
+
+export const AudienceFields = withForm({
+  ...postFormOptions,
+  render: function Render({ form }) {
+    const communities = useMyCommunities();
+    const audience = useSelector(form.store, ({ values }) => values.audience);
+    const communityId = useSelector(form.store, ({ values }) => values.communityId);
+    const community = communities.find(({ id }) => id === communityId);
+    const hasCommunities = communities.length > 0;
+
+    const audienceOptions = AUDIENCE_OPTIONS.filter(
+      ({ value }) => value !== 'community' || hasCommunities || communityId !== null,
+    );
+    const communityOptions = communities.map((option) => ({
+      value: option.id,
+      label: option.name,
+      activity: getMainActivity(option),
+    }));
+
+    function handleAudienceChange({ value }: { value: Audience }): void {
+      if (value === 'connections') {
+        form.setFieldValue('communityId', null);
+        resetKind();
+      }
+      if (value === 'community' && communities.length === 1) {
+        form.setFieldValue('communityId', communities[0]?.id ?? null);
+      }
+    }
+
+    function resetKind(): void {
+      form.setFieldValue('kind', 'moment');
+    }
+
+    return (
+      <Stack gap="lg">
+        <form.AppField name="audience" listeners={{ onChange: handleAudienceChange }}>
+          {(field) => (
+            <field.ChoiceField
+              label="Who can see this"
+              variant="segmented"
+              options={audienceOptions}
+              hint={AUDIENCE_HINTS[audience]}
+            />
+          )}
+        </form.AppField>
+        {audience !== 'connections' && hasCommunities && (
+          <form.AppField name="communityId" listeners={{ onChange: resetKind }}>
+            {(field) => (
+              <field.ChoiceField
+                label="Share in"
+                options={
+                  audience === 'public'
+                    ? [{ value: null, label: 'No community' }, ...communityOptions]
+                    : communityOptions
+                }
+              />
+            )}
+          </form.AppField>
+        )}
+        {community?.role === 'host' && (
+          <form.AppField name="kind">
+            {(field) => (
+              <SwitchRow
+                label="Post as an update"
+                hint={`In the name of ${community.name}`}
+                value={field.state.value === 'update'}
+                onChange={(isUpdate) => field.handleChange(isUpdate ? 'update' : 'moment')}
+              />
+            )}
+          </form.AppField>
+        )}
+      </Stack>
+    );
+  },
+});

@@ -1,0 +1,26 @@
+import { appendTimeZone, formatShortStart } from '@turnout/domain/events/event-time.ts';
+import type { LinkedEvent } from '@turnout/domain/posts/post.ts';
+import type { ComponentProps, ReactElement } from 'react';
+import { ActivityIcon } from '../../ui/activity-icon.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { useNow } from '../../ui/use-now.ts';
+
+interface LinkedEventRowProps extends Pick<
+  ComponentProps<typeof ListRow>,
+  'onPress' | 'actions' | 'hasChevron'
+> {
+  event: LinkedEvent;
+}
+
+export function LinkedEventRow({ event, ...props }: LinkedEventRowProps): ReactElement {
+  const startText = appendTimeZone(formatShortStart(event, useNow()), event);
+  return (
+    <ListRow
+      {...props}
+      leading={<ActivityIcon activity={event.activity} size="small" />}
+      title={event.title}
+      subtitle={event.status === 'cancelled' ? `Cancelled · ${startText}` : startText}
+      numberOfLines={2}
+    />
+  );
+}

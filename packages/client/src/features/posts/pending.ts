@@ -1,0 +1,50 @@
+import type { FeedItem } from '@turnout/domain/feed/feed.ts';
+import { postFilterSchema, type PostFilter, type PostView } from '@turnout/domain/posts/post.ts';
+import { useMemo } from 'react';
+import { useOutboxEntries } from '../../core/outbox/hooks.ts';
+import { createPostCommand, deletePostCommand } from './commands.ts';
+
+const FILTER_FIELDS = postFilterSchema.keyof().options;
+
+interface PendingPosts {
+  /** Newest first. */
+  unsentPosts: PostView[];
+  /** The saved posts to omit: those being deleted, and those already among `unsentPosts`. */
+  hiddenIds: Set<string>;
+}
+
+/** The outbox's changes to the list of posts that `filter` selects. */
+export function usePendingPosts(filter: PostFilter = {}): PendingPosts {
+  const creations = useOutboxEntries(createPostCommand, ({ preview }) =>
+    FILTER_FIELDS.every((name) => filter[name] === undefined || filter[name] === preview[name]),
+  );
+  const deletions = useOutboxEntries(deletePostCommand);
+
+  return useMemo(() => {
+    const deletedIds = deletions
+      .filter((entry) => entry.refusal === null)
+      .map((entry) => entry.payload.id);
+    const previews = creations.map((entry) => entry.payload.preview).reverse();
+    return {
+      unsentPosts: previews.filter((post) => !deletedIds.includes(post.id)),
+      hiddenIds: new Set([...deletedIds, ...previews.map((post) => post.id)]),
+    };
+  }, [creations, deletions]);
+}
+
+export function applyToPosts(
+  { unsentPosts, hiddenIds }: PendingPosts,
+  posts: PostView[],
+): PostView[] {
+  return [...unsentPosts, ...posts.filter((post) => !hiddenIds.has(post.id))];
+}
+
+export function applyToFeed(
+  { unsentPosts, hiddenIds }: PendingPosts,
+  items: FeedItem[],
+): FeedItem[] {
+  return [
+    ...unsentPosts.map((post): FeedItem => ({ kind: 'post', post })),
+    ...items.filter((item) => item.kind === 'event' || !hiddenIds.has(item.post.id)),
+  ];
+}

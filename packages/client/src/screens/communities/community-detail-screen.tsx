@@ -1,0 +1,77 @@
+import { getMainActivity, type CommunityView } from '@turnout/domain/communities/community.ts';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../core/routes.ts';
+import {
+  createCommunityCommand,
+  updateCommunityCommand,
+} from '../../features/communities/commands.ts';
+import { CommunityFacts } from '../../features/communities/community-facts.tsx';
+import { CommunityFooter } from '../../features/communities/community-footer.tsx';
+import { CommunityHero } from '../../features/communities/community-hero.tsx';
+import { CommunityMenu } from '../../features/communities/community-menu.tsx';
+import { useCommunity, useCommunityEntries } from '../../features/communities/queries.ts';
+import { UpcomingEventsSection } from '../../features/communities/upcoming-events-section.tsx';
+import { AboutSection } from '../../features/events/detail/about-section.tsx';
+import { PostsSection } from '../../features/posts/posts-section.tsx';
+import { UnsentEntriesCard } from '../../features/sync/unsent-entries-card.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import { getVisibleData } from '../../ui/query/query-state.ts';
+import { QueryView } from '../../ui/query/query-view.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { DetailSkeleton } from '../../ui/skeleton.tsx';
+import { Stack } from '../../ui/stack.tsx';
+
+export function CommunityDetailScreen({ route }: ScreenProps<'CommunityDetail'>): ReactElement {
+  const { communityId } = route.params;
+  const query = useCommunity(communityId);
+  const community = getVisibleData(query);
+  const [creationEntry] = useCommunityEntries(createCommunityCommand, communityId);
+  const fields = community ?? creationEntry?.payload.fields;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Community"
+          activity={fields && getMainActivity(fields)}
+          actions={community && <CommunityMenu community={community} />}
+        />
+      }
+      hero={fields && <CommunityHero community={fields} />}
+      footer={community && <CommunityFooter community={community} />}
+    >
+      {creationEntry ? (
+        <Stack gap="md">
+          <Banner icon={Smartphone} message="Saved on this device. No one else can see it yet." />
+          <UnsentEntriesCard entries={[creationEntry]} />
+        </Stack>
+      ) : (
+        <QueryView query={query} skeleton={<DetailSkeleton />}>
+          {(loadedCommunity) => <CommunityBody community={loadedCommunity} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+function CommunityBody({ community }: { community: CommunityView }): ReactElement {
+  const { id: communityId, role } = community;
+  const editEntries = useCommunityEntries(updateCommunityCommand, communityId);
+  return (
+    <>
+      <Stack gap="md">
+        <UnsentEntriesCard entries={editEntries} />
+        <CommunityFacts community={community} />
+      </Stack>
+      <AboutSection description={community.description} />
+      <UpcomingEventsSection community={community} />
+      <PostsSection filter={{ communityId, kind: 'update' }} canPost={role === 'host'} />
+      <PostsSection filter={{ communityId, kind: 'moment' }} canPost={role !== null} />
+      {role === null && (
+        <Banner message="Join to get this community's events and updates in your feed, and to open its chat." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import Images from 'lucide-react-native/icons/images';
+import type { ReactElement } from 'react';
+import { useApiList } from '../../core/query/hooks.ts';
+import type { ScreenProps } from '../../core/routes.ts';
+import { POST_KIND_LABELS } from '../../features/posts/labels.ts';
+import { applyToPosts, usePendingPosts } from '../../features/posts/pending.ts';
+import { PostCard } from '../../features/posts/post-card.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { QueryList } from '../../ui/query/query-list.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { CardsSkeleton } from '../../ui/skeleton.tsx';
+
+/** Every post of an author, a community or an event. */
+export function PostsScreen({ route }: ScreenProps<'Posts'>): ReactElement {
+  const filter = route.params ?? {};
+  const query = useApiList('listPosts', { query: filter });
+  const pendingPosts = usePendingPosts(filter);
+  const labels = POST_KIND_LABELS[filter.kind === 'update' ? 'update' : 'moment'];
+
+  return (
+    <Screen layout="fixed" header={<ScreenHeader title={labels.listTitle} />}>
+      <QueryList
+        query={query}
+        getKey={(post) => post.id}
+        transformItems={(posts) => applyToPosts(pendingPosts, posts)}
+        renderItem={(post) => <PostCard post={post} showsEvent={!filter.eventId} />}
+        skeleton={<CardsSkeleton />}
+        empty={<EmptyState icon={Images} message={labels.emptyMessage} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { toPhotoId } from '@turnout/domain/photos/photo.ts';
+import { MARKERS } from './planted-content.ts';
+
+const LEEDS_BBOX = '-2,53.6,-1.1,54';
+
+/** The inputs with which the sweep calls each `GET` route: every planted id that it could accept. */
+export function createReadCases(content) {
+  const toIdInputs = (entities) => entities.map(({ id }) => ({ params: { id } }));
+  const toQueryInputs = (name, entities) => entities.map(({ id }) => ({ query: { [name]: id } }));
+
+  const noInput = [{}];
+  const inLeeds = [{ query: { bbox: LEEDS_BBOX } }];
+  const eachMarker = Object.values(MARKERS).map((q) => ({ query: { q } }));
+  const eachActivity = toIdInputs(content.activities);
+  const eachCommunity = toIdInputs(content.communities);
+  const eachEvent = toIdInputs(content.events);
+  const eachThread = toIdInputs(content.threads);
+  const eachUser = content.otherUsers.map(({ id }) => ({ params: { userId: id } }));
+
+  return {
+    getActivity: eachActivity,
+    getCommunity: eachCommunity,
+    getConfig: noInput,
+    getEvent: eachEvent,
+    getHealth: noInput,
+    getMe: noInput,
+    getMyStats: noInput,
+    getPerson: eachUser,
+    getPersonStats: eachUser,
+    getPhoto: content.photoUrls.map((photoUrl) => ({ params: { id: toPhotoId(photoUrl) } })),
+    getPost: toIdInputs(content.posts),
+    getRegistration: eachEvent,
+    getThread: eachThread,
+    listActivities: noInput,
+    listActivityTotals: noInput,
+    listAttendees: eachEvent,
+    listBlocks: noInput,
+    listCommunities: [...noInput, ...inLeeds, ...eachMarker],
+    listCommunityEvents: eachCommunity,
+    listCommunityMembers: eachCommunity,
+    listConnectionRequests: noInput,
+    listConnections: [...noInput, ...eachMarker],
+    listEventDates: eachEvent,
+    listEventsInBounds: inLeeds,
+    listFeed: [...noInput, { query: { distanceKm: 50 } }],
+    listHostedEvents: noInput,
+    listMapLabels: inLeeds,
+    listMapPins: inLeeds,
+    listMessageChanges: eachThread,
+    listMessages: eachThread,
+    listMilestones: noInput,
+    listMyCommunities: noInput,
+    listMyEvents: ['upcoming', 'going', 'past', 'drafts'].map((list) => ({ query: { list } })),
+    listNotifications: noInput,
+    listPeople: [...noInput, ...eachMarker],
+    listPersonEvents: eachUser,
+    listPosts: [
+      ...toQueryInputs('authorId', content.otherUsers),
+      ...toQueryInputs('communityId', content.communities),
+      ...toQueryInputs('eventId', content.events),
+    ],
+    listRegistrants: eachEvent,
+    listReminders: noInput,
+    listThreads: noInput,
+    listTimeZones: noInput,
+    listUnreadThreads: noInput,
+    listWeights: noInput,
+    previewSharedActivity: eachActivity,
+    searchPlaces: [{ query: { q: 'x' } }, ...eachMarker],
+  };
+}
