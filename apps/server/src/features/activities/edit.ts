@@ -8,6 +8,7 @@ import { addDays } from 'date-fns/addDays';
 import { isAfter } from 'date-fns/isAfter';
 import { claimClientId } from '../../core/client-id.ts';
 import type { WriteContext } from '../../core/context.ts';
+import { awardAchievements } from '../achievements/award.ts';
 import { insertRoute } from './stored-route.ts';
 
 export async function createActivity(
@@ -34,6 +35,7 @@ export async function createActivity(
     const points = input.route.toSorted((a, b) => a.t - b.t);
     await insertRoute(ctx, id, { points, filterType: input.type });
   }
+  await awardAchievements(ctx, ctx.userId);
 }
 
 export async function updateActivity(
@@ -50,6 +52,7 @@ export async function updateActivity(
     .where('id', '=', id)
     .where('userId', '=', ctx.userId)
     .execute();
+  await awardAchievements(ctx, ctx.userId);
 }
 
 export async function deleteActivity(ctx: WriteContext, id: string): Promise<void> {

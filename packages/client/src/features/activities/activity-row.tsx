@@ -12,13 +12,21 @@ import { listCompactFigures } from './figures.ts';
 import { formatStartTime, getActivityTitle, toInterestCategory } from './labels.ts';
 import { useActivityEntries } from './pending.ts';
 
-/** One of the user's own activities. Pressing it opens the activity. */
-export function ActivityRow({ activity }: { activity: ActivityView }): ReactElement {
+interface ActivityRowProps {
+  activity: ActivityView;
+  /** By default, pressing the row opens the activity. */
+  onPress?: () => void;
+}
+
+/** One of the user's own activities. */
+export function ActivityRow({ activity, onPress }: ActivityRowProps): ReactElement {
   const navigation = useNavigation();
   const { units } = useMe();
   const [entry] = useActivityEntries(activity.id);
   const category = toInterestCategory(activity.type);
   const figures = listCompactFigures(activity, units).map(({ value }) => value);
+  const openActivity = (): void =>
+    navigation.navigate('ActivityDetail', { activityId: activity.id });
 
   return (
     <Stack>
@@ -32,7 +40,7 @@ export function ActivityRow({ activity }: { activity: ActivityView }): ReactElem
             <ActivityIcon activity={category} />
           )
         }
-        onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id })}
+        onPress={onPress ?? openActivity}
       />
       {entry && (
         <Stack style={{ paddingLeft: sizes.control + space.md, paddingBottom: space.md }}>

@@ -2,6 +2,7 @@ import type { ActivityDetail } from '@turnout/domain/activities/activity.ts';
 import { formatDuration } from '@turnout/domain/activities/format.ts';
 import { toRouteLines } from '@turnout/domain/activities/route.ts';
 import Lock from 'lucide-react-native/icons/lock';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { useMemo, type ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
 import { ActivityFigures } from '../../features/activities/activity-figures.tsx';
@@ -16,6 +17,7 @@ import { RouteMapCard } from '../../features/activities/route-map.tsx';
 import { SplitsSection } from '../../features/activities/splits-section.tsx';
 import { useActivity } from '../../features/activities/use-activity.ts';
 import { EntryStatus } from '../../features/sync/entry-status.tsx';
+import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { IconText } from '../../ui/icon-text.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
@@ -30,12 +32,24 @@ import { Text } from '../../ui/text.tsx';
 
 const MAP_POINT_COUNT = 4000;
 
-export function ActivityDetailScreen({ route }: ScreenProps<'ActivityDetail'>): ReactElement {
+export function ActivityDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ActivityDetail'>): ReactElement {
   const query = useActivity(route.params.activityId);
   const activity = getVisibleData(query);
   return (
     <Screen
       header={activity ? <ActivityHeader activity={activity} /> : <ScreenHeader title="Activity" />}
+      footer={
+        activity && (
+          <Button
+            label="Share as a moment"
+            icon={Share2}
+            onPress={() => navigation.navigate('PostComposer', { activityId: activity.id })}
+          />
+        )
+      }
     >
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(loadedActivity) => <ActivityBody activity={loadedActivity} />}

@@ -1,5 +1,6 @@
 import { activityFieldsSchema } from '@turnout/domain/activities/activity.ts';
 import type { Recording } from '@turnout/domain/activities/recording.ts';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, type ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
@@ -9,11 +10,11 @@ import { enqueueRecording } from '../../features/tracking/enqueue-recording.ts';
 import { RecordingPanel } from '../../features/tracking/recording-panel.tsx';
 import { useDiscardRecording } from '../../features/tracking/use-discard-recording.ts';
 import { useRecorder, useRecorderState } from '../../features/tracking/use-recorder.ts';
-import { Button } from '../../ui/button.tsx';
 import { FieldFrame } from '../../ui/field-frame.tsx';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
 import { useUnsavedChangesGuard } from '../../ui/form/use-unsaved-changes-guard.ts';
 import { validateWith } from '../../ui/form/validation.ts';
+import { IconButton } from '../../ui/icon-button.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
@@ -56,9 +57,11 @@ function SummaryForm({
   const form = useAppForm({
     defaultValues: { notes: '' },
     ...validateWith(activityFieldsSchema.pick({ notes: true })),
-    onSubmit: async ({ value }) => {
+    onSubmitMeta: { shouldShare: false },
+    onSubmit: async ({ value, meta }) => {
       await enqueueRecording(outbox, recorder, recording, value.notes.trim());
       navigation.replace('ActivityDetail', { activityId: recording.id });
+      if (meta.shouldShare) navigation.navigate('PostComposer', { activityId: recording.id });
       await recorder.discard();
     },
   });
@@ -67,12 +70,22 @@ function SummaryForm({
   return (
     <form.AppForm>
       <Screen
-        header={<ScreenHeader title="Summary" />}
+        header={
+          <ScreenHeader
+            title="Summary"
+            actions={<IconButton icon={Trash2} label="Discard" onPress={discardAction.onPress} />}
+          />
+        }
         footer={
           <>
             <form.FormError />
             <Row>
-              <Button {...discardAction} label="Discard" variant="neutral" flex />
+              <form.SubmitButton
+                label="Save and share"
+                variant="tinted"
+                meta={{ shouldShare: true }}
+                flex
+              />
               <form.SubmitButton label="Save" flex />
             </Row>
           </>
