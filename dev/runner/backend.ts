@@ -3,6 +3,7 @@ import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { Message } from '../app/src/control-contract.ts';
 import { SAMPLE_ACCOUNTS } from '../sample-data/accounts.ts';
 import { loadSampleData } from '../sample-data/load.ts';
+import { loadSampleOffers } from '../sample-data/offers.ts';
 import { createLocalEnvironment } from '../support/local-environment.ts';
 import { startMailbox } from '../support/mailbox.ts';
 import type { Controls } from './control-api.ts';
@@ -47,7 +48,9 @@ export async function startBackend(
   async function refreshSampleData(): Promise<void> {
     const serverUrl = await server.getUrl();
     const now = new Date(Date.now() + database.getClockOffsetMs());
-    if (!isEmpty) await loadSampleData({ serverUrl, mailbox, now }).catch(warnIfRefused);
+    if (isEmpty) return;
+    await loadSampleOffers(database.url, now);
+    await loadSampleData({ serverUrl, mailbox, now }).catch(warnIfRefused);
   }
   await refreshSampleData();
   isRecordingMessages = true;

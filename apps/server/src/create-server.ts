@@ -3,6 +3,7 @@ import type { Dependencies, Services } from './core/services.ts';
 import { importTokenKey } from './core/sessions.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { runDueWork } from './due-work.ts';
+import { registerStaffPages } from './features/card/staff-routes.ts';
 import { startEmailSender, type EmailSender } from './features/notifications/email-sender.ts';
 import { registerUnsubscribePage } from './features/notifications/unsubscribe.ts';
 import { registerMarkdownPages } from './features/pages/markdown-pages.ts';
@@ -41,6 +42,7 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
   const app = await createApp(services, createRoutes(services));
   await registerMarkdownPages(app);
   registerUnsubscribePage(app, services);
+  await registerStaffPages(app, services);
   await registerSockets(app, services, createSocketRoutes);
   await registerWebApp(app, webRoot);
 

@@ -2,6 +2,7 @@ import type { Services } from './core/services.ts';
 import { achievementRoutes } from './features/achievements/routes.ts';
 import { activityRoutes } from './features/activities/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
+import { cardRoutes } from './features/card/routes.ts';
 import { createChatRoutes } from './features/chat/routes.ts';
 import { communityRoutes } from './features/communities/routes.ts';
 import { createRegistrationRoutes } from './features/events/registration-routes.ts';
@@ -25,6 +26,7 @@ export function createRoutes(services: Services): Route[] {
     ...achievementRoutes,
     ...activityRoutes,
     ...authRoutes,
+    ...cardRoutes,
     ...createChatRoutes(services),
     ...communityRoutes,
     ...eventRoutes,

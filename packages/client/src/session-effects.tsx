@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { openUserSocket } from './core/realtime/user-socket.ts';
 import { useSession } from './core/session/context.ts';
+import { usePrefetchCard } from './features/card/queries.ts';
 import { useRefreshNotifiedEvents } from './features/events/use-refresh-notified-events.ts';
 import { NotificationPresenter } from './features/notifications/notification-presenter.tsx';
 import { useRestoreRecording } from './features/tracking/use-recorder.ts';
@@ -10,6 +11,7 @@ import { ENDPOINTS_BY_TOPIC } from './topics.ts';
 export function SessionEffects(): ReactElement {
   const session = useSession();
   useEffect(() => openUserSocket(session, ENDPOINTS_BY_TOPIC).close, [session]);
+  usePrefetchCard();
   useRestoreRecording();
   useRefreshNotifiedEvents();
   return <NotificationPresenter />;

@@ -4,6 +4,7 @@ import type { UserTopic } from '@turnout/domain/realtime/topics.ts';
 /** The endpoints that are fetched again when `/ws/me` reports a change to a topic. */
 export const ENDPOINTS_BY_TOPIC: Record<UserTopic, EndpointName[]> = {
   achievements: ['getMyStats', 'listMilestones'],
+  card: ['getMemberCard', 'listOffers'],
   hosting: ['listHostedEvents', 'listRegistrants', 'getEvent'],
   notifications: ['listNotifications', 'listReminders'],
   people: ['getPerson', 'listPeople', 'listConnections', 'listConnectionRequests', 'listBlocks'],

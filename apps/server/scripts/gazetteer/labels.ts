@@ -1,15 +1,14 @@
-import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
+import {
+  findDominantCity,
+  getCountryName,
+  isCity,
+  joinLabelParts,
+} from '../../src/features/places/label-parts.ts';
 import type { SourcePlace } from './sources.ts';
-
-const MIN_CITY_POPULATION = 20_000;
-const MAX_CITY_DISTANCE_KM = 25;
 
 /** Countries whose addresses always name the state. */
 const STATE_COUNTRY_CODES = new Set(['US', 'CA', 'AU']);
-const SHORT_COUNTRY_NAMES: Record<string, string> = { HK: 'Hong Kong', MO: 'Macao' };
 const COUNTRY_ALIASES: Record<string, string> = { GB: 'UK', US: 'USA', AE: 'UAE' };
-
-const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
 export interface LabelledPlace extends SourcePlace {
   label: string;
@@ -19,10 +18,7 @@ export interface LabelledPlace extends SourcePlace {
 
 /** `places` must be sorted by prominence: of two namesakes, the first gets the shorter label. */
 export function labelPlaces(places: SourcePlace[]): LabelledPlace[] {
-  const citiesByCountry = Map.groupBy(
-    places.filter(({ kind, population }) => kind === 'town' && population >= MIN_CITY_POPULATION),
-    ({ countryCode }) => countryCode,
-  );
+  const citiesByCountry = Map.groupBy(places.filter(isCity), ({ countryCode }) => countryCode);
   const usedLabels = new Set<string>();
 
   return places.map((place) => {
@@ -31,41 +27,21 @@ export function labelPlaces(places: SourcePlace[]): LabelledPlace[] {
     const city = place.city ?? dominantCity?.name;
     const state = place.state ?? dominantCity?.state;
     const stateCode = place.stateCode ?? dominantCity?.stateCode;
-    const country = SHORT_COUNTRY_NAMES[countryCode] ?? countryNames.of(countryCode);
+    const country = getCountryName(countryCode);
 
     const labelCity = place.kind === 'town' ? undefined : city;
     const labelState = STATE_COUNTRY_CODES.has(countryCode) ? state : undefined;
     const shortLabels = [
-      joinParts([name, labelCity ?? labelState, country]),
-      joinParts([name, labelCity, state, country]),
+      joinLabelParts([name, labelCity ?? labelState, country]),
+      joinLabelParts([name, labelCity, state, country]),
     ];
     const label =
       shortLabels.find((shortLabel) => !usedLabels.has(shortLabel)) ??
-      joinParts([name, labelCity ?? county, state, country]);
+      joinLabelParts([name, labelCity ?? county, state, country]);
     shortLabels.forEach((shortLabel) => usedLabels.add(shortLabel));
 
     const countryAlias = COUNTRY_ALIASES[countryCode];
-    const regionText = joinParts([city, county, state, stateCode, country, countryAlias]);
+    const regionText = joinLabelParts([city, county, state, stateCode, country, countryAlias]);
     return { ...place, label, regionText };
   });
-}
-
-/** The nearest town is usually a suburb, so distance is weighed against population. */
-function findDominantCity(place: SourcePlace, cities: SourcePlace[]): SourcePlace | undefined {
-  let dominantCity: SourcePlace | undefined;
-  let lowestCost = Infinity;
-  for (const city of cities) {
-    const distanceKm = computeDistanceM(place, city) / 1000;
-    const cost = (distanceKm + 2) / Math.sqrt(city.population);
-    const isCandidate = distanceKm <= MAX_CITY_DISTANCE_KM && city.population > place.population;
-    if (isCandidate && cost < lowestCost) {
-      dominantCity = city;
-      lowestCost = cost;
-    }
-  }
-  return dominantCity;
-}
-
-function joinParts(parts: (string | undefined)[]): string {
-  return [...new Set(parts)].filter(Boolean).join(', ');
 }

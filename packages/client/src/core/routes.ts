@@ -49,6 +49,7 @@ export type StackParamList = {
   ConnectionRequests: undefined;
   Report: { subjectKind: SubjectKind; subjectId: string };
   BlockedPeople: undefined;
+  Card: undefined;
   Notifications: undefined;
   UnsentChanges: undefined;
   EditProfile: undefined;

@@ -42,6 +42,7 @@ const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs'>, string> = {
   ConnectionRequests: 'people/requests',
   Report: 'report/:subjectKind(post|message|event|community|person)/:subjectId',
   BlockedPeople: 'settings/blocked',
+  Card: 'card',
   Notifications: 'notifications',
   UnsentChanges: 'unsent',
   EditProfile: 'profile/edit',

@@ -12,6 +12,7 @@ import { ActivityDetailScreen } from '../screens/activities/activity-detail-scre
 import { ActivitySummaryScreen } from '../screens/activities/activity-summary-screen.tsx';
 import { EditActivityScreen } from '../screens/activities/edit-activity-screen.tsx';
 import { ManualWorkoutScreen } from '../screens/activities/manual-workout-screen.tsx';
+import { CardScreen } from '../screens/card-screen.tsx';
 import { DirectChatScreen } from '../screens/chat/direct-chat-screen.tsx';
 import { ThreadScreen } from '../screens/chat/thread-screen.tsx';
 import { CommunitiesScreen } from '../screens/communities/communities-screen.tsx';
@@ -90,6 +91,7 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="ConnectionRequests" component={ConnectionRequestsScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+          <Stack.Screen name="Card" component={CardScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />

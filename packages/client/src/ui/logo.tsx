@@ -7,10 +7,10 @@ const LOGO_SIZE = 88;
 const MINT = '#9BF0CD';
 
 /** The app icon. It is decorative, and the same in both colour schemes. */
-export function Logo(): ReactElement {
+export function Logo({ size = LOGO_SIZE }: { size?: number }): ReactElement {
   return (
     <View aria-hidden>
-      <Svg width={LOGO_SIZE} height={LOGO_SIZE} viewBox="0 0 1024 1024">
+      <Svg width={size} height={size} viewBox="0 0 1024 1024">
         <Rect width={1024} height={1024} rx={256} fill={palettes.light.accent} />
         <G fill={palettes.light.onAccent}>
           <Path d="M262 440a46 46 0 0 1 92 0a158 158 0 0 0 316 0a46 46 0 0 1 92 0c0 148-122 282-222 384a40 40 0 0 1-56 0C384 722 262 588 262 440z" />

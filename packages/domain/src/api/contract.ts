@@ -1,6 +1,7 @@
 import { achievementEndpoints } from '../achievements/endpoints.ts';
 import { activityEndpoints } from '../activities/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
+import { cardEndpoints } from '../card/endpoints.ts';
 import { chatEndpoints } from '../chat/endpoints.ts';
 import { communityEndpoints } from '../communities/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
@@ -23,6 +24,7 @@ export const contract = {
   ...achievementEndpoints,
   ...activityEndpoints,
   ...authEndpoints,
+  ...cardEndpoints,
   ...chatEndpoints,
   ...communityEndpoints,
   ...eventEndpoints,

@@ -13,6 +13,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   'event-closed': 409,
   'capacity-below-sign-ups': 409,
   'onboarding-required': 409,
+  'already-redeemed': 409,
   'too-large': 413,
   'unsupported-media-type': 415,
   'rate-limited': 429,

@@ -9,11 +9,13 @@ const styleElement: Html = { markup: `<style>${stylesheet}</style>` };
 export interface Page {
   /** Both the document's title and its heading. */
   title: string;
+  /** Draws the heading as a coloured verdict. */
+  tone?: 'success' | 'danger';
   body: Html;
 }
 
 /** Sends `page` in the layout that all server-rendered pages share. */
-export function sendPage(reply: FastifyReply, { title, body }: Page): FastifyReply {
+export function sendPage(reply: FastifyReply, { title, tone, body }: Page): FastifyReply {
   const document = html`<!doctype html>
     <html lang="en">
       <head>
@@ -25,7 +27,7 @@ export function sendPage(reply: FastifyReply, { title, body }: Page): FastifyRep
       <body>
         <header><a href="/">Turnout</a></header>
         <main>
-          <h1>${title}</h1>
+          <h1 class="${tone ?? ''}">${title}</h1>
           ${body}
         </main>
       </body>

@@ -5,6 +5,8 @@
   --text: #14201b;
   --muted: #55635d;
   --accent: #0a7350;
+  --surface: #ffffff;
+  --danger: #b42318;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -14,6 +16,8 @@
     --text: #ecf2ef;
     --muted: #9faea7;
     --accent: #4cd3a0;
+    --surface: #18211d;
+    --danger: #ff9087;
   }
 }
 
@@ -86,4 +90,59 @@ button {
   font: inherit;
   font-weight: 600;
   cursor: pointer;
+}
+
+h1.success,
+h1.danger {
+  margin-top: 1rem;
+  padding: 2rem 1rem;
+  border-radius: 1rem;
+  background: var(--accent);
+  color: var(--background);
+  font-size: 2rem;
+  text-align: center;
+}
+
+h1.danger {
+  background: var(--danger);
+}
+
+.card {
+  margin-top: 1rem;
+  padding: 0.5rem 1rem 0;
+  border: 1px solid var(--border);
+  border-radius: 1rem;
+  background: var(--surface);
+}
+
+.card h2 {
+  margin: 0;
+}
+
+.card + form button {
+  width: 100%;
+}
+
+.muted,
+dt {
+  color: var(--muted);
+}
+
+.multiline {
+  white-space: pre-line;
+}
+
+dl {
+  display: grid;
+  grid-template-columns: auto 1fr;
+  gap: 0.5rem 1rem;
+  padding-top: 1rem;
+  border-top: 1px solid var(--border);
+}
+
+dd {
+  margin: 0;
+  font-weight: 600;
+  text-align: right;
+  overflow-wrap: anywhere;
 }

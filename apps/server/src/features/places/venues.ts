@@ -1,16 +1,14 @@
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import type { Place } from '@turnout/domain/places/place.ts';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { selectVisibleCommunities } from '../../access/communities.ts';
 import { selectVisibleEvents } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { selectPlanarDistance } from './geometry.ts';
+import { hasWordPrefixes } from './word-prefixes.ts';
 
 const NEARBY_CANDIDATE_COUNT = 100;
 const MATCHING_CANDIDATE_COUNT = 200;
-
-/** A last word of one or two letters is still being typed, and is shorter than any index key. */
-const UNFINISHED_WORD_PATTERN = /(?<=\S)[\s,.-]+[^\s,.-]{1,2}$/;
 
 /**
  * Returns the visible places that users named and that may match `query`. The text index finds
@@ -59,15 +57,4 @@ function findCommunityAreas(ctx: ReadContext, query: string): Promise<Place[]> {
     .selectFrom(sql<Place>`(${matchingAreas} union all ${nearbyAreas})`.as('areas'))
     .selectAll()
     .execute();
-}
-
-/** True when the label in `column` has every word of `query`, and its name has at least one. */
-function hasWordPrefixes(column: string, query: string): RawBuilder<SqlBool> {
-  const indexableQuery = query.replace(UNFINISHED_WORD_PATTERN, '');
-  // The longest prefix of a word implies the shorter ones.
-  const prefixes = sql`to_word_prefixes(${indexableQuery}, min_length => 5)`;
-  return sql`(
-    to_word_prefixes(${sql.ref(column)}) @> ${prefixes}
-    and to_word_prefixes(split_part(${sql.ref(column)}, ',', 1)) && ${prefixes}
-  )`;
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Settings from 'lucide-react-native/icons/settings';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -20,6 +21,7 @@ import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 
 const MENU_ITEMS = [
+  { screen: 'Card', title: 'Card and offers', icon: QrCode },
   { screen: 'MyEvents', title: 'My events', icon: CalendarDays },
   { screen: 'MyCommunities', title: 'My communities', icon: UsersRound },
   { screen: 'People', title: 'People', icon: UserSearch },

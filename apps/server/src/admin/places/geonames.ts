@@ -1,0 +1,72 @@
+import { pipeline, type Readable } from 'node:stream';
+import { coordinatesSchema } from '@turnout/domain/geo/coordinates.ts';
+import type { PlaceKind } from '@turnout/domain/places/place.ts';
+import { parse } from 'csv-parse';
+import { noop } from 'es-toolkit/function';
+import { parsePopulation, type SourcePlace } from './source-place.ts';
+
+const COLUMN_COUNT = 19;
+const MAX_LINE_LENGTH = 100_000;
+
+const KINDS_BY_FEATURE_CODE = new Map<string, PlaceKind>([
+  ['PRK', 'park'],
+  ['CMN', 'park'],
+  ['GDN', 'park'],
+  ['RESN', 'park'],
+  ['ATHF', 'venue'],
+  ['STDM', 'venue'],
+  ['RECG', 'venue'],
+  ['RECR', 'venue'],
+  ['PPLX', 'neighbourhood'],
+  ['PPLL', 'neighbourhood'],
+]);
+/** GeoNames codes many suburbs as populated places in their own right. */
+const TOWN_FEATURE_CODE = /^PPL(A\d?|C|S)?$/;
+
+/** Reads the tab-separated `geoname` table, which has no header and never quotes a cell. */
+export async function* readGeoNames(text: Readable): AsyncGenerator<SourcePlace | null> {
+  const parser = parse({
+    delimiter: '\t',
+    recordDelimiter: ['\r\n', '\n', '\r'],
+    quote: false,
+    relaxColumnCount: true,
+    maxRecordSize: MAX_LINE_LENGTH,
+  });
+  // A failure of either stream destroys the parser, so the loop throws it.
+  const records: AsyncIterable<string[]> = pipeline(text, parser, noop);
+  let lineNumber = 0;
+  for await (const record of records) {
+    lineNumber += 1;
+    const cells = record.map((cell) => cell.trim());
+    const isHeader = cells[0]?.toLowerCase() === 'geonameid';
+    if (cells.some(Boolean) && !isHeader) yield parseRecord(cells, lineNumber);
+  }
+}
+
+function parseRecord(cells: string[], lineNumber: number): SourcePlace | null {
+  if (cells.length < COLUMN_COUNT) {
+    throw new Error(
+      `Line ${lineNumber} has ${cells.length} of the ${COLUMN_COUNT} tab-separated columns of a ` +
+        'GeoNames dump. The name of a GeoJSON file must end in .geojson or .json',
+    );
+  }
+  const [, name = '', , , lat, lon, , featureCode = '', countryCode = ''] = cells;
+  const { data: coordinates } = coordinatesSchema.safeParse({
+    lat: lat ? Number(lat) : undefined,
+    lon: lon ? Number(lon) : undefined,
+  });
+  if (!coordinates) {
+    throw new Error(`Line ${lineNumber}: "${lat}" and "${lon}" are not a latitude and a longitude`);
+  }
+  const kind = TOWN_FEATURE_CODE.test(featureCode)
+    ? 'town'
+    : KINDS_BY_FEATURE_CODE.get(featureCode);
+  if (!kind) return null;
+  return {
+    name,
+    kind,
+    ...coordinates,
+    population: parsePopulation(cells[14]),
+    countryCode: /^[A-Z]{2}$/.test(countryCode) ? countryCode : undefined,
+  };
+}

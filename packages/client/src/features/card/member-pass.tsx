@@ -1,0 +1,35 @@
+import { formatMemberSince } from '@turnout/domain/card/format.ts';
+import type { ReactElement } from 'react';
+import { useMe } from '../../core/session/me.ts';
+import { Pass } from '../../ui/pass.tsx';
+import { QrCode } from '../../ui/qr-code.tsx';
+import { QueryView } from '../../ui/query/query-view.tsx';
+import { Skeleton, SkeletonBlock } from '../../ui/skeleton.tsx';
+import { sizes } from '../../ui/tokens.ts';
+import { UserAvatar } from '../users/user-avatar.tsx';
+import { useMemberCard } from './queries.ts';
+
+export function MemberPass(): ReactElement {
+  const me = useMe();
+  return (
+    <QueryView
+      query={useMemberCard()}
+      skeleton={
+        <Skeleton>
+          <SkeletonBlock height={sizes.pass} />
+        </Skeleton>
+      }
+    >
+      {(card) => (
+        <Pass
+          kind="Member"
+          holderName={me.displayName}
+          detail={formatMemberSince(card.memberSince)}
+          avatar={<UserAvatar user={me} />}
+        >
+          <QrCode value={card.url} label="Your member QR code" />
+        </Pass>
+      )}
+    </QueryView>
+  );
+}

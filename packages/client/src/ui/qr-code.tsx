@@ -1,0 +1,63 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Text } from './text.tsx';
+import { palettes, radius, space } from './tokens.ts';
+
+const CODE_SIZE = 168;
+/** Scanners need a margin of four modules. */
+const QUIET_ZONE_SIZE = 20;
+/** Not every scanner reads an inverted code, so it is dark on white in both colour schemes. */
+const colors = palettes.light;
+
+/**
+ * Loads the library, which is a separate download in a browser. Unlike `React.lazy`, a query can be
+ * prefetched, and runs again after a failure.
+ */
+export const qrLibraryQuery = queryOptions({
+  queryKey: ['qr-library'],
+  queryFn: async () => ({ Code: (await import('react-native-qrcode-svg')).default }),
+  staleTime: Infinity,
+  meta: { isTransient: true },
+});
+
+interface QrCodeProps {
+  value: string;
+  /** The accessible name. */
+  label: string;
+}
+
+export function QrCode({ value, label }: QrCodeProps): ReactElement {
+  const { data: library, isError } = useQuery(qrLibraryQuery);
+  if (library) {
+    return (
+      <View accessible role="img" aria-label={label} style={styles.tile}>
+        <library.Code value={value} size={CODE_SIZE} color={colors.text} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.tile}>
+      {isError ? (
+        <Text variant="detail" align="center" style={styles.message}>
+          The QR code will appear when you’re back online
+        </Text>
+      ) : (
+        <ActivityIndicator aria-label="Loading" color={colors.accent} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: CODE_SIZE + 2 * QUIET_ZONE_SIZE,
+    minHeight: CODE_SIZE + 2 * QUIET_ZONE_SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  message: { padding: space.lg, color: colors.muted },
+});
