@@ -1,0 +1,114 @@
+import { expect, test } from '../support/browser.ts';
+import { answerDialog, fillRequiredEventFields, pressButton } from '../support/event-screens.ts';
+import {
+  createConnection,
+  createHostedEvent,
+  createNumberedNames,
+  seedRegistrants,
+} from '../support/hosting.ts';
+import { listNotificationsOfKind } from '../support/notifications.ts';
+import { getFigure } from '../support/recording.ts';
+import { createUser } from '../support/users.ts';
+
+async function countCheckedIn(host) {
+  return (await host.api.listHostedEvents()).items[0].checkedInCount;
+}
+
+test('check 10: a check-in raises "events attended" once the event completes', async ({ server, openApp }) => {
+  const { host, users } = await createHostedEvent(server, { userCount: 2 });
+  const hostPage = await openApp({ user: host, path: '/profile' });
+  await pressButton(hostPage, 'Host Dashboard');
+  await pressButton(hostPage, 'Attendance for Park run');
+
+  await hostPage.getByRole('checkbox', { name: 'User 1' }).click();
+  await expect.poll(() => countCheckedIn(host)).toBe(1);
+  const page = await openApp({ user: users[0], path: '/profile' });
+  await expect(getFigure(page, 'Events attended: 0')).toBeVisible();
+
+  await server.advanceClock({ days: 3 });
+  await pressButton(page, 'My events');
+  await pressButton(page, 'Back');
+  await expect(getFigure(page, 'Events attended: 1')).toBeVisible();
+});
+
+test("the dashboard's counts change without a refresh", async ({ server, openApp }) => {
+  const { host, params } = await createHostedEvent(server, { capacity: 1, userCount: 1 });
+  const page = await openApp({ user: host, path: '/hosting' });
+  await expect(getFigure(page, 'Waitlist: 0')).toBeVisible();
+
+  await (await createUser(server)).api.joinEvent({ params });
+
+  await expect(getFigure(page, 'Waitlist: 1')).toBeVisible();
+});
+
+test('a register of 500 works offline after a cold start', async ({ server, openApp }) => {
+  const startAt = new Date(Date.now() + 3_600_000).toISOString();
+  const { host, event } = await createHostedEvent(server, { capacity: 500, userCount: 0, startAt });
+  await seedRegistrants(server, event, [...createNumberedNames(499), 'Zoë O’Neill']);
+  const page = await openApp({ user: host, path: `/events/${event.id}/attendance` });
+  await expect(page.getByText('0 of 500 checked in')).toBeVisible();
+  // A phone has its code on the device, so only the API is cut off.
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+
+  await page.getByRole('searchbox').fill("o'neill zoe");
+  await page.getByRole('checkbox', { name: 'Zoë' }).click();
+  await expect(page.getByText('1 of 500 checked in')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('1 of 500 checked in')).toBeVisible();
+  expect(await countCheckedIn(host)).toBe(0);
+
+  await page.unroute('**/api/**');
+  await expect.poll(() => countCheckedIn(host)).toBe(1);
+});
+
+test('the host removes an attendee and readmits them', async ({ server, openApp }) => {
+  const { host, event } = await createHostedEvent(server, { capacity: 1, userCount: 2 });
+  const page = await openApp({ user: host, path: `/events/${event.id}` });
+  await pressButton(page, 'Manage');
+
+  await pressButton(page, 'Options for User 1');
+  await pressButton(page, 'Remove from event');
+  await answerDialog(page, 'Remove User 1?', 'Remove');
+  await expect(page.getByRole('checkbox')).toHaveText([/User 2/]);
+
+  await page.getByRole('searchbox').fill('User 1');
+  await pressButton(page, 'Options for User 1');
+  await pressButton(page, 'Readmit');
+  await expect(page.getByText('Waitlist #1')).toBeVisible();
+});
+
+test('message all notifies the waitlist', async ({ server, openApp }) => {
+  const { host, event, users } = await createHostedEvent(server, { capacity: 1, userCount: 2 });
+  const page = await openApp({ user: host, path: `/events/${event.id}/attendance` });
+
+  await pressButton(page, 'Message all');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Meet at the north gate');
+  await pressButton(page, 'Send');
+
+  await expect
+    .poll(() => listNotificationsOfKind(users[1], 'host-message'))
+    .toMatchObject([{ body: 'Meet at the north gate' }]);
+});
+
+test('connections are invited from the editor and from Event Detail', async ({ server, openApp }) => {
+  const host = await createUser(server);
+  const asha = await createConnection(server, host, 'Asha');
+  const ben = await createConnection(server, host, 'Ben');
+  const page = await openApp({ user: host, path: '/events/new' });
+
+  await fillRequiredEventFields(page, 'Birthday run');
+  await page.getByRole('button', { name: /^Invite:/ }).click();
+  await page.getByRole('checkbox', { name: 'Asha' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Publish');
+
+  await pressButton(page, 'Invite');
+  await expect(page.getByRole('checkbox', { name: 'Asha Invited' })).toBeDisabled();
+  await page.getByRole('checkbox', { name: 'Ben' }).click();
+  await pressButton(page, 'Invite 1 person');
+
+  for (const user of [asha, ben]) {
+    await expect.poll(() => listNotificationsOfKind(user, 'event-invitation')).toHaveLength(1);
+  }
+});
