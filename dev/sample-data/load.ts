@@ -5,6 +5,8 @@ import { loadSampleActivities } from './activities.ts';
 import { loadSampleCommunities } from './communities.ts';
 import { loadSampleConnections } from './connections.ts';
 import { loadSampleEvents } from './events.ts';
+import { loadSampleInvitation } from './hosting.ts';
+import { loadSampleProgress } from './progress.ts';
 
 interface SampleDataOptions {
   serverUrl: string;
@@ -29,5 +31,7 @@ export async function loadSampleData({
   await loadSampleEvents(users, now);
   await loadSampleActivities(users, now);
   await loadSampleChats(users);
+  await loadSampleInvitation(users);
+  await loadSampleProgress(users, now);
   return users;
 }

@@ -37,7 +37,7 @@ test('check 7: with location denied, Start is disabled and manual entry is offer
   ]);
 });
 
-test('check 8: a recorded 1 km walk is in the history with its figures and route', async ({
+test('check 8: a recorded 1 km walk is in History with its figures and route, and earns "first activity"', async ({
   server,
   openApp,
 }) => {
@@ -45,7 +45,12 @@ test('check 8: a recorded 1 km walk is in the history with its figures and route
   await recordWalk(page);
   await pressButton(page, 'Save');
   await expect(getFigure(page, 'Split to 1 km: 12:00 /km')).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Achievement earned' })).toContainText(
+    'First activity',
+  );
   await pressButton(page, 'Back');
+  await pressButton(page, 'History');
+  await expect(getFigure(page, 'Activities: 1')).toBeVisible();
 
   const row = page.getByRole('button', { name: '1.00 km · 12:00 · 12:00 /km' });
   await expect(row.getByRole('img', { name: 'Route' })).toBeVisible();

@@ -11,17 +11,20 @@ import { Stat } from '../../ui/stat.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ACHIEVEMENT_STYLES, getAchievementTitle } from './labels.ts';
 
-export function ProfileCounters({ counters }: Pick<ProfileStats, 'counters'>): ReactElement {
+/** Shows dashes while `counters` are unknown, so that the rows below keep their positions. */
+export function ProfileCounters({
+  counters,
+}: Partial<Pick<ProfileStats, 'counters'>>): ReactElement {
   return (
     <Card>
       <Row align="flex-start">
-        <Stat flex label="Events attended" value={counters.eventsAttended} />
-        <Stat flex label="Activities completed" value={counters.activitiesCompleted} />
+        <Stat flex label="Events attended" value={counters?.eventsAttended ?? '–'} />
+        <Stat flex label="Activities completed" value={counters?.activitiesCompleted ?? '–'} />
       </Row>
       <Divider />
       <Row align="flex-start">
-        <Stat flex label="Communities joined" value={counters.communitiesJoined} />
-        <Stat flex label="Connections" value={counters.connections} />
+        <Stat flex label="Communities joined" value={counters?.communitiesJoined ?? '–'} />
+        <Stat flex label="Connections" value={counters?.connections ?? '–'} />
       </Row>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
 import { RowGroup } from '../../ui/row-group.tsx';
@@ -9,12 +10,19 @@ const RECENT_COUNT = 3;
 
 /** The newest activities, unsent ones included. Draws nothing while there are none to show. */
 export function RecentActivities(): ReactElement | null {
+  const navigation = useNavigation();
   const { data } = useApiList('listActivities', {});
   const applyPending = useApplyPendingActivities();
   const activities = applyPending(data?.pages[0]?.items ?? []).slice(0, RECENT_COUNT);
   if (activities.length === 0) return null;
   return (
-    <Section title="Recent">
+    <Section
+      title="Recent"
+      action={{
+        label: 'History',
+        onPress: () => navigation.navigate('Progress', { tab: 'history' }),
+      }}
+    >
       <RowGroup>
         {activities.map((activity) => (
           <ActivityRow key={activity.id} activity={activity} />

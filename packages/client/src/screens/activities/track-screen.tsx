@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MovementType } from '@turnout/domain/activities/movement-type.ts';
 import type { Recording } from '@turnout/domain/activities/recording.ts';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { ActivityFigures } from '../../features/activities/activity-figures.tsx';
@@ -24,7 +25,21 @@ export function TrackScreen(): ReactElement {
   const navigation = useNavigation();
   const recording = useRecorderState((state) => state.recording);
   const [type, setType] = useState<MovementType>('run');
-  const header = <ScreenHeader title="Track" variant="large" />;
+  const header = (
+    <ScreenHeader
+      title="Track"
+      variant="large"
+      actions={
+        <Button
+          label="Progress"
+          icon={ChartLine}
+          variant="tinted"
+          size="compact"
+          onPress={() => navigation.navigate('Progress')}
+        />
+      }
+    />
+  );
 
   if (recording) {
     return (
