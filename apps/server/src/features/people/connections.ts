@@ -6,7 +6,7 @@ import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';
 import { acquireAdvisoryLock } from '../../core/transaction.ts';
 import { signalUserAccessChanged, signalUsers } from '../../realtime/signals.ts';
 import { notifyUsers } from '../notifications/notify.ts';
-import { findPerson, loadPerson } from './view.ts';
+import { findPerson, loadPerson, selectOpenRequests } from './view.ts';
 
 const REQUEST_LIMIT: RateLimit = {
   name: 'connection-requests',
@@ -41,8 +41,9 @@ export async function addConnection(ctx: WriteContext, peerId: string): Promise<
   if (peerId === ctx.userId) throw createFieldError('userId', "You can't connect with yourself");
   await lockUserPair(ctx, peerId);
   const { connectionStatus } = await loadPerson(ctx, peerId);
-  if (connectionStatus === 'none') await sendRequest(ctx, peerId);
-  if (connectionStatus === 'received') await acceptRequest(ctx, peerId);
+  if (connectionStatus === 'connected' || connectionStatus === 'requested') return;
+  if (await hasOpenRequestFrom(ctx, peerId)) await acceptRequest(ctx, peerId);
+  else await sendRequest(ctx, peerId);
 }
 
 export async function removeConnection(ctx: WriteContext, peerId: string): Promise<void> {
@@ -66,6 +67,17 @@ export async function disconnectUsers(ctx: WriteContext, peerId: string): Promis
   await deleteNotificationsAbout(ctx, peerId, ctx.userId);
   signalUserAccessChanged(ctx, [ctx.userId, peerId]);
   signalUsers(ctx, 'people', [peerId]);
+}
+
+/** Includes a request that the user declined, which is still open as far as its sender knows. */
+async function hasOpenRequestFrom(ctx: WriteContext, peerId: string): Promise<boolean> {
+  const request = await ctx.db
+    .selectFrom(selectOpenRequests(peerId).as('requests'))
+    .select('userId')
+    .where('userId', '=', ctx.userId)
+    .where('status', '=', 'requested')
+    .executeTakeFirst();
+  return request !== undefined;
 }
 
 /** After a decline the sender sees what any sender sees, and the recipient sees nothing. */

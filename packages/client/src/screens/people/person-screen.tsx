@@ -12,6 +12,7 @@ import { ConnectionFooter } from '../../features/people/connection-footer.tsx';
 import { PersonHeader } from '../../features/people/person-header.tsx';
 import { PersonMenu } from '../../features/people/person-menu.tsx';
 import { PlannedEvents } from '../../features/people/planned-events.tsx';
+import { PostsSection } from '../../features/posts/posts-section.tsx';
 import { GoalsSection, InterestsSection } from '../../features/profile/profile-summary.tsx';
 import { BlockedUserRow } from '../../features/safety/blocked-user-row.tsx';
 import { useBlockedUsers } from '../../features/safety/use-blocked-users.ts';
@@ -62,6 +63,7 @@ function ProfileBody({ person, isMe }: { person: PersonProfile; isMe: boolean })
       <InterestsSection interests={person.interests} />
       <GoalsSection goals={person.goals} />
       {stats && <AchievementsSection achievements={stats.achievements} />}
+      <PostsSection filter={{ authorId: person.id }} />
     </>
   );
 }

@@ -1,0 +1,62 @@
+import { expect, test } from '../support/browser.ts';
+import { createEventChat, sendMessage } from '../support/chat.ts';
+import {
+  answerDialog,
+  chooseEventOption,
+  getVisibleText,
+  pressButton,
+} from '../support/event-screens.ts';
+import { createPublishedEvent } from '../support/events.ts';
+import { createUsers } from '../support/users.ts';
+
+test('a user reports a message, blocks its sender, and lifts the block in Settings', async ({
+  server,
+  openApp,
+}) => {
+  const { ada, ben, threadId } = await createEventChat(server);
+  await sendMessage(ben, threadId, 'Buy now');
+  const page = await openApp({ user: ada, path: `/chats/${threadId}` });
+
+  await pressButton(page, 'Buy now');
+  await answerDialog(page, 'Message options', 'Report message');
+  await pressButton(page, 'Send report');
+  await expect(page.getByText('Choose a reason')).toBeVisible();
+  await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await pressButton(page, 'Send report');
+  await expect
+    .poll(() => server.mailbox.messages.at(-1)?.subject)
+    .toBe('Reported message: Spam or a scam');
+
+  await pressButton(page, 'Buy now');
+  await answerDialog(page, 'Message options', 'Block Ben');
+  await answerDialog(page, 'Block Ben?', 'Block');
+  await expect(page.getByText('Ben is blocked')).toBeVisible();
+  await expect(getVisibleText(page, 'Buy now')).toBeHidden();
+
+  await page.goto('/settings');
+  await pressButton(page, 'Blocked people');
+  await pressButton(page, 'Unblock Ben');
+  await answerDialog(page, 'Unblock Ben?', 'Unblock');
+  await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
+});
+
+test("a block made offline clears the host's event from the cached feed, and is sent later", async ({
+  server,
+  openApp,
+}) => {
+  const [user, host] = await createUsers(server, 2);
+  await createPublishedEvent(host);
+  const page = await openApp({ user });
+  await getVisibleText(page, 'Park run').click();
+  await page.getByRole('button', { name: 'Event options' }).waitFor();
+  await page.context().setOffline(true);
+
+  await chooseEventOption(page, 'Block User 2');
+  await answerDialog(page, 'Block User 2?', 'Block');
+  await page.getByText('Your block is waiting to send').waitFor();
+  await pressButton(page, 'Back');
+
+  await expect(page.getByText('No events nearby yet')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await user.api.listBlocks()).items).toHaveLength(1);
+});
