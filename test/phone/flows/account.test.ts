@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 import { createEmailAddress, parseSecrets } from '../../support/sign-in.ts';
 import { deviceLocation } from '../native/location.ts';
@@ -52,6 +52,7 @@ test('the session survives a restart', async () => {
 
 test('an unreadable keychain offers a retry instead of signing out', async () => {
   const { user } = await createUserNearEvent();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   keychain.lockState = 'before-first-unlock';
   await launchSignedIn(user);
   await screen.findByRole('button', { name: 'Try again' });

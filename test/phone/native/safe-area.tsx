@@ -1,7 +1,7 @@
 // `SafeAreaProvider` renders nothing until its native view has reported the insets.
+import { jest } from '@jest/globals';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { installNativeView } from '../support/native-views.ts';
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -13,4 +13,7 @@ function NativeSafeAreaProvider({ onInsetsChange, ...props }) {
   return <View {...props} />;
 }
 
-installNativeView('RNCSafeAreaProvider', NativeSafeAreaProvider);
+jest.doMock('react-native-safe-area-context/lib/commonjs/specs/NativeSafeAreaProvider', () => ({
+  __esModule: true,
+  default: NativeSafeAreaProvider,
+}));
