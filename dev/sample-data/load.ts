@@ -6,6 +6,7 @@ import { loadSampleCommunities } from './communities.ts';
 import { loadSampleConnections } from './connections.ts';
 import { loadSampleEvents } from './events.ts';
 import { loadSampleInvitation } from './hosting.ts';
+import { loadSampleProfilePhotos } from './photos.ts';
 import { loadSampleProgress } from './progress.ts';
 
 interface SampleDataOptions {
@@ -28,6 +29,7 @@ export async function loadSampleData({
   const users = await signInSampleUsers(serverUrl, mailbox);
   await loadSampleConnections(users);
   await loadSampleCommunities(users);
+  await loadSampleProfilePhotos(users);
   await loadSampleEvents(users, now);
   await loadSampleActivities(users, now);
   await loadSampleChats(users);

@@ -1,6 +1,9 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { errorCodes, type FastifyInstance, type FastifyRequest, type RouteOptions } from 'fastify';
 
+/** A phone that loses its signal leaves the connection open. */
+const IDLE_TIMEOUT_MS = 60_000;
+
 /** Adds a route that accepts any content type, and whose body Fastify leaves unread. */
 export function addBinaryBodyRoute(app: FastifyInstance, options: RouteOptions): void {
   // Content type parsers belong to a plugin scope, not to a route.
@@ -22,6 +25,7 @@ export async function* streamBinaryBody(request: FastifyRequest): AsyncGenerator
   // Destroying the request would close the socket before a refusal could be sent.
   const chunks: AsyncIterable<Uint8Array> = request.raw.iterator({ destroyOnReturn: false });
   let byteCount = 0;
+  request.raw.setTimeout(IDLE_TIMEOUT_MS);
   try {
     for await (const chunk of chunks) {
       byteCount += chunk.length;
@@ -31,6 +35,7 @@ export async function* streamBinaryBody(request: FastifyRequest): AsyncGenerator
   } catch (error) {
     throw request.raw.errored ? new ApiError('invalid-input', 'The upload was interrupted') : error;
   } finally {
+    request.raw.setTimeout(0);
     // Discards the rest, because many clients read the response only after sending the whole body.
     request.raw.resume();
   }

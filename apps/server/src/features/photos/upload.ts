@@ -1,10 +1,10 @@
-import { buffer } from 'node:stream/consumers';
 import { claimClientId } from '../../core/client-id.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
 import { consumeRateLimit, toNetworkKey, type RateLimit } from '../../core/rate-limit.ts';
 import { runInTransaction } from '../../core/transaction.ts';
-import { encodePhoto, type EncodedPhoto } from './encode.ts';
+import type { EncodedPhoto } from './encode.ts';
 import { getPhotoFileName } from './file-name.ts';
+import { receivePhoto } from './receive.ts';
 import { getNextCheckTime } from './sweep.ts';
 
 const ACCOUNT_UPLOAD_LIMIT: RateLimit = {
@@ -34,7 +34,7 @@ export async function uploadPhoto(
 ): Promise<void> {
   await consumeRateLimit(ctx, ACCOUNT_UPLOAD_LIMIT, ctx.userId);
   await consumeRateLimit(ctx, NETWORK_UPLOAD_LIMIT, toNetworkKey(ipAddress));
-  const encodedPhotos = await encodePhoto(await buffer(chunks));
+  const encodedPhotos = await receivePhoto(chunks);
   await runInTransaction(ctx, (writeCtx) => reservePhotoId(writeCtx, photoId));
   await runInTransaction(ctx, (writeCtx) => storeFiles(writeCtx, photoId, encodedPhotos));
 }

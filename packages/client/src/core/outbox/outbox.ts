@@ -51,6 +51,8 @@ export async function openOutbox(session: SessionServices, commands: Command[]):
       await entry.command.send({ api, queryClient: session.queryClient, session }, entry.payload);
     } finally {
       entriesInFlight.delete(entry);
+      const wasDiscarded = !entries.getEntries().includes(entry);
+      if (wasDiscarded) resumeSending();
     }
   }
 

@@ -49,7 +49,7 @@ export function NotificationPopup({
   }
 
   return (
-    <View role="alert" style={[styles.region, { top: insets.top + sizes.header }]}>
+    <View role="alert" style={[styles.region, { top: insets.top + sizes.header + space.sm }]}>
       <Animated.View
         onPointerEnter={() => setIsHovered(true)}
         onPointerLeave={() => setIsHovered(false)}
