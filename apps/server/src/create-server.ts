@@ -40,7 +40,7 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
   };
 
   const app = await createApp(services, createRoutes(services));
-  await registerMarkdownPages(app);
+  await registerMarkdownPages(app, settings);
   registerUnsubscribePage(app, services);
   await registerStaffPages(app, services);
   await registerSockets(app, services, createSocketRoutes);

@@ -1,33 +1,58 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { pino } from 'pino';
 import { createDiskPhotoStore } from './adapters/disk-photo-store.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
 import { systemClock } from './adapters/system-clock.ts';
-import { parseSettings } from './core/settings.ts';
-import { createServer } from './create-server.ts';
+import { createLogger } from './core/logger.ts';
+import { parseSettings, SettingsError } from './core/settings.ts';
+import { createServer, type Server } from './create-server.ts';
 import { connectDatabase } from './db/database.ts';
+import { checkResources } from './startup-checks.ts';
 
 const WEB_ROOT = path.resolve(import.meta.dirname, '../../web/dist');
+/** Shorter than the 30 s after which most supervisors send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
-const settings = parseSettings(process.env);
-const logger = pino();
-const db = connectDatabase(settings.databaseUrl, logger);
-const server = await createServer({
-  settings,
-  db,
-  logger,
-  clock: systemClock,
-  mailer: createSmtpMailer(settings),
-  photos: createDiskPhotoStore(settings.photoDirectory),
-  webRoot: existsSync(WEB_ROOT) ? WEB_ROOT : undefined,
-});
-await server.listen();
+async function startServer(): Promise<Server> {
+  const settings = parseSettings(process.env);
+  const logger = createLogger(settings.logLevel);
+  const db = connectDatabase(settings.databaseUrl, logger);
+  await checkResources(settings, db);
 
-async function shutDownServer(): Promise<void> {
+  const hasWebBuild = existsSync(WEB_ROOT);
+  if (!hasWebBuild) logger.warn('Serving the API only: `npm run build` has not been run');
+  const server = await createServer({
+    settings,
+    db,
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer(settings),
+    photos: createDiskPhotoStore(settings.photoDirectory),
+    webRoot: hasWebBuild ? WEB_ROOT : undefined,
+  });
+  await server.listen();
+  return server;
+}
+
+async function shutDownServer(server: Server): Promise<void> {
+  const { db, logger } = server.services;
+  logger.info('Shutting down');
+  setTimeout(() => {
+    logger.error(`Shutdown did not finish in ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
   await server.close();
   await db.destroy();
 }
 
-process.once('SIGINT', () => void shutDownServer());
-process.once('SIGTERM', () => void shutDownServer());
+/** A fault that the operator can correct is printed without a stack trace. */
+function exitWithStartupError(error: NodeJS.ErrnoException): never {
+  const isOperatorFault = error instanceof SettingsError || error.syscall === 'listen';
+  console.error(isOperatorFault ? error.message : error);
+  process.exit(1);
+}
+
+const server = await startServer().catch(exitWithStartupError);
+// npm forwards a signal that the process group has also received, so a repeat must not end the process.
+await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+await shutDownServer(server);

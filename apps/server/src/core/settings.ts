@@ -1,17 +1,37 @@
+import { pickBy } from 'es-toolkit';
+import type { Level } from 'pino';
 import { z } from 'zod';
+
+const portSchema = z.coerce.number('must be a port number').int().min(0).max(65_535);
+
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function isProxyList(text: string): boolean {
+  return text.split(',').every((address) => proxyAddressSchema.safeParse(address.trim()).success);
+}
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  PORT: portSchema.default(3000),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, abort: true })
+    .regex(/^\w+:\/\/[^/?#]+\/?$/, 'must have no path'),
   JWT_SECRET: z.string().min(32, 'must have at least 32 characters'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
-  PHOTO_DIR: z.string().min(1, 'is required'),
+  PHOTO_DIR: z.string(),
   OPERATOR_EMAIL: z.string().includes('@', 'must hold an e-mail address'),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z.string().refine(isProxyList, 'must list IP addresses or CIDR ranges').optional(),
   MAP_STYLE_URL: z.url().optional(),
+  PAGE_DIR: z.string().optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['debug', 'info', 'warn', 'error']))
+    .default('info'),
 });
 
 export interface Settings {
@@ -23,24 +43,41 @@ export interface Settings {
   jwtSecret: string;
   smtpUrl: string;
   mailFrom: string;
-  /** Receives an e-mail for each report. */
+  /** Receives an e-mail for each report, and is the published contact address. */
   operatorEmail: string;
   photoDirectory: string;
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` is trusted. */
   trustProxy: string | undefined;
   mapStyleUrl: string | undefined;
+  /** Holds Markdown pages that replace, or add to, the bundled ones. */
+  pageDirectory: string | undefined;
+  metricsHost: string;
+  /** Without one, no metrics are collected. */
+  metricsPort: number | undefined;
+  logLevel: Level;
+}
+
+export class SettingsError extends Error {
+  /** Each fault has the form `VARIABLE: cause`. */
+  constructor(faults: string[]) {
+    super(['Invalid settings:', ...faults].join('\n  '));
+  }
 }
 
 type Environment = Record<string, string | undefined>;
 
 /** Throws an error that names every missing or invalid variable of `schema`. */
 function parseEnvironment<Data>(schema: z.ZodType<Data>, environment: Environment): Data {
-  const result = schema.safeParse(environment, {
-    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
-  });
+  const result = schema.safeParse(
+    pickBy(environment, (value) => value !== ''),
+    {
+      error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+    },
+  );
   if (result.success) return result.data;
-  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
-  throw new Error(`Invalid settings:\n${lines.join('\n')}`);
+  throw new SettingsError(
+    result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`),
+  );
 }
 
 /** For commands that need no other setting. */
@@ -62,5 +99,9 @@ export function parseSettings(environment: Environment): Settings {
     photoDirectory: data.PHOTO_DIR,
     trustProxy: data.TRUST_PROXY,
     mapStyleUrl: data.MAP_STYLE_URL,
+    pageDirectory: data.PAGE_DIR,
+    metricsHost: data.METRICS_HOST,
+    metricsPort: data.METRICS_PORT,
+    logLevel: data.LOG_LEVEL,
   };
 }

@@ -59,7 +59,7 @@ function toRouteOptions(services: Services, name: string, route: Route): RouteOp
       const ctx = { ...createSystemContext(services), ...request.viewer };
       const response = await route.handle(ctx, input);
       if (endpoint.responseMediaType) reply.type(endpoint.responseMediaType);
-      if (responseHeaders) reply.headers(responseHeaders);
+      reply.headers({ 'cache-control': 'no-store', ...responseHeaders });
       return response;
     },
   };

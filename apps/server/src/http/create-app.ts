@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import { API_PREFIX } from '@turnout/domain/api/endpoint.ts';
@@ -9,7 +10,10 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Services } from '../core/services.ts';
 import { bindRoutes } from './bind-routes.ts';
+import { drainOnClose } from './drain.ts';
 import { handleError } from './error-handler.ts';
+import { serveMetrics } from './metrics.ts';
+import { registerRequestLog } from './request-log.ts';
 import type { Route } from './route.ts';
 import { registerSecurityHeaders } from './security-headers.ts';
 
@@ -20,7 +24,7 @@ export async function createApp(services: Services, routes: Route[]): Promise<Fa
   const loggerInstance: FastifyBaseLogger = services.logger;
   const app = fastify({
     loggerInstance,
-    // The default request log holds the URL, whose query can reveal a map area or a search.
+    // `registerRequestLog` replaces the default request log.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: services.settings.trustProxy ?? false,
@@ -30,6 +34,9 @@ export async function createApp(services: Services, routes: Route[]): Promise<Fa
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   acceptEmptyJsonBodies(app);
+  registerRequestLog(app);
+  const { metricsHost, metricsPort } = services.settings;
+  if (metricsPort !== undefined) serveMetrics(app, { host: metricsHost, port: metricsPort });
 
   await registerSecurityHeaders(app, services.settings);
   // Requests carry a bearer token and never a cookie, so any origin may call the API.
@@ -37,8 +44,9 @@ export async function createApp(services: Services, routes: Route[]): Promise<Fa
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: PREFLIGHT_MAX_AGE_SEC,
   });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await registerOpenApi(app);
-  bindRoutes(app, services, routes);
+  bindRoutes(app, services, drainOnClose(app, routes));
   return app;
 }
 

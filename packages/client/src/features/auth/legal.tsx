@@ -8,7 +8,12 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 
 const MINIMUM_AGE = 18;
-const PAGE_TITLES = { terms: 'Terms of use', privacy: 'Privacy policy' };
+const PAGE_TITLES = {
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
+  safety: 'Safety',
+  contact: 'Contact and credits',
+};
 
 interface LegalPageProps {
   page: keyof typeof PAGE_TITLES;

@@ -52,6 +52,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <RowGroup>
           <LegalRow page="terms" />
           <LegalRow page="privacy" />
+          <LegalRow page="safety" />
+          <LegalRow page="contact" />
         </RowGroup>
       </Section>
       <Button label="Sign out" variant="neutral" onPress={() => void signOut()} />
