@@ -7,6 +7,10 @@ import { startTestServer } from '../../support/test-server.ts';
 const server = await startTestServer();
 afterAll(server.close);
 
+function listTitles(markup) {
+  return Array.from(markup.matchAll(/<h1.*?>(.*)<\/h1>/g), ([, title]) => title);
+}
+
 test.each([
   ['/terms', 'Terms of use'],
   ['/privacy', 'Privacy policy'],
@@ -17,7 +21,7 @@ test.each([
   const markup = await response.text();
 
   expect(response.headers.get('content-type')).toBe('text/html; charset=utf-8');
-  expect(markup.match(/<h1>.*<\/h1>/g)).toEqual([`<h1>${title}</h1>`]);
+  expect(listTitles(markup)).toEqual([title]);
   expect(markup).not.toContain('<script');
 });
 
@@ -36,5 +40,5 @@ test('a file in PAGE_DIR, as a Windows editor saves it, replaces the bundled pag
 
   const markup = await (await fetch(`${customServer.url}/terms`)).text();
 
-  expect(markup).toContain('<h1>Club rules</h1>');
+  expect(listTitles(markup)).toEqual(['Club rules']);
 });
