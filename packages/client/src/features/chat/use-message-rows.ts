@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useMe } from '../../core/session/me.ts';
 import { useNow } from '../../ui/use-now.ts';
-import { setBlockCommand } from '../safety/commands.ts';
+import { useBlockedUsers } from '../safety/use-blocked-users.ts';
 import { deleteMessageCommand, sendMessageCommand } from './commands.ts';
 import { applyUnsentChanges, groupMessages, type MessageRow } from './message-rows.ts';
 
@@ -13,13 +13,13 @@ export function useMessageRows(threadId: string, messages: Message[]): MessageRo
   const isInThread = (payload: { threadId: string }): boolean => payload.threadId === threadId;
   const sendEntries = useOutboxEntries(sendMessageCommand, isInThread);
   const deleteEntries = useOutboxEntries(deleteMessageCommand, isInThread);
-  const blockEntries = useOutboxEntries(setBlockCommand, ({ isBlocked }) => isBlocked);
+  const blockedUsers = useBlockedUsers();
   return useMemo(() => {
     const visibleMessages = messages.filter(
-      ({ senderId }) => !blockEntries.some((entry) => entry.payload.user.id === senderId),
+      ({ senderId }) => !blockedUsers.some((user) => user.id === senderId),
     );
     return groupMessages(
       applyUnsentChanges(visibleMessages, { sendEntries, deleteEntries, sender, now }),
     );
-  }, [messages, sendEntries, deleteEntries, blockEntries, sender, now]);
+  }, [messages, sendEntries, deleteEntries, blockedUsers, sender, now]);
 }
