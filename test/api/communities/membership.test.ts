@@ -76,6 +76,29 @@ test("a member cannot create an event in the community's name", async () => {
   });
 });
 
+test("a former host cannot publish a draft in the community's name", async () => {
+  const { id: communityId } = await createCommunity(owner);
+  const draft = await createDraftEvent(owner, { communityId });
+  await server.db
+    .updateTable('memberships')
+    .set({ role: 'member' })
+    .where('communityId', '=', communityId)
+    .execute();
+
+  await expect(owner.api.publishEvent({ params: { id: draft.id } })).rejects.toMatchObject({
+    code: 'forbidden',
+  });
+});
+
+test('joining a fifth community earns an achievement', async () => {
+  const user = await createUser(server);
+
+  for (let index = 0; index < 5; index++)
+    await joinCommunity(await createCommunity(outsider), [user]);
+
+  expect((await user.api.getMyStats()).achievements).toHaveLength(1);
+});
+
 test('joining again changes neither the count nor the role', async () => {
   const { community, params } = await createCommunityWithMember();
 

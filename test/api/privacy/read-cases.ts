@@ -32,7 +32,7 @@ export function createReadCases(content) {
     getRegistration: eachEvent,
     getThread: eachThread,
     listActivities: noInput,
-    listActivityTotals: noInput,
+    listActivityTotals: [{ query: { boundaries: '2020-01-01T00:00:00Z,2100-01-01T00:00:00Z' } }],
     listAttendees: eachEvent,
     listBlocks: noInput,
     listCommunities: [...noInput, ...inLeeds, ...eachMarker],

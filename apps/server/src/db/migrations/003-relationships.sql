@@ -23,7 +23,7 @@ create table memberships (
   joined_at timestamptz(3) not null,
   primary key (community_id, user_id)
 );
-create index memberships_by_user on memberships (user_id, community_id);
+create index memberships_by_user on memberships (user_id, community_id) include (role);
 
 create table connections (
   from_id uuid not null references users on delete cascade,

@@ -2,6 +2,7 @@ import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { EventStatus } from '@turnout/domain/events/event.ts';
 import { COMPLETION_DELAY_HOURS } from '@turnout/domain/events/lifecycle.ts';
 import { subHours } from 'date-fns/subHours';
+import { assertCommunityHost } from '../../access/communities.ts';
 import type { SystemContext, SystemWriteContext, WriteContext } from '../../core/context.ts';
 import { awardAchievements } from '../achievements/award.ts';
 import { announceCancellation } from './announcements.ts';
@@ -13,6 +14,7 @@ import { applyToDates } from './series.ts';
 export async function publishEvent(ctx: WriteContext, eventId: string): Promise<void> {
   const { event, dates } = await lockHostedSeries(ctx, eventId);
   if (event.status !== 'draft') return assertEventOpen(event, ctx.now);
+  if (event.communityId) await assertCommunityHost(ctx, event.communityId);
   const otherDates = dates.filter((date) => date.id !== event.id);
   await publishDate(ctx, event);
   await applyToDates(otherDates, (date) => publishDate(ctx, date));

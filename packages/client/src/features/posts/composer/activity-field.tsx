@@ -3,14 +3,13 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useApiList } from '../../../core/query/hooks.ts';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { useFormField } from '../../../ui/form/use-form-field.ts';
-import { ListRow } from '../../../ui/list-row.tsx';
 import { Sheet } from '../../../ui/overlay/sheet.tsx';
 import { QueryList } from '../../../ui/query/query-list.tsx';
 import { RowsSkeleton } from '../../../ui/skeleton.tsx';
 import { Row, Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { space } from '../../../ui/tokens.ts';
-import { formatStartTime, getActivityTitle } from '../../activities/labels.ts';
+import { ActivityRow } from '../../activities/activity-row.tsx';
 import { useApplyPendingActivities } from '../../activities/pending.ts';
 import { SharedActivity } from '../../activities/shared-activity.tsx';
 import { AttachmentRow, RemoveButton } from './attachment-row.tsx';
@@ -82,11 +81,7 @@ function ActivityPicker({ onSelect }: { onSelect: (activityId: string) => void }
       getKey={(activity) => activity.id}
       transformItems={applyPendingActivities}
       renderItem={(activity) => (
-        <ListRow
-          title={getActivityTitle(activity)}
-          subtitle={formatStartTime(activity.startedAt)}
-          onPress={() => onSelect(activity.id)}
-        />
+        <ActivityRow activity={activity} onPress={() => onSelect(activity.id)} />
       )}
       skeleton={<RowsSkeleton />}
       empty={
