@@ -24,6 +24,7 @@ export function createReadCases(content) {
     getEvent: eachEvent,
     getHealth: noInput,
     getMe: noInput,
+    getMemberCard: noInput,
     getMyStats: noInput,
     getPerson: eachUser,
     getPersonStats: eachUser,
@@ -52,6 +53,7 @@ export function createReadCases(content) {
     listMyCommunities: noInput,
     listMyEvents: ['upcoming', 'going', 'past', 'drafts'].map((list) => ({ query: { list } })),
     listNotifications: noInput,
+    listOffers: noInput,
     listPeople: [...noInput, ...eachMarker],
     listPersonEvents: eachUser,
     listPosts: [
