@@ -45,7 +45,9 @@ export function MembershipButton({
   });
 
   if (ownerId === me.id) return null;
-  const label = isJoined ? 'Leave' : 'Join';
+  // The full-size button shares a screen with the Join buttons of events.
+  const joinLabel = props.size === 'compact' ? 'Join' : 'Join community';
+  const label = isJoined ? 'Leave' : joinLabel;
   return (
     <Button
       {...props}

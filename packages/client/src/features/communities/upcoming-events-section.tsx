@@ -20,7 +20,7 @@ export function UpcomingEventsSection({ community }: { community: CommunityView 
       <QueryPreview
         query={query}
         items={query.data?.pages[0]?.items ?? []}
-        renderItem={(event) => <EventCard key={event.id} event={event} />}
+        renderItem={(event) => <EventCard key={event.id} event={event} showsCommunity={false} />}
         emptyMessage="Nothing is planned yet."
         showAllAction={{
           label: 'See all events',

@@ -21,7 +21,13 @@ import { formatSpotsLeft, getStatusTag, VISIBILITY_LABELS } from './labels.ts';
 import { useDistanceText } from './use-distance-text.ts';
 import { useRegistrationEntry } from './use-registration-entry.ts';
 
-export function EventCard({ event }: { event: EventView }): ReactElement {
+interface EventCardProps {
+  event: EventView;
+  /** False in the community's own list. */
+  showsCommunity?: boolean;
+}
+
+export function EventCard({ event, showsCommunity = true }: EventCardProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const isWaiting = useRegistrationEntry(event.id)?.refusal === null;
@@ -37,7 +43,9 @@ export function EventCard({ event }: { event: EventView }): ReactElement {
         <Tag label={`${ACTIVITY_LABELS[event.activity]} · ${LEVEL_LABELS[event.level]}`} />
         {event.visibility === 'invite' && <Tag label={VISIBILITY_LABELS.invite} />}
         {statusTag && <Tag {...statusTag} />}
-        {event.communityName !== null && <Tag icon={UsersRound} label={event.communityName} />}
+        {showsCommunity && event.communityName !== null && (
+          <Tag icon={UsersRound} label={event.communityName} />
+        )}
       </Row>
     </Card>
   );

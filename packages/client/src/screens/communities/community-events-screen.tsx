@@ -24,7 +24,7 @@ export function CommunityEventsScreen({ route }: ScreenProps<'CommunityEvents'>)
       <QueryList
         query={query}
         getKey={(event) => event.id}
-        renderItem={(event) => <EventCard event={event} />}
+        renderItem={(event) => <EventCard event={event} showsCommunity={false} />}
         skeleton={<CardsSkeleton />}
         empty={<EmptyState icon={CalendarDays} message="Nothing is planned yet" />}
       />

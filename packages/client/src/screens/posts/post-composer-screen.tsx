@@ -22,6 +22,11 @@ import { Stack } from '../../ui/stack.tsx';
 import { useGoBack } from '../../ui/use-go-back.ts';
 
 const PLACEHOLDERS = { moment: 'How did it go?', update: 'What should members know?' };
+const AUDIENCE_SUBTITLES = {
+  community: 'For community members',
+  connections: 'For your connections',
+  public: 'For everyone',
+};
 
 export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>): ReactElement {
   const goBack = useGoBack();
@@ -34,6 +39,7 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>): Reac
   });
   useUnsavedChangesGuard(form);
   const kind = useSelector(form.store, ({ values }) => values.kind);
+  const audience = useSelector(form.store, ({ values }) => values.audience);
   const activityId = useSelector(form.store, ({ values }) => values.activityId);
   const hasMap = useSelector(form.store, ({ values }) => values.hasMap);
   const activityPreview = useActivityPreview(activityId, hasMap);
@@ -63,7 +69,10 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>): Reac
 
   return (
     <form.AppForm>
-      <Screen header={<ScreenHeader title={`New ${kind}`} />} footer={footer}>
+      <Screen
+        header={<ScreenHeader title={`New ${kind}`} subtitle={AUDIENCE_SUBTITLES[audience]} />}
+        footer={footer}
+      >
         <Stack gap="md">
           <form.AppField name="text">
             {(field) => (

@@ -41,7 +41,7 @@ export const AudienceFields = withForm({
         form.setFieldValue('communityId', null);
         resetKind();
       }
-      if (value === 'community' && communities.length === 1) {
+      if (value === 'community' && communityId === null && communities.length === 1) {
         form.setFieldValue('communityId', communities[0]?.id ?? null);
       }
     }
