@@ -34,7 +34,7 @@ export function CardScreen(): ReactElement {
         query={query}
         header={
           <Stack gap="xl" style={{ paddingTop: space.sm }}>
-            <MemberPass />
+            <MemberPass isCodeHidden={sheet.isOpen} />
             <Section title="Offers" />
           </Stack>
         }

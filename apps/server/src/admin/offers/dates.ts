@@ -70,8 +70,7 @@ export function parseBound(
   return isValid(instant) ? instant : invalidDate;
 }
 
-function splitDateTime(rawText: string): DateTimeParts {
-  const text = rawText.replace(/\s+/g, ' ');
+function splitDateTime(text: string): DateTimeParts {
   const match = TIME_SUFFIX.exec(text);
   return { dateText: text.slice(0, match?.index), timeText: match?.[1], offsetText: match?.[2] };
 }

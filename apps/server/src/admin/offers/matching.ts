@@ -68,7 +68,5 @@ function toTitleKey({ partnerName, title }: OfferFields): string {
 }
 
 function toKey(texts: string[]): string {
-  return texts
-    .map((text) => text.toLowerCase().replace(/\s+/g, ' ').replaceAll('’', "'"))
-    .join('\n');
+  return texts.map((text) => text.toLowerCase().replaceAll('’', "'")).join('\n');
 }

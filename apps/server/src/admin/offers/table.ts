@@ -51,15 +51,17 @@ export function readOfferTable(fileText: string): TableRow[] {
     const values = record.map((value) => value.trim());
     if (rowIndex <= headerRowIndex || !values.some(Boolean)) return [];
     const getCell = (column: Column): string => values[findColumnIndex(headings, column)] ?? '';
+    // Pasted text brings no-break spaces, tabs and line breaks.
+    const getLine = (column: Column): string => getCell(column).replace(/\s+/g, ' ');
     return {
       rowNumber: rowIndex + 1,
       cells: {
-        partnerName: getCell('partnerName'),
-        title: getCell('title'),
+        partnerName: getLine('partnerName'),
+        title: getLine('title'),
         terms: getCell('terms'),
-        validFrom: getCell('validFrom'),
-        validTo: getCell('validTo'),
-        code: getCell('code'),
+        validFrom: getLine('validFrom'),
+        validTo: getLine('validTo'),
+        code: getLine('code'),
       },
       hasSurplusCells: values.slice(columnCount).some(Boolean),
     };

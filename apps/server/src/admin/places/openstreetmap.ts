@@ -4,7 +4,7 @@ import { coordinatesSchema, type Coordinates } from '@turnout/domain/geo/coordin
 import type { PlaceKind } from '@turnout/domain/places/place.ts';
 import { noop } from 'es-toolkit/function';
 import { pick } from 'stream-json/filters/pick.js';
-import { streamArray } from 'stream-json/streamers/stream-array.js';
+import { streamArray, type StreamArrayItem } from 'stream-json/streamers/stream-array.js';
 import { z } from 'zod';
 import { parsePopulation, type SourcePlace } from './source-place.ts';
 
@@ -50,14 +50,22 @@ const geometrySchema = simpleGeometrySchema.or(
 
 /** Reads a FeatureCollection, holding one feature in memory at a time. */
 export async function* readOpenStreetMap(text: Readable): AsyncGenerator<SourcePlace | null> {
-  // A failure of any stream destroys the last one, so the loop throws it.
-  const features: AsyncIterable<{ key: number; value: unknown }> = pipeline(
+  for await (const { key, value } of readFeatures(text)) yield parseFeature(value, key + 1);
+}
+
+async function* readFeatures(text: Readable): AsyncGenerator<StreamArrayItem> {
+  // A failure of any stream destroys the last one, so iterating throws it.
+  const features: AsyncIterable<StreamArrayItem> = pipeline(
     text,
     pick.withParserAsStream({ filter: 'features', streamValues: false }),
     streamArray.asStream(),
     noop,
   );
-  for await (const { key, value } of features) yield parseFeature(value, key + 1);
+  try {
+    yield* features;
+  } catch (cause) {
+    throw new Error('The file is cut off, or is not one GeoJSON FeatureCollection', { cause });
+  }
 }
 
 function parseFeature(value: unknown, featureNumber: number): SourcePlace | null {

@@ -1,5 +1,6 @@
 import { formatMemberSince } from '@turnout/domain/card/format.ts';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useMe } from '../../core/session/me.ts';
 import { Pass } from '../../ui/pass.tsx';
 import { QrCode } from '../../ui/qr-code.tsx';
@@ -9,7 +10,12 @@ import { sizes } from '../../ui/tokens.ts';
 import { UserAvatar } from '../users/user-avatar.tsx';
 import { useMemberCard } from './queries.ts';
 
-export function MemberPass(): ReactElement {
+interface MemberPassProps {
+  /** Set while another QR code is on screen, so that a camera cannot read the wrong one. */
+  isCodeHidden: boolean;
+}
+
+export function MemberPass({ isCodeHidden }: MemberPassProps): ReactElement {
   const me = useMe();
   return (
     <QueryView
@@ -27,7 +33,9 @@ export function MemberPass(): ReactElement {
           detail={formatMemberSince(card.memberSince)}
           avatar={<UserAvatar user={me} />}
         >
-          <QrCode value={card.url} label="Your member QR code" />
+          <View style={{ opacity: isCodeHidden ? 0 : 1 }}>
+            <QrCode value={card.url} label="Your member QR code" />
+          </View>
         </Pass>
       )}
     </QueryView>

@@ -52,7 +52,7 @@ function RedemptionDetails({ offer, redemption }: RedemptionDetailsProps): React
         </Text>
         {!usedAt && (
           <Text variant="detail" color="muted" align="center">
-            Show this to staff. They can scan it with any phone camera.
+            Staff can scan this with any phone camera
           </Text>
         )}
       </Stack>

@@ -53,7 +53,8 @@ export function PlaceResults({ searchText, onSelect }: PlaceResultsProps): React
               />
             ))}
             <Text variant="caption" color="muted" style={{ paddingBottom: space.md }}>
-              Place names from GeoNames, CC BY 4.0
+              Place names from GeoNames, CC BY 4.0. May include data © OpenStreetMap contributors,
+              ODbL.
             </Text>
           </View>
         )
