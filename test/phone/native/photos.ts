@@ -1,11 +1,15 @@
 // The native side of expo-image-picker and expo-image-manipulator. Files live in the in-memory file
 // system that expo-file-system ships for Jest.
 import { beforeEach, jest } from '@jest/globals';
+import { Platform } from 'react-native';
 import { installExpoModule } from '../support/expo-modules.ts';
 
 /** One grey pixel. */
 const JPEG_BASE64 =
   '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/wAALCAABAAEBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AP//Z';
+
+// React Native's Jest preset reports no API level, and the app offers the camera only from 29.
+if (Platform.OS === 'android') Object.defineProperty(Platform, 'Version', { value: 36 });
 
 export const photoPicker = {};
 

@@ -32,7 +32,6 @@ export interface ApiQueryOptions {
   keepsPreviousData?: boolean;
   /** By default a query is fetched again each time that its screen is focused. */
   staleTime?: number;
-  refetchInterval?: number;
 }
 
 /** Reads an endpoint through the cache. */
@@ -72,10 +71,7 @@ export function useApiList<Name extends ListEndpointName>(
   });
 }
 
-interface ObserverOptions extends Pick<
-  ApiQueryOptions,
-  'enabled' | 'staleTime' | 'refetchInterval'
-> {
+interface ObserverOptions extends Pick<ApiQueryOptions, 'enabled' | 'staleTime'> {
   subscribed: boolean;
   gcTime: number;
   meta: QueryMeta;
