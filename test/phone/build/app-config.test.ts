@@ -51,7 +51,6 @@ test('Android asks for exactly the permissions that the app uses', () => {
     'android.permission.FOREGROUND_SERVICE_LOCATION',
     'android.permission.INTERNET',
     'android.permission.POST_NOTIFICATIONS',
-    'android.permission.POST_NOTIFICATIONS',
     // expo-task-manager schedules persisted jobs, which require it.
     'android.permission.RECEIVE_BOOT_COMPLETED',
     'android.permission.SCHEDULE_EXACT_ALARM',
