@@ -2,10 +2,10 @@ import { ApiError, createFieldError } from '@turnout/domain/api/errors.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { ReadContext } from '../core/context.ts';
 import type { DB, MembershipRole } from '../db/tables.ts';
-import { isNotBlocked, selectConnectedIds } from './users.ts';
+import { isNotBlocked, selectConnectedIds, type UserIdOperand } from './users.ts';
 
 /** A subquery of the communities of which `userId` is a member or a host. */
-export function selectOwnCommunityIds(userId: string): RawBuilder<string> {
+export function selectOwnCommunityIds(userId: UserIdOperand): RawBuilder<string> {
   return sql`(select own.community_id from memberships as own where own.user_id = ${userId})`;
 }
 

@@ -3,10 +3,10 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kys
 import type { ReadContext } from '../core/context.ts';
 import type { DB } from '../db/tables.ts';
 import { selectOwnCommunityIds } from './communities.ts';
-import { isNotBlocked, selectConnectedIds } from './users.ts';
+import { isNotBlocked, selectConnectedIds, type UserIdOperand } from './users.ts';
 
 /** Reads the row named `posts`. The audience is whoever belongs to it at the time of the read. */
-export function canSeePost(userId: string): RawBuilder<SqlBool> {
+export function canSeePost(userId: UserIdOperand): RawBuilder<SqlBool> {
   const isInAudience = sql`(
     posts.audience = 'public'
     or (posts.audience = 'connections' and posts.author_id in ${selectConnectedIds(userId)})

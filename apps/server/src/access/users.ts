@@ -18,7 +18,7 @@ export function isNotBlocked(userId: UserIdOperand, column: string): RawBuilder<
 }
 
 /** A subquery of the users who have an accepted connection with `userId`. */
-export function selectConnectedIds(userId: string): RawBuilder<string> {
+export function selectConnectedIds(userId: UserIdOperand): RawBuilder<string> {
   return sql`(
     select to_id from connections where from_id = ${userId} and status = 'accepted'
     union all

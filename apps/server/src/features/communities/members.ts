@@ -17,13 +17,20 @@ const cursorSchema = z.tuple([memberSchema.shape.role, instantSchema, idSchema])
 export function selectVisibleMembers(
   ctx: ReadContext,
   communityId: string | Expression<string>,
-): SelectQueryBuilder<DB, 'memberships' | 'users', Member & { joinedAt: Date }> {
+): SelectQueryBuilder<DB, 'memberships', Member & { joinedAt: Date }> {
+  // The limit forces a nested loop in index order. With a plain join, the planner expects a small
+  // community and sorts every member.
+  const visibleUser = ctx.db
+    .selectFrom('users')
+    .select(USER_SUMMARY_COLUMNS)
+    .where('users.id', '=', sql.ref<string>('memberships.userId'))
+    .where(canSeeMember(ctx.userId))
+    .limit(sql.lit(1));
   return ctx.db
     .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select([...USER_SUMMARY_COLUMNS, 'memberships.role', 'memberships.joinedAt'])
+    .crossJoinLateral(visibleUser.as('member'))
+    .select(['member.id', 'member.displayName', 'member.photoUrl', 'role', 'joinedAt'])
     .where('memberships.communityId', '=', communityId)
-    .where(canSeeMember(ctx.userId))
     .orderBy('memberships.role', 'desc')
     .orderBy('memberships.joinedAt', 'desc')
     .orderBy('memberships.userId', 'desc');

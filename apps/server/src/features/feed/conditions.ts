@@ -74,6 +74,9 @@ export function isFirstMatchingDate(ctx: ReadContext, filters: FeedFilters): Raw
  * PostgreSQL plans a prepared statement again on each execution if its parameters' values lower the
  * estimated cost, and planning this query takes longer than running it. A subquery hides the value.
  */
-function hideFromPlanner(value: unknown, type: 'timestamptz' | 'text'): RawBuilder<unknown> {
+export function hideFromPlanner<Value>(
+  value: Value,
+  type: 'timestamptz' | 'text' | 'uuid',
+): RawBuilder<Value> {
   return sql`(select ${value}::${sql.raw(type)})`;
 }

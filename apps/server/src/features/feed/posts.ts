@@ -1,46 +1,42 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { selectOwnCommunityIds } from '../../access/communities.ts';
+import { canSeePost } from '../../access/posts.ts';
 import { selectConnectedIds } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
+import type { DB } from '../../db/tables.ts';
 import { selectNewestPosts, type PostKey, type PostPosition } from '../posts/lists.ts';
+import { hideFromPlanner } from './conditions.ts';
 
-interface FeedPostRequest {
-  /** The last post of the previous pages. */
-  after: PostPosition | null;
-  limit: number;
-}
+/** An author's or a community's id, in the query that `selectFromSources` builds. */
+const SOURCE_ID = sql.ref<string>('source.id');
 
-/** The next `limit` posts of the user, their connections and their communities, in one query. */
+/** The `limit` posts of the user, their connections and their communities that follow `after`. */
 export async function findFeedPosts(
   ctx: ReadContext,
-  request: FeedPostRequest,
+  { after, limit }: { after: PostPosition | null; limit: number },
 ): Promise<PostKey[]> {
-  const authorIds = sql<string>`(select ${ctx.userId}::uuid union all ${selectConnectedIds(ctx.userId)})`;
+  const userId = hideFromPlanner(ctx.userId, 'uuid');
+  const posts = selectNewestPosts(ctx.db.selectFrom('posts').where(canSeePost(userId)), after);
+  const authorIds = sql<string>`(select ${userId} union all ${selectConnectedIds(userId)})`;
   const { rows } = await sql<PostKey>`
-    ${selectFromSources(ctx, request, 'authorId', authorIds)}
+    ${selectFromSources(authorIds, posts.where('authorId', '=', SOURCE_ID), limit)}
     union
-    ${selectFromSources(ctx, request, 'communityId', selectOwnCommunityIds(ctx.userId))}
+    ${selectFromSources(selectOwnCommunityIds(userId), posts.where('communityId', '=', SOURCE_ID), limit)}
     order by created_at desc, id desc
-    limit ${sql.lit(request.limit)}
+    limit ${sql.lit(limit)}
   `.execute(ctx.db);
   return rows;
 }
 
 /**
- * A superset of the newest `limit` posts whose `column` is in `sourceIds`. Only the `limit` sources
- * with the newest posts can contribute, so each of the others costs one index lookup.
+ * A superset of the newest `limit` posts of all `sourceIds`. Only the `limit` sources with the
+ * newest posts can contribute, so each of the others costs one index lookup.
  */
 function selectFromSources(
-  ctx: ReadContext,
-  { after, limit }: FeedPostRequest,
-  column: 'authorId' | 'communityId',
   sourceIds: RawBuilder<string>,
+  sourcePosts: SelectQueryBuilder<DB, 'posts', PostKey>,
+  limit: number,
 ): RawBuilder<PostKey> {
-  const sourcePosts = selectNewestPosts(ctx, after).where(
-    column,
-    '=',
-    sql.ref<string>('source.id'),
-  );
   return sql`
     select candidate.created_at, candidate.id
     from

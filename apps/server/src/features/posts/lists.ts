@@ -22,16 +22,16 @@ export function toPostPosition({ createdAt, id }: PostKey): PostPosition {
   return [createdAt.toISOString(), id];
 }
 
-/** The visible posts that follow `after`, newest first. */
+/** Those of `posts` that follow `after`, newest first. */
 export function selectNewestPosts(
-  ctx: ReadContext,
+  posts: SelectQueryBuilder<DB, 'posts', object>,
   after: PostPosition | null,
 ): SelectQueryBuilder<DB, 'posts', PostKey> {
-  const posts = selectVisiblePosts(ctx)
+  const keys = posts
     .select(['posts.createdAt', 'posts.id'])
     .orderBy('posts.createdAt', 'desc')
     .orderBy('posts.id', 'desc');
-  return after ? posts.where(compareRow(['posts.createdAt', 'posts.id'], '<', after)) : posts;
+  return after ? keys.where(compareRow(['posts.createdAt', 'posts.id'], '<', after)) : keys;
 }
 
 export async function listPosts(
@@ -42,7 +42,8 @@ export async function listPosts(
   if (ids.communityId) await assertCommunityVisible(ctx, ids.communityId);
   if (ids.eventId) await assertEventVisible(ctx, ids.eventId);
 
-  let query = selectNewestPosts(ctx, cursor ? decodeCursor(cursor, timeAndIdCursorSchema) : null)
+  const after = cursor ? decodeCursor(cursor, timeAndIdCursorSchema) : null;
+  let query = selectNewestPosts(selectVisiblePosts(ctx), after)
     .where((eb) => eb.and(ids))
     .limit(sql.lit(PAGE_SIZE + 1));
   // A literal lets a prepared statement use the partial index.
