@@ -105,6 +105,15 @@ test('discarding in the Summary returns to an idle Track', async ({ server, open
   await expect(page.getByRole('button', { name: 'Start' })).toBeEnabled();
 });
 
+test('sharing a recording that has notes opens the Post Composer', async ({ server, openApp }) => {
+  const page = await openTrack(openApp, await createUser(server));
+  await startWalk(page);
+  await pressButton(page, 'Stop');
+  await page.getByRole('textbox', { name: 'Notes' }).fill('Felt good');
+  await pressButton(page, 'Save and share');
+  await expect(page.getByRole('textbox', { name: 'Your moment' })).toBeVisible();
+});
+
 test('signing out warns about an unsaved recording', async ({ server, openApp }) => {
   const page = await openTrack(openApp, await createUser(server));
   await startWalk(page);

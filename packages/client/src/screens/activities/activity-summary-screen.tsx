@@ -60,8 +60,8 @@ function SummaryForm({
     onSubmitMeta: { shouldShare: false },
     onSubmit: async ({ value, meta }) => {
       await enqueueRecording(outbox, recorder, recording, value.notes.trim());
-      navigation.replace('ActivityDetail', { activityId: recording.id });
-      if (meta.shouldShare) navigation.navigate('PostComposer', { activityId: recording.id });
+      const nextScreen = meta.shouldShare ? 'PostComposer' : 'ActivityDetail';
+      navigation.replace(nextScreen, { activityId: recording.id });
       await recorder.discard();
     },
   });
@@ -84,7 +84,6 @@ function SummaryForm({
                 label="Save and share"
                 variant="tinted"
                 meta={{ shouldShare: true }}
-                flex
               />
               <form.SubmitButton label="Save" flex />
             </Row>
