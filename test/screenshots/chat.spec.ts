@@ -3,12 +3,12 @@ import { expect, test } from '../support/browser.ts';
 import {
   createEventChat,
   createNumberedTexts,
-  deleteSender,
   insertCommunity,
   insertConnection,
   seedMessages,
   sendMessage,
 } from '../support/chat.ts';
+import { deleteAccount } from '../support/deletion.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
 import { createUser } from '../support/users.ts';
 import { captureScreen } from './capture.ts';
@@ -22,7 +22,7 @@ async function createBusyChat(server) {
   const chat = await createEventChat(server, { title: LONG_TITLE });
   const { host, ada, ben, event, threadId } = chat;
   await sendMessage(ben, threadId, 'Trail shoes or road shoes?');
-  await deleteSender(server, ben);
+  await deleteAccount(server, ben);
   server.clock.advanceBy(milliseconds({ days: 1 }));
   await seedMessages(server, host, threadId, [
     'Trail shoes. The gorge is muddy after this week’s rain.',

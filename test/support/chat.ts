@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { createSystemContext } from '@turnout/server/core/context.ts';
 import { runInTransaction } from '@turnout/server/core/transaction.ts';
 import { appendMessages } from '@turnout/server/features/chat/append.ts';
-import { updateMessages } from '@turnout/server/features/chat/change.ts';
 import { createThread } from '@turnout/server/features/chat/threads.ts';
 import { signalUserAccessChanged } from '@turnout/server/realtime/signals.ts';
 import { createPublishedEvent, joinInOrder } from './events.ts';
@@ -69,14 +68,6 @@ export function insertCommunity(server, name, members) {
       )
       .execute();
     return threadId;
-  });
-}
-
-/** The part of account deletion that concerns chat. */
-export function deleteSender(server, user) {
-  return runOnServer(server, async (ctx) => {
-    await updateMessages(ctx, 'senderId', user.id, { senderId: null, photoUrl: null });
-    await ctx.db.deleteFrom('users').where('id', '=', user.id).execute();
   });
 }
 

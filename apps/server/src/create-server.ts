@@ -1,7 +1,6 @@
 import type { Runner } from 'graphile-worker';
+import { openServices } from './core/open-services.ts';
 import type { Dependencies, Services } from './core/services.ts';
-import { importTokenKey } from './core/sessions.ts';
-import { migrateDatabase } from './db/migrate.ts';
 import { runDueWork } from './due-work.ts';
 import { registerStaffPages } from './features/card/staff-routes.ts';
 import { startEmailSender, type EmailSender } from './features/notifications/email-sender.ts';
@@ -10,7 +9,6 @@ import { registerMarkdownPages } from './features/pages/markdown-pages.ts';
 import { createApp } from './http/create-app.ts';
 import { registerWebApp } from './http/web-app.ts';
 import { startWorker } from './jobs/worker.ts';
-import { connectBus } from './realtime/bus.ts';
 import { registerSockets } from './realtime/socket-server.ts';
 import { createRoutes } from './routes.ts';
 import { createSocketRoutes } from './socket-routes.ts';
@@ -31,13 +29,8 @@ export interface Server {
 
 /** Migrates the database and assembles the server. */
 export async function createServer({ webRoot, ...dependencies }: ServerOptions): Promise<Server> {
-  const { db, settings } = dependencies;
-  await migrateDatabase(db);
-  const services: Services = {
-    ...dependencies,
-    tokenKey: await importTokenKey(settings.jwtSecret),
-    bus: await connectBus(settings.databaseUrl, dependencies.logger),
-  };
+  const { settings } = dependencies;
+  const services = await openServices(dependencies);
 
   const app = await createApp(services, createRoutes(services));
   await registerMarkdownPages(app, settings);

@@ -1,12 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { createDiskPhotoStore } from './adapters/disk-photo-store.ts';
-import { createSmtpMailer } from './adapters/smtp-mailer.ts';
-import { systemClock } from './adapters/system-clock.ts';
-import { createLogger } from './core/logger.ts';
+import { createDependencies } from './adapters/dependencies.ts';
 import { parseSettings, SettingsError } from './core/settings.ts';
 import { createServer, type Server } from './create-server.ts';
-import { connectDatabase } from './db/database.ts';
 import { checkResources } from './startup-checks.ts';
 
 const WEB_ROOT = path.resolve(import.meta.dirname, '../../web/dist');
@@ -14,22 +10,12 @@ const WEB_ROOT = path.resolve(import.meta.dirname, '../../web/dist');
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function startServer(): Promise<Server> {
-  const settings = parseSettings(process.env);
-  const logger = createLogger(settings.logLevel);
-  const db = connectDatabase(settings.databaseUrl, logger);
-  await checkResources(settings, db);
+  const dependencies = createDependencies(parseSettings(process.env));
+  await checkResources(dependencies.settings, dependencies.db);
 
-  const hasWebBuild = existsSync(WEB_ROOT);
-  if (!hasWebBuild) logger.warn('Serving the API only: `npm run build` has not been run');
-  const server = await createServer({
-    settings,
-    db,
-    logger,
-    clock: systemClock,
-    mailer: createSmtpMailer(settings),
-    photos: createDiskPhotoStore(settings.photoDirectory),
-    webRoot: hasWebBuild ? WEB_ROOT : undefined,
-  });
+  const webRoot = existsSync(WEB_ROOT) ? WEB_ROOT : undefined;
+  if (!webRoot) dependencies.logger.warn('Serving the API only: `npm run build` has not been run');
+  const server = await createServer({ ...dependencies, webRoot });
   await server.listen();
   return server;
 }

@@ -5,6 +5,7 @@ import { authRoutes } from './features/auth/routes.ts';
 import { cardRoutes } from './features/card/routes.ts';
 import { createChatRoutes } from './features/chat/routes.ts';
 import { communityRoutes } from './features/communities/routes.ts';
+import { deletionRoutes } from './features/deletion/routes.ts';
 import { createRegistrationRoutes } from './features/events/registration-routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { exploreRoutes } from './features/explore/routes.ts';
@@ -29,6 +30,7 @@ export function createRoutes(services: Services): Route[] {
     ...cardRoutes,
     ...createChatRoutes(services),
     ...communityRoutes,
+    ...deletionRoutes,
     ...eventRoutes,
     ...createRegistrationRoutes(services),
     ...exploreRoutes,

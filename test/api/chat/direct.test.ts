@@ -1,11 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
-import {
-  deleteSender,
-  insertBlock,
-  insertConnection,
-  listAllTexts,
-  sendMessage,
-} from '../../support/chat.ts';
+import { insertBlock, insertConnection, listAllTexts, sendMessage } from '../../support/chat.ts';
+import { deleteAccount } from '../../support/deletion.ts';
 import { createPublishedEvent } from '../../support/events.ts';
 import { openThreadSocket } from '../../support/sockets.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -70,7 +65,7 @@ test('a chat stays readable, but not writable, after the other account is delete
   const thread = await openDirectThread(user, peer);
   await sendMessage(peer, thread.id, 'Goodbye');
 
-  await deleteSender(server, peer);
+  await deleteAccount(server, peer);
 
   expect((await user.api.listThreads()).items).toMatchObject([
     { title: 'Deleted user', canWrite: false, lastMessage: { text: 'Goodbye', sender: null } },

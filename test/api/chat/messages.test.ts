@@ -3,13 +3,13 @@ import { afterAll, expect, test } from 'vitest';
 import {
   createEventChat,
   createNumberedTexts,
-  deleteSender,
   insertBlock,
   listAllMessages,
   listAllTexts,
   seedMessages,
   sendMessage,
 } from '../../support/chat.ts';
+import { deleteAccount } from '../../support/deletion.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
 
@@ -154,7 +154,7 @@ test('anonymised messages are reported after the cursor', async () => {
   await seedMessages(server, ada, threadId, ['one', 'two']);
   const position = await listChanges(ben, threadId);
 
-  await deleteSender(server, ada);
+  await deleteAccount(server, ada);
 
   expect((await listChanges(ben, threadId, position)).items).toMatchObject([
     { text: 'one', senderId: null, sender: null },

@@ -2,13 +2,13 @@ import { afterAll, expect, test } from 'vitest';
 import {
   createEventChat,
   createNumberedTexts,
-  deleteSender,
   insertBlock,
   insertCommunity,
   listAllTexts,
   seedMessages,
   sendMessage,
 } from '../../support/chat.ts';
+import { deleteAccount } from '../../support/deletion.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser, createUsers } from '../../support/users.ts';
@@ -110,7 +110,7 @@ test("the unread count omits my own and blocked messages, keeps a deleted user's
   await seedMessages(server, ada, threadId, createNumberedTexts(1));
   await seedMessages(server, ben, threadId, createNumberedTexts(2));
   await seedMessages(server, host, threadId, createNumberedTexts(3));
-  await deleteSender(server, ben);
+  await deleteAccount(server, ben);
   expect(await getUnreadCount(ada, threadId)).toBe(2);
 
   const { syncCursor } = await ada.api.listMessageChanges({ params: { id: threadId } });

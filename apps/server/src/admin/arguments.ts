@@ -4,8 +4,12 @@ import { InvalidArgumentError } from '@commander-js/extra-typings';
 import { idSchema } from '@turnout/domain/validation/id.ts';
 
 /** npm runs scripts in the project's root, and puts the operator's own directory in `INIT_CWD`. */
+export function resolveOperatorPath(text: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', text);
+}
+
 export function parseFilePath(text: string): string {
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', text);
+  const filePath = resolveOperatorPath(text);
   const stats = statSync(filePath, { throwIfNoEntry: false });
   if (!stats?.isFile()) throw new InvalidArgumentError(`There is no file at ${filePath}.`);
   return filePath;

@@ -1,7 +1,10 @@
 import { Command } from '@commander-js/extra-typings';
+import { addAccountCommands } from './commands/accounts.ts';
+import { addContentCommands } from './commands/content.ts';
 import { addLogCommand } from './commands/log.ts';
 import { addOfferCommands } from './commands/offers.ts';
 import { addPlaceCommands } from './commands/places.ts';
+import { addReportCommands } from './commands/reports.ts';
 import { formatError } from './output.ts';
 
 const program = new Command('npm run admin --')
@@ -10,6 +13,9 @@ const program = new Command('npm run admin --')
 
 addOfferCommands(program);
 addPlaceCommands(program);
+addReportCommands(program);
+addContentCommands(program);
+addAccountCommands(program);
 addLogCommand(program);
 
 try {

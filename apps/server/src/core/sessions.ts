@@ -23,12 +23,29 @@ export function importTokenKey(jwtSecret: string): Promise<CryptoKey> {
 
 /** Stores a session and returns its JWT. The token has no expiry of its own: the row decides. */
 export async function startSession(ctx: SystemContext, userId: string): Promise<string> {
+  await assertNotSuspended(ctx, userId);
   const session = await ctx.db
     .insertInto('sessions')
     .values({ userId, createdAt: ctx.now, lastUsedAt: ctx.now })
     .returning('id')
     .executeTakeFirstOrThrow();
   return signSessionToken(ctx.services.tokenKey, { userId, sessionId: session.id });
+}
+
+/** The lock keeps a suspension from committing between this check and the new session. */
+async function assertNotSuspended(ctx: SystemContext, userId: string): Promise<void> {
+  const { suspendedAt } = await ctx.db
+    .selectFrom('users')
+    .select('suspendedAt')
+    .where('id', '=', userId)
+    .forShare()
+    .executeTakeFirstOrThrow();
+  if (suspendedAt === null) return;
+  const { operatorEmail } = ctx.services.settings;
+  throw new ApiError(
+    'forbidden',
+    `This account is suspended. To appeal, write to ${operatorEmail}.`,
+  );
 }
 
 export function signSessionToken(

@@ -55,6 +55,7 @@ export type StackParamList = {
   EditProfile: undefined;
   Settings: undefined;
   Password: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

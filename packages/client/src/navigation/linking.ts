@@ -48,6 +48,7 @@ const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs'>, string> = {
   EditProfile: 'profile/edit',
   Settings: 'settings',
   Password: 'settings/password',
+  DeleteAccount: 'settings/delete-account',
 };
 
 export function createLinking(prefixes: string[]): LinkingOptions<StackParamList> {

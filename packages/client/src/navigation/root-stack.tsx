@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { StackParamList } from '../core/routes.ts';
 import { SyncBannerProvider } from '../features/sync/sync-banner.tsx';
+import { DeleteAccountScreen } from '../screens/account/delete-account-screen.tsx';
 import { EditProfileScreen } from '../screens/account/edit-profile-screen.tsx';
 import { OnboardingScreen } from '../screens/account/onboarding-screen.tsx';
 import { PasswordScreen } from '../screens/account/password-screen.tsx';
@@ -97,6 +98,7 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Password" component={PasswordScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

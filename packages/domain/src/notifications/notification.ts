@@ -11,6 +11,8 @@ const notificationKindSchema = z.enum([
   'event-removal',
   'event-readmission',
   'host-message',
+  'community-transferred',
+  'community-closed',
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 

@@ -1,4 +1,5 @@
-import type { EndpointGroup } from '../api/endpoint.ts';
+import { emptyResponseSchema, type EndpointGroup } from '../api/endpoint.ts';
+import { ownershipProofSchema } from '../auth/credentials.ts';
 import { meSchema, profileChangesSchema } from './user.ts';
 
 export const userEndpoints = {
@@ -9,5 +10,12 @@ export const userEndpoints = {
     summary: 'Change the given fields of my profile and settings',
     body: profileChangesSchema,
     response: meSchema,
+  },
+  deleteMe: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete my account and its data, given a fresh code or the password',
+    body: ownershipProofSchema,
+    response: emptyResponseSchema,
   },
 } satisfies EndpointGroup;

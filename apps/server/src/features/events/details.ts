@@ -8,12 +8,16 @@ import {
 import type { Schedule } from '@turnout/domain/events/schedule.ts';
 import { findTimeZone, moveToTimeZone, parseTimeInZone } from '@turnout/domain/time/time-zone.ts';
 import { pick } from 'es-toolkit';
+import { assertNoSlurs } from '../../core/slurs.ts';
 import { EVENT_DETAIL_COLUMNS, type EventDetails } from './columns.ts';
 
 export type DetailFields = Omit<EventFields, 'recurrence'>;
 
+const PUBLIC_TEXT_FIELDS = ['title', 'description', 'placeLabel'] as const;
+
 /** Turns a host's input into column values: a time zone and two instants. */
 export function resolveDetails(fields: DetailFields): EventDetails {
+  assertNoSlurs(fields, PUBLIC_TEXT_FIELDS);
   const timeZone = fields.timeZone
     ? parseTimeZone(fields.timeZone)
     : lookUpTimeZone(fields.lat, fields.lon);
@@ -28,6 +32,7 @@ export function resolveDetails(fields: DetailFields): EventDetails {
 
 /** Applies `changes`. A time that is not among them keeps its wall-clock value in a new time zone. */
 export function mergeDetails(current: EventDetails, changes: Partial<DetailFields>): EventDetails {
+  assertNoSlurs(changes, PUBLIC_TEXT_FIELDS);
   const timeZone = chooseTimeZone(current, changes);
   const resolveTime = (field: 'startAt' | 'endAt'): Date => {
     const changedTime = changes[field];

@@ -2,11 +2,13 @@ import type { Interest } from '@turnout/domain/interests/interest.ts';
 import { snapHomeToGrid } from '@turnout/domain/users/home.ts';
 import type { ProfileChanges } from '@turnout/domain/users/user.ts';
 import type { WriteContext } from '../../core/context.ts';
+import { assertNoSlurs } from '../../core/slurs.ts';
 import { acquireAdvisoryLock } from '../../core/transaction.ts';
 import { assertOwnPhoto } from '../photos/attach.ts';
 import { refreshMatchProfiles } from './match-profile.ts';
 
 export async function updateProfile(ctx: WriteContext, changes: ProfileChanges): Promise<void> {
+  assertNoSlurs(changes, ['displayName', 'goals']);
   await acquireAdvisoryLock(ctx, `profile:${ctx.userId}`);
   const { interests, ...columns } = changes;
   await assertOwnPhoto(ctx, columns.photoUrl);

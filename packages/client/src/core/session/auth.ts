@@ -19,8 +19,11 @@ export interface Auth {
   publicApi: ApiClient;
   restoreSession: () => Promise<void>;
   signIn: (credentials: Credentials) => Promise<void>;
-  /** Also deletes the user's cache, unsent changes and unsaved recording from the device. */
-  signOut: () => Promise<void>;
+  /**
+   * Also deletes the user's cache, unsent changes and unsaved recording from the device.
+   * `session` defaults to the current one. Pass it when the server may have just ended it.
+   */
+  signOut: (session?: Session) => Promise<void>;
   /** Stops the session's activity, and leaves the user signed in on the device. */
   close: () => void;
 }
@@ -79,8 +82,7 @@ export function createAuth(options: SessionOptions): Auth {
     }
   }
 
-  async function signOut(): Promise<void> {
-    const session = getSession();
+  async function signOut(session = getSession()): Promise<void> {
     if (!session) return;
     await deleteCredentials(platform);
     replaceState({ status: 'signed-out', hasSessionExpired: false });

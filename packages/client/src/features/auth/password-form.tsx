@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
 import { useUnsavedChangesGuard } from '../../ui/form/use-unsaved-changes-guard.ts';
 import { validateWith } from '../../ui/form/validation.ts';
-import { CodeField, CurrentPasswordField, NewPasswordField } from './credential-fields.tsx';
+import { NewPasswordField } from './credential-fields.tsx';
+import { ProofField, type ProofKind } from './ownership-steps.tsx';
 import { useChangePassword } from './requests.ts';
 
 const SCHEMA_BY_PROOF_KIND = {
@@ -13,7 +14,7 @@ const SCHEMA_BY_PROOF_KIND = {
 };
 
 interface PasswordFormProps {
-  proofKind: keyof typeof SCHEMA_BY_PROOF_KIND;
+  proofKind: ProofKind;
   onSaved: () => void;
 }
 
@@ -32,11 +33,7 @@ export function PasswordForm({ proofKind, onSaved }: PasswordFormProps): ReactEl
 
   return (
     <form.AppForm>
-      <form.AppField name={proofKind}>
-        {() =>
-          proofKind === 'code' ? <CodeField /> : <CurrentPasswordField label="Current password" />
-        }
-      </form.AppField>
+      <form.AppField name={proofKind}>{() => <ProofField kind={proofKind} />}</form.AppField>
       <form.AppField name="newPassword">{() => <NewPasswordField />}</form.AppField>
       <form.FormError />
       <form.SubmitButton label="Save password" />

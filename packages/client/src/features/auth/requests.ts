@@ -25,3 +25,12 @@ export function useChangePassword(): (body: InputOf<'changePassword'>['body']) =
     meStore.setState(await requireConnection('save a password', api.changePassword({ body })));
   };
 }
+
+export function useDeleteAccount(): (body: InputOf<'deleteMe'>['body']) => Promise<void> {
+  const auth = useAuth();
+  const session = useSession();
+  return async (body) => {
+    await requireConnection('delete your account', session.api.deleteMe({ body }));
+    await auth.signOut(session);
+  };
+}

@@ -9,6 +9,8 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Crown from 'lucide-react-native/icons/crown';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
@@ -26,6 +28,8 @@ const ICONS_BY_KIND: Record<NotificationKind, LucideIcon> = {
   'waitlist-promoted': TicketCheck,
   'event-changed': CalendarClock,
   'event-cancelled': CalendarX,
+  'community-transferred': Crown,
+  'community-closed': DoorClosed,
   'connection-requested': UserPlus,
   'connection-accepted': UserCheck,
   'event-reminder': AlarmClock,

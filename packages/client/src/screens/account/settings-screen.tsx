@@ -46,6 +46,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('Password')}
           />
           <ListRow title="Blocked people" onPress={() => navigation.navigate('BlockedPeople')} />
+          <ListRow
+            title="Delete account"
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </RowGroup>
       </Section>
       <Section title="About">

@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+import { containsSlur } from './slurs.ts';
+
+test.each(['no retards', 'RETARDED', 'r3tard', 'retaaard', 'f@ggots keep out', 'trannies'])(
+  '"%s" contains a slur',
+  (text) => {
+    expect(containsSlur(text)).toBe(true);
+  },
+);
+
+test.each([
+  'Scunthorpe',
+  'Penistone',
+  'Cockermouth',
+  'Fagley',
+  "Devil's Dyke",
+  'Río Negro',
+  'Niamey, Niger',
+  'Lagos, Nigeria',
+  'snigger',
+  'fire retardant',
+  'je serai en retard',
+  'a chink of light',
+  'a damn hard hill',
+])('"%s" contains no slur', (text) => {
+  expect(containsSlur(text)).toBe(false);
+});

@@ -1,0 +1,10 @@
+import { contract } from '@turnout/domain/api/contract.ts';
+import { defineRoute, type Route } from '../../http/route.ts';
+import { deleteAccount } from './delete-account.ts';
+
+export const deletionRoutes: Route[] = [
+  defineRoute(contract.deleteMe, async (ctx, { body }) => {
+    await deleteAccount(ctx, body);
+    return {};
+  }),
+];
