@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
+import { listNotificationsOfKind } from '../../support/notifications.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser, createUsers } from '../../support/users.ts';
 
@@ -109,4 +110,40 @@ test("a published series' recurrence cannot be replaced", async () => {
   await expect(
     host.api.updateEvent({ params: { id: first.id }, body: { recurrence: null } }),
   ).rejects.toMatchObject({ code: 'conflict' });
+});
+
+async function createRegistrant(dates) {
+  const user = await createUser(server);
+  for (const date of dates) await joinInOrder(date, [user]);
+  return user;
+}
+
+test('cancelling several dates notifies a registrant once', async () => {
+  const dates = await createPublishedSeries();
+  const user = await createRegistrant(dates);
+
+  await host.api.cancelEvent({ params: { id: dates[0].id }, body: { scope: 'later' } });
+
+  expect(await listNotificationsOfKind(user, 'event-cancelled')).toMatchObject([
+    {
+      body: "It won't take place on Tue 23 Mar at 18:30. This also affects 2 later dates you signed up for.",
+    },
+  ]);
+});
+
+test('moving several dates notifies a registrant once, about the first that they joined', async () => {
+  const [first, second, third] = await createPublishedSeries();
+  const user = await createRegistrant([second, third]);
+
+  await host.api.updateEvent({
+    params: { id: first.id },
+    body: { placeLabel: 'The boathouse', scope: 'later' },
+  });
+
+  expect(await listNotificationsOfKind(user, 'event-changed')).toMatchObject([
+    {
+      body: 'New place: The boathouse. This also affects 1 later date you signed up for.',
+      path: `/events/${second.id}`,
+    },
+  ]);
 });

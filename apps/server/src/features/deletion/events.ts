@@ -2,7 +2,7 @@ import { ACTIVE_STATUSES } from '@turnout/domain/events/registration.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { signalThreadAccessChanged } from '../../realtime/signals.ts';
 import { deleteDraft } from '../events/drafts.ts';
-import { cancelDate } from '../events/lifecycle.ts';
+import { cancelDates } from '../events/lifecycle.ts';
 import { lockEvent, lockUpcomingHostedEvents, type LockedEvent } from '../events/locks.ts';
 import { releaseSpot } from '../events/waitlist.ts';
 
@@ -20,6 +20,7 @@ export async function deleteDrafts(ctx: WriteContext): Promise<void> {
 
 /** An upcoming event passes to its community's owner. One with no community is cancelled. */
 export async function releaseHostedEvents(ctx: WriteContext): Promise<void> {
+  const hostlessEvents: LockedEvent[] = [];
   for (const event of await lockUpcomingHostedEvents(ctx)) {
     const community = await ctx.db
       .selectFrom('communities')
@@ -27,8 +28,9 @@ export async function releaseHostedEvents(ctx: WriteContext): Promise<void> {
       .where('id', '=', event.communityId)
       .executeTakeFirst();
     if (community?.ownerId) await transferEvent(ctx, event, community.ownerId);
-    else await cancelDate(ctx, event);
+    else hostlessEvents.push(event);
   }
+  await cancelDates(ctx, hostlessEvents);
 }
 
 export async function releaseUpcomingSpots(ctx: WriteContext): Promise<void> {

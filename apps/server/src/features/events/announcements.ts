@@ -1,6 +1,6 @@
 import { ACTIVE_STATUSES } from '@turnout/domain/events/registration.ts';
 import { formatSchedule, formatStart } from '@turnout/domain/events/schedule.ts';
-import { getEventPath } from '@turnout/domain/notifications/notification.ts';
+import { getEventPath, type NotificationKind } from '@turnout/domain/notifications/notification.ts';
 import { isEqual, pick } from 'es-toolkit';
 import type { SystemWriteContext } from '../../core/context.ts';
 import { postSystemMessage } from '../chat/system-message.ts';
@@ -20,41 +20,86 @@ export async function announcePromotion(
   });
 }
 
-export async function announceCancellation(
+export function announceCancellations(
   ctx: SystemWriteContext,
-  event: LockedEvent,
+  dates: LockedEvent[],
 ): Promise<void> {
-  await postSystemMessage(ctx, event.threadId, 'This event was cancelled.');
-  await notifyUsers(ctx, await listRegistrantIds(ctx, event), {
-    kind: 'event-cancelled',
+  const notices = dates.map((event) => ({
+    event,
     title: `Cancelled: ${event.title}`,
     body: `It won't take place on ${formatStart(event)}.`,
-    path: getEventPath(event.id),
-  });
+    threadText: 'This event was cancelled.',
+  }));
+  return sendNotices(ctx, 'event-cancelled', notices);
+}
+
+export interface DateEdit {
+  before: LockedEvent;
+  after: LockedEvent;
 }
 
 /** Announces a new time or place. Other edits are silent. */
-export async function announceChanges(
-  ctx: SystemWriteContext,
-  before: LockedEvent,
-  after: LockedEvent,
-): Promise<void> {
+export function announceEdits(ctx: SystemWriteContext, edits: DateEdit[]): Promise<void> {
+  const notices = edits.flatMap((edit) => {
+    const body = describeEdit(edit);
+    if (body === '') return [];
+    return { event: edit.after, title: `Changed: ${edit.after.title}`, body, threadText: body };
+  });
+  return sendNotices(ctx, 'event-changed', notices);
+}
+
+function describeEdit({ before, after }: DateEdit): string {
   const hasChanged = (...columns: (keyof LockedEvent)[]): boolean =>
     !isEqual(pick(before, columns), pick(after, columns));
   const sentences: string[] = [];
   if (hasChanged('startAt', 'endAt')) sentences.push(`New time: ${formatSchedule(after)}.`);
   if (hasChanged('timeZone')) sentences.push(`New time zone: ${after.timeZone}.`);
   if (hasChanged('lat', 'lon', 'placeLabel')) sentences.push(`New place: ${after.placeLabel}.`);
-  if (sentences.length === 0) return;
+  return sentences.join(' ');
+}
 
-  const body = sentences.join(' ');
-  await postSystemMessage(ctx, after.threadId, body);
-  await notifyUsers(ctx, await listRegistrantIds(ctx, after), {
-    kind: 'event-changed',
-    title: `Changed: ${after.title}`,
-    body,
-    path: getEventPath(after.id),
-  });
+interface DateNotice {
+  event: LockedEvent;
+  title: string;
+  body: string;
+  threadText: string;
+}
+
+/**
+ * `notices` are for dates of one series, in start order. Each is posted to its date's thread, but
+ * a user receives one notification: that of their first date, with a count of their later ones.
+ */
+async function sendNotices(
+  ctx: SystemWriteContext,
+  kind: NotificationKind,
+  notices: DateNotice[],
+): Promise<void> {
+  const recipients = new Map<string, { userId: string; first: DateNotice; laterCount: number }>();
+  for (const notice of notices) {
+    await postSystemMessage(ctx, notice.event.threadId, notice.threadText);
+    for (const userId of await listRegistrantIds(ctx, notice.event)) {
+      const recipient = recipients.get(userId);
+      if (recipient) recipient.laterCount += 1;
+      else recipients.set(userId, { userId, first: notice, laterCount: 0 });
+    }
+  }
+
+  for (const [notice, dateRecipients] of Map.groupBy(recipients.values(), ({ first }) => first)) {
+    for (const [count, group] of Map.groupBy(dateRecipients, ({ laterCount }) => laterCount)) {
+      const userIds = group.map(({ userId }) => userId);
+      await notifyUsers(ctx, userIds, {
+        kind,
+        title: notice.title,
+        body: appendLaterDateCount(notice.body, count),
+        path: getEventPath(notice.event.id),
+      });
+    }
+  }
+}
+
+function appendLaterDateCount(body: string, count: number): string {
+  if (count === 0) return body;
+  return `${body} This also affects ${count} later ${count === 1 ? 'date' : 'dates'} you signed up for.`;
 }
 
 /** Those going and those on the waitlist. */

@@ -3,7 +3,7 @@ import type { EventFields, SeriesScope } from '@turnout/domain/events/event-inpu
 import { countDaysBetweenStarts, shiftSchedule } from '@turnout/domain/events/schedule.ts';
 import { assertCommunityHost } from '../../access/communities.ts';
 import type { WriteContext } from '../../core/context.ts';
-import { announceChanges } from './announcements.ts';
+import { announceEdits, type DateEdit } from './announcements.ts';
 import type { EventDetails } from './columns.ts';
 import { assertEndAfterStart, assertStartInFuture, mergeDetails } from './details.ts';
 import { replaceRecurrence } from './drafts.ts';
@@ -22,10 +22,10 @@ export async function editEvent(
   if (changes.communityId) await assertCommunityHost(ctx, changes.communityId);
 
   const details = mergeDetails(event, changes);
-  await saveDetails(ctx, event, details);
+  const firstEdit = await saveDetails(ctx, event, details);
 
   const isRescheduled = changes.startAt !== undefined || changes.endAt !== undefined;
-  await applyToDates(getLaterDates(series, scope), (date) => {
+  const laterEdits = await applyToDates(getLaterDates(series, scope), (date) => {
     const schedule = isRescheduled
       ? shiftSchedule(details, countDaysBetweenStarts(event, date))
       : {};
@@ -33,21 +33,22 @@ export async function editEvent(
   });
 
   if (recurrence !== undefined) await replaceRecurrence(ctx, series, details, recurrence);
+  if (event.status === 'draft') return;
+
+  const edits = [firstEdit, ...laterEdits];
+  await announceEdits(ctx, edits);
+  for (const { after } of edits) await promoteFromWaitlist(ctx, after);
 }
 
 async function saveDetails(
   ctx: WriteContext,
   event: LockedEvent,
   details: EventDetails,
-): Promise<void> {
+): Promise<DateEdit> {
   assertEndAfterStart(details);
   if (event.status !== 'draft') await assertPublishedEditAllowed(ctx, event, details);
   await ctx.db.updateTable('events').set(details).where('id', '=', event.id).execute();
-  if (event.status === 'draft') return;
-
-  const editedEvent = { ...event, ...details };
-  await announceChanges(ctx, event, editedEvent);
-  await promoteFromWaitlist(ctx, editedEvent);
+  return { before: event, after: { ...event, ...details } };
 }
 
 async function assertPublishedEditAllowed(

@@ -6,13 +6,14 @@ import { mapValues } from 'es-toolkit';
  * Applies a change to the other dates of a series, in order. A refusal names the date that caused
  * it, and rolls the transaction back, so no date is saved.
  */
-export async function applyToDates<EventDate extends Schedule>(
+export async function applyToDates<EventDate extends Schedule, Result>(
   dates: EventDate[],
-  applyChange: (date: EventDate) => Promise<void>,
-): Promise<void> {
+  applyChange: (date: EventDate) => Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
   for (const date of dates) {
     try {
-      await applyChange(date);
+      results.push(await applyChange(date));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const appendDate = (message: string): string => `${message} (${formatStart(date)})`;
@@ -23,4 +24,5 @@ export async function applyToDates<EventDate extends Schedule>(
       );
     }
   }
+  return results;
 }

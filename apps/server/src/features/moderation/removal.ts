@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 import type { SystemWriteContext } from '../../core/context.ts';
 import { deleteMessage } from '../chat/change.ts';
 import { closeCommunity, lockCommunities } from '../communities/closure.ts';
-import { cancelDate } from '../events/lifecycle.ts';
-import { lockEvent } from '../events/locks.ts';
+import { cancelDates } from '../events/lifecycle.ts';
+import { lockEvent, type LockedEvent } from '../events/locks.ts';
 import { refreshMatchProfiles } from '../users/match-profile.ts';
 
 interface Removal {
@@ -50,10 +50,12 @@ async function removeEvent(ctx: SystemWriteContext, eventId: string): Promise<vo
     .where((eb) => eb('id', '=', eventId).or('seriesId', '=', seriesId))
     .returning('id')
     .execute();
+  const openDates: LockedEvent[] = [];
   for (const { id } of dates) {
     const date = await lockEvent(ctx, id);
-    if (!getClosedReason(date, ctx.now)) await cancelDate(ctx, date);
+    if (!getClosedReason(date, ctx.now)) openDates.push(date);
   }
+  await cancelDates(ctx, openDates);
 }
 
 async function removeCommunity(ctx: SystemWriteContext, communityId: string): Promise<void> {
