@@ -4,7 +4,7 @@ import type { PeopleFilters, PersonProfile } from '@turnout/domain/people/person
 import type { Me } from '@turnout/domain/users/user.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
 import { uniq } from 'es-toolkit';
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { selectBlockedIds, selectConnectedIds } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
@@ -23,6 +23,10 @@ const rankSchema = z.object({
   userId: idSchema,
 });
 type Rank = z.infer<typeof rankSchema>;
+
+const ORDER_AND_LIMIT = sql`
+  order by score desc, event_count desc, goal_count desc, user_id limit ${sql.lit(PAGE_SIZE + 1)}
+`;
 
 interface RankingInput {
   me: Me;
@@ -48,43 +52,59 @@ export async function listSuggestions(
   };
 }
 
-/** The candidates live in the region, or share a community or an event with the reader. */
-async function rankCandidates(
-  ctx: ReadContext,
+/**
+ * Those who share a community or an event with the reader are ranked apart from the rest of the
+ * region, so that the large scan needs no join.
+ */
+async function rankCandidates(ctx: ReadContext, input: RankingInput): Promise<Rank[]> {
+  const acquaintances = selectBestRanks(input, {
+    source: sql`shared join match_profiles using (user_id)`,
+    condition: sql`true`,
+  });
+  const neighbours = selectBestRanks(input, {
+    source: sql`match_profiles, (select 0 as community_count, 0 as event_count) as counts`,
+    condition: sql`${isInRegion(input.origin)} and user_id not in (select user_id from shared)`,
+  });
+  const { rows } = await sql<Rank>`
+    with
+      shared as ${selectSharedCounts(ctx.userId)},
+      excluded_users (id) as (
+        select ${ctx.userId}::uuid
+        union all ${selectBlockedIds(ctx.userId)}
+        union all ${selectConnectedIds(ctx.userId)}
+        union all select from_id from connections where to_id = ${ctx.userId} and status = 'declined'
+      )
+    ${acquaintances} union all ${neighbours}
+    ${ORDER_AND_LIMIT}
+  `.execute(ctx.db);
+  return rows;
+}
+
+/** `source` has `match_profiles`, and the columns `community_count` and `event_count`. */
+function selectBestRanks(
   { me, origin, filters, after }: RankingInput,
-): Promise<Rank[]> {
-  const rankColumns = sql`
-    user_id,
-    ${selectMatchScore(me.interests, origin, sql`coalesce(shared.community_count, 0)`)} as score,
-    coalesce(shared.event_count, 0) as event_count,
-    ${countSharedGoals(uniq(me.goals.map(normalizeGoal)))} as goal_count
-  `;
-  const isEligible = sql`match_profiles.is_discoverable and ${matchesFilters(filters)}`;
+  { source, condition }: { source: RawBuilder<unknown>; condition: RawBuilder<SqlBool> },
+): RawBuilder<Rank> {
   // The ids change sides because they ascend while the other columns descend.
   const isAfterCursor = after
     ? sql`(score, event_count, goal_count, ${after.userId}::uuid)
         < (${after.score}, ${after.eventCount}, ${after.goalCount}, user_id)`
     : sql`true`;
-
-  const { rows } = await sql<Rank>`
-    with shared as ${selectSharedCounts(me.id)}
+  return sql`(
     select user_id, score, event_count, goal_count
     from (
-      select ${rankColumns} from match_profiles left join shared using (user_id)
-      where ${isInRegion(origin)} and ${isEligible}
-      union all
-      select ${rankColumns} from shared join match_profiles using (user_id)
-      where not ${isInRegion(origin)} and ${isEligible}
+      select
+        user_id,
+        ${selectMatchScore(me.interests, origin, sql`community_count`)} as score,
+        event_count,
+        ${countSharedGoals(uniq(me.goals.map(normalizeGoal)))} as goal_count
+      from ${source}
+      where ${condition}
+        and match_profiles.is_discoverable
+        and ${matchesFilters(filters)}
+        and user_id not in (select id from excluded_users)
     ) as candidates
     where ${isAfterCursor}
-      and user_id not in (
-        select ${me.id}::uuid
-        union all ${selectBlockedIds(me.id)}
-        union all ${selectConnectedIds(me.id)}
-        union all select from_id from connections where to_id = ${me.id} and status = 'declined'
-      )
-    order by score desc, event_count desc, goal_count desc, user_id
-    limit ${sql.lit(PAGE_SIZE + 1)}
-  `.execute(ctx.db);
-  return rows;
+    ${ORDER_AND_LIMIT}
+  )`;
 }

@@ -49,6 +49,7 @@ function alertOperator(
       `Reason: ${REPORT_REASON_LABELS[reason]}`,
       '',
       `The server keeps a copy of what was reported for ${RETENTION_DAYS} days.`,
+      `Read it with: npm run admin -- reports show ${id}`,
     ].join('\n'),
   });
 }

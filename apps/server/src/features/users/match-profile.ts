@@ -20,6 +20,7 @@ export async function refreshMatchProfiles(
     .select((eb) => selectInterests(eb).as('interests'))
     .where(isAnyOf('id', userIds))
     .where('homeLat', 'is not', null)
+    .where('suspendedAt', 'is', null)
     .$narrowType<{ lat: NotNull; lon: NotNull }>()
     .execute();
   await db.deleteFrom('matchProfiles').where(isAnyOf('userId', userIds)).execute();
