@@ -24,6 +24,8 @@ export function formatBanner(
       .slice(0, PRINTED_ACCOUNT_COUNT)
       .map(({ email, password, summary }) => `  ${email.padEnd(19)}${password}  ${summary}`);
     lines.push(styleText('bold', 'Sample sign-ins (e-mail, password)'), ...accountLines, '');
+  } else {
+    lines.push('No sample data. What you add is kept; "--empty --reset" deletes it.', '');
   }
   lines.push(
     'Any address or phone number can sign up. One-time codes are printed here.',

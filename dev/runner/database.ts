@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { getDatabaseUrl, runMaintenanceQuery, runQuery } from '../support/databases.ts';
+import type { DevOptions } from './options.ts';
 import { getErrorCode, StartupError } from './startup-error.ts';
 
 const DEFAULT_DATABASE_NAME = 'turnout_dev';
@@ -15,12 +16,16 @@ export interface DevDatabase {
   addClockOffset: (durationMs: number) => Promise<void>;
 }
 
-/** Creates the database if it is missing. With `isEmpty`, recreates `<name>_empty` instead. */
-export async function openDevDatabase(isEmpty: boolean): Promise<DevDatabase> {
+/** Creates a missing database. `isEmpty` selects `<name>_empty`, and `shouldReset` drops it first. */
+export async function openDevDatabase({
+  isEmpty,
+  shouldReset,
+}: Pick<DevOptions, 'isEmpty' | 'shouldReset'>): Promise<DevDatabase> {
   const name = getConfiguredName() + (isEmpty ? '_empty' : '');
   const url = getDatabaseUrl(name);
   try {
-    if (isEmpty) await runMaintenanceQuery(`drop database if exists ${pg.escapeIdentifier(name)}`);
+    if (shouldReset)
+      await runMaintenanceQuery(`drop database if exists ${pg.escapeIdentifier(name)}`);
     await createDatabaseIfMissing(name);
     const state = await loadDevState(url);
     return {

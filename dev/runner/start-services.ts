@@ -21,7 +21,7 @@ interface Lifetime {
 
 /** Starts everything and prints the addresses. `failure` rejects if a bundler exits later. */
 export async function startServices(
-  { isEmpty, port, phone }: DevOptions,
+  { isEmpty, shouldReset, port, phone }: DevOptions,
   { cleanup, signal }: Lifetime,
 ): Promise<{ failure: Promise<unknown> }> {
   const address = { host: LOOPBACK_HOST, port };
@@ -30,7 +30,7 @@ export async function startServices(
   await assertPortIsFree(address, '--port');
   if (phoneAddress) await assertPortIsFree(phoneAddress, '--phone --phone-port');
 
-  const database = await openDevDatabase(isEmpty);
+  const database = await openDevDatabase({ isEmpty, shouldReset });
   console.log('Starting the server, the mailbox and the bundler…');
 
   const starts = [

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { EVENTS } from '../../../dev/sample-data/fixtures/events.ts';
 import { loadSampleData } from '../../../dev/sample-data/load.ts';
 import { signInByCode, STRONG_PASSWORD } from '../../support/sign-in.ts';
@@ -8,12 +8,13 @@ const ALL_TITLES = new Set(EVENTS.map(({ title }) => title));
 
 let server;
 let users;
-beforeEach(async () => {
+// A load takes seconds, so the tests share one server and run in the order of the loads.
+beforeAll(async () => {
   // A month later, Leeds is on summer time.
   server = await startTestServer({ now: '2027-03-10T12:00:00Z' });
   users = await loadSamples();
 });
-afterEach(() => server.close());
+afterAll(() => server.close());
 
 function loadSamples() {
   return loadSampleData({
@@ -47,30 +48,32 @@ test('the printed sample accounts have what their summaries promise', async () =
   expect(priyaEvents.items.map((event) => event.registration.waitlistPosition)).toContain(1);
 });
 
-test('a second load adds nothing', async () => {
-  const rowCounts = await countRows();
+describe("a second load, after a developer's changes", () => {
+  let cancelledEvent;
+  let rowCounts;
+  let reloadedUsers;
 
-  await loadSamples();
+  beforeAll(async () => {
+    const { items } = await users.ruth.api.listMyEvents({ query: { list: 'upcoming' } });
+    const params = { id: items.find(({ isHost }) => isHost).id };
+    cancelledEvent = await users.ruth.api.cancelEvent({ params, body: {} });
+    await signInByCode(server, 'maya@example.com', STRONG_PASSWORD);
+    rowCounts = await countRows();
+    reloadedUsers = await loadSamples();
+  });
 
-  expect(await countRows()).toEqual(rowCounts);
-});
+  test('adds nothing', async () => {
+    expect(await countRows()).toEqual(rowCounts);
+  });
 
-test("a second load keeps a developer's cancellation", async () => {
-  const { items } = await users.ruth.api.listMyEvents({ query: { list: 'upcoming' } });
-  const params = { id: items.find(({ isHost }) => isHost).id };
-  await users.ruth.api.cancelEvent({ params, body: {} });
+  test('keeps a cancellation', async () => {
+    const event = await users.ruth.api.getEvent({ params: { id: cancelledEvent.id } });
+    expect(event.status).toBe('cancelled');
+  });
 
-  await loadSamples();
-
-  expect(await users.ruth.api.getEvent({ params })).toMatchObject({ status: 'cancelled' });
-});
-
-test('a second load signs in to a sample account whose password was changed', async () => {
-  await signInByCode(server, 'maya@example.com', STRONG_PASSWORD);
-
-  const { maya } = await loadSamples();
-
-  expect(maya.id).toBe(users.maya.id);
+  test('signs in to a sample account whose password was changed', () => {
+    expect(reloadedUsers.maya.id).toBe(users.maya.id);
+  });
 });
 
 test('a load a month later puts every sample event back in the feed, at its local time', async () => {
