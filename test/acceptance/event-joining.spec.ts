@@ -87,3 +87,20 @@ test('Leave and then Join while offline keeps the spot', async ({ server, openAp
 
   await expect(getVisibleText(page, "You're going")).toBeVisible();
 });
+
+test('a refused Join refreshes the card, which then offers no Join', async ({
+  server,
+  openApp,
+}) => {
+  const [host, user] = await createUsers(server, 2);
+  const { id } = await createPublishedEvent(host);
+  const page = await openApp({ user });
+  const joinButton = page.getByRole('button', { name: 'Join Park run' });
+  await joinButton.waitFor();
+  await host.api.cancelEvent({ params: { id }, body: {} });
+
+  await joinButton.click();
+
+  await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
+  await expect(joinButton).toBeHidden();
+});

@@ -18,7 +18,7 @@ function defineCommand(endpointName, options = {}) {
 }
 
 const updateMe = defineCommand('updateMe');
-const createEvent = defineCommand('createEvent');
+const createEvent = defineCommand('createEvent', { createsSubject: true });
 const publishEvent = defineCommand('publishEvent');
 const setRegistration = defineCommand('setRegistration', {
   isCollapsible: true,
@@ -131,6 +131,19 @@ test('discarding a refused change releases the changes behind it', async () => {
   await device.session.outbox.discardEntry(device.entries[0]);
 
   await expect.poll(() => getDisplayName(user)).toBe('Valid');
+});
+
+test('discarding a creation discards only the changes that need its subject', async () => {
+  const { device } = await createSignedInDevice();
+  const params = { id: randomUUID() };
+  device.setOffline(true);
+  await device.session.outbox.enqueue(createEvent, { params, body: buildEventFields() });
+  await device.session.outbox.enqueue(publishEvent, { params });
+  await enqueueRename(device, 'Unrelated');
+
+  await device.session.outbox.discardEntry(device.entries[0]);
+
+  expect(device.entries).toMatchObject([{ type: 'updateMe' }]);
 });
 
 test('a stalled upload holds up no unrelated change', async () => {

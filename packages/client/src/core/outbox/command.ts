@@ -20,6 +20,8 @@ export interface Command<Payload = unknown> {
   getDependencies?(payload: Payload): string[];
   /** When set, a new entry replaces the unsent entries of the same type and subject. */
   isCollapsible?: boolean;
+  /** When set, discarding the entry also discards the later entries that need its subject. */
+  createsSubject?: boolean;
   /** When true, it is sent in a lane of its own, and holds up only the changes that depend on it. */
   isUpload?(payload: Payload): boolean;
   /** Sends the request and puts the response in the query cache. The entry is removed afterwards. */

@@ -55,3 +55,12 @@ export function listSupersededEntries(entries: OutboxEntry[]): OutboxEntry[] {
   const latestByKey = new Map(collapsibleEntries.map((entry) => [getCollapseKey(entry), entry]));
   return collapsibleEntries.filter((entry) => latestByKey.get(getCollapseKey(entry)) !== entry);
 }
+
+/** The entries that cannot succeed without `creation`, because it creates a subject they need. */
+export function listDependentEntries(entries: OutboxEntry[], creation: OutboxEntry): OutboxEntry[] {
+  if (!creation.command.createsSubject) return [];
+  return entries.filter(
+    (entry) =>
+      entry.sequence > creation.sequence && listPrerequisites(entry).includes(getSubject(creation)),
+  );
+}

@@ -4,7 +4,13 @@ import { scopeStorage } from '../scoped-storage.ts';
 import type { SessionServices } from '../session/services.ts';
 import type { Command } from './command.ts';
 import { loadEntryStore, type EntryStore } from './entry-store.ts';
-import { findNextEntry, listSupersededEntries, type Lane, type OutboxEntry } from './entry.ts';
+import {
+  findNextEntry,
+  listDependentEntries,
+  listSupersededEntries,
+  type Lane,
+  type OutboxEntry,
+} from './entry.ts';
 import { createOutcomeWaiters, type SubmitOutcome } from './outcome-waiters.ts';
 import { createSender } from './sender.ts';
 
@@ -70,6 +76,13 @@ export async function openOutbox(session: SessionServices, commands: Command[]):
     await command.cleanUp?.(session, payload).catch(console.warn);
   }
 
+  async function discardEntry(entry: OutboxEntry): Promise<void> {
+    // The dependents go first, since only `entry` keeps them from being sent.
+    await Promise.all(listDependentEntries(entries.getEntries(), entry).map(removeEntry));
+    await removeEntry(entry);
+    resumeSending();
+  }
+
   async function addEntry(id: string, command: Command, payload: unknown): Promise<void> {
     if (!commands.includes(command)) throw new Error(`Command ${command.type} is not registered`);
     try {
@@ -95,6 +108,6 @@ export async function openOutbox(session: SessionServices, commands: Command[]):
       return waiters.waitForOutcome(entryId);
     },
     retryEntry: (entry) => entries.setRefusal(entry.id, null).then(resumeSending),
-    discardEntry: (entry) => removeEntry(entry).then(resumeSending),
+    discardEntry,
   };
 }

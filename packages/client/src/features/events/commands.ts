@@ -1,8 +1,9 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { EventFields, SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { Command } from '../../core/outbox/command.ts';
 import { invalidateEndpoints } from '../../core/query/cache.ts';
 import { applyRegistrationState } from './apply-registration.ts';
-import { storeEvent, updateCachedEvent } from './cache.ts';
+import { refreshEvents, storeEvent, updateCachedEvent } from './cache.ts';
 import { formatPeopleCount } from './labels.ts';
 
 interface EventPayload {
@@ -24,7 +25,12 @@ export const setRegistrationCommand: Command<EventPayload & { isJoined: boolean 
   isCollapsible: true,
   async send({ api, queryClient, session }, { eventId, isJoined }) {
     const input = { params: { id: eventId } };
-    const state = await (isJoined ? api.joinEvent(input) : api.leaveEvent(input));
+    const request = isJoined ? api.joinEvent(input) : api.leaveEvent(input);
+    const state = await request.catch((error: unknown) => {
+      // The cached event offered this change, so a refusal means that it is stale.
+      if (error instanceof ApiError) void refreshEvents(session, [eventId]);
+      throw error;
+    });
     updateCachedEvent(queryClient, eventId, (event) =>
       applyRegistrationState(event, state, session.meStore.getState()),
     );
@@ -46,6 +52,7 @@ export const createEventCommand: Command<CreateEventPayload> = {
   type: 'events.create',
   describe: ({ fields }) => `Create ${fields.title}`,
   getSubject: getEventSubject,
+  createsSubject: true,
   async send({ api, queryClient }, { eventId, fields }) {
     const event = await api.createEvent({ params: { id: eventId }, body: fields });
     await storeEvent(queryClient, event);

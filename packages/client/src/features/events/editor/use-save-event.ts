@@ -1,7 +1,8 @@
 import type { EventFields, SeriesScope } from '@turnout/domain/events/event-input.ts';
-import { useRef } from 'react';
+import { union } from 'es-toolkit/array';
+import { useRef, useState } from 'react';
 import { getChangedFields } from '../../../core/outbox/changed-fields.ts';
-import { useOutbox } from '../../../core/outbox/hooks.ts';
+import { useOutbox, useOutboxEntries } from '../../../core/outbox/hooks.ts';
 import type { SubmitOutcome } from '../../../core/outbox/outcome-waiters.ts';
 import { useToast } from '../../../ui/overlay/toast.tsx';
 import {
@@ -25,6 +26,14 @@ export function useSaveEvent(eventId: string, savedFields: EventFields | null): 
   const outbox = useOutbox();
   const showToast = useToast();
   const unsentEdits = useUnsentEdits(eventId);
+  const unsentInvitations = useOutboxEntries(
+    inviteCommand,
+    (payload) => payload.eventId === eventId,
+  );
+  // Replacing a refused Create discards the invitations behind it, so they are queued again.
+  const [blockedInviteeIds] = useState(() =>
+    savedFields ? [] : unsentInvitations.flatMap(({ payload }) => payload.userIds),
+  );
   const savedFieldsRef = useRef(savedFields);
 
   async function submitFields(fields: EventFields, scope: SeriesScope): Promise<SubmitOutcome> {
@@ -39,8 +48,9 @@ export function useSaveEvent(eventId: string, savedFields: EventFields | null): 
     const outcome = await submitFields(fields, scope);
     savedFieldsRef.current = fields;
     const payload = { eventId, title: fields.title };
-    if (inviteeIds.length > 0) {
-      await outbox.enqueue(inviteCommand, { ...payload, userIds: inviteeIds, scope });
+    const userIds = union(inviteeIds, blockedInviteeIds);
+    if (userIds.length > 0) {
+      await outbox.enqueue(inviteCommand, { ...payload, userIds, scope });
     }
     if (!shouldPublish) return outcome;
 
