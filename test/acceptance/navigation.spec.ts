@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser.ts';
+import { createPublishedEvent } from '../support/events.ts';
 import { createUser } from '../support/users.ts';
 
 test('a signed-out visitor lands on sign-in', async ({ openApp }) => {
@@ -15,4 +16,23 @@ test("the browser's Back button returns to the previous tab", async ({ server, o
   await page.goBack();
 
   await expect(page.getByRole('tab', { name: 'Feed', selected: true })).toBeVisible();
+});
+
+test("the browser's tab names the current screen", async ({ server, openApp }) => {
+  const user = await createUser(server);
+  const { id } = await createPublishedEvent(user);
+  const page = await openApp({ user, path: `/events/${id}` });
+  await expect(page).toHaveTitle('Park run · Turnout');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page).toHaveTitle('Feed · Turnout');
+});
+
+test('Space selects a focused chip', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createUser(server), path: '/events/new' });
+
+  await page.getByRole('radio', { name: 'Yoga' }).press('Space');
+
+  await expect(page.getByRole('radio', { name: 'Yoga' })).toBeChecked();
 });

@@ -16,13 +16,17 @@ export function Navigation({ session }: { session: Session | null }): ReactEleme
     <NavigationContainer
       linking={linking}
       theme={useNavigationTheme()}
-      documentTitle={{ enabled: false }}
+      documentTitle={{ formatter: formatDocumentTitle }}
     >
       <RootStack stage={useStage(session)} />
       {session && <SessionEffects />}
       {session && <Celebrations />}
     </NavigationContainer>
   );
+}
+
+function formatDocumentTitle(options: { title?: string } | undefined): string {
+  return options?.title ? `${options.title} · Turnout` : 'Turnout';
 }
 
 function useNavigationTheme(): Theme {

@@ -28,8 +28,10 @@ export function Tabs(): ReactElement {
   const unreadThreadCount = useUnreadThreadCount();
   return (
     <Tab.Navigator
-      screenOptions={{
+      screenOptions={({ route }) => ({
         headerShown: false,
+        // The default label is the `title` option, which `ScreenHeader` sets.
+        tabBarLabel: route.name,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: typography.captionStrong,
         tabBarBadgeStyle: {
@@ -37,7 +39,7 @@ export function Tabs(): ReactElement {
           color: colors.onAccent,
         },
         tabBarStyle: { height: sizes.header + insets.bottom },
-      }}
+      })}
     >
       <Tab.Screen name="Feed" component={FeedScreen} options={createIconOptions(House)} />
       <Tab.Screen name="Explore" component={ExploreScreen} options={createIconOptions(Compass)} />

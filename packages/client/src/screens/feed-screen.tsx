@@ -48,6 +48,7 @@ export function FeedScreen(): ReactElement {
     <ScreenHeader
       variant="large"
       title={`Near ${centerName ?? 'you'}`}
+      documentTitle="Feed"
       actions={
         <>
           <NotificationBell />

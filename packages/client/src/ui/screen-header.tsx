@@ -1,6 +1,7 @@
+import { NavigationContext } from '@react-navigation/native';
 import type { Activity } from '@turnout/domain/interests/activity.ts';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ACTIVITY_STYLES } from './activity-style.ts';
@@ -15,6 +16,8 @@ import { useGoBack } from './use-go-back.ts';
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
+  /** Names the screen in a browser's tab and history. The default is `title`. */
+  documentTitle?: string;
   /** `stack` has a back button. `large` has a large title and no back button, for tabs. */
   variant?: 'stack' | 'large';
   /** `IconButton`s, or one compact `Button`. */
@@ -30,6 +33,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  documentTitle = title,
   variant = 'stack',
   actions,
   activity,
@@ -41,6 +45,8 @@ export function ScreenHeader({
   const insets = useSafeAreaInsets();
   const isLarge = variant === 'large';
   const backgroundColor = activity ? ACTIVITY_STYLES[activity].hue[scheme].tint : colors.background;
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.setOptions({ title: documentTitle }), [navigation, documentTitle]);
 
   return (
     <View

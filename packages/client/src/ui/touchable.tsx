@@ -1,9 +1,19 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Pressable, type HostInstance, type PressableProps, type ViewProps } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type HostInstance,
+  type PressableProps,
+  type ViewProps,
+} from 'react-native';
 import { makeStyles } from './theme.ts';
 import { opacity, radius, sizes } from './tokens.ts';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'disabled'> {
+interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'disabled' | 'onPress'
+> {
+  onPress?: () => void;
   /** The accessible name. Omit it when the text inside is the name, as in a card or a row. */
   label?: string;
   isDisabled?: boolean;
@@ -25,6 +35,15 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
+  // react-native-web presses only buttons on Space. Phones press every focused control.
+  const needsSpaceHandler = Platform.OS === 'web' && (role === 'radio' || role === 'checkbox');
+
+  const pressOnSpace: PressableProps['onKeyDown'] = (event) => {
+    if (event.nativeEvent.key !== ' ') return;
+    event.preventDefault();
+    if (!event.nativeEvent.repeat && !isDisabled && !isBusy) props.onPress?.();
+  };
+
   return (
     <Pressable
       {...props}
@@ -32,6 +51,7 @@ export function Touchable({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      onKeyDown={needsSpaceHandler ? pressOnSpace : undefined}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       style={({ pressed }) => [

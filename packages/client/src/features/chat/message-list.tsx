@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSession } from '../../core/session/context.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
+import { getListKeyboardProps } from '../../ui/list-keyboard-props.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { sizes, space } from '../../ui/tokens.ts';
 import { MessageItem } from './message-item.tsx';
@@ -67,8 +68,7 @@ export function MessageList({
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
         ListHeaderComponent={<Stack style={styles.header}>{hasOlder && olderControl}</Stack>}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
+        {...getListKeyboardProps('interactive')}
         style={styles.list}
         contentContainerStyle={styles.content}
       />

@@ -45,6 +45,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
       header={
         <ScreenHeader
           title={event ? ACTIVITY_LABELS[event.activity] : 'Event'}
+          documentTitle={event?.title}
           activity={event?.activity}
           actions={event && <EventMenu event={event} />}
         />

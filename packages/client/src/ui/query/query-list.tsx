@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../banner.tsx';
 import { Button } from '../button.tsx';
 import { Divider } from '../divider.tsx';
+import { getListKeyboardProps } from '../list-keyboard-props.ts';
 import { space } from '../tokens.ts';
 import { flattenPages, type ItemPage } from './flatten-pages.ts';
 import { QueryFailure, StaleBanner } from './query-failure.tsx';
@@ -84,7 +85,7 @@ export function QueryList<Item>({
         onEndReached={handleEndReached}
         refreshing={isRefreshing}
         onRefresh={refreshList}
-        keyboardShouldPersistTaps="handled"
+        {...getListKeyboardProps()}
         style={styles.list}
         contentContainerStyle={styles.content}
       />
