@@ -67,7 +67,9 @@ describe('after a user with data everywhere deletes their account', () => {
     await deleteAccount(server, user);
   });
 
-  test('no table holds their id, address, name, activity or photo', async () => {
+  test('once rate limits expire, no table holds their id, address, name, activity or photo', async () => {
+    await server.advanceClock({ days: 1 });
+
     expect(tablesBeforeDeletion.length).toBeGreaterThan(20);
     expect(await listTablesContaining(identifiers)).toEqual([]);
   });
@@ -129,7 +131,9 @@ test('an upcoming event left with no host is cancelled with notice', async () =>
 test('a community and its events pass to the longest-serving host', async () => {
   const [owner, member, firstHost, secondHost] = await createUsers(server, 4);
   const community = await createCommunity(owner);
-  await joinCommunity(community, [member, firstHost, secondHost]);
+  await joinCommunity(community, [member, firstHost]);
+  await server.advanceClock({ minutes: 1 });
+  await joinCommunity(community, [secondHost]);
   await server.db
     .updateTable('memberships')
     .set({ role: 'host' })

@@ -3,6 +3,7 @@ import {
   DataSet,
   englishDataset,
   englishRecommendedTransformers,
+  pattern,
   RegExpMatcher,
   type EnglishProfaneWord,
   type MatchPayload,
@@ -30,6 +31,7 @@ const matcher = new RegExpMatcher({
   ...new DataSet<{ originalWord: EnglishProfaneWord }>()
     .addAll(englishDataset)
     .removePhrasesIf((phrase) => !SLURS.has(phrase.metadata?.originalWord))
+    .addPhrase((phrase) => phrase.addPattern(pattern`tranie`))
     .build(),
   ...englishRecommendedTransformers,
 });
