@@ -56,6 +56,18 @@ test('a notification that the open app has shown is not shown again by a poll', 
   expect(listShownTitles()).toEqual(['Cancelled: Park run']);
 });
 
+test("nothing is shown while the event's chat is open", async () => {
+  const { event, cancelEvent } = await prepareClosedApp();
+  await launchApp(`/chats/${event.threadId}`);
+  await screen.findByRole('button', { name: 'Add a photo' });
+
+  await cancelEvent();
+  await waitFor(() => expect(notificationCenter.scheduledRequests.size).toBe(0));
+  await screen.findByText('This event was cancelled.');
+
+  expect(listShownTitles()).toEqual([]);
+});
+
 test("a poll cancels a cancelled event's reminder", async () => {
   const { cancelEvent } = await prepareClosedApp();
   await cancelEvent();

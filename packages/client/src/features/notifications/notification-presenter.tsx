@@ -1,9 +1,12 @@
 import { NavigationContainerRefContext, useLinkTo, type Route } from '@react-navigation/native';
-import type { NotificationView } from '@turnout/domain/notifications/notification.ts';
+import type { ThreadView } from '@turnout/domain/chat/thread.ts';
+import { findEventId, type NotificationView } from '@turnout/domain/notifications/notification.ts';
 import { use, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
+import { getQueryKey } from '../../core/query/cache.ts';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
+import type { SessionServices } from '../../core/session/services.ts';
 import { NotificationPopup } from '../../ui/overlay/notification-popup.tsx';
 import { deliverNotifications, scheduleReminders } from './delivery.ts';
 import { useNotifications } from './queries.ts';
@@ -19,7 +22,7 @@ export function NotificationPresenter(): ReactElement | null {
   useScheduledReminders();
 
   const showNotification = useEffectEvent(async (notification: NotificationView) => {
-    if (isAlreadyVisible(notification, container?.getCurrentRoute())) return;
+    if (isAlreadyVisible(session, notification, container?.getCurrentRoute())) return;
     if ((await adapter?.getPermission()) === 'granted')
       await adapter?.showNotification(notification);
     else setPopup(notification);
@@ -62,10 +65,17 @@ function useScheduledReminders(): void {
   }, [session, data, dataUpdatedAt]);
 }
 
-/** True while the user is looking at the inbox, or at the thread that the notification is about. */
-function isAlreadyVisible({ path }: NotificationView, route: Route<string> | undefined): boolean {
+/** True while the user is looking at the inbox, or at the chat of the notification's event. */
+function isAlreadyVisible(
+  { queryClient }: SessionServices,
+  { path }: NotificationView,
+  route: Route<string> | undefined,
+): boolean {
   if (!route || AppState.currentState === 'background') return false;
   const { name, params = {} } = route;
-  if (name === 'Thread') return 'threadId' in params && path.endsWith(String(params.threadId));
-  return name === 'Notifications';
+  if (name === 'Notifications') return true;
+  if (!('threadId' in params)) return false;
+  const threadKey = getQueryKey('getThread', { params: { id: String(params.threadId) } });
+  const thread = queryClient.getQueryData<ThreadView>(threadKey);
+  return thread?.kind === 'event' && thread.refId === findEventId(path);
 }
