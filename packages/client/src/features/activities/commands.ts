@@ -24,6 +24,7 @@ export const createActivityCommand: Command<ActivityPayload & { route: Fix[] }> 
   type: 'activities.create',
   describe: ({ activity }) => `Save your ${getActivityTitle(activity).toLowerCase()}`,
   getSubject: ({ activity }) => getActivitySubject(activity.id),
+  createsSubject: true,
   isUpload: () => true,
   async send({ api, queryClient }, { activity: { id, outline, ...fields }, route }) {
     const savedActivity = await api.createActivity({ params: { id }, body: { ...fields, route } });
