@@ -58,6 +58,24 @@ test("a host's update shows on the community and reaches a member", async ({ ser
   ]);
 });
 
+test('a missing community stops blocking the post once the audience changes', async ({
+  server,
+  openApp,
+}) => {
+  const author = await createUser(server);
+  await Promise.all([createCommunity(author), createCommunity(author, { name: 'Abbey Yoga' })]);
+  const page = await openApp({ user: author, path: '/posts/new' });
+  await page.getByRole('textbox', { name: 'Your moment' }).fill('Just for friends');
+  await page.getByRole('radio', { name: 'Community', exact: true }).click();
+  await pressButton(page, 'Post');
+  await expect(page.getByText('Choose a community')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Connections' }).click();
+  await pressButton(page, 'Post');
+
+  await expect.poll(() => listFeedPosts(author)).toMatchObject([{ audience: 'connections' }]);
+});
+
 test('a moment shared from an event shows there until its author deletes it', async ({
   server,
   openApp,

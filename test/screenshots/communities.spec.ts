@@ -55,6 +55,15 @@ test('communities', async ({ server, openApp }) => {
   await expect(page.getByText('Park run')).toBeVisible();
   await captureScreen(page, 'community');
 
+  await page.getByRole('button', { name: '4 members' }).click();
+  await expect(page.getByText('Tom Hale')).toBeVisible();
+  await captureScreen(page, 'community-members');
+
+  await page.goto('/explore');
+  await pressButton(page, 'List');
+  await expect(page.getByRole('button', { name: 'Abbey Yoga' })).toBeVisible();
+  await captureScreen(page, 'explore-communities');
+
   await page.goto('/communities/new');
   await pressButton(page, 'Create community');
   await expect(page.getByText('Choose an area')).toBeVisible();
