@@ -14,7 +14,10 @@ async function countCheckedIn(host) {
   return (await host.api.listHostedEvents()).items[0].checkedInCount;
 }
 
-test('check 10: a check-in raises "events attended" once the event completes', async ({ server, openApp }) => {
+test('check 10: a check-in raises "events attended" once the event completes', async ({
+  server,
+  openApp,
+}) => {
   const { host, users } = await createHostedEvent(server, { userCount: 2 });
   const hostPage = await openApp({ user: host, path: '/profile' });
   await pressButton(hostPage, 'Host Dashboard');
@@ -45,10 +48,16 @@ test('a register of 500 works offline after a cold start', async ({ server, open
   const startAt = new Date(Date.now() + 3_600_000).toISOString();
   const { host, event } = await createHostedEvent(server, { capacity: 500, userCount: 0, startAt });
   await seedRegistrants(server, event, [...createNumberedNames(499), 'Zoë O’Neill']);
-  const page = await openApp({ user: host, path: `/events/${event.id}/attendance` });
-  await expect(page.getByText('0 of 500 checked in')).toBeVisible();
+  const page = await openApp({ user: host, path: '/profile' });
+  const registerRequest = page.waitForEvent('requestfinished', (request) =>
+    request.url().includes('/registrants'),
+  );
+  await pressButton(page, 'Host Dashboard');
+  await registerRequest;
   // A phone has its code on the device, so only the API is cut off.
   await page.route('**/api/**', (route) => route.abort());
+  await pressButton(page, 'Attendance for Park run');
+  await expect(page.getByText('0 of 500 checked in')).toBeVisible();
   await page.reload();
 
   await page.getByRole('searchbox').fill("o'neill zoe");
@@ -91,7 +100,10 @@ test('message all notifies the waitlist', async ({ server, openApp }) => {
     .toMatchObject([{ body: 'Meet at the north gate' }]);
 });
 
-test('connections are invited from the editor and from Event Detail', async ({ server, openApp }) => {
+test('connections are invited from the editor and from Event Detail', async ({
+  server,
+  openApp,
+}) => {
   const host = await createUser(server);
   const asha = await createConnection(server, host, 'Asha');
   const ben = await createConnection(server, host, 'Ben');

@@ -9,7 +9,12 @@ import {
 } from '../support/hosting.ts';
 import { captureScreen } from './capture.ts';
 
-const NAMES = ['Alexandria Montgomery-Featherstonehaugh of Otley', 'Ben', 'Chloé Dubois', 'Idris Bello'];
+const NAMES = [
+  'Alexandria Montgomery-Featherstonehaugh of Otley',
+  'Ben',
+  'Chloé Dubois',
+  'Idris Bello',
+];
 
 test('the Host Dashboard, Attendance for 500, and inviting', async ({ server, openApp }) => {
   const { host, event } = await createHostedEvent(server, {
@@ -32,6 +37,7 @@ test('the Host Dashboard, Attendance for 500, and inviting', async ({ server, op
   await captureScreen(page, 'invite');
 
   await pressButton(page, 'Close');
+  await captureScreen(page, 'event-detail-host-actions');
   await pressButton(page, 'Manage');
   await expect(page.getByRole('checkbox', { name: 'Ben' })).toBeChecked();
   await page.context().setOffline(true);

@@ -1,6 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { createManualActivity } from '../../support/activities.ts';
 import { insertCommunity, insertConnection } from '../../support/chat.ts';
+import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createDraftEvent } from '../../support/events.ts';
 import { createConnection, createHostedEvent, setCheckIn } from '../../support/hosting.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -61,6 +62,15 @@ test('the first hosted event is earned on publishing', async () => {
   await host.api.publishEvent({ params: { id } });
 
   expect(await listEarnedCodes(host)).toEqual(['first-hosted-event']);
+});
+
+test('joining a fifth community earns its milestone', async () => {
+  const user = await createUser(server);
+  for (let index = 0; index < 4; index += 1) await insertCommunity(server, 'Harriers', [user]);
+
+  await joinCommunity(await createCommunity(await createUser(server)), [user]);
+
+  expect(await listEarnedCodes(user)).toEqual(['communities-5']);
 });
 
 test('an achievement outlives the activity that earned it', async () => {

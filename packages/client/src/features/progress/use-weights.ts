@@ -17,7 +17,10 @@ export function useWeights(): Weights {
   const query = useApiList('listWeights', {});
   const unsentEntries = useOutboxEntries(changeWeightCommand);
   const entries = useMemo(() => {
-    const changes = unsentEntries.map(({ payload }) => payload);
+    // A refused deletion leaves its row in place, where the refusal is shown.
+    const changes = unsentEntries
+      .filter(({ payload, refusal }) => payload.kg !== null || refusal === null)
+      .map(({ payload }) => payload);
     return applyWeightChanges(query.data?.pages.flatMap((page) => page.items) ?? [], changes);
   }, [query.data, unsentEntries]);
   return { query, entries };
