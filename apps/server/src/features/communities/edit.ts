@@ -3,8 +3,11 @@ import { assertCommunityHost, assertCommunityVisible } from '../../access/commun
 import { claimClientId } from '../../core/client-id.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';
+import { assertNoSlurs } from '../../core/slurs.ts';
 import { createThread } from '../chat/threads.ts';
 import { addMembership } from './membership.ts';
+
+const TEXT_FIELDS = ['name', 'description', 'areaLabel'] as const;
 
 const CREATION_LIMIT: RateLimit = {
   name: 'communities',
@@ -19,6 +22,7 @@ export async function createCommunity(
   fields: CommunityFields,
 ): Promise<void> {
   if (!(await claimClientId(ctx, { table: 'communities', ownerColumn: 'ownerId', id }))) return;
+  assertNoSlurs(fields, TEXT_FIELDS);
   await consumeRateLimit(ctx, CREATION_LIMIT, ctx.userId);
   const threadId = await createThread(ctx, 'community');
   const community = { ...fields, id, ownerId: ctx.userId, threadId, createdAt: ctx.now };
@@ -33,6 +37,7 @@ export async function updateCommunity(
 ): Promise<void> {
   await assertCommunityVisible(ctx, id);
   await assertCommunityHost(ctx, id);
+  assertNoSlurs(changes, TEXT_FIELDS);
   if (Object.keys(changes).length === 0) return;
   await ctx.db.updateTable('communities').set(changes).where('id', '=', id).execute();
 }

@@ -6,6 +6,7 @@ import { selectVisiblePosts } from '../../access/posts.ts';
 import { claimClientId } from '../../core/client-id.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';
+import { assertNoSlurs } from '../../core/slurs.ts';
 import { shareActivity } from '../activities/sharing.ts';
 import { assertOwnPhoto } from '../photos/attach.ts';
 
@@ -18,6 +19,7 @@ const POST_LIMIT: RateLimit = {
 
 export async function createPost(ctx: WriteContext, id: string, fields: PostFields): Promise<void> {
   if (!(await claimClientId(ctx, { table: 'posts', ownerColumn: 'authorId', id }))) return;
+  assertNoSlurs(fields, ['text']);
   await consumeRateLimit(ctx, POST_LIMIT, ctx.userId);
   await assertCanPostToCommunity(ctx, fields);
   if (fields.eventId) await assertEventVisible(ctx, fields.eventId);

@@ -18,6 +18,7 @@ export const createCommunityCommand: Command<{ communityId: string; fields: Comm
   type: 'communities.create',
   describe: ({ fields }) => `Start ${fields.name}`,
   getSubject: getCommunitySubject,
+  createsSubject: true,
   async send({ api, queryClient }, { communityId, fields }) {
     const community = await api.createCommunity({ params: { id: communityId }, body: fields });
     await storeCommunity(queryClient, community);
