@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createPublishedEvent, joinInOrder } from '../../support/events.ts';
@@ -31,6 +32,17 @@ test('a suggestion has a gazetteer area and a reason, and nothing else of home o
     goals: [],
     reason: 'Both run',
   });
+});
+
+test('a profile of the greatest size is suggested', async () => {
+  // Each character takes three bytes and none repeats, so PostgreSQL cannot compress them.
+  const goals = range(10).map((goalIndex) =>
+    String.fromCodePoint(...range(60).map((index) => 0x4e00 + 31 * (goalIndex * 60 + index))),
+  );
+  // Each of these normalises to several letters.
+  const displayName = String.fromCodePoint(...range(0x3300, 0x3300 + 50));
+
+  expect(await findSuggestion(await createUser(server, { displayName, goals }))).toBeDefined();
 });
 
 test('someone in another city is not suggested', async () => {

@@ -15,7 +15,10 @@ create table match_profiles (
   -- Null while location sharing is off.
   area_name text
 );
-create index discoverable_profiles_by_home on match_profiles (lat, lon) where is_discoverable;
+-- Includes every column that ranking reads, so a region is scanned from the index alone.
+create index discoverable_profiles_by_home on match_profiles (lat, lon)
+include (user_id, skill_bits, unit_x, unit_y, unit_z, goals, name_words, area_words)
+where is_discoverable;
 
 create type report_subject_kind as enum ('post', 'message', 'event', 'community', 'person');
 

@@ -8,6 +8,9 @@ import { tokenizeText } from '../places/tokenize.ts';
 import { encodeSkillBits } from './skill-bits.ts';
 import { selectInterests } from './view.ts';
 
+/** Normalising can lengthen text, and an index row that also has the goals must fit 2,704 bytes. */
+const MAX_SEARCH_WORDS_LENGTH = 100;
+
 /** Derives these users' rows of `match_profiles` again. Calls for one user must not overlap. */
 export async function refreshMatchProfiles(
   { db }: Pick<SystemContext, 'db'>,
@@ -51,7 +54,7 @@ export function toWordPatterns(searchText = ''): string[] {
 }
 
 function toSearchWords(text: string): string {
-  return ` ${tokenizeText(text).join(' ')}`;
+  return ` ${tokenizeText(text).join(' ')}`.slice(0, MAX_SEARCH_WORDS_LENGTH);
 }
 
 /** "Otley" for a town, and "Headingley, Leeds" for a neighbourhood. */
