@@ -65,6 +65,11 @@ describe('a GeoNames dump', () => {
     expect((await importPlaces('GB.txt', dump)).stdout).toMatch(/^0 added, 3 already known/);
   });
 
+  test('can have the quotes and decimal commas of a spreadsheet', async () => {
+    await importPlaces('GB.txt', buildGeoNamesLine('"Yarrow Mead"', '"PRK"', '53,81', '-1,56'));
+    expect(await searchLabels('yarrow mead')).toEqual(['Yarrow Mead, Leeds, United Kingdom']);
+  });
+
   test('names a truncated line', async () => {
     const { stderr } = await importPlaces('GB.txt', `${dump}5\tCut off`);
     expect(stderr).toContain('Line 5 has 2 of the 19');

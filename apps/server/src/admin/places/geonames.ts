@@ -23,7 +23,7 @@ const KINDS_BY_FEATURE_CODE = new Map<string, PlaceKind>([
 /** GeoNames codes many suburbs as populated places in their own right. */
 const TOWN_FEATURE_CODE = /^PPL(A\d?|C|S)?$/;
 
-/** Reads the tab-separated `geoname` table, which has no header and never quotes a cell. */
+/** Reads the tab-separated `geoname` table, in which a name can hold an unpaired quote. */
 export async function* readGeoNames(text: Readable): AsyncGenerator<SourcePlace | null> {
   const parser = parse({
     delimiter: '\t',
@@ -37,7 +37,7 @@ export async function* readGeoNames(text: Readable): AsyncGenerator<SourcePlace 
   let lineNumber = 0;
   for await (const record of records) {
     lineNumber += 1;
-    const cells = record.map((cell) => cell.trim());
+    const cells = record.map(unquoteCell);
     const isHeader = cells[0]?.toLowerCase() === 'geonameid';
     if (cells.some(Boolean) && !isHeader) yield parseRecord(cells, lineNumber);
   }
@@ -52,8 +52,8 @@ function parseRecord(cells: string[], lineNumber: number): SourcePlace | null {
   }
   const [, name = '', , , lat, lon, , featureCode = '', countryCode = ''] = cells;
   const { data: coordinates } = coordinatesSchema.safeParse({
-    lat: lat ? Number(lat) : undefined,
-    lon: lon ? Number(lon) : undefined,
+    lat: parseDegrees(lat),
+    lon: parseDegrees(lon),
   });
   if (!coordinates) {
     throw new Error(`Line ${lineNumber}: "${lat}" and "${lon}" are not a latitude and a longitude`);
@@ -69,4 +69,15 @@ function parseRecord(cells: string[], lineNumber: number): SourcePlace | null {
     population: parsePopulation(cells[14]),
     countryCode: /^[A-Z]{2}$/.test(countryCode) ? countryCode : undefined,
   };
+}
+
+/** A dump that a spreadsheet has saved again can have quoted cells. */
+function unquoteCell(cell: string): string {
+  const text = cell.trim();
+  return /^"([^"]|"")*"$/.test(text) ? text.slice(1, -1).replaceAll('""', '"') : text;
+}
+
+/** A coordinate has no thousands separator, so a comma is a decimal mark. */
+function parseDegrees(text: string | undefined): number | undefined {
+  return text ? Number(text.replace(',', '.').replace('−', '-')) : undefined;
 }
