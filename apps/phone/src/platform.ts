@@ -1,5 +1,6 @@
 import type { Platform } from '@turnout/client/platform/platform.ts';
 import { DateTimeInput } from './adapters/date-time-input.tsx';
+import { files } from './adapters/files.ts';
 import { getFirstWeekday } from './adapters/first-weekday.ts';
 import { location } from './adapters/location.ts';
 import { MapView } from './adapters/map-view.tsx';
@@ -20,6 +21,7 @@ export function createPhonePlatform(serverUrl: string): Platform {
     location,
     tracking,
     photos,
+    files,
     notifications,
     MapView,
     DateTimeInput,

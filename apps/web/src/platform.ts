@@ -1,5 +1,6 @@
 import type { Platform } from '@turnout/client/platform/platform.ts';
 import { DateTimeInput } from './adapters/date-time-input.tsx';
+import { files } from './adapters/files.ts';
 import { getFirstWeekday } from './adapters/first-weekday.ts';
 import { location } from './adapters/location.ts';
 import { MapView } from './adapters/map/map-view.tsx';
@@ -19,6 +20,7 @@ export function createWebPlatform(serverUrl: string): Platform {
     location,
     tracking,
     photos,
+    files,
     MapView,
     DateTimeInput,
     loadLineChart: async () => (await import('./adapters/line-chart.ts')).LineChart,

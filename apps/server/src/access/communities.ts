@@ -9,6 +9,13 @@ export function selectOwnCommunityIds(userId: UserIdOperand): RawBuilder<string>
   return sql`(select own.community_id from memberships as own where own.user_id = ${userId})`;
 }
 
+/** A subquery of the communities of which `userId` is the owner or a co-host. */
+export function selectHostedCommunityIds(userId: UserIdOperand): RawBuilder<string> {
+  return sql`(
+    select own.community_id from memberships as own where own.user_id = ${userId} and own.role = 'host'
+  )`;
+}
+
 /** Reads the row named `communities`. A block with its owner hides it from everyone but members. */
 export function canSeeCommunity(userId: string): RawBuilder<SqlBool> {
   return sql`(

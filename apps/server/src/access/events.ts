@@ -2,21 +2,36 @@ import { ApiError } from '@turnout/domain/api/errors.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { ReadContext } from '../core/context.ts';
 import type { DB } from '../db/tables.ts';
+import { selectHostedCommunityIds, selectOwnCommunityIds } from './communities.ts';
 import { isNotBlocked, selectConnectedIds, type UserIdOperand } from './users.ts';
 
 // Each condition here reads the row named `events` in the enclosing query.
 
 const IS_VALID_INVITATION = sql`own.is_invited and own.status <> 'removed'`;
 
+/** True for the event's own host and for every host of its community. */
 export function canManageEvent(userId: UserIdOperand): RawBuilder<boolean> {
-  return sql`((events.host_id = ${userId}) is true)`;
+  return sql`((
+    events.host_id = ${userId} or events.community_id in ${selectHostedCommunityIds(userId)}
+  ) is true)`;
+}
+
+/** `canManageEvent` in a form that selects rows by index. */
+export function isHostedBy(userId: string): RawBuilder<SqlBool> {
+  return sql`(
+    events.host_id = ${userId} or events.community_id = any(array${selectHostedCommunityIds(userId)})
+  )`;
 }
 
 /** A registered user keeps access after blocking the host, so that they can still leave. */
 export function canSeeEvent(userId: UserIdOperand): RawBuilder<SqlBool> {
   const isRegistered = hasRegistration(userId, sql`own.status in ('going', 'waitlist')`);
   const isInvited = hasRegistration(userId, IS_VALID_INVITATION);
-  const isInAudience = sql`(events.visibility = 'public' or ${isInvited})`;
+  const isInAudience = sql`(
+    events.visibility = 'public'
+    or (events.visibility = 'members' and (events.community_id in ${selectOwnCommunityIds(userId)}) is true)
+    or ${isInvited}
+  )`;
   return sql`(
     ${canManageEvent(userId)}
     or (

@@ -16,7 +16,7 @@ type MemberFilter =
   | { threadId?: ThreadIdOperand; userId: UserIdOperand };
 
 /**
- * A subquery of who may read which thread: an event's host and those going, a community's members,
+ * A subquery of who may read which thread: an event's hosts and those going, a community's members,
  * and the two users of a direct thread. Membership is derived, so it cannot disagree with them.
  */
 export function selectThreadMembers({ threadId, userId }: MemberFilter): RawBuilder<ThreadMember> {
@@ -30,10 +30,23 @@ export function selectThreadMembers({ threadId, userId }: MemberFilter): RawBuil
     from events as hosted
     where hosted.status <> 'draft' and ${matchFilter('hosted.threadId', 'hosted.hostId')}
     union all
+    select cohosted.thread_id, cohost.user_id, cohosted.created_at
+    from memberships as cohost join events as cohosted on cohosted.community_id = cohost.community_id
+    where cohost.role = 'host'
+      and cohosted.status <> 'draft'
+      and cohost.user_id is distinct from cohosted.host_id
+      and ${matchFilter('cohosted.threadId', 'cohost.userId')}
+    union all
     select attended.thread_id, attendee.user_id, attendee.created_at
     from registrations as attendee join events as attended on attended.id = attendee.event_id
     where attendee.status = 'going'
       and attendee.user_id is distinct from attended.host_id
+      and not exists (
+        select from memberships as cohost
+        where cohost.community_id = attended.community_id
+          and cohost.user_id = attendee.user_id
+          and cohost.role = 'host'
+      )
       and ${matchFilter('attended.threadId', 'attendee.userId')}
     union all
     select club.thread_id, club_member.user_id, club_member.joined_at

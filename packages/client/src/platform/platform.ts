@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { LineChartProps } from './chart.ts';
 import type { DateTimeInputProps } from './date-time-input.ts';
+import type { FileAdapter } from './files.ts';
 import type { LocationAdapter } from './location.ts';
 import type { MapViewProps } from './map.ts';
 import type { NetworkAdapter } from './network.ts';
@@ -21,6 +22,7 @@ export interface Platform {
   location: LocationAdapter;
   tracking: TrackingAdapter;
   photos: PhotoAdapter;
+  files: FileAdapter;
   /** Without one, notifications are shown inside the app. */
   notifications?: NotificationAdapter;
   MapView: ComponentType<MapViewProps>;

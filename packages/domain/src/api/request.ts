@@ -65,7 +65,7 @@ export async function sendRequest(
   }
 }
 
-function buildPath(endpoint: Endpoint, { params = {}, query = {} }: UntypedInput): string {
+export function buildPath(endpoint: Endpoint, { params = {}, query = {} }: UntypedInput): string {
   const path = endpoint.path.replace(/\{(\w+)\}/g, (_match, name: string) =>
     encodeURIComponent(params[name] ?? ''),
   );

@@ -9,7 +9,8 @@ import { createTextSchema } from '../validation/text.ts';
 export const MAX_CAPACITY = 500;
 export const MAX_SERIES_DATE_COUNT = 26;
 
-export const visibilitySchema = z.enum(['public', 'invite']);
+/** `members`: for the members of the event's community, and anyone whom a host invites. */
+export const visibilitySchema = z.enum(['public', 'members', 'invite']);
 
 export const recurrenceSchema = z.object({
   everyWeeks: z.literal([1, 2], 'Repeat weekly or every two weeks'),

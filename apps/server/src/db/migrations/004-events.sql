@@ -1,5 +1,5 @@
 create type event_level as enum ('all', 'beginner', 'intermediate', 'advanced');
-create type event_visibility as enum ('public', 'invite');
+create type event_visibility as enum ('public', 'members', 'invite');
 create type event_status as enum ('draft', 'published', 'cancelled', 'completed');
 create type registration_status as enum ('invited', 'going', 'waitlist', 'left', 'removed');
 

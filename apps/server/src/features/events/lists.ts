@@ -3,7 +3,7 @@ import type { MyEventsList } from '@turnout/domain/events/endpoints.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { ACTIVE_STATUSES } from '@turnout/domain/events/registration.ts';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { selectVisibleEvents } from '../../access/events.ts';
+import { isHostedBy, selectVisibleEvents } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
 import { compareRow } from '../../db/expressions.ts';
@@ -50,7 +50,7 @@ function selectMyEvents(
   ctx: ReadContext,
   list: MyEventsList,
 ): SelectQueryBuilder<DB, 'events', object> {
-  const hostedIds = ctx.db.selectFrom('events').select('id').where('hostId', '=', ctx.userId);
+  const hostedIds = ctx.db.selectFrom('events').select('id').where(isHostedBy(ctx.userId));
   const joinedIds = ctx.db
     .selectFrom('registrations')
     .select('eventId as id')

@@ -1,7 +1,8 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
-import type { SelectQueryBuilder } from 'kysely';
+import { compact, union } from 'es-toolkit';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import {
   canManageEvent,
   createEventNotFoundError,
@@ -12,11 +13,27 @@ import type { DB } from '../../db/tables.ts';
 import { EVENT_COLUMNS, type EventRow } from './columns.ts';
 
 /** A row whose lock this transaction holds. Every change to an event's registrations needs one. */
-export type LockedEvent = EventRow;
+export interface LockedEvent extends EventRow {
+  communityHostIds: string[];
+}
+
+const COMMUNITY_HOST_IDS = sql<string[]>`array(
+  select user_id::text from memberships where community_id = events.community_id and role = 'host'
+)`;
+
+/** Everyone who may manage `event`. */
+export function getHostIds({ hostId, communityHostIds }: LockedEvent): string[] {
+  return union(compact([hostId]), communityHostIds);
+}
 
 /** Locks in id order, so that two transactions on one series cannot deadlock. */
 function selectForUpdate(ctx: SystemWriteContext): SelectQueryBuilder<DB, 'events', LockedEvent> {
-  return ctx.db.selectFrom('events').select(EVENT_COLUMNS).orderBy('id').forNoKeyUpdate();
+  return ctx.db
+    .selectFrom('events')
+    .select(EVENT_COLUMNS)
+    .select(COMMUNITY_HOST_IDS.as('communityHostIds'))
+    .orderBy('id')
+    .forNoKeyUpdate();
 }
 
 /** Checks no access rule: the caller does. */
@@ -49,6 +66,8 @@ export async function lockHostedSeries(ctx: WriteContext, eventId: string): Prom
   const { seriesId } = await findHostedEvent(ctx, eventId);
   const dates = await selectForUpdate(ctx)
     .where((eb) => eb('id', '=', eventId).or('seriesId', '=', seriesId))
+    // The dates of one series can differ in host and community.
+    .where(canManageEvent(ctx.userId))
     .execute();
   const event = dates.find((date) => date.id === eventId);
   if (!event) throw createEventNotFoundError();

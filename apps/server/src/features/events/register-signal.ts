@@ -1,8 +1,8 @@
 import type { SystemWriteContext } from '../../core/context.ts';
 import { signalUsers } from '../../realtime/signals.ts';
-import type { LockedEvent } from './locks.ts';
+import { getHostIds, type LockedEvent } from './locks.ts';
 
-/** Refreshes the host's open dashboard and register. */
-export function signalRegisterChanged(ctx: SystemWriteContext, { hostId }: LockedEvent): void {
-  if (hostId) signalUsers(ctx, 'hosting', [hostId]);
+/** Refreshes the hosts' open dashboards and registers. */
+export function signalRegisterChanged(ctx: SystemWriteContext, event: LockedEvent): void {
+  signalUsers(ctx, 'hosting', getHostIds(event));
 }

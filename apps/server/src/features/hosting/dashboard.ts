@@ -1,6 +1,7 @@
 import type { Page } from '@turnout/domain/api/page.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import type { HostedEvent, HostedEventsList } from '@turnout/domain/hosting/register.ts';
+import { isHostedBy } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { listMyEvents, loadEventPage } from '../events/lists.ts';
@@ -35,7 +36,7 @@ function loadHostedEventPage(
   if (list === 'drafts') return listMyEvents(ctx, list, cursor);
   const events = ctx.db
     .selectFrom('events')
-    .where('hostId', '=', ctx.userId)
+    .where(isHostedBy(ctx.userId))
     .where('status', '<>', 'draft')
     .where('endAt', list === 'past' ? '<=' : '>', ctx.now);
   return loadEventPage(ctx, events, { cursor, order: list === 'past' ? 'desc' : 'asc' });

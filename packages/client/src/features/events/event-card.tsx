@@ -41,7 +41,7 @@ export function EventCard({ event, showsCommunity = true }: EventCardProps): Rea
       <EventCardHeading event={event} />
       <Row wrap>
         <Tag label={`${ACTIVITY_LABELS[event.activity]} · ${LEVEL_LABELS[event.level]}`} />
-        {event.visibility === 'invite' && <Tag label={VISIBILITY_LABELS.invite} />}
+        {event.visibility !== 'public' && <Tag label={VISIBILITY_LABELS[event.visibility]} />}
         {statusTag && <Tag {...statusTag} />}
         {showsCommunity && event.communityName !== null && (
           <Tag icon={UsersRound} label={event.communityName} />

@@ -4,7 +4,11 @@ import { countSpotsLeft } from '@turnout/domain/events/registration.ts';
 import type { Tone } from '../../ui/tones.ts';
 
 export const RECURRENCE_LABELS = { 1: 'Weekly', 2: 'Every 2 weeks' };
-export const VISIBILITY_LABELS = { public: 'Public', invite: 'Invite-only' };
+export const VISIBILITY_LABELS = {
+  public: 'Public',
+  members: 'Members only',
+  invite: 'Invite-only',
+};
 
 export const SCOPE_OPTIONS = [
   { value: 'this', label: 'This date' },

@@ -21,8 +21,8 @@ export function EventHero({ event }: { event: EventFields }): ReactElement {
             label={RECURRENCE_LABELS[event.recurrence.everyWeeks]}
           />
         )}
-        {event.visibility === 'invite' && (
-          <Tag tone="surface" icon={Lock} label={VISIBILITY_LABELS.invite} />
+        {event.visibility !== 'public' && (
+          <Tag tone="surface" icon={Lock} label={VISIBILITY_LABELS[event.visibility]} />
         )}
       </Row>
     </Hero>

@@ -6,11 +6,12 @@ import { withForm } from '../../../ui/form/use-app-form.ts';
 import { Section } from '../../../ui/section.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { PlaceField } from '../../places/place-field.tsx';
-import { RECURRENCE_LABELS, VISIBILITY_LABELS } from '../labels.ts';
+import { RECURRENCE_LABELS } from '../labels.ts';
 import { CommunityField } from './community-field.tsx';
 import { eventFormOptions } from './form-options.ts';
 import { computeMovedEnd } from './form-values.ts';
 import { TimeZoneField } from './time-zone-field.tsx';
+import { VisibilityField } from './visibility-field.tsx';
 
 const LEVEL_OPTIONS = LEVELS.map((level) => ({ value: level, label: LEVEL_LABELS[level] }));
 const REPEAT_OPTIONS = [
@@ -18,14 +19,6 @@ const REPEAT_OPTIONS = [
   { value: 1, label: RECURRENCE_LABELS[1] },
   { value: 2, label: RECURRENCE_LABELS[2] },
 ];
-const VISIBILITY_OPTIONS = Object.entries(VISIBILITY_LABELS).map(([value, label]) => ({
-  value,
-  label,
-}));
-const VISIBILITY_HINTS = {
-  public: 'Anyone can find it and join.',
-  invite: 'Only the people you invite can see it.',
-};
 
 export const BasicsSection = withForm({
   ...eventFormOptions,
@@ -135,16 +128,13 @@ export const DetailsSection = withForm({
             />
           )}
         </form.AppField>
-        <form.AppField name="visibility">
-          {(field) => (
-            <field.ChoiceField
-              label="Visibility"
-              variant="segmented"
-              options={VISIBILITY_OPTIONS}
-              hint={VISIBILITY_HINTS[field.state.value]}
-            />
+        <form.Subscribe selector={({ values }) => values.communityId !== null}>
+          {(hasCommunity) => (
+            <form.AppField name="visibility">
+              {(field) => <VisibilityField value={field.state.value} hasCommunity={hasCommunity} />}
+            </form.AppField>
           )}
-        </form.AppField>
+        </form.Subscribe>
       </Stack>
     </Section>
   ),
