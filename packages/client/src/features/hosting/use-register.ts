@@ -16,7 +16,7 @@ import {
 } from './commands.ts';
 import { applyPendingCheckIns, sortRegistrants } from './register.ts';
 
-export interface Register {
+interface Register {
   query: UseInfiniteQueryResult<ListData<'listRegistrants'>>;
   event: EventView | undefined;
   /** In display order, with unsent check-ins applied. */

@@ -2,7 +2,6 @@ import type { WeightEntry } from '@turnout/domain/progress/weight.ts';
 import { formatWeight, formatWeightChange, toWeightAmount } from '@turnout/domain/units/weight.ts';
 import type { Units } from '@turnout/domain/users/user.ts';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
@@ -20,12 +19,9 @@ const RANGE_OPTIONS = [30, 90, 365].map((value) => ({ value, label: `${value} da
 export function WeightCard({ entries }: { entries: WeightEntry[] }): ReactElement | null {
   const { units } = useMe();
   const [dayCount, setDayCount] = useState(30);
-  const today = startOfDay(useNow());
-  const startDate = toWeightDate(subDays(today, dayCount - 1));
-  const entriesInRange = useMemo(
-    () => entries.filter(({ date }) => date >= startDate).reverse(),
-    [entries, startDate],
-  );
+  const today = toWeightDate(useNow());
+  const startDate = toWeightDate(subDays(parseISO(today), dayCount - 1));
+  const entriesInRange = useEntriesSince(entries, startDate);
   const points = useMemo(() => toPoints(entriesInRange, units), [entriesInRange, units]);
   const [latestEntry] = entries;
   if (!latestEntry) return null;
@@ -45,11 +41,24 @@ export function WeightCard({ entries }: { entries: WeightEntry[] }): ReactElemen
           points={points}
           startMs={parseISO(startDate).getTime()}
           // After travelling west, the latest entry can be dated tomorrow.
-          endMs={Math.max(today.getTime(), parseISO(latestEntry.date).getTime())}
+          endMs={Math.max(parseISO(today).getTime(), parseISO(latestEntry.date).getTime())}
         />
       )}
-      <SegmentedControl label="Range" options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
+      <SegmentedControl
+        label="Range"
+        options={RANGE_OPTIONS}
+        value={dayCount}
+        onChange={setDayCount}
+      />
     </Card>
+  );
+}
+
+/** Oldest first. The result is memoised, since new points redraw the chart. */
+function useEntriesSince(entries: WeightEntry[], startDate: string): WeightEntry[] {
+  return useMemo(
+    () => entries.filter(({ date }) => date >= startDate).reverse(),
+    [entries, startDate],
   );
 }
 
