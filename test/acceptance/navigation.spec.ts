@@ -36,3 +36,9 @@ test('Space selects a focused chip', async ({ server, openApp }) => {
 
   await expect(page.getByRole('radio', { name: 'Yoga' })).toBeChecked();
 });
+
+test('a truncated link says so, and offers no Retry', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createUser(server), path: '/events/ae50f2a3-bc86' });
+
+  await expect(page.getByRole('alert')).toHaveText('This link is incomplete or mistyped');
+});

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@turnout/domain/api/errors.ts';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
@@ -16,9 +17,10 @@ interface FailureProps {
 /** Replaces the content when a query failed and has no data to show. */
 export function QueryFailure({ query, error }: FailureProps): ReactElement {
   useAnnouncement(error.message);
+  const isPermanent = isAccessError(error) || hasErrorCode(error, 'invalid-input');
   return (
     <View role="alert">
-      {isAccessError(error) ? (
+      {isPermanent ? (
         <EmptyState icon={EyeOff} tone="neutral" message={error.message} />
       ) : (
         <EmptyState
