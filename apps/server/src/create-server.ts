@@ -1,4 +1,3 @@
-import type { Runner } from 'graphile-worker';
 import { openServices } from './core/open-services.ts';
 import type { Dependencies, Services } from './core/services.ts';
 import { runDueWork } from './due-work.ts';
@@ -8,7 +7,7 @@ import { registerUnsubscribePage } from './features/notifications/unsubscribe.ts
 import { registerMarkdownPages } from './features/pages/markdown-pages.ts';
 import { createApp } from './http/create-app.ts';
 import { registerWebApp } from './http/web-app.ts';
-import { startWorker } from './jobs/worker.ts';
+import { startWorker, type Worker } from './jobs/worker.ts';
 import { registerSockets } from './realtime/socket-server.ts';
 import { createRoutes } from './routes.ts';
 import { createSocketRoutes } from './socket-routes.ts';
@@ -39,7 +38,7 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
   await registerSockets(app, services, createSocketRoutes);
   await registerWebApp(app, webRoot);
 
-  let worker: Runner | undefined;
+  let worker: Worker | undefined;
   let emailSender: EmailSender | undefined;
   return {
     services,

@@ -19,9 +19,8 @@ export async function checkResources(settings: Settings, db: Database): Promise<
 
   const faults: string[] = [];
   for (const [variable, runCheck] of Object.entries(checksByVariable)) {
-    await runCheck().catch((error: NodeJS.ErrnoException) => {
-      // A connection that failed on several addresses has a code and an empty message.
-      faults.push(`${variable}: ${error.message || error.code}`);
+    await runCheck().catch((error: Error) => {
+      faults.push(`${variable}: ${error.message}`);
     });
   }
   if (faults.length > 0) throw new SettingsError(faults);

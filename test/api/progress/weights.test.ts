@@ -6,7 +6,7 @@ const MORNING = { date: '2027-03-01', kg: 80, loggedAt: '2027-03-01T07:00:00-08:
 const EVENING = { date: '2027-03-01', kg: 79.5, loggedAt: '2027-03-01T20:00:00-08:00' };
 const NEXT_MORNING = { date: '2027-03-02', kg: 79, loggedAt: '2027-03-02T07:00:00-08:00' };
 
-const server = await startTestServer();
+const server = await startTestServer({ now: '2027-03-03T00:00:00Z' });
 afterAll(server.close);
 
 function logWeight(user, { date, ...body }) {
@@ -33,11 +33,23 @@ test.each([
 
 test('an older entry that arrives late does not undo a deletion', async () => {
   const user = await createUser(server);
-  await user.api.deleteWeight({ params: { date: EVENING.date }, query: { loggedAt: EVENING.loggedAt } });
+  await user.api.deleteWeight({
+    params: { date: EVENING.date },
+    query: { loggedAt: EVENING.loggedAt },
+  });
 
   await logWeight(user, MORNING);
 
   expect(await listWeights(user)).toEqual([]);
+});
+
+test('an entry from a clock that is a year fast does not outrank a later correction', async () => {
+  const user = await createUser(server);
+  await logWeight(user, { ...MORNING, loggedAt: '2028-03-01T07:00:00Z' });
+
+  await logWeight(user, { ...EVENING, loggedAt: server.clock.getNow().toISOString() });
+
+  expect(await listWeights(user)).toEqual([['2027-03-01', 79.5]]);
 });
 
 test.each([19.99, 400.01])('%d kg is refused', async (kg) => {
@@ -49,7 +61,9 @@ test.each([19.99, 400.01])('%d kg is refused', async (kg) => {
 test('a date that does not exist is refused', async () => {
   const entry = { ...MORNING, date: '2027-02-30' };
 
-  await expect(logWeight(await createUser(server), entry)).rejects.toMatchObject({ code: 'invalid-input' });
+  await expect(logWeight(await createUser(server), entry)).rejects.toMatchObject({
+    code: 'invalid-input',
+  });
 });
 
 test("weights are their owner's alone", async () => {

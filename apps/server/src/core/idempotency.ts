@@ -13,20 +13,23 @@ export interface IdempotentRequest {
 /**
  * Records the requests' keys in the current transaction, and returns the requests that have not
  * been applied before, in their original order. A request with no key is always returned.
+ * Superseded keys are recorded too, so a request that its successor overtook counts as a replay.
  */
 export async function filterOutReplays<Request extends IdempotentRequest>(
   ctx: SystemWriteContext,
   requests: Request[],
 ): Promise<Request[]> {
-  const keyedRequests = requests.filter((request) => request.idempotencyKey !== undefined);
-  if (keyedRequests.length === 0) return requests;
+  const keyRows = requests.flatMap(({ userId, idempotencyKey }) =>
+    (idempotencyKey?.split(',') ?? []).map((key) => ({ userId, key })),
+  );
+  if (keyRows.length === 0) return requests;
 
   const { rows } = await sql<IdempotentRequest>`
     insert into idempotency_keys (user_id, key, created_at)
     select user_id, key, ${ctx.now}
     from unnest(
-      ${keyedRequests.map((request) => request.userId)}::uuid[],
-      ${keyedRequests.map((request) => request.idempotencyKey)}::text[]
+      ${keyRows.map((row) => row.userId)}::uuid[],
+      ${keyRows.map((row) => row.key)}::text[]
     ) as request (user_id, key)
     on conflict do nothing
     returning user_id, key as idempotency_key
@@ -39,7 +42,7 @@ export async function filterOutReplays<Request extends IdempotentRequest>(
 }
 
 function toScopedKey({ userId, idempotencyKey }: IdempotentRequest): string {
-  return `${userId}:${idempotencyKey}`;
+  return `${userId}:${idempotencyKey?.split(',')[0]}`;
 }
 
 export async function deleteExpiredIdempotencyKeys(ctx: SystemContext): Promise<void> {

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { detectOutages } from './outages.ts';
 import { enablePreparedStatements } from './prepared-statements.ts';
 import type { DB } from './tables.ts';
 
@@ -33,7 +34,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
+    dialect: new PostgresDialect({ pool: detectOutages(enablePreparedStatements(pool)) }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -1,5 +1,10 @@
 import { contract } from '@turnout/domain/api/contract.ts';
-import { API_PREFIX, binaryBodySchema, type Endpoint } from '@turnout/domain/api/endpoint.ts';
+import {
+  API_PREFIX,
+  binaryBodySchema,
+  SERVER_TIME_HEADER,
+  type Endpoint,
+} from '@turnout/domain/api/endpoint.ts';
 import { errorBodySchema } from '@turnout/domain/api/errors.ts';
 import type { FastifyInstance, FastifyRequest, FastifySchema, RouteOptions } from 'fastify';
 import { createSystemContext, type Viewer } from '../core/context.ts';
@@ -60,6 +65,7 @@ function toRouteOptions(services: Services, name: string, route: Route): RouteOp
       const response = await route.handle(ctx, input);
       if (endpoint.responseMediaType) reply.type(endpoint.responseMediaType);
       reply.headers({ 'cache-control': 'no-store', ...responseHeaders });
+      if (!responseHeaders?.['cache-control']) reply.header(SERVER_TIME_HEADER, ctx.now.getTime());
       return response;
     },
   };

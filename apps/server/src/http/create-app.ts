@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
-import { API_PREFIX } from '@turnout/domain/api/endpoint.ts';
+import { API_PREFIX, SERVER_TIME_HEADER } from '@turnout/domain/api/endpoint.ts';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -12,6 +12,7 @@ import type { Services } from '../core/services.ts';
 import { bindRoutes } from './bind-routes.ts';
 import { drainOnClose } from './drain.ts';
 import { handleError } from './error-handler.ts';
+import { registerJsonParser } from './json-body.ts';
 import { serveMetrics } from './metrics.ts';
 import { registerRequestLog } from './request-log.ts';
 import type { Route } from './route.ts';
@@ -33,7 +34,7 @@ export async function createApp(services: Services, routes: Route[]): Promise<Fa
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
-  acceptEmptyJsonBodies(app);
+  registerJsonParser(app);
   registerRequestLog(app);
   const { metricsHost, metricsPort } = services.settings;
   if (metricsPort !== undefined) serveMetrics(app, { host: metricsHost, port: metricsPort });
@@ -42,25 +43,13 @@ export async function createApp(services: Services, routes: Route[]): Promise<Fa
   // Requests carry a bearer token and never a cookie, so any origin may call the API.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: PREFLIGHT_MAX_AGE_SEC,
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await registerOpenApi(app);
   bindRoutes(app, services, drainOnClose(app, routes));
   return app;
-}
-
-/** Many HTTP clients send `Content-Type: application/json` even with no body. */
-function acceptEmptyJsonBodies(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => {
-      if (body === '') done(null);
-      else void parseJson(request, body, done);
-    },
-  );
 }
 
 async function registerOpenApi(app: FastifyInstance): Promise<void> {

@@ -9,6 +9,7 @@ import type {
   FastifyRequest,
   FastifySchemaValidationError,
 } from 'fastify';
+import { reportFailure } from '../core/failures.ts';
 
 const MAX_REPORTED_FIELD_COUNT = 20;
 const BYTES_PER_MB = 1024 * 1024;
@@ -20,7 +21,6 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { code, message, fields } = error instanceof ApiError ? error : toApiError(error, request);
-  if (code === 'internal') request.log.error({ err: error }, 'Request failed');
   void reply.status(HTTP_STATUS_BY_ERROR_CODE[code]).send({ code, message, fields });
 }
 
@@ -37,7 +37,7 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError('invalid-input', error.message);
   }
-  return new ApiError('internal', 'Something went wrong on our side. Try again.');
+  return reportFailure(error, request.log);
 }
 
 function toValidationError(issues: FastifySchemaValidationError[]): ApiError {

@@ -3,7 +3,7 @@ import { ApiError } from '@turnout/domain/api/errors.ts';
 import { coordinatesSchema, type Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import type { FastifyRequest } from 'fastify';
 
-const MAX_IDEMPOTENCY_KEY_LENGTH = 128;
+const MAX_IDEMPOTENCY_KEY_LENGTH = 1000;
 
 /** Returns the empty string, which no session matches, when there is no bearer token. */
 export function readBearerToken(request: FastifyRequest): string {

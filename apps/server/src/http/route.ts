@@ -1,4 +1,5 @@
 import type { Endpoint, ParsedInput, ResponseBody } from '@turnout/domain/api/endpoint.ts';
+import { ApiError, hasErrorCode } from '@turnout/domain/api/errors.ts';
 import type { ReadContext, SystemContext, WriteContext } from '../core/context.ts';
 import { filterOutReplays } from '../core/idempotency.ts';
 import { runInTransaction } from '../core/transaction.ts';
@@ -58,6 +59,12 @@ export function defineWriteRoute<E extends PrivateEndpoint>(
       const newRequests = await filterOutReplays(writeCtx, [request]);
       if (newRequests.length > 0) await apply(writeCtx, input);
     });
-    return respond(ctx, input);
+    try {
+      return await respond(ctx, input);
+    } catch (error) {
+      // The change is committed, so the client must not take this for a refusal.
+      if (!hasErrorCode(error, 'not-found', 'forbidden')) throw error;
+      throw new ApiError('gone', error.message);
+    }
   });
 }

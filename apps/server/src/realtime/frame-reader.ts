@@ -8,6 +8,7 @@ import { idSchema } from '@turnout/domain/validation/id.ts';
 import { attempt } from 'es-toolkit';
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import { reportFailure } from '../core/failures.ts';
 import { sendFrame, type Socket, type SocketHandlers } from './socket.ts';
 
 const AUTH_TIMEOUT_MS = 10_000;
@@ -42,7 +43,7 @@ export function readFrames(socket: Socket, authenticate: Authenticate, logger: L
       handlers = await authenticate(frame.token);
     } catch (error) {
       if (hasErrorCode(error, 'unauthenticated')) return closeAsUnauthenticated();
-      logger.error({ err: error }, 'Socket authentication failed');
+      reportFailure(error, logger);
       webSocket.close(INTERNAL_ERROR_CLOSE_CODE);
     }
   }
@@ -54,7 +55,7 @@ export function readFrames(socket: Socket, authenticate: Authenticate, logger: L
       else if (frame.type === 'msg' && onSendFrame) await onSendFrame(frame);
       else throw new ApiError('invalid-input', `A frame of type "${frame.type}" is not expected`);
     } catch (error) {
-      const { code, message } = toApiError(error, logger);
+      const { code, message } = error instanceof ApiError ? error : reportFailure(error, logger);
       sendFrame(socket, {
         type: 'error',
         code,
@@ -97,10 +98,4 @@ function parseFrame(json: unknown): ClientFrame {
   const { data, error } = clientFrameSchema.safeParse(json);
   if (error) throw new ApiError('invalid-input', error.issues[0]?.message ?? 'Invalid frame');
   return data;
-}
-
-function toApiError(error: unknown, logger: Logger): ApiError {
-  if (error instanceof ApiError) return error;
-  logger.error({ err: error }, 'Socket frame failed');
-  return new ApiError('internal', 'Something went wrong on our side. Try again.');
 }

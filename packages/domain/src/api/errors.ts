@@ -14,6 +14,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   'capacity-below-sign-ups': 409,
   'onboarding-required': 409,
   'already-redeemed': 409,
+  /** Not a refusal: the write was applied, and its subject has since been deleted or hidden. */
+  gone: 410,
   'too-large': 413,
   'unsupported-media-type': 415,
   'rate-limited': 429,

@@ -7,15 +7,10 @@ import {
   createThreadNotFoundError,
   isThreadReadOnly,
 } from '../../access/threads.ts';
-import { createBatcher } from '../../core/batcher.ts';
-import {
-  createSystemContext,
-  type SystemWriteContext,
-  type WriteContext,
-} from '../../core/context.ts';
+import type { SystemWriteContext, WriteContext } from '../../core/context.ts';
 import { consumeRateLimits, type RateLimit } from '../../core/rate-limit.ts';
 import type { Services } from '../../core/services.ts';
-import { runInTransaction } from '../../core/transaction.ts';
+import { createTransactionBatcher } from '../../core/transaction-batcher.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { findPhotoRefusals } from '../photos/attach.ts';
 import { appendMessages } from './append.ts';
@@ -49,9 +44,7 @@ export async function sendMessage(
 export function createMessageSender(
   services: Services,
 ): (threadId: string, request: SendRequest) => Promise<SendOutcome> {
-  return createBatcher<SendRequest, SendOutcome>((threadId, requests) =>
-    runInTransaction(createSystemContext(services), (ctx) => sendMessages(ctx, threadId, requests)),
-  );
+  return createTransactionBatcher<SendRequest, SendOutcome>(services, sendMessages);
 }
 
 /** Returns the outcome or the refusal of each request. */

@@ -4,6 +4,7 @@ import {
   type WeightChange,
   type WeightEntry,
 } from '@turnout/domain/progress/weight.ts';
+import { min } from 'date-fns/min';
 import type { NotNull } from 'kysely';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
 import { decodeCursor, toPage } from '../../core/paging.ts';
@@ -12,7 +13,8 @@ import { decodeCursor, toPage } from '../../core/paging.ts';
 const WEIGHT_PAGE_SIZE = 370;
 
 export async function saveWeightChange(ctx: WriteContext, change: WeightChange): Promise<void> {
-  const values = { kg: change.kg, loggedAt: new Date(change.loggedAt) };
+  // A `loggedAt` from a fast clock would outrank every change that is typed before that time.
+  const values = { kg: change.kg, loggedAt: min([change.loggedAt, ctx.now]) };
   await ctx.db
     .insertInto('weightEntries')
     .values({ ...values, userId: ctx.userId, date: change.date })
