@@ -15,7 +15,10 @@ async function listKilograms(user) {
   return (await user.api.listWeights()).items.map((entry) => entry.kg);
 }
 
-test('check 9: 80 kg logged twice on one day is one entry, shown as 176.4 lb', async ({ server, openApp }) => {
+test('check 9: 80 kg logged twice on one day is one entry, shown as 176.4 lb', async ({
+  server,
+  openApp,
+}) => {
   const user = await createUser(server);
   const page = await openApp({ user, path: '/profile' });
   await pressButton(page, 'Progress');
@@ -44,7 +47,10 @@ test('the chart draws and describes the chosen range', async ({ server, openApp 
   await expect(chart.getByText('90', { exact: true })).toBeVisible();
 });
 
-test('a correction and a deletion made offline are sent on reconnecting', async ({ server, openApp }) => {
+test('a correction and a deletion made offline are sent on reconnecting', async ({
+  server,
+  openApp,
+}) => {
   const user = await createUser(server);
   await createWeightEntry(user, 2, 39.5);
   await createWeightEntry(user, 3, 94);
@@ -62,20 +68,23 @@ test('a correction and a deletion made offline are sent on reconnecting', async 
   await expect.poll(() => listKilograms(user)).toEqual([93.5]);
 });
 
-test("totals follow the device's time zone and the user's units", async ({ server, openApp }) => {
-  const user = await createUser(server, { units: 'imperial' });
-  await createManualActivity(user, { startedAt: '2026-06-30T23:00:00-07:00', distanceM: 16_093 });
-  const page = await openApp({
-    user,
-    path: '/progress?tab=history',
-    timezoneId: 'America/Los_Angeles',
-    beforeLoad: (newPage) => newPage.clock.install({ time: '2026-07-10T12:00:00Z' }),
+test.describe('in July', () => {
+  test.use({ serverOptions: { now: '2026-07-10T12:00:00Z' } });
+
+  test("totals follow the device's time zone and the user's units", async ({ server, openApp }) => {
+    const user = await createUser(server, { units: 'imperial' });
+    await createManualActivity(user, { startedAt: '2026-06-30T23:00:00-07:00', distanceM: 16_093 });
+    const page = await openApp({
+      user,
+      path: '/progress?tab=history',
+      timezoneId: 'America/Los_Angeles',
+    });
+    await page.getByRole('radio', { name: 'Month' }).click();
+    await expect(getFigure(page, 'Activities: 0')).toBeVisible();
+
+    await pressButton(page, 'Previous month');
+
+    await expect(page.getByRole('heading', { name: 'June 2026' })).toBeVisible();
+    await expect(getFigure(page, 'Distance: 10.0 mi')).toBeVisible();
   });
-  await page.getByRole('radio', { name: 'Month' }).click();
-  await expect(getFigure(page, 'Activities: 0')).toBeVisible();
-
-  await pressButton(page, 'Previous month');
-
-  await expect(page.getByRole('heading', { name: 'June 2026' })).toBeVisible();
-  await expect(getFigure(page, 'Distance: 10.0 mi')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { assignSegments, type Recording } from '@turnout/domain/activities/recording.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';
-import type { KeyValueStorage } from './storage.ts';
+import { createFixClock } from './fix-clock.ts';
+import { readJson, type KeyValueStorage } from './storage.ts';
 
 /** The user whose recording receives the device's fixes. */
 const ACTIVE_USER_KEY = 'recording-user';
@@ -31,11 +32,11 @@ export interface RecordingStore {
 
 export function createRecordingStore(storage: KeyValueStorage, fixTable: FixTable): RecordingStore {
   const listeners = new Set<(fixes: Fix[]) => void>();
+  const fixClock = createFixClock(storage);
   const toKey = (userId: string): string => `recording:${userId}`;
 
-  async function readRecording(userId: string): Promise<Recording | null> {
-    const json = await storage.getItem(toKey(userId));
-    return json === null ? null : (JSON.parse(json) as Recording);
+  function readRecording(userId: string): Promise<Recording | null> {
+    return readJson<Recording>(storage, toKey(userId));
   }
 
   return {
@@ -51,15 +52,17 @@ export function createRecordingStore(storage: KeyValueStorage, fixTable: FixTabl
       const recording = await readRecording(userId);
       if (!recording) return;
       await fixTable.deleteFixes(recording.id);
+      await fixClock.deleteLead(recording);
       await storage.removeItem(toKey(userId));
     },
     async receiveFixes(fixes) {
-      const sortedFixes = [...fixes].sort((a, b) => a.t - b.t);
+      let sortedFixes = [...fixes].sort((a, b) => a.t - b.t);
       try {
         const userId = await storage.getItem(ACTIVE_USER_KEY);
         const recording = userId === null ? null : await readRecording(userId);
-        if (recording)
-          await fixTable.insertFixes(recording.id, assignSegments(recording, sortedFixes));
+        if (!recording) return;
+        sortedFixes = await fixClock.toDeviceTime(recording, sortedFixes);
+        await fixTable.insertFixes(recording.id, assignSegments(recording, sortedFixes));
       } finally {
         // With the disk full, the recording continues in memory.
         for (const listener of listeners) listener(sortedFixes);

@@ -1,9 +1,9 @@
 import { Mutex } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../../platform/storage.ts';
-import { readAllJson } from '../scoped-storage.ts';
 import type { Command } from './command.ts';
-import type { OutboxEntry, StoredEntry } from './entry.ts';
+import { listSupersededIds, type OutboxEntry } from './entry.ts';
+import { readEntries } from './read-entries.ts';
 
 /** The queue in memory and on disk. Each entry has its own key, so one write cannot damage another. */
 export interface EntryStore {
@@ -43,7 +43,11 @@ export async function loadEntryStore(
     getEntries,
     appendEntry: (fields) =>
       changeEntries(async () => {
-        const entry = { ...fields, sequence: (getEntries().at(-1)?.sequence ?? 0) + 1 };
+        const entry: OutboxEntry = {
+          ...fields,
+          sequence: (getEntries().at(-1)?.sequence ?? 0) + 1,
+        };
+        entry.supersededIds = listSupersededIds(getEntries(), entry);
         await writeEntry(entry);
         return [...getEntries(), entry];
       }),
@@ -66,15 +70,4 @@ export async function loadEntryStore(
 
 function ignoreStaleCopy(): void {
   // A stale copy on disk is replayed at the next start, which its idempotency key makes harmless.
-}
-
-/** An entry of an unknown type, written by a newer release, stays on disk untouched. */
-async function readEntries(storage: KeyValueStorage, commands: Command[]): Promise<OutboxEntry[]> {
-  const storedEntries = await readAllJson<StoredEntry>(storage);
-  return storedEntries
-    .sort((a, b) => a.sequence - b.sequence)
-    .flatMap((entry) => {
-      const command = commands.find(({ type }) => type === entry.type);
-      return command ? [{ ...entry, command }] : [];
-    });
 }

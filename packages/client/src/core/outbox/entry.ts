@@ -1,5 +1,8 @@
 import type { Command } from './command.ts';
 
+/** Bounds the `Idempotency-Key` header. */
+const MAX_SUPERSEDED_ID_COUNT = 20;
+
 /** The stored form of a queued change. */
 export interface StoredEntry<Payload = unknown> {
   /** Also the request's `Idempotency-Key`. */
@@ -10,6 +13,8 @@ export interface StoredEntry<Payload = unknown> {
   payload: Payload;
   /** The server's reason, or null while the entry is waiting to be sent. */
   refusal: string | null;
+  /** The entries that this one replaced, newest first. A request of theirs may still be in transit. */
+  supersededIds?: string[];
 }
 
 export interface OutboxEntry<Payload = unknown> extends StoredEntry<Payload> {
@@ -27,7 +32,7 @@ function getSubject({ command, payload }: OutboxEntry): string {
   return command.getSubject(payload);
 }
 
-function listPrerequisites(entry: OutboxEntry): string[] {
+export function listPrerequisites(entry: OutboxEntry): string[] {
   return [getSubject(entry), ...(entry.command.getDependencies?.(entry.payload) ?? [])];
 }
 
@@ -48,9 +53,21 @@ export function findNextEntry(entries: OutboxEntry[], lane: Lane): OutboxEntry |
   return undefined;
 }
 
+function getCollapseKey(entry: OutboxEntry): string {
+  return `${entry.type} ${getSubject(entry)}`;
+}
+
+/** The `supersededIds` of `newEntry`, when it is appended to `entries`. */
+export function listSupersededIds(entries: OutboxEntry[], newEntry: OutboxEntry): string[] {
+  if (!newEntry.command.isCollapsible) return [];
+  return entries
+    .filter((entry) => getCollapseKey(entry) === getCollapseKey(newEntry))
+    .flatMap(({ id, supersededIds = [] }) => [id, ...supersededIds])
+    .slice(0, MAX_SUPERSEDED_ID_COUNT);
+}
+
 /** The collapsible entries that a later entry of the same type and subject replaces. */
 export function listSupersededEntries(entries: OutboxEntry[]): OutboxEntry[] {
-  const getCollapseKey = (entry: OutboxEntry): string => `${entry.type} ${getSubject(entry)}`;
   const collapsibleEntries = entries.filter((entry) => entry.command.isCollapsible);
   const latestByKey = new Map(collapsibleEntries.map((entry) => [getCollapseKey(entry), entry]));
   return collapsibleEntries.filter((entry) => latestByKey.get(getCollapseKey(entry)) !== entry);

@@ -1,5 +1,5 @@
 import { createApiClient } from '@turnout/domain/api/client.ts';
-import type { ApiError } from '@turnout/domain/api/errors.ts';
+import { hasErrorCode, type ApiError } from '@turnout/domain/api/errors.ts';
 import { scopeStorage } from '../scoped-storage.ts';
 import type { SessionServices } from '../session/services.ts';
 import type { Command } from './command.ts';
@@ -51,10 +51,15 @@ export async function openOutbox(session: SessionServices, commands: Command[]):
   }
 
   async function sendEntry(entry: OutboxEntry): Promise<void> {
-    const api = createApiClient(session.connection, { idempotencyKey: entry.id });
+    const idempotencyKey = [entry.id, ...(entry.supersededIds ?? [])].join(',');
+    const api = createApiClient(session.connection, { idempotencyKey });
     entriesInFlight.add(entry);
     try {
       await entry.command.send({ api, queryClient: session.queryClient, session }, entry.payload);
+    } catch (error) {
+      if (!hasErrorCode(error, 'gone')) throw error;
+      // The change was applied, and there is no response to put in the cache.
+      void session.queryClient.invalidateQueries();
     } finally {
       entriesInFlight.delete(entry);
       const wasDiscarded = !entries.getEntries().includes(entry);

@@ -2,6 +2,7 @@ import { createApiClient } from '@turnout/domain/api/client.ts';
 import { hasErrorCode } from '@turnout/domain/api/errors.ts';
 import type { Me } from '@turnout/domain/users/user.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { readJson } from '../../platform/storage.ts';
 import type { Credentials } from './services.ts';
 
 // The secure store is small, so it holds the token alone and the user's record is stored beside it.
@@ -10,14 +11,14 @@ const USER_KEY = 'signed-in-user';
 /** Null when nobody is signed in. Rejects when the storage cannot be read. */
 export async function readCredentials(platform: Platform): Promise<Credentials | null> {
   const { serverUrl, network, storage, tokenStorage } = platform;
-  const [token, userJson] = await Promise.all([
+  const [token, user] = await Promise.all([
     tokenStorage.readToken(),
-    storage.getItem(USER_KEY),
+    readJson<Me>(storage, USER_KEY),
   ]);
   if (!token) return null;
-  if (userJson) return { token, user: JSON.parse(userJson) as Me };
+  if (user) return { token, user };
 
-  // A browser can evict one store and keep the other.
+  // The record was evicted by the browser, damaged, or never written to a full storage.
   try {
     return {
       token,
@@ -33,7 +34,8 @@ export async function writeCredentials(
   platform: Platform,
   { token, user }: Credentials,
 ): Promise<void> {
-  await writeUser(platform, user);
+  // A full storage must not prevent sign-in, nor leave another user's record beside this token.
+  await writeUser(platform, user).catch(() => platform.storage.removeItem(USER_KEY));
   await platform.tokenStorage.writeToken(token);
 }
 

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { coalesceCalls } from '../../core/coalesce.ts';
 import { useSession } from '../../core/session/context.ts';
 import { createSessionScoped } from '../../core/session/session-scoped.ts';
+import { readJson } from '../../platform/storage.ts';
 
 const STORAGE_KEY = 'chat-drafts';
 
@@ -10,11 +11,8 @@ type DraftsByThreadId = Record<string, string | undefined>;
 
 const getDraftStore = createSessionScoped(({ storage, signal }) => {
   const store = createStore<DraftsByThreadId>(() => ({}));
-  const restoration = storage
-    .getItem(STORAGE_KEY)
-    .then((json) => {
-      store.setState({ ...(JSON.parse(json ?? '{}') as DraftsByThreadId), ...store.getState() });
-    })
+  const restoration = readJson<DraftsByThreadId>(storage, STORAGE_KEY)
+    .then((drafts) => store.setState({ ...drafts, ...store.getState() }))
     .catch(console.warn);
   const writeDrafts = coalesceCalls(async () => {
     await restoration;

@@ -3,6 +3,7 @@ import { isFuture } from 'date-fns/isFuture';
 import { difference, intersection, union } from 'es-toolkit/array';
 import { Mutex } from 'es-toolkit/promise';
 import type { SessionServices } from '../../core/session/services.ts';
+import { readJson } from '../../platform/storage.ts';
 
 const RECORD_KEY = 'notification-delivery';
 /** Several times the page of notifications and the list of reminders that it is compared with. */
@@ -72,8 +73,7 @@ async function updateRecord(
 ): Promise<void> {
   await recordMutex.acquire();
   try {
-    const json = await storage.getItem(RECORD_KEY);
-    const storedRecord = json ? (JSON.parse(json) as DeliveryRecord) : EMPTY_RECORD;
+    const storedRecord = (await readJson<DeliveryRecord>(storage, RECORD_KEY)) ?? EMPTY_RECORD;
     const pendingIds = (await platform.notifications?.listPendingIds()) ?? [];
     const record = await computeRecord(addFiredReminders(storedRecord, pendingIds), pendingIds);
     const shownIds = record.shownIds.slice(0, MAX_SHOWN_ID_COUNT);

@@ -18,6 +18,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
+import { getNow } from '../../platform/clock.ts';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Stack } from '../../ui/stack.tsx';
@@ -57,7 +58,7 @@ export function NotificationRow({
       trailing={
         <Stack gap="xs" align="flex-end">
           <Text variant="caption" color="muted">
-            {formatAge(createdAt, new Date())}
+            {formatAge(createdAt, getNow())}
           </Text>
           {isNew && <Tag label="New" tone="accent" />}
         </Stack>

@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { useMe } from '../../core/session/me.ts';
+import { getNow } from '../../platform/clock.ts';
 import { Button } from '../../ui/button.tsx';
 import { submitForm } from '../../ui/form/submit-form.ts';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
@@ -19,7 +20,7 @@ import { changeWeightCommand } from './commands.ts';
 import { computeLoggedAt, toWeightDate } from './weights.ts';
 
 const pastDateSchema = weightDateSchema.refine(
-  (date) => date <= toWeightDate(new Date()),
+  (date) => date <= toWeightDate(getNow()),
   "The date can't be in the future",
 );
 
@@ -37,12 +38,12 @@ export function WeightForm({ entries, entry, onDone }: WeightFormProps): ReactEl
   const weightSchema = createWeightSchema(units);
   const [defaultValues] = useState(() => ({
     amount: entry && toWeightAmount(entry.kg, units),
-    date: entry?.date ?? toWeightDate(new Date()),
+    date: entry?.date ?? toWeightDate(getNow()),
   }));
 
   async function saveChange(date: string, kg: number | null): Promise<void> {
     const replacedEntry = entries.find((other) => other.date === date);
-    const loggedAt = computeLoggedAt(new Date(), replacedEntry);
+    const loggedAt = computeLoggedAt(getNow(), replacedEntry);
     await outbox.enqueue(changeWeightCommand, { date, kg, loggedAt });
     onDone();
   }
@@ -77,7 +78,9 @@ export function WeightForm({ entries, entry, onDone }: WeightFormProps): ReactEl
       </form.AppField>
       {!entry && (
         <form.AppField name="date">
-          {(field) => <field.DateField label="Date" hint="A second entry for a day replaces the first." />}
+          {(field) => (
+            <field.DateField label="Date" hint="A second entry for a day replaces the first." />
+          )}
         </form.AppField>
       )}
       <form.FormError />

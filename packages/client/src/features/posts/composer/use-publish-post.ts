@@ -5,6 +5,7 @@ import type { SubmitOutcome } from '../../../core/outbox/outcome-waiters.ts';
 import { getQueryKey } from '../../../core/query/cache.ts';
 import { useSession } from '../../../core/session/context.ts';
 import { useMe } from '../../../core/session/me.ts';
+import { getNow } from '../../../platform/clock.ts';
 import { saveUnsentPhoto } from '../../photos/upload.ts';
 import { useMyCommunities } from '../../users/use-my-communities.ts';
 import { createPostCommand } from '../commands.ts';
@@ -42,7 +43,7 @@ export function usePublishPost(): PublishPost {
       community: communities.find(({ id }) => id === fields.communityId) ?? null,
       event: fields.eventId ? findCachedEvent(fields.eventId) : null,
       activity,
-      createdAt: new Date().toISOString(),
+      createdAt: getNow().toISOString(),
     };
     // Parsing drops the fields of the author, community and event that a post does not show.
     const preview = postViewSchema.parse(post);
