@@ -36,6 +36,17 @@ describe('the member card', () => {
     expect(html).not.toContain('Asha');
   });
 
+  test('is not recognised while the account is suspended', async () => {
+    const user = await createUser(server);
+    const { url } = await user.api.getMemberCard();
+    await server.db
+      .updateTable('users')
+      .set({ suspendedAt: getDate(0) })
+      .where('id', '=', user.id)
+      .execute();
+    expect((await openPage(url)).heading).toBe('Not recognised');
+  });
+
   test('stops working once it is replaced', async () => {
     const oldCard = await member.api.getMemberCard();
     const newCard = await member.api.replaceMemberCard();

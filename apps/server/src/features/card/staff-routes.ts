@@ -53,6 +53,7 @@ async function showMemberCard(ctx: SystemContext, token: string): Promise<Page |
     .selectFrom('users')
     .select('createdAt')
     .where('cardToken', '=', token)
+    .where('suspendedAt', 'is', null)
     .executeTakeFirst();
   return member && renderMemberPage(member.createdAt);
 }
