@@ -11,9 +11,12 @@ import {
   routeLinesSchema,
   routePointSchema,
   toRouteLines,
+  type RouteLines,
+  type RoutePoint,
 } from './route.ts';
+import { computeSensorFigures, sensorFiguresSchema } from './sensors.ts';
 
-const MAX_DURATION_DAYS = 30;
+export const MAX_DURATION_DAYS = 30;
 const MAX_DISTANCE_M = 10_000_000;
 const OUTLINE_POINT_COUNT = 64;
 
@@ -64,6 +67,7 @@ export const activityViewSchema = z.object({
   manual: z.boolean(),
   /** Enough of the route for a thumbnail. Empty when there is no route. */
   outline: routeLinesSchema,
+  ...sensorFiguresSchema.shape,
 });
 export type ActivityView = z.infer<typeof activityViewSchema>;
 
@@ -71,16 +75,24 @@ export const activityDetailSchema = activityViewSchema.extend({ route: z.array(r
 export type ActivityDetail = z.infer<typeof activityDetailSchema>;
 
 /** What saving `input` produces. The server stores it, and the app draws it while it is unsent. */
-export function buildActivityView(id: string, input: NewActivity): ActivityView {
+export function buildActivityView(
+  id: string,
+  input: NewActivity,
+  route = filterRoute(input.route ?? [], input.type),
+): ActivityView {
   const { route: fixes = [], distanceM = 0, notes = '', ...fields } = input;
-  const route = filterRoute(fixes, input.type);
   return {
     ...fields,
     id,
     notes,
     distanceM: fixes.length > 0 ? measureRoute(route).distanceM : distanceM,
-    outline: toRouteLines(route, OUTLINE_POINT_COUNT),
+    outline: toOutline(route),
+    ...computeSensorFigures(route),
   };
+}
+
+export function toOutline(route: RoutePoint[]): RouteLines {
+  return toRouteLines(route, OUTLINE_POINT_COUNT);
 }
 
 /** All that anyone but the owner receives of an activity. */

@@ -9,6 +9,8 @@ import {
   newActivitySchema,
   sharedActivitySchema,
 } from './activity.ts';
+import { personalBestSchema } from './best-times.ts';
+import { trimRangeSchema } from './trim.ts';
 
 export const activityEndpoints = {
   listActivities: {
@@ -41,6 +43,20 @@ export const activityEndpoints = {
     params: idParamsSchema,
     body: activityFieldsSchema.partial(),
     response: activityViewSchema,
+  },
+  trimActivity: {
+    method: 'POST',
+    path: '/activities/{id}/trim',
+    summary: 'Delete the route outside a time range, and measure the activity again',
+    params: idParamsSchema,
+    body: trimRangeSchema,
+    response: activityViewSchema,
+  },
+  listPersonalBests: {
+    method: 'GET',
+    path: '/me/personal-bests',
+    summary: 'List my fastest runs over 1 km, 5 km, 10 km and the half marathon',
+    response: createPageSchema(personalBestSchema),
   },
   deleteActivity: {
     method: 'DELETE',

@@ -3,6 +3,8 @@ import { DISTANCE_UNITS } from '../units/distance.ts';
 import type { Units } from '../users/user.ts';
 import type { Measures } from './route.ts';
 
+const METRES_PER_FOOT = 0.3048;
+
 /** "4:05", or "1:04:05" from an hour up. */
 export function formatDuration(durationSec: number): string {
   const totalSec = Math.round(durationSec);
@@ -16,6 +18,14 @@ export function formatDuration(durationSec: number): string {
 export function formatActivityDistance(distanceM: number, units: Units): string {
   const { symbol, lengthM } = DISTANCE_UNITS[units];
   return `${(distanceM / lengthM).toFixed(2)} ${symbol}`;
+}
+
+/** "1,204 m" or "3,950 ft". */
+export function formatElevation(elevationM: number, units: Units): string {
+  const [value, symbol] =
+    units === 'metric' ? [elevationM, 'm'] : [elevationM / METRES_PER_FOOT, 'ft'];
+  // Adding 0 turns -0 into 0.
+  return `${(Math.round(value) + 0).toLocaleString('en')} ${symbol}`;
 }
 
 /** "6:00 /km", or null with no distance or no time. */

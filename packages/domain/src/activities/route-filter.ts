@@ -2,7 +2,12 @@ import { computeDistanceM } from '../geo/distance.ts';
 import type { MovementType } from './movement-type.ts';
 import type { Fix } from './route.ts';
 
-const SPEED_LIMITS_KMH: Record<MovementType, number> = { run: 50, walk: 50, ride: 80, other: 80 };
+export const SPEED_LIMITS_KMH: Record<MovementType, number> = {
+  run: 50,
+  walk: 50,
+  ride: 80,
+  other: 80,
+};
 /** Keeps a step of exactly the speed limit, whatever the rounding of its coordinates. */
 const DISTANCE_TOLERANCE_M = 0.01;
 const MAX_ACCURACY_M = 50;
@@ -54,7 +59,7 @@ export function createRouteFilter(type: MovementType): RouteFilter {
 
   function countStep(from: Fix, to: Fix): void {
     const newFixes = hasSegmentMoved() ? [to] : [from, to];
-    for (const { lat, lon, t } of newFixes) route.push({ lat, lon, t, segment });
+    for (const { accuracy, ...fix } of newFixes) route.push({ ...fix, segment });
     distanceM += computeDistanceM(from, to);
   }
 

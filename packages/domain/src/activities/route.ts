@@ -1,11 +1,19 @@
 import { z } from 'zod';
-import { coordinatesSchema, type Coordinates } from '../geo/coordinates.ts';
+import { coordinatesSchema } from '../geo/coordinates.ts';
 import { computeDistanceM } from '../geo/distance.ts';
 
 export const MAX_ROUTE_POINT_COUNT = 50_000;
 export const FIX_INTERVAL_MS = 5_000;
+export const MIN_ELEVATION_M = -450;
+export const MAX_ELEVATION_M = 9_000;
+export const MAX_HEART_RATE_BPM = 250;
+/** A device's total that differs from the route's by a larger fraction is taken for a fault. */
+const MAX_TOTAL_DEVIATION = 0.15;
 
-const unixMsSchema = z.number().min(0).max(Date.UTC(2200, 0), 't must be in Unix milliseconds');
+export const unixMsSchema = z
+  .number()
+  .min(0)
+  .max(Date.UTC(2200, 0), 't must be in Unix milliseconds');
 
 export const routePointSchema = coordinatesSchema.extend({
   /** Absent when the source has no time for this point. */
@@ -14,6 +22,8 @@ export const routePointSchema = coordinatesSchema.extend({
   segment: z.int().min(0).optional(),
   /** The radius of uncertainty that the device reported, in metres. */
   accuracy: z.number().min(0).optional(),
+  elevationM: z.number().min(MIN_ELEVATION_M).max(MAX_ELEVATION_M).optional(),
+  heartRateBpm: z.int().min(1).max(MAX_HEART_RATE_BPM).optional(),
 });
 export type RoutePoint = z.infer<typeof routePointSchema>;
 
@@ -69,14 +79,23 @@ export function measureRoute(route: RoutePoint[]): Measures {
   return total;
 }
 
+/** From the first timed point to the last, with the pauses. */
+export function measureElapsedSec(route: RoutePoint[]): number {
+  const fixes = route.filter(hasTime);
+  return ((fixes.at(-1)?.t ?? 0) - (fixes[0]?.t ?? 0)) / 1000;
+}
+
+/** The total that a device stated where the route confirms it, and otherwise the route's. */
+export function chooseTotal(statedTotal: number, routeTotal: number): number {
+  const isConfirmed = Math.abs(statedTotal - routeTotal) <= MAX_TOTAL_DEVIATION * routeTotal;
+  return isConfirmed ? statedTotal : routeTotal;
+}
+
 /**
  * At most `maxCount` evenly spaced points, with the first and the last. The cost depends on
  * `maxCount` alone. The stride is a power of two, so a growing route keeps its shape on screen.
  */
-export function downsamplePoints<Point extends Coordinates>(
-  points: Point[],
-  maxCount: number,
-): Point[] {
+export function downsamplePoints<Point>(points: Point[], maxCount: number): Point[] {
   if (points.length <= maxCount) return points;
   const lastIndex = points.length - 1;
   const stride = 2 ** Math.ceil(Math.log2(lastIndex / (maxCount - 1)));

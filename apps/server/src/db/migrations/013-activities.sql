@@ -11,6 +11,13 @@ create table activities (
   manual boolean not null,
   -- A few dozen points for the thumbnail, so that a list never reads activity_routes.
   outline jsonb not null default '[]',
+  -- From the first point to the last, with the pauses. 0 when there are no timed points.
+  elapsed_sec double precision not null default 0,
+  elevation_gain_m integer,
+  average_heart_rate_bpm smallint,
+  max_heart_rate_bpm smallint,
+  -- The route's fastest { distanceM, durationSec } for each standard distance that it covers.
+  best_times jsonb not null default '[]',
   created_at timestamptz not null
 );
 create index activities_by_user on activities (user_id, started_at, id)
@@ -22,7 +29,9 @@ create table activity_routes (
   points jsonb not null,
   -- The type whose GPS filter applies when the points are read, or null to use them as they are.
   -- Editing the activity's type leaves it unchanged.
-  filter_type movement_type
+  filter_type movement_type,
+  -- Where the route started and ended before it was first trimmed. Sharing still hides both.
+  untrimmed_ends jsonb
 );
 
 -- What is left of a route after the privacy cut, stored when its map is shared.

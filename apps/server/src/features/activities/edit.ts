@@ -3,6 +3,9 @@ import {
   type ActivityFields,
   type NewActivity,
 } from '@turnout/domain/activities/activity.ts';
+import { computeBestTimes } from '@turnout/domain/activities/best-times.ts';
+import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
+import { measureElapsedSec } from '@turnout/domain/activities/route.ts';
 import { createFieldError } from '@turnout/domain/api/errors.ts';
 import { addDays } from 'date-fns/addDays';
 import { isAfter } from 'date-fns/isAfter';
@@ -20,7 +23,8 @@ export async function createActivity(
   // A recording is never refused for its device's clock: it could not be made again.
   if (input.manual) assertNotInFuture(ctx, input.startedAt);
 
-  const activity = buildActivityView(id, input);
+  const route = filterRoute(input.route ?? [], input.type);
+  const activity = buildActivityView(id, input, route);
   await ctx.db
     .insertInto('activities')
     .values({
@@ -28,6 +32,8 @@ export async function createActivity(
       userId: ctx.userId,
       startedAt: new Date(activity.startedAt),
       outline: JSON.stringify(activity.outline),
+      elapsedSec: measureElapsedSec(route),
+      bestTimes: JSON.stringify(computeBestTimes(route)),
       createdAt: ctx.now,
     })
     .execute();

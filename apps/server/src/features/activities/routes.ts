@@ -2,8 +2,10 @@ import { contract } from '@turnout/domain/api/contract.ts';
 import { runInTransaction } from '../../core/transaction.ts';
 import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
 import { createActivity, deleteActivity, updateActivity } from './edit.ts';
+import { listPersonalBests } from './personal-bests.ts';
 import { previewSharedActivity } from './sharing.ts';
 import { loadRoute, toFilteredRoute } from './stored-route.ts';
+import { trimActivity } from './trim.ts';
 import { getOwnActivity, listActivities } from './view.ts';
 
 export const activityRoutes: Route[] = [
@@ -20,6 +22,11 @@ export const activityRoutes: Route[] = [
     apply: (ctx, { params, body }) => updateActivity(ctx, params.id, body),
     respond: (ctx, { params }) => getOwnActivity(ctx, params.id),
   }),
+  defineWriteRoute(contract.trimActivity, {
+    apply: (ctx, { params, body }) => trimActivity(ctx, params.id, body),
+    respond: (ctx, { params }) => getOwnActivity(ctx, params.id),
+  }),
+  defineRoute(contract.listPersonalBests, listPersonalBests),
   defineWriteRoute(contract.deleteActivity, {
     apply: (ctx, { params }) => deleteActivity(ctx, params.id),
     respond: () => ({}),

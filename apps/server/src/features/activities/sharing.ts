@@ -1,6 +1,7 @@
 import { routeLinesSchema } from '@turnout/domain/activities/route.ts';
 import type { ResponseOf } from '@turnout/domain/api/contract.ts';
 import type { SystemContext, WriteContext } from '../../core/context.ts';
+import { acquireAdvisoryLock } from '../../core/transaction.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { createActivityNotFoundError, getOwnActivity } from './view.ts';
 import { computeVisibleRoute } from './visible-route.ts';
@@ -13,6 +14,8 @@ export async function shareActivity(
   activityId: string,
   { hasMap }: { hasMap: boolean },
 ): Promise<void> {
+  // Waits for a trim in progress, whose removed points must not be shared.
+  await acquireAdvisoryLock(ctx, `activities:${activityId}`);
   await getOwnActivity(ctx, activityId);
   const visibleRoute = hasMap ? await computeVisibleRoute(ctx, activityId) : null;
   if (!visibleRoute) return;
@@ -22,6 +25,16 @@ export async function shareActivity(
     .values({ activityId, ...columns })
     .onConflict((conflict) => conflict.column('activityId').doUpdateSet(columns))
     .execute();
+}
+
+/** Call after a route has changed. A shared map is cut again, or removed if nothing is visible. */
+export async function refreshSharedRoute(ctx: WriteContext, activityId: string): Promise<void> {
+  const sharedRoute = await ctx.db
+    .deleteFrom('sharedRoutes')
+    .where('activityId', '=', activityId)
+    .returning('activityId')
+    .executeTakeFirst();
+  if (sharedRoute) await shareActivity(ctx, activityId, { hasMap: true });
 }
 
 /**

@@ -1,16 +1,20 @@
 import type { MovementType } from '@turnout/domain/activities/movement-type.ts';
 import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
 import { hasTime, routePointSchema, type RoutePoint } from '@turnout/domain/activities/route.ts';
+import { coordinatesSchema, type Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { z } from 'zod';
 import type { SystemContext, SystemWriteContext } from '../../core/context.ts';
 
 const pointsSchema = z.array(routePointSchema);
+const endsSchema = z.array(coordinatesSchema).nullable();
 
 export interface StoredRoute {
   /** Unfiltered, in the order of travel. */
   points: RoutePoint[];
   /** The type whose GPS filter applies to `points`, or null for none. */
   filterType: MovementType | null;
+  /** Where a trimmed route first started and ended. */
+  untrimmedEnds?: Coordinates[] | null;
 }
 
 export async function insertRoute(
@@ -29,11 +33,19 @@ export async function loadRoute(ctx: SystemContext, activityId: string): Promise
   const row = await ctx.db
     .selectFrom('activityRoutes')
     // As text, because Kysely's CamelCasePlugin would copy every point to rename its keys.
-    .select((eb) => ['filterType', eb.cast<string>('points', 'text').as('pointsJson')])
+    .select((eb) => [
+      'filterType',
+      'untrimmedEnds',
+      eb.cast<string>('points', 'text').as('pointsJson'),
+    ])
     .where('activityId', '=', activityId)
     .executeTakeFirst();
   if (!row) return { points: [], filterType: null };
-  return { points: pointsSchema.parse(JSON.parse(row.pointsJson)), filterType: row.filterType };
+  return {
+    points: pointsSchema.parse(JSON.parse(row.pointsJson)),
+    filterType: row.filterType,
+    untrimmedEnds: endsSchema.parse(row.untrimmedEnds),
+  };
 }
 
 export function toFilteredRoute({ points, filterType }: StoredRoute): RoutePoint[] {

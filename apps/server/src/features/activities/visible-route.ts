@@ -6,10 +6,11 @@ import {
   type RouteLines,
   type RoutePoint,
 } from '@turnout/domain/activities/route.ts';
+import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { ensurePrivacyZones, type PrivacyZone } from './privacy-zones.ts';
-import { loadRoute, toFilteredRoute } from './stored-route.ts';
+import { loadRoute, toFilteredRoute, type StoredRoute } from './stored-route.ts';
 
 const SHARED_POINT_COUNT = 300;
 /** A shorter segment can be a GPS jump, which neither marks the real start nor is safe to show. */
@@ -25,11 +26,10 @@ export async function computeVisibleRoute(
   activityId: string,
 ): Promise<VisibleRoute | null> {
   const storedRoute = await loadRoute(ctx, activityId);
-  const wholeRoute = dropShortSegments(toFilteredRoute(storedRoute));
-  const [start, end] = [wholeRoute[0], wholeRoute.at(-1)];
-  if (!start || !end) return null;
+  const ends = findRouteEnds(storedRoute);
+  if (ends.length === 0) return null;
 
-  const zones = await ensurePrivacyZones(ctx, [start, end]);
+  const zones = await ensurePrivacyZones(ctx, [...ends, ...(storedRoute.untrimmedEnds ?? [])]);
   // The cut precedes the filter, whose choice of points would otherwise depend on the hidden ones.
   const points = cutZones(storedRoute.points, zones);
   const route = dropShortSegments(toFilteredRoute({ ...storedRoute, points }));
@@ -41,6 +41,12 @@ export async function computeVisibleRoute(
     durationSec: Math.round(durationSec),
     lines: toRouteLines(route, SHARED_POINT_COUNT),
   };
+}
+
+/** The start and the end, or neither when the route is too short to have them. */
+export function findRouteEnds(storedRoute: StoredRoute): Coordinates[] {
+  const route = dropShortSegments(toFilteredRoute(storedRoute));
+  return [...route.slice(0, 1), ...route.slice(-1)].map(({ lat, lon }) => ({ lat, lon }));
 }
 
 /** Removes the points inside `zones`, and starts a new segment after each removal. */

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { SPEED_LIMITS_KMH } from './route-filter.ts';
+import { listSteps, type Measures, type RoutePoint } from './route.ts';
+
+export const BEST_TIME_LABELS_BY_DISTANCE_M = new Map([
+  [1000, '1 km'],
+  [5000, '5 km'],
+  [10_000, '10 km'],
+  [21_097.5, 'Half marathon'],
+]);
+
+/** A route of exactly 5 km can measure slightly less once its coordinates are rounded. */
+const DISTANCE_TOLERANCE_M = 0.5;
+
+export const personalBestSchema = z.object({
+  distanceM: z.number(),
+  durationSec: z.number(),
+  activityId: z.string(),
+  startedAt: z.string(),
+});
+
+/** The fastest stretch of each standard distance that `route` covers. */
+export function computeBestTimes(route: RoutePoint[]): Measures[] {
+  const steps = listSteps(route).map(discountJump);
+  const reversedSteps = [...steps].reverse();
+  return [...BEST_TIME_LABELS_BY_DISTANCE_M.keys()].flatMap((distanceM) => {
+    // The fastest stretch either ends on a point or starts on one.
+    const durationSec = Math.min(
+      findFastestSec(steps, distanceM),
+      findFastestSec(reversedSteps, distanceM),
+    );
+    return durationSec === Infinity ? [] : { distanceM, durationSec: Math.round(durationSec) };
+  });
+}
+
+/** An imported route is unfiltered, and a GPS jump or an untimed step must not set a record. */
+function discountJump(step: Measures): Measures {
+  const maxDistanceM = (SPEED_LIMITS_KMH.run / 3.6) * step.durationSec;
+  return step.distanceM > maxDistanceM ? { ...step, distanceM: 0 } : step;
+}
+
+/** Among the stretches that end on a point. Infinity when `steps` are shorter than `distanceM`. */
+function findFastestSec(steps: Measures[], distanceM: number): number {
+  let fastestSec = Infinity;
+  let firstIndex = 0;
+  let windowM = 0;
+  let windowSec = 0;
+  for (const step of steps) {
+    windowM += step.distanceM;
+    windowSec += step.durationSec;
+    let firstStep = steps[firstIndex] ?? step;
+    while (windowM - firstStep.distanceM >= distanceM - DISTANCE_TOLERANCE_M) {
+      windowM -= firstStep.distanceM;
+      windowSec -= firstStep.durationSec;
+      firstIndex += 1;
+      firstStep = steps[firstIndex] ?? step;
+    }
+    if (windowM < distanceM - DISTANCE_TOLERANCE_M) continue;
+    const excessFraction = Math.max(0, windowM - distanceM) / firstStep.distanceM;
+    fastestSec = Math.min(fastestSec, windowSec - excessFraction * firstStep.durationSec);
+  }
+  return fastestSec;
+}
