@@ -26,6 +26,17 @@ export default defineConfig({
           expect: { poll: { timeout: 20_000, interval: 20 } },
         },
       },
+      {
+        test: {
+          name: 'faults',
+          include: ['test/faults/*.test.ts'],
+          sequence: { groupOrder: 2 },
+          testTimeout: 180_000,
+          hookTimeout: 60_000,
+          // Longer than the 30 s between the server's sweeps for lost signals.
+          expect: { poll: { timeout: 60_000, interval: 20 } },
+        },
+      },
     ],
   },
 });

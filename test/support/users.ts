@@ -3,7 +3,7 @@ import { createApiClient } from '@turnout/domain/api/client.ts';
 import { createSystemContext } from '@turnout/server/core/context.ts';
 import { startSession } from '@turnout/server/core/sessions.ts';
 
-const DEFAULT_PROFILE = {
+export const DEFAULT_PROFILE = {
   displayName: 'Test User',
   homeLat: 53.8,
   homeLon: -1.55,
