@@ -119,7 +119,7 @@ describe('on a database that does not exist yet', () => {
   });
 
   test("a server page's path serves that page", async () => {
-    expect(await fetchPage('/terms')).toMatch(/<h1>Terms/);
+    expect(await fetchPage('/terms')).toMatch(/<h1[^>]*>Terms/);
   });
 
   test('Ctrl-C stops every process', async () => {

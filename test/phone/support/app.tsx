@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { AppRegistry, Platform } from 'react-native';
 import { tokenStorage } from '../../../apps/phone/src/adapters/token-storage.ts';
 import { emitUrl, setInitialUrl } from '../native/linking.ts';
@@ -53,7 +53,8 @@ export async function fillField(label, text) {
 export async function openTab(name) {
   const role = Platform.OS === 'ios' ? 'button' : 'tab';
   const pattern = new RegExp(`^${name}(,|$)`);
-  await userEvent.press(await screen.findByRole(role, { name: pattern }));
+  // A full press starts Android's ripple, whose native command the Jest preset lacks.
+  await fireEvent.press(await screen.findByRole(role, { name: pattern }));
 }
 
 /** Sets the place field named `fieldLabel` to the first search result named `placeName`. */
