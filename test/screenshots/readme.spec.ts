@@ -1,0 +1,35 @@
+import path from 'node:path';
+import sharp from 'sharp';
+import { loadSampleData } from '../../dev/sample-data/load.ts';
+import { expect, test } from '../support/browser.ts';
+
+const OUTPUT_PATH = path.resolve(import.meta.dirname, '../../docs/overview.png');
+const GAP_PX = 24;
+
+test("the README's picture, from the sample data", async ({ server, openApp }) => {
+  const { maya } = await loadSampleData({ serverUrl: server.url, mailbox: server.mailbox });
+  const [event] = (await maya.api.listMyEvents({ query: { list: 'going' } })).items;
+  const [thread] = (await maya.api.listThreads()).items;
+  const activity = (await maya.api.listActivities()).items.find(({ manual }) => !manual);
+  const screens = [
+    { path: '/', colorScheme: 'light' },
+    { path: `/events/${event.id}`, colorScheme: 'light' },
+    { path: `/chats/${thread.id}`, colorScheme: 'dark' },
+    { path: `/activities/${activity.id}`, colorScheme: 'light' },
+    { path: '/card', colorScheme: 'dark' },
+  ];
+
+  const images = [];
+  for (const screen of screens) {
+    const page = await openApp({ user: maya, ...screen });
+    await expect(page.getByRole('heading').first()).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    images.push(await page.screenshot());
+  }
+
+  const join = { across: images.length, shim: GAP_PX, background: 'transparent' };
+  const transparentImages = await Promise.all(
+    images.map((image) => sharp(image).ensureAlpha().toBuffer()),
+  );
+  await sharp(transparentImages, { join }).png({ palette: true }).toFile(OUTPUT_PATH);
+});
