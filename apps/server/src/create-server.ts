@@ -2,6 +2,8 @@ import { openServices } from './core/open-services.ts';
 import type { Dependencies, Services } from './core/services.ts';
 import { runDueWork } from './due-work.ts';
 import { registerStaffPages } from './features/card/staff-routes.ts';
+import { registerAssociationFiles } from './features/links/association-files.ts';
+import { registerSharePages } from './features/links/share-routes.ts';
 import { startEmailSender, type EmailSender } from './features/notifications/email-sender.ts';
 import { registerUnsubscribePage } from './features/notifications/unsubscribe.ts';
 import { registerMarkdownPages } from './features/pages/markdown-pages.ts';
@@ -35,6 +37,8 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
   await registerMarkdownPages(app, settings);
   registerUnsubscribePage(app, services);
   await registerStaffPages(app, services);
+  registerSharePages(app, services);
+  registerAssociationFiles(app, settings);
   await registerSockets(app, services, createSocketRoutes);
   await registerWebApp(app, webRoot);
 

@@ -2,15 +2,18 @@ import type { Services } from './core/services.ts';
 import { achievementRoutes } from './features/achievements/routes.ts';
 import { activityRoutes } from './features/activities/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
+import { calendarRoutes } from './features/calendars/routes.ts';
 import { cardRoutes } from './features/card/routes.ts';
 import { createChatRoutes } from './features/chat/routes.ts';
 import { communityRoutes } from './features/communities/routes.ts';
+import { coverRoutes } from './features/covers/routes.ts';
 import { deletionRoutes } from './features/deletion/routes.ts';
 import { createRegistrationRoutes } from './features/events/registration-routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { exploreRoutes } from './features/explore/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
 import { hostingRoutes } from './features/hosting/routes.ts';
+import { linkRoutes } from './features/links/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { peopleRoutes } from './features/people/routes.ts';
 import { photoRoutes } from './features/photos/routes.ts';
@@ -27,15 +30,18 @@ export function createRoutes(services: Services): Route[] {
     ...achievementRoutes,
     ...activityRoutes,
     ...authRoutes,
+    ...calendarRoutes,
     ...cardRoutes,
     ...createChatRoutes(services),
     ...communityRoutes,
+    ...coverRoutes,
     ...deletionRoutes,
     ...eventRoutes,
     ...createRegistrationRoutes(services),
     ...exploreRoutes,
     ...feedRoutes,
     ...hostingRoutes,
+    ...linkRoutes,
     ...notificationRoutes,
     ...photoRoutes,
     ...peopleRoutes,

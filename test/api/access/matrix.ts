@@ -35,6 +35,7 @@ export function createMatrix(scenario) {
     ...createCommunityRows(scenario),
     ...createPeopleRows(scenario),
     ...createPostRows(scenario),
+    ...createLinkRows(scenario),
     ...createActivityRows(scenario),
   ].map(([name, roles, input = {}, options = {}]) => ({
     ...options,
@@ -83,7 +84,7 @@ function createAccountRows({ users, offer, unattachedPhotoUrl }) {
   ];
 }
 
-function createEventRows({ event, inviteOnlyEvent, draft, community }) {
+function createEventRows({ series, unattachedPhotoUrl, event, inviteOnlyEvent, draft, community }) {
   const body = buildEventFields({ recurrence: { everyWeeks: 1, count: 2 } });
   const communityId = community.id;
   return [
@@ -93,6 +94,7 @@ function createEventRows({ event, inviteOnlyEvent, draft, community }) {
     ['listMapLabels', SIGNED_IN, { query: { bbox } }],
     ['searchPlaces', SIGNED_IN, { query: { q: 'Leeds' } }],
     ['findNearestArea', SIGNED_IN, { body: { lat: 53.8, lon: -1.55 } }],
+    ['searchEvents', SIGNED_IN, { query: { q: 'Park' } }],
     ['listMyEvents', SIGNED_IN],
     ['listTimeZones', SIGNED_IN],
     ...['getEvent', 'listEventDates', 'listAttendees', 'getRegistration'].flatMap((name) => [
@@ -109,6 +111,8 @@ function createEventRows({ event, inviteOnlyEvent, draft, community }) {
     ['updateEvent', OWNER, { params: event, body: buildEventFields({ title: 'New title' }) }],
     ['deleteDraftEvent', OWNER, { params: draft }],
     ['publishEvent', OWNER, { params: draft }],
+    ['extendSeries', OWNER, { params: series, body: { count: 2 } }],
+    ['setEventCover', OWNER, { params: event, body: { photoUrl: unattachedPhotoUrl } }],
     ['cancelEvent', OWNER, { params: event, body: { scope: 'this' } }],
   ];
 }
@@ -134,6 +138,7 @@ function createChatRows({ users, event, community, directThread, message, unatta
     ['listMessages', roles, { params: { id } }],
     ['listMessageChanges', roles, { params: { id } }],
     ['markThreadRead', roles, { params: { id }, body: { throughSeq: 1 } }, IGNORES_OTHERS],
+    ['setThreadMuted', roles, { params: { id }, body: { isMuted: true } }],
     ['sendMessage', roles, { params: { id, messageId: newId }, body: { text: 'Hello' } }],
   ];
   const hostMessage = { id: event.threadId, messageId: message.id };
@@ -164,6 +169,7 @@ function createCommunityRows({ community }) {
     ['leaveCommunity', UNBLOCKED_NOT_HOST, { params: community }],
     ['createCommunity', SIGNED_IN, { params: { id: newId }, body }],
     ['createCommunity', OWNER, { params: community, body }],
+    ['setCommunityCover', OWNER, { params: community, body: { photoUrl: null } }],
     ['updateCommunity', OWNER, { params: community, body: { ...body, name: 'New name' } }],
   ];
 }
@@ -212,6 +218,15 @@ function createPostRows({ post, connectionsPost, membersPost, community, ...scen
     ['createPost', OWNER, toNewPost({ activityId: scenario.activity.id })],
     ['createPost', OWNER, toNewPost({ photoUrl: scenario.membersPhotoUrl })],
     ['deletePost', OWNER, { params: post }, IGNORES_OTHERS],
+    ['setCheer', MEMBERS, { params: membersPost, body: { hasCheered: true } }],
+    ['listComments', MEMBERS, { params: membersPost }],
+    [
+      'createComment',
+      MEMBERS,
+      { params: { id: newId }, body: { postId: membersPost.id, text: 'Hi' } },
+    ],
+    ['createComment', OWNER, { params: scenario.comment, body: { postId: post.id, text: 'Hi' } }],
+    ['deleteComment', OWNER, { params: scenario.comment }, IGNORES_OTHERS],
     ['uploadPhoto', SIGNED_IN, { params: { id: newId }, body: scenario.jpeg }],
     [
       'uploadPhoto',
@@ -220,6 +235,29 @@ function createPostRows({ post, connectionsPost, membersPost, community, ...scen
     ],
     ['getPhoto', MEMBERS, { params: { id: toPhotoId(membersPost.photoUrl) } }],
     ['getPhoto', OWNER, { params: { id: toPhotoId(scenario.unattachedPhotoUrl) } }],
+  ];
+}
+
+function createLinkRows({ event, inviteOnlyEvent, draft, community, ...scenario }) {
+  const toLink = (kind, { id }) => ({ params: { kind, id } });
+  return [
+    ...['getLinkTarget', 'getLinkCover'].flatMap((name) => [
+      [name, EVERYONE, toLink('event', event)],
+      [name, [], toLink('event', inviteOnlyEvent)],
+      [name, [], toLink('event', draft)],
+    ]),
+    ['getLinkTarget', EVERYONE, toLink('community', community)],
+    ['getInviteLink', OWNER, { params: inviteOnlyEvent }],
+    ['createInviteLink', OWNER, { params: inviteOnlyEvent }],
+    ['revokeInviteLink', OWNER, { params: inviteOnlyEvent }],
+    ['acceptInviteLink', UNBLOCKED, { params: scenario.inviteLink }],
+    ['getCalendarAddress', SIGNED_IN],
+    ['replaceCalendarAddress', SIGNED_IN],
+    ['getCalendar', EVERYONE, { params: { token: scenario.calendarToken } }],
+    ['getCalendar', [], { params: { token: newId } }],
+    ['getEventCalendarAddress', GUESTS, { params: inviteOnlyEvent }],
+    ['getEventCalendar', EVERYONE, { params: event, query: scenario.eventCalendarQuery }],
+    ['getEventCalendar', [], { params: inviteOnlyEvent, query: scenario.eventCalendarQuery }],
   ];
 }
 

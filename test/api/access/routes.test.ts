@@ -39,9 +39,9 @@ async function getOutcome({ name, roles, getInput, ignoresOthers }, role) {
   return `${error.code}: ${error.message}`;
 }
 
-function getExpectedOutcome({ roles }, role) {
+function getExpectedOutcome({ name, roles }, role) {
   if (roles.includes(role)) return 'admitted';
-  return SIGNED_OUT.includes(role) ? 'unauthenticated' : 'refused';
+  return SIGNED_OUT.includes(role) && !contract[name].isPublic ? 'unauthenticated' : 'refused';
 }
 
 test('every endpoint has a row in matrix.ts that admits someone', () => {

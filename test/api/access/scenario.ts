@@ -2,6 +2,7 @@ import { createSystemContext } from '@turnout/server/core/context.ts';
 import { runInTransaction } from '@turnout/server/core/transaction.ts';
 import { suspendAccount } from '@turnout/server/features/moderation/suspension.ts';
 import { buildFixes, createRecordedActivity } from '../../support/activities.ts';
+import { getCalendarToken } from '../../support/calendars.ts';
 import { sendMessage } from '../../support/chat.ts';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createDatabaseSnapshot } from '../../support/database-snapshot.ts';
@@ -10,7 +11,7 @@ import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../suppo
 import { createOffer } from '../../support/offers.ts';
 import { blockUser, connectUsers, removeConnection } from '../../support/people.ts';
 import { createImage, uploadPhoto } from '../../support/photos.ts';
-import { createPost } from '../../support/posts.ts';
+import { createComment, createPost } from '../../support/posts.ts';
 import { requestSecrets } from '../../support/sign-in.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
@@ -36,6 +37,7 @@ export async function startScenario() {
   }
   const content = { ...(await createEvents(users)), ...(await createOtherContent(server, users)) };
 
+  Object.assign(content, await createLinkedContent(users.host, content));
   await blockUser(users.host, users.blocked);
   await deleteAccount(server, users.deleted);
   await runInTransaction(createSystemContext(server.services), (ctx) =>
@@ -90,6 +92,21 @@ async function createOtherContent(server, { host, member, invited, suspended, de
     }),
     directThread: await host.api.openDirectThread({ params: { userId: invited.id } }),
     offer: await createOffer(server),
+  };
+}
+
+async function createLinkedContent(host, { event, inviteOnlyEvent, draft, post, jpeg }) {
+  const photoUrl = await uploadPhoto(host, jpeg);
+  for (const params of [event, inviteOnlyEvent, draft]) {
+    await host.api.setEventCover({ params, body: { photoUrl } });
+  }
+  const eventAddress = await host.api.getEventCalendarAddress({ params: event });
+  return {
+    series: await createPublishedEvent(host, { recurrence: { everyWeeks: 1, count: 2 } }),
+    comment: await createComment(host, post),
+    inviteLink: await host.api.createInviteLink({ params: inviteOnlyEvent }),
+    calendarToken: await getCalendarToken(host),
+    eventCalendarQuery: Object.fromEntries(new URL(eventAddress.url).searchParams),
   };
 }
 

@@ -12,6 +12,8 @@ const EXPECTED_DELETE_RULES = {
   'activities.user_id': 'CASCADE',
   'blocks.blocked_id': 'CASCADE',
   'blocks.blocker_id': 'CASCADE',
+  'cheers.user_id': 'CASCADE',
+  'comments.author_id': 'CASCADE',
   'connections.from_id': 'CASCADE',
   'connections.to_id': 'CASCADE',
   'direct_participants.user_id': 'CASCADE',
@@ -27,6 +29,7 @@ const EXPECTED_DELETE_RULES = {
   'redemptions.user_id': 'CASCADE',
   'registrations.user_id': 'CASCADE',
   'sessions.user_id': 'CASCADE',
+  'thread_mutes.user_id': 'CASCADE',
   'weight_entries.user_id': 'CASCADE',
 
   // Other users keep their conversations and their attendance.

@@ -6,7 +6,7 @@ import { MARKERS, plantContent } from './planted-content.ts';
 import { createReadCases } from './read-cases.ts';
 
 const READ_ROUTE_NAMES = Object.keys(contract).filter((name) => contract[name].method === 'GET');
-/** Stands for a binary response. Every planted photo is hidden from the outsider. */
+/** Stands for an image. Every planted photo is hidden from the outsider. */
 const PHOTO_MARKER = 'xphotox';
 /** Settings list the people whom the user has blocked, by name. */
 const PERMITTED_SECRETS = { listBlocks: ['blockedName'] };
@@ -27,7 +27,10 @@ function callRoute(user, routeName) {
     (inputsByRoute[routeName] ?? []).map(async (input) => {
       try {
         const response = await user.api[routeName](input);
-        return response instanceof Uint8Array ? PHOTO_MARKER : JSON.stringify(response);
+        if (contract[routeName].responseMediaType === 'image/jpeg') return PHOTO_MARKER;
+        return response instanceof Uint8Array
+          ? Buffer.from(response).toString()
+          : JSON.stringify(response);
       } catch (error) {
         // Any other error means that the case never reached the access check.
         if (!hasErrorCode(error, 'not-found', 'forbidden')) throw error;

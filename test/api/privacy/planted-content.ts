@@ -1,10 +1,11 @@
 import { buildFixes, createRecordedActivity } from '../../support/activities.ts';
+import { getCalendarToken } from '../../support/calendars.ts';
 import { sendMessage } from '../../support/chat.ts';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
 import { blockUser, connectUsers } from '../../support/people.ts';
 import { uploadPhoto } from '../../support/photos.ts';
-import { createPost } from '../../support/posts.ts';
+import { createComment, createPost } from '../../support/posts.ts';
 import { createUser } from '../../support/users.ts';
 
 /** One unique word for each kind of content that the outsider must never receive. */
@@ -55,6 +56,8 @@ export async function plantContent(server) {
     await plantOwnContent(blocked, MARKERS.blockedContent, outsider, sharedIds),
     await plantOwnContent(blocker, MARKERS.blockerContent, outsider, sharedIds),
   ];
+  await createComment(blocked, hiddenEvents.posts[0], MARKERS.blockedContent);
+  await createComment(blocker, hiddenEvents.posts[0], MARKERS.blockerContent);
   await blockUser(outsider, blocked);
   await blockUser(blocker, outsider);
 
@@ -67,6 +70,8 @@ export async function plantContent(server) {
     insider,
     otherUsers: [insider, friend, blocked, blocker],
     hiddenIds: hiddenEvents.ids,
+    nonPublicEvents: hiddenEvents.events,
+    outsiderCalendarToken: await getCalendarToken(outsider),
     events: listAll('events'),
     communities: listAll('communities'),
     posts: listAll('posts'),
@@ -91,12 +96,19 @@ async function plantHiddenEvents(host, { communityId }) {
   });
   await joinInOrder(inviteOnlyEvent, [host]);
   await sendMessage(host, inviteOnlyEvent.threadId, MARKERS.inviteOnlyEvent);
+  const photoUrl = await uploadPhoto(host);
+  await host.api.setEventCover({ params: inviteOnlyEvent, body: { photoUrl } });
 
   const events = [draft, inviteOnlyEvent];
   const posts = await Promise.all(
     events.map(({ id }) => createPost(host, { communityId, eventId: id })),
   );
-  return { events, posts, ids: { draftId: draft.id, inviteOnlyEventId: inviteOnlyEvent.id } };
+  return {
+    events,
+    posts,
+    photoUrls: [photoUrl],
+    ids: { draftId: draft.id, inviteOnlyEventId: inviteOnlyEvent.id },
+  };
 }
 
 async function plantPrivatePosts(insider, friend, sharedIds) {

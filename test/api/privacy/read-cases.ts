@@ -14,15 +14,29 @@ export function createReadCases(content) {
   const eachActivity = toIdInputs(content.activities);
   const eachCommunity = toIdInputs(content.communities);
   const eachEvent = toIdInputs(content.events);
+  // A public event's link works signed out, so no block can hide it.
+  const eachEventLink = content.nonPublicEvents.map(({ id }) => ({
+    params: { kind: 'event', id },
+  }));
   const eachThread = toIdInputs(content.threads);
   const eachUser = content.otherUsers.map(({ id }) => ({ params: { userId: id } }));
 
   return {
     getActivity: eachActivity,
+    getCalendar: [{ params: { token: content.outsiderCalendarToken } }],
+    getCalendarAddress: noInput,
     getCommunity: eachCommunity,
     getConfig: noInput,
     getEvent: eachEvent,
+    getEventCalendar: eachEvent.map((input) => ({
+      ...input,
+      query: { userId: content.insider.id, signature: '0'.repeat(64) },
+    })),
+    getEventCalendarAddress: eachEvent,
     getHealth: noInput,
+    getInviteLink: eachEvent,
+    getLinkCover: eachEventLink,
+    getLinkTarget: eachEventLink,
     getMe: noInput,
     getMemberCard: noInput,
     getMyStats: noInput,
@@ -36,6 +50,7 @@ export function createReadCases(content) {
     listActivityTotals: [{ query: { boundaries: '2020-01-01T00:00:00Z,2100-01-01T00:00:00Z' } }],
     listAttendees: eachEvent,
     listBlocks: noInput,
+    listComments: toIdInputs(content.posts),
     listCommunities: [...noInput, ...inLeeds, ...eachMarker],
     listCommunityEvents: eachCommunity,
     listCommunityMembers: eachCommunity,
@@ -68,6 +83,7 @@ export function createReadCases(content) {
     listUnreadThreads: noInput,
     listWeights: noInput,
     previewSharedActivity: eachActivity,
+    searchEvents: eachMarker,
     searchPlaces: [{ query: { q: 'x' } }, ...eachMarker],
   };
 }

@@ -1,5 +1,7 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { DB } from '../db/tables.ts';
+import { canSeeCommunity } from './communities.ts';
+import { canSeeEvent } from './events.ts';
 import { canSeePost } from './posts.ts';
 import { canReadThread } from './threads.ts';
 import { isNotBlocked } from './users.ts';
@@ -24,6 +26,8 @@ export const PHOTO_ATTACHMENTS: PhotoAttachment[] = [
   // A report keeps its photo from the sweep, and shows it to no user.
   { table: 'reports', canSeeRow: () => sql`false` },
   { table: 'posts', canSeeRow: canSeePost },
+  { table: 'events', canSeeRow: canSeeEvent },
+  { table: 'communities', canSeeRow: canSeeCommunity },
 ];
 
 /** A condition on `photos`. Nobody can see a photo whose owner has deleted their account. */

@@ -10,6 +10,15 @@ function isProxyList(text: string): boolean {
   return text.split(',').every((address) => proxyAddressSchema.safeParse(address.trim()).success);
 }
 
+const fingerprintListSchema = z
+  .string()
+  .toUpperCase()
+  .transform((text) => text.split(',').map((fingerprint) => fingerprint.trim()))
+  .refine(
+    (fingerprints) => fingerprints.every((text) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(text)),
+    'must list SHA-256 fingerprints, each as 32 bytes in the form AB:CD:…',
+  );
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   HOST: z.string().default('127.0.0.1'),
@@ -25,6 +34,13 @@ const environmentSchema = z.object({
   TRUST_PROXY: z.string().refine(isProxyList, 'must list IP addresses or CIDR ranges').optional(),
   MAP_STYLE_URL: z.url().optional(),
   PAGE_DIR: z.string().optional(),
+  APP_ID: z.string().default('app.turnout'),
+  APPLE_TEAM_ID: z
+    .string()
+    .toUpperCase()
+    .regex(/^[\dA-Z]{10}$/, 'must have 10 letters or digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
   LOG_LEVEL: z
@@ -51,6 +67,12 @@ export interface Settings {
   mapStyleUrl: string | undefined;
   /** Holds Markdown pages that replace, or add to, the bundled ones. */
   pageDirectory: string | undefined;
+  /** The phone app's bundle identifier and package name. */
+  appId: string;
+  /** Without one, links do not open the iOS app. */
+  appleTeamId: string | undefined;
+  /** Without them, links do not open the Android app. */
+  androidCertificateFingerprints: string[] | undefined;
   metricsHost: string;
   /** Without one, no metrics are collected. */
   metricsPort: number | undefined;
@@ -100,6 +122,9 @@ export function parseSettings(environment: Environment): Settings {
     trustProxy: data.TRUST_PROXY,
     mapStyleUrl: data.MAP_STYLE_URL,
     pageDirectory: data.PAGE_DIR,
+    appId: data.APP_ID,
+    appleTeamId: data.APPLE_TEAM_ID,
+    androidCertificateFingerprints: data.ANDROID_CERT_FINGERPRINTS,
     metricsHost: data.METRICS_HOST,
     metricsPort: data.METRICS_PORT,
     logLevel: data.LOG_LEVEL,

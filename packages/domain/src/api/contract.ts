@@ -1,13 +1,16 @@
 import { achievementEndpoints } from '../achievements/endpoints.ts';
 import { activityEndpoints } from '../activities/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
+import { calendarEndpoints } from '../calendars/endpoints.ts';
 import { cardEndpoints } from '../card/endpoints.ts';
 import { chatEndpoints } from '../chat/endpoints.ts';
 import { communityEndpoints } from '../communities/endpoints.ts';
+import { coverEndpoints } from '../covers/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { exploreEndpoints } from '../explore/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
 import { hostingEndpoints } from '../hosting/endpoints.ts';
+import { linkEndpoints } from '../links/endpoints.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
 import { peopleEndpoints } from '../people/endpoints.ts';
 import { photoEndpoints } from '../photos/endpoints.ts';
@@ -24,13 +27,16 @@ export const contract = {
   ...achievementEndpoints,
   ...activityEndpoints,
   ...authEndpoints,
+  ...calendarEndpoints,
   ...cardEndpoints,
   ...chatEndpoints,
   ...communityEndpoints,
+  ...coverEndpoints,
   ...eventEndpoints,
   ...exploreEndpoints,
   ...feedEndpoints,
   ...hostingEndpoints,
+  ...linkEndpoints,
   ...notificationEndpoints,
   ...photoEndpoints,
   ...peopleEndpoints,

@@ -45,6 +45,14 @@ export const chatEndpoints = {
     body: z.object({ throughSeq: seqSchema }),
     response: emptyResponseSchema,
   },
+  setThreadMuted: {
+    method: 'PUT',
+    path: '/threads/{id}/mute',
+    summary: 'Mute or unmute a thread. A muted thread is not among my unread threads',
+    params: idParamsSchema,
+    body: z.object({ isMuted: z.boolean() }),
+    response: threadViewSchema,
+  },
   listMessages: {
     method: 'GET',
     path: '/threads/{id}/messages',

@@ -20,6 +20,7 @@ export const threadViewSchema = z.object({
   /** The other user of a direct thread, until they delete their account. */
   peer: userSummarySchema.nullable(),
   canWrite: z.boolean(),
+  isMuted: z.boolean(),
   /** The thread's counter. A read marker at this value covers every message. */
   lastSeq: z.number(),
   lastMessage: messageSchema.nullable(),

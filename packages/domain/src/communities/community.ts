@@ -35,6 +35,8 @@ export const communityViewSchema = communitySummarySchema.extend({
   ownerId: z.string().nullable(),
   threadId: z.string(),
   description: z.string(),
+  /** The cover photo. */
+  photoUrl: z.string().nullable(),
   lat: z.number(),
   lon: z.number(),
   areaLabel: z.string(),

@@ -3,7 +3,7 @@ import { emptyResponseSchema, type EndpointGroup } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/page.ts';
 import { userSummarySchema } from '../users/user.ts';
 import { idParamsSchema } from '../validation/id.ts';
-import { eventFieldsSchema, seriesScopeSchema } from './event-input.ts';
+import { eventFieldsSchema, seriesExtensionSchema, seriesScopeSchema } from './event-input.ts';
 import { eventViewSchema } from './event.ts';
 import { registrationStateSchema } from './registration.ts';
 
@@ -67,6 +67,14 @@ export const eventEndpoints = {
     summary: "List every date of the event's series",
     params: idParamsSchema,
     response: createPageSchema(eventViewSchema),
+  },
+  extendSeries: {
+    method: 'POST',
+    path: '/events/{id}/dates',
+    summary: "Publish `count` more dates after the last one of the event's series",
+    params: idParamsSchema,
+    body: seriesExtensionSchema,
+    response: eventViewSchema,
   },
   listAttendees: {
     method: 'GET',

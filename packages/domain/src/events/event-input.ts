@@ -19,6 +19,8 @@ export const recurrenceSchema = z.object({
 });
 export type Recurrence = z.infer<typeof recurrenceSchema>;
 
+export const seriesExtensionSchema = recurrenceSchema.pick({ count: true });
+
 /** An instant, or a wall-clock time that is read in the event's time zone. */
 const eventTimeSchema = z.iso
   .datetime({ offset: true, local: true, error: 'Choose a date and time' })

@@ -20,6 +20,8 @@ export const eventViewSchema = z.object({
   threadId: z.string(),
   title: z.string(),
   description: z.string(),
+  /** The cover photo. */
+  photoUrl: z.string().nullable(),
   activity: activitySchema,
   level: levelSchema,
   startAt: z.string(),
@@ -35,6 +37,7 @@ export const eventViewSchema = z.object({
   visibility: visibilitySchema,
   status: eventStatusSchema,
   seriesId: z.string().nullable(),
+  /** `count` is the number of dates at publication, without those that were added later. */
   recurrence: recurrenceSchema.nullable(),
   goingCount: z.number(),
   waitlistCount: z.number(),

@@ -11,6 +11,8 @@ const notificationKindSchema = z.enum([
   'event-removal',
   'event-readmission',
   'host-message',
+  'post-cheered',
+  'post-commented',
   'community-transferred',
   'community-closed',
 ]);

@@ -1,6 +1,8 @@
+import { z } from 'zod';
 import { emptyResponseSchema, type EndpointGroup } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/page.ts';
-import { idParamsSchema } from '../validation/id.ts';
+import { idParamsSchema, idSchema } from '../validation/id.ts';
+import { commentTextSchema, commentViewSchema } from './comment.ts';
 import { postFieldsSchema, postFilterSchema, postViewSchema } from './post.ts';
 
 export const postEndpoints = {
@@ -35,6 +37,37 @@ export const postEndpoints = {
     method: 'DELETE',
     path: '/posts/{id}',
     summary: 'Delete one of my posts',
+    params: idParamsSchema,
+    response: emptyResponseSchema,
+  },
+  setCheer: {
+    method: 'PUT',
+    path: '/posts/{id}/cheer',
+    summary: 'Cheer a post, or withdraw my cheer',
+    params: idParamsSchema,
+    body: z.object({ hasCheered: z.boolean() }),
+    response: postViewSchema,
+  },
+  listComments: {
+    method: 'GET',
+    path: '/posts/{id}/comments',
+    summary: "List a post's comments, oldest first",
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(commentViewSchema),
+  },
+  createComment: {
+    method: 'PUT',
+    path: '/comments/{id}',
+    summary: 'Comment on a post',
+    params: idParamsSchema,
+    body: z.object({ postId: idSchema, text: commentTextSchema }),
+    response: commentViewSchema,
+  },
+  deleteComment: {
+    method: 'DELETE',
+    path: '/comments/{id}',
+    summary: 'Delete my comment, or one on my post or in a community that I host',
     params: idParamsSchema,
     response: emptyResponseSchema,
   },

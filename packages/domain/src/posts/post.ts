@@ -69,6 +69,10 @@ export const postViewSchema = z.object({
   event: linkedEventSchema.nullable(),
   activityId: z.string().nullable(),
   activity: sharedActivitySchema.nullable(),
+  /** Both counts omit users behind a block. */
+  cheerCount: z.number(),
+  commentCount: z.number(),
+  hasCheered: z.boolean(),
   createdAt: z.string(),
 });
 export type PostView = z.infer<typeof postViewSchema>;

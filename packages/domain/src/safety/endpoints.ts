@@ -33,7 +33,7 @@ export const safetyEndpoints = {
   createReport: {
     method: 'PUT',
     path: '/reports/{id}',
-    summary: 'Report a post, message, event, community or person to the operator',
+    summary: 'Report a post, comment, message, event, community or person to the operator',
     params: idParamsSchema,
     body: reportFieldsSchema,
     response: emptyResponseSchema,

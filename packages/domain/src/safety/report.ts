@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../validation/id.ts';
 import { createTextSchema } from '../validation/text.ts';
 
-const subjectKindSchema = z.enum(['post', 'message', 'event', 'community', 'person']);
+const subjectKindSchema = z.enum(['post', 'comment', 'message', 'event', 'community', 'person']);
 export type SubjectKind = z.infer<typeof subjectKindSchema>;
 
 export const REPORT_REASONS = [

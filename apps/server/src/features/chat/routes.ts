@@ -6,6 +6,7 @@ import { deleteOwnMessage } from './change.ts';
 import { openDirectThread } from './direct.ts';
 import { listMessageChanges, listMessages } from './history.ts';
 import { loadMessage } from './message-view.ts';
+import { setThreadMuted } from './mutes.ts';
 import { createMessageSender } from './send.ts';
 import { listThreads } from './thread-list.ts';
 import { loadThreadView } from './thread-view.ts';
@@ -33,6 +34,10 @@ export function createChatRoutes(services: Services): Route[] {
         markThreadRead(writeCtx, params.id, body.throughSeq),
       );
       return {};
+    }),
+    defineRoute(contract.setThreadMuted, async (ctx, { params, body }) => {
+      await runInTransaction(ctx, (writeCtx) => setThreadMuted(writeCtx, params.id, body.isMuted));
+      return loadThreadView(ctx, params.id);
     }),
     defineRoute(contract.listMessages, (ctx, { params, query }) =>
       listMessages(ctx, params.id, query.cursor),

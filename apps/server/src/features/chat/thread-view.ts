@@ -16,6 +16,7 @@ import type { ReadContext } from '../../core/context.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
 import { selectMessages, toMessage } from './message-view.ts';
+import { isThreadMuted } from './mutes.ts';
 import { countUnreadMessages } from './unread.ts';
 
 /** Builds every thread response, in one query. Keeps the order of `threadIds` and omits hidden threads. */
@@ -32,6 +33,7 @@ export async function loadThreadViews(
     .select(['threads.id', 'threads.kind', 'threads.lastSeq'])
     .select((eb) => [
       eb.not(isThreadReadOnly(ctx.userId, threadId, ctx.now)).as('canWrite'),
+      isThreadMuted(ctx.userId).as('isMuted'),
       countUnreadMessages(ctx.userId, MAX_UNREAD_COUNT).as('unreadCount'),
       jsonObjectFrom(
         eb

@@ -4,6 +4,7 @@ import { canReadThread } from '../../access/threads.ts';
 import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
 import { signalUsers } from '../../realtime/signals.ts';
+import { isThreadMuted } from './mutes.ts';
 import { selectOwnThreads } from './own-threads.ts';
 
 /** Bounds the scan where most messages after the read marker are the user's own or hidden. */
@@ -41,6 +42,7 @@ export function listUnreadThreads(ctx: ReadContext): Promise<UnreadThread[]> {
     .selectFrom(selectOwnThreads(ctx.userId))
     .select(['id', 'lastSeq'])
     .where('lastSeq', '>', 0)
+    .where((eb) => eb.not(isThreadMuted(ctx.userId)))
     .where(countUnreadMessages(ctx.userId, 1), '>', 0)
     .limit(sql.lit(MAX_UNREAD_COUNT))
     .execute();

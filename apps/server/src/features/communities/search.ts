@@ -11,6 +11,7 @@ import { selectVisibleCommunities } from '../../access/communities.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, toPage } from '../../core/paging.ts';
 import { isRowInBounds } from '../places/geometry.ts';
+import { hasNameWords } from '../places/word-prefixes.ts';
 import { loadCommunityViews } from './view.ts';
 
 /** It holds the last community's position and no distance, which would reveal the user's. */
@@ -33,7 +34,7 @@ export async function searchCommunities(
 
   const radiusKm = distanceKm ?? (q || bbox ? null : MAX_DISTANCE_KM);
   if (radiusKm !== null) query = query.where(isWithinRadius(ctx.origin, radiusKm * 1000));
-  if (q) query = query.where(hasNameWords(q));
+  if (q) query = query.where(hasNameWords('name', q));
   if (activity) query = query.where(sql<SqlBool>`${activity} = any(activities)`);
   if (bbox) query = query.where(isRowInBounds(bbox));
   if (cursor) {
@@ -65,15 +66,4 @@ function selectDistanceM(
     sind((${lat} - ${origin.lat}::float8) / 2) ^ 2
     + cosd(${origin.lat}) * cosd(${lat}) * sind((${lon} - ${origin.lon}::float8) / 2) ^ 2
   ))))`;
-}
-
-/** The index covers the first five letters of each word, and the second condition checks the rest. */
-function hasNameWords(searchText: string): RawBuilder<SqlBool> {
-  return sql`(
-    to_word_prefixes(name, 1) @> to_word_prefixes(${searchText}, 5)
-    and not exists (
-      select from regexp_split_to_table(lower(unaccent(${searchText})), '[[:space:][:punct:]]+') as word
-      where strpos(lower(replace(unaccent(name), '''', '')), word) = 0
-    )
-  )`;
 }

@@ -20,7 +20,7 @@ export async function loadCommunityViews(
   const rows = await selectVisibleCommunities(ctx)
     .where(isAnyOf('communities.id', communityIds))
     .select(['id', 'ownerId', 'threadId', 'name', 'description', 'activities'])
-    .select(['lat', 'lon', 'areaLabel', 'createdAt'])
+    .select(['lat', 'lon', 'areaLabel', 'photoUrl', 'createdAt'])
     .select((eb) => [
       sql<number>`(select count(*) from memberships where community_id = communities.id)`.as(
         'memberCount',

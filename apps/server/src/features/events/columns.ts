@@ -5,6 +5,7 @@ import type { Events } from '../../db/tables.ts';
 export const EVENT_DETAIL_COLUMNS = [
   'title',
   'description',
+  'photoUrl',
   'activity',
   'level',
   'startAt',

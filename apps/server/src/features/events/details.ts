@@ -24,6 +24,7 @@ export function resolveDetails(fields: DetailFields): EventDetails {
   return {
     ...fields,
     communityId: fields.communityId ?? null,
+    photoUrl: null,
     timeZone,
     startAt: parseTimeInZone(fields.startAt, timeZone),
     endAt: parseTimeInZone(fields.endAt, timeZone),

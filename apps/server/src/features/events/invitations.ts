@@ -61,7 +61,10 @@ export async function sendDraftInvitations(ctx: WriteContext, dates: LockedEvent
   const rows = await ctx.db
     .deleteFrom('registrations')
     .where(isAnyOf('eventId', eventIds))
-    .returning((eb) => ['userId', eb('userId', 'in', selectConnectedIds(ctx.userId)).as('isConnected')])
+    .returning((eb) => [
+      'userId',
+      eb('userId', 'in', selectConnectedIds(ctx.userId)).as('isConnected'),
+    ])
     .execute();
   const userIds = new Set(rows.filter((row) => row.isConnected).map((row) => row.userId));
   const publishedDates = dates.map((date): LockedEvent => ({ ...date, status: 'published' }));
@@ -93,7 +96,7 @@ async function inviteUsers(
 }
 
 /** Returns those who were neither invited, registered nor removed before. */
-async function insertInvitations(
+export async function insertInvitations(
   ctx: WriteContext,
   event: LockedEvent,
   userIds: string[],

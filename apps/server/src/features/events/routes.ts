@@ -5,6 +5,7 @@ import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
 import { listAttendees } from './attendees.ts';
 import { createDraft, deleteDraft } from './drafts.ts';
 import { editEvent } from './edit.ts';
+import { extendSeries } from './extension.ts';
 import { cancelEvent, publishEvent } from './lifecycle.ts';
 import { listEventDates, listMyEvents } from './lists.ts';
 import { listTimeZones } from './time-zones.ts';
@@ -38,6 +39,10 @@ export const eventRoutes: Route[] = [
   }),
   defineWriteRoute(contract.publishEvent, {
     apply: (ctx, { params }) => publishEvent(ctx, params.id),
+    respond: respondWithEvent,
+  }),
+  defineWriteRoute(contract.extendSeries, {
+    apply: (ctx, { params, body }) => extendSeries(ctx, params.id, body.count),
     respond: respondWithEvent,
   }),
   defineWriteRoute(contract.cancelEvent, {

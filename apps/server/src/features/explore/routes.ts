@@ -1,6 +1,7 @@
 import { contract } from '@turnout/domain/api/contract.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { loadEventPage } from '../events/lists.ts';
+import { searchEvents } from './event-search.ts';
 import { selectEventsInBounds } from './events-in-bounds.ts';
 import { listPins } from './pins.ts';
 
@@ -10,6 +11,10 @@ export const exploreRoutes: Route[] = [
   ),
   defineRoute(contract.listMapPins, async (ctx, { query }) => ({
     items: await listPins(ctx, query.bbox),
+    nextCursor: null,
+  })),
+  defineRoute(contract.searchEvents, async (ctx, { query }) => ({
+    items: await searchEvents(ctx, query.q),
     nextCursor: null,
   })),
 ];

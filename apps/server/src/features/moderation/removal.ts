@@ -9,19 +9,25 @@ import { lockEvent, type LockedEvent } from '../events/locks.ts';
 import { refreshMatchProfiles } from '../users/match-profile.ts';
 
 interface Removal {
-  table: 'posts' | 'messages' | 'events' | 'communities' | 'users';
+  table: 'posts' | 'comments' | 'messages' | 'events' | 'communities' | 'users';
   remove: (ctx: SystemWriteContext, id: string) => Promise<void>;
 }
 
 const REMOVALS_BY_KIND: Record<SubjectKind, Removal> = {
   post: { table: 'posts', remove: removePost },
+  comment: { table: 'comments', remove: removeComment },
   message: { table: 'messages', remove: deleteMessage },
   event: { table: 'events', remove: removeEvent },
   community: { table: 'communities', remove: removeCommunity },
   person: { table: 'users', remove: clearProfile },
 };
 
-const REDACTED_EVENT_TEXT = { title: 'Removed event', description: '', placeLabel: 'Removed' };
+const REDACTED_EVENT = {
+  photoUrl: null,
+  title: 'Removed event',
+  description: '',
+  placeLabel: 'Removed',
+};
 
 export async function removeContent(
   ctx: SystemWriteContext,
@@ -41,12 +47,16 @@ async function removePost(ctx: SystemWriteContext, postId: string): Promise<void
   await ctx.db.deleteFrom('posts').where('id', '=', postId).execute();
 }
 
+async function removeComment(ctx: SystemWriteContext, commentId: string): Promise<void> {
+  await ctx.db.deleteFrom('comments').where('id', '=', commentId).execute();
+}
+
 /** Covers every date of the series. The rows stay, so that attendees keep their attendance. */
 async function removeEvent(ctx: SystemWriteContext, eventId: string): Promise<void> {
   const { seriesId } = await lockEvent(ctx, eventId);
   const dates = await ctx.db
     .updateTable('events')
-    .set(REDACTED_EVENT_TEXT)
+    .set(REDACTED_EVENT)
     .where((eb) => eb('id', '=', eventId).or('seriesId', '=', seriesId))
     .returning('id')
     .execute();

@@ -10,3 +10,7 @@ export function html(literals: TemplateStringsArray, ...values: (Html | string)[
   const markups = values.map((value) => (typeof value === 'string' ? escape(value) : value.markup));
   return { markup: String.raw({ raw: literals }, ...markups) };
 }
+
+export function joinHtml(fragments: Html[]): Html {
+  return { markup: fragments.map((fragment) => fragment.markup).join('') };
+}

@@ -11,22 +11,30 @@ export interface Page {
   title: string;
   /** Draws the heading as a coloured verdict. */
   tone?: 'success' | 'danger';
+  /** Further elements of `<head>`. */
+  head?: Html;
+  /** Drawn above the heading. */
+  cover?: Html;
   body: Html;
 }
 
 /** Sends `page` in the layout that all server-rendered pages share. */
-export function sendPage(reply: FastifyReply, { title, tone, body }: Page): FastifyReply {
+export function sendPage(
+  reply: FastifyReply,
+  { title, tone, head, cover, body }: Page,
+): FastifyReply {
   const document = html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · Turnout</title>
-        ${styleElement}
+        ${head ?? ''} ${styleElement}
       </head>
       <body>
         <header><a href="/">Turnout</a></header>
         <main>
+          ${cover ?? ''}
           <h1 class="${tone ?? ''}">${title}</h1>
           ${body}
         </main>

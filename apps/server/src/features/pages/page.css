@@ -5,6 +5,7 @@
   --text: #14201b;
   --muted: #55635d;
   --accent: #0a7350;
+  --accent-tint: #e1f3eb;
   --surface: #ffffff;
   --danger: #b42318;
 }
@@ -16,6 +17,7 @@
     --text: #ecf2ef;
     --muted: #9faea7;
     --accent: #4cd3a0;
+    --accent-tint: #17362a;
     --surface: #18211d;
     --danger: #ff9087;
   }
@@ -79,7 +81,8 @@ a {
   color: var(--accent);
 }
 
-button {
+button,
+.button {
   min-height: 3rem;
   margin-top: 1rem;
   padding: 0 1.5rem;
@@ -145,4 +148,95 @@ dd {
   font-weight: 600;
   text-align: right;
   overflow-wrap: anywhere;
+}
+
+.cover {
+  display: block;
+  width: 100%;
+  aspect-ratio: 2;
+  margin: 1rem 0 -0.75rem;
+  border-radius: 1rem;
+  background: var(--accent-tint);
+  object-fit: cover;
+}
+
+.notice {
+  color: var(--danger);
+  font-weight: 600;
+}
+
+.facts {
+  margin-top: 1rem;
+  padding: 0 1rem;
+  border: 1px solid var(--border);
+  border-radius: 1rem;
+  background: var(--surface);
+}
+
+.facts li {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+  margin: 0;
+  padding: 0.75rem 0;
+  line-height: 1.4;
+  overflow-wrap: anywhere;
+}
+
+.facts li + li {
+  border-top: 1px solid var(--border);
+}
+
+.facts strong {
+  display: block;
+  font-weight: 600;
+}
+
+.tile {
+  display: grid;
+  flex: none;
+  place-content: center;
+  width: 3rem;
+  height: 3rem;
+  border-radius: 0.75rem;
+  background: var(--accent-tint);
+  color: var(--accent);
+  font-size: 1.125rem;
+  font-weight: 700;
+  line-height: 1.1;
+  text-align: center;
+}
+
+.tile small {
+  font-size: 0.6875rem;
+  text-transform: uppercase;
+}
+
+.tile svg {
+  width: 1.5rem;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.action {
+  position: sticky;
+  bottom: 0;
+  margin-top: 0.75rem;
+  padding: 0.75rem 0 0.25rem;
+  background: var(--background);
+  text-align: center;
+}
+
+.action .button {
+  display: grid;
+  place-content: center;
+  margin: 0;
+  text-decoration: none;
+}
+
+.action p {
+  font-size: 0.875rem;
 }

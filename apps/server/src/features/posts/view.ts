@@ -8,6 +8,7 @@ import { isAnyOf } from '../../db/expressions.ts';
 import { loadSharedActivities } from '../activities/sharing.ts';
 import { loadEventViews } from '../events/view.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
+import { countCheers, countComments, hasCheered } from './reaction-counts.ts';
 
 /** Builds every post response, in three queries. Keeps the order of `postIds` and omits hidden posts. */
 export async function loadPostViews(ctx: ReadContext, postIds: string[]): Promise<PostView[]> {
@@ -32,6 +33,9 @@ export async function loadPostViews(ctx: ReadContext, postIds: string[]): Promis
           .whereRef('communities.id', '=', 'posts.communityId')
           .where(canSeeCommunity(ctx.userId)),
       ).as('community'),
+      countCheers(ctx.userId).as('cheerCount'),
+      countComments(ctx.userId).as('commentCount'),
+      hasCheered(ctx.userId).as('hasCheered'),
     ])
     .execute();
 

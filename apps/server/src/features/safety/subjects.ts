@@ -7,6 +7,7 @@ import type { ReadContext } from '../../core/context.ts';
 import { loadCommunityView } from '../communities/view.ts';
 import { loadEventView } from '../events/view.ts';
 import { loadProfile } from '../people/view.ts';
+import { loadCommentView } from '../posts/comments.ts';
 import { loadPostView } from '../posts/view.ts';
 
 interface SubjectCopy {
@@ -26,15 +27,23 @@ export async function copySubject(
       const { authorId, text, photoUrl } = await loadPostView(ctx, id);
       return { reportedUserId: authorId, text, photoUrl };
     }
+    case 'comment': {
+      const { authorId, text } = await loadCommentView(ctx, id);
+      return { reportedUserId: authorId, text };
+    }
     case 'message':
       return copyMessage(ctx, id);
     case 'event': {
-      const { hostId, title, placeLabel, description } = await loadEventView(ctx, id);
-      return { reportedUserId: hostId, text: [title, placeLabel, description].join('\n') };
+      const { hostId, title, placeLabel, description, photoUrl } = await loadEventView(ctx, id);
+      return {
+        reportedUserId: hostId,
+        text: [title, placeLabel, description].join('\n'),
+        photoUrl,
+      };
     }
     case 'community': {
-      const { ownerId, name, areaLabel, description } = await loadCommunityView(ctx, id);
-      return { reportedUserId: ownerId, text: [name, areaLabel, description].join('\n') };
+      const { ownerId, name, areaLabel, description, photoUrl } = await loadCommunityView(ctx, id);
+      return { reportedUserId: ownerId, text: [name, areaLabel, description].join('\n'), photoUrl };
     }
     case 'person': {
       const { displayName, goals, photoUrl } = await loadProfile(ctx, id);

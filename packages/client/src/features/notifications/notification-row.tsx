@@ -13,6 +13,8 @@ import Crown from 'lucide-react-native/icons/crown';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -38,6 +40,8 @@ const ICONS_BY_KIND: Record<NotificationKind, LucideIcon> = {
   'event-removal': UserX,
   'event-readmission': CalendarCheck,
   'host-message': Megaphone,
+  'post-cheered': PartyPopper,
+  'post-commented': MessageCircle,
 };
 
 export function NotificationRow({

@@ -43,6 +43,9 @@ export function usePublishPost(): PublishPost {
       community: communities.find(({ id }) => id === fields.communityId) ?? null,
       event: fields.eventId ? findCachedEvent(fields.eventId) : null,
       activity,
+      cheerCount: 0,
+      commentCount: 0,
+      hasCheered: false,
       createdAt: getNow().toISOString(),
     };
     // Parsing drops the fields of the author, community and event that a post does not show.

@@ -1,0 +1,74 @@
+import type { PostView } from '@turnout/domain/posts/post.ts';
+import { sql } from 'kysely';
+import { canSeePost, createPostNotFoundError, selectVisiblePosts } from '../../access/posts.ts';
+import type { WriteContext } from '../../core/context.ts';
+import { notifyUsers } from '../notifications/notify.ts';
+import { loadMe } from '../users/view.ts';
+
+const MAX_EXCERPT_LENGTH = 80;
+
+type LockedPost = Pick<PostView, 'id' | 'kind' | 'authorId' | 'text'>;
+
+/** The lock only prevents deletion, so concurrent reactions do not wait for each other. */
+export function lockVisiblePost(ctx: WriteContext, postId: string): Promise<LockedPost> {
+  return selectVisiblePosts(ctx)
+    .select(['id', 'kind', 'authorId', 'text'])
+    .where('id', '=', postId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(createPostNotFoundError);
+}
+
+export async function announceCheer(ctx: WriteContext, post: LockedPost): Promise<void> {
+  if (post.authorId === ctx.userId) return;
+  const { displayName } = await loadMe(ctx, ctx.userId);
+  await notifyUsers(ctx, [post.authorId], {
+    kind: 'post-cheered',
+    title: `${displayName} cheered your ${post.kind}`,
+    body: formatExcerpt(post),
+    path: getPostPath(post),
+    actorId: ctx.userId,
+  });
+}
+
+/** No notification quotes the comment, because the copy would outlive its deletion. */
+export async function announceComment(ctx: WriteContext, post: LockedPost): Promise<void> {
+  const { displayName } = await loadMe(ctx, ctx.userId);
+  const content = { kind: 'post-commented', path: getPostPath(post), actorId: ctx.userId } as const;
+  if (post.authorId !== ctx.userId) {
+    await notifyUsers(ctx, [post.authorId], {
+      ...content,
+      title: `${displayName} commented on your ${post.kind}`,
+      body: formatExcerpt(post),
+    });
+  }
+  await notifyUsers(ctx, await listOtherCommenterIds(ctx, post), {
+    ...content,
+    title: `${displayName} commented after you`,
+    body: `Open the ${post.kind} to read it.`,
+  });
+}
+
+/** Omits the user, the post's author, and those who can no longer see the post. */
+async function listOtherCommenterIds(ctx: WriteContext, post: LockedPost): Promise<string[]> {
+  const rows = await ctx.db
+    .selectFrom('comments')
+    .innerJoin('posts', 'posts.id', 'comments.postId')
+    .select('comments.authorId')
+    .distinct()
+    .where('posts.id', '=', post.id)
+    .where('comments.authorId', 'not in', [ctx.userId, post.authorId])
+    .where(canSeePost(sql.ref('comments.authorId')))
+    .execute();
+  return rows.map((row) => row.authorId);
+}
+
+function getPostPath({ id }: LockedPost): string {
+  return `/posts/${id}`;
+}
+
+function formatExcerpt({ text }: LockedPost): string {
+  if (text === '') return 'Your photo';
+  const codePoints = Array.from(text.replaceAll(/\s+/g, ' '));
+  const ellipsis = codePoints.length > MAX_EXCERPT_LENGTH ? '…' : '';
+  return `“${codePoints.slice(0, MAX_EXCERPT_LENGTH).join('')}${ellipsis}”`;
+}
