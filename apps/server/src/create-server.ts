@@ -4,6 +4,7 @@ import { runDueWork } from './due-work.ts';
 import { registerStaffPages } from './features/card/staff-routes.ts';
 import { registerAssociationFiles } from './features/links/association-files.ts';
 import { registerSharePages } from './features/links/share-routes.ts';
+import { startImportRunner, type ImportRunner } from './features/imports/runner.ts';
 import { startEmailSender, type EmailSender } from './features/notifications/email-sender.ts';
 import { registerUnsubscribePage } from './features/notifications/unsubscribe.ts';
 import { registerMarkdownPages } from './features/pages/markdown-pages.ts';
@@ -44,11 +45,13 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
 
   let worker: Worker | undefined;
   let emailSender: EmailSender | undefined;
+  let importRunner: ImportRunner | undefined;
   return {
     services,
     listen: async () => {
       worker = await startWorker(services, () => runDueWork(services));
       emailSender = startEmailSender(services);
+      importRunner = startImportRunner(services);
       return app.listen({ host: settings.host, port: settings.port });
     },
     runDueWork: () => runDueWork(services),
@@ -56,6 +59,7 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
       await app.close();
       await worker?.stop();
       await emailSender?.stop();
+      await importRunner?.stop();
       await services.bus.close();
     },
   };

@@ -5,6 +5,7 @@ import type { Services } from './core/services.ts';
 import { deleteIdleSessions } from './core/sessions.ts';
 import { deleteExpiredCodes } from './features/auth/codes.ts';
 import { completeEndedEvents } from './features/events/lifecycle.ts';
+import { sweepImports } from './features/imports/sweep.ts';
 import { sendOwedEmails } from './features/notifications/email.ts';
 import { storeDueReminders } from './features/notifications/reminders.ts';
 import { deleteUnusedPhotos } from './features/photos/sweep.ts';
@@ -20,6 +21,7 @@ const TASKS: ((ctx: SystemContext) => Promise<void>)[] = [
   deleteExpiredRateLimitCounters,
   deleteExpiredIdempotencyKeys,
   deleteUnusedPhotos,
+  sweepImports,
   sendOwedEmails,
 ];
 

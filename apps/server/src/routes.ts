@@ -11,8 +11,10 @@ import { deletionRoutes } from './features/deletion/routes.ts';
 import { createRegistrationRoutes } from './features/events/registration-routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { exploreRoutes } from './features/explore/routes.ts';
+import { exportRoutes } from './features/exports/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
 import { hostingRoutes } from './features/hosting/routes.ts';
+import { importRoutes } from './features/imports/routes.ts';
 import { linkRoutes } from './features/links/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { peopleRoutes } from './features/people/routes.ts';
@@ -39,8 +41,10 @@ export function createRoutes(services: Services): Route[] {
     ...eventRoutes,
     ...createRegistrationRoutes(services),
     ...exploreRoutes,
+    ...exportRoutes,
     ...feedRoutes,
     ...hostingRoutes,
+    ...importRoutes,
     ...linkRoutes,
     ...notificationRoutes,
     ...photoRoutes,

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { Endpoint, ParsedInput, ResponseBody } from '@turnout/domain/api/endpoint.ts';
 import { ApiError, hasErrorCode } from '@turnout/domain/api/errors.ts';
 import type { ReadContext, SystemContext, WriteContext } from '../core/context.ts';
@@ -40,6 +41,14 @@ export function defineRoute<E extends PrivateEndpoint>(
   respond: Responder<ReadContext, E>,
 ): Route {
   return { endpoint, handle: respond };
+}
+
+/** A signed-in route whose response is a file too large to hold in memory. */
+export function defineStreamRoute(
+  endpoint: PrivateEndpoint & { responseMediaType: string },
+  openStream: (ctx: ReadContext) => Promise<Readable>,
+): Route {
+  return { endpoint, handle: openStream };
 }
 
 interface WriteHandlers<E extends Endpoint> {

@@ -8,9 +8,14 @@ import { openBusConnection, type BusConnection } from './bus-connection.ts';
 const MAX_IDS_PER_PAYLOAD = 150;
 const RECONNECT_DELAY_MS = 500;
 
-/** The `thread-` topics carry thread ids, and the others user ids. */
+/** Each topic carries the ids of what its first word names. */
 export type BusTopic =
-  'mail-queued' | 'thread-messages' | 'thread-access' | 'user-access' | `user:${UserTopic}`;
+  | 'import-queued'
+  | 'mail-queued'
+  | 'thread-messages'
+  | 'thread-access'
+  | 'user-access'
+  | `user:${UserTopic}`;
 
 type Payload = [topic: BusTopic, ids: string[]];
 

@@ -17,6 +17,7 @@ import {
 import { computeSensorFigures, sensorFiguresSchema } from './sensors.ts';
 
 export const MAX_DURATION_DAYS = 30;
+export const MAX_NOTES_LENGTH = 2000;
 const MAX_DISTANCE_M = 10_000_000;
 const OUTLINE_POINT_COUNT = 64;
 
@@ -35,7 +36,7 @@ export const activityFieldsSchema = z.object({
     .number()
     .min(0, "Distance can't be negative")
     .max(MAX_DISTANCE_M, 'Distance can be at most 10,000 km (6,213 mi)'),
-  notes: createTextSchema({ label: 'Notes', maxLength: 2000 }),
+  notes: createTextSchema({ label: 'Notes', maxLength: MAX_NOTES_LENGTH }),
 });
 export type ActivityFields = z.infer<typeof activityFieldsSchema>;
 

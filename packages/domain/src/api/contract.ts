@@ -8,8 +8,10 @@ import { communityEndpoints } from '../communities/endpoints.ts';
 import { coverEndpoints } from '../covers/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { exploreEndpoints } from '../explore/endpoints.ts';
+import { exportEndpoints } from '../exports/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
 import { hostingEndpoints } from '../hosting/endpoints.ts';
+import { importEndpoints } from '../imports/endpoints.ts';
 import { linkEndpoints } from '../links/endpoints.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
 import { peopleEndpoints } from '../people/endpoints.ts';
@@ -34,8 +36,10 @@ export const contract = {
   ...coverEndpoints,
   ...eventEndpoints,
   ...exploreEndpoints,
+  ...exportEndpoints,
   ...feedEndpoints,
   ...hostingEndpoints,
+  ...importEndpoints,
   ...linkEndpoints,
   ...notificationEndpoints,
   ...photoEndpoints,

@@ -1,8 +1,10 @@
 /** What `/ws/me` can report as changed for one user. The client then fetches it over HTTP. */
 export const USER_TOPICS = [
   'achievements',
+  'activities',
   'card',
   'hosting',
+  'imports',
   'notifications',
   'people',
   'threads',

@@ -11,8 +11,8 @@ create table activity_imports (
   saved_count integer not null default 0,
   skipped_count integer not null default 0,
   failed_count integer not null default 0,
-  -- Any process may take a running import from this time on. Its holder renews it at each item.
-  lease_ends_at timestamptz not null,
+  -- The process that runs it renews this at each item. Once it is past or null, another may take over.
+  lease_ends_at timestamptz,
   -- How often it has been taken since it last made progress.
   attempt_count integer not null default 0,
   created_at timestamptz not null

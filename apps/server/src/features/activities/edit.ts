@@ -10,7 +10,7 @@ import { createFieldError } from '@turnout/domain/api/errors.ts';
 import { addDays } from 'date-fns/addDays';
 import { isAfter } from 'date-fns/isAfter';
 import { claimClientId } from '../../core/client-id.ts';
-import type { WriteContext } from '../../core/context.ts';
+import type { SystemContext, WriteContext } from '../../core/context.ts';
 import { awardAchievements } from '../achievements/award.ts';
 import { insertRoute } from './stored-route.ts';
 
@@ -70,8 +70,12 @@ export async function deleteActivity(ctx: WriteContext, id: string): Promise<voi
 }
 
 /** Allows a day, for a device whose clock or time zone is wrong. */
+export function isInFuture(ctx: SystemContext, startedAt: string): boolean {
+  return isAfter(startedAt, addDays(ctx.now, 1));
+}
+
 function assertNotInFuture(ctx: WriteContext, startedAt: string): void {
-  if (isAfter(startedAt, addDays(ctx.now, 1))) {
+  if (isInFuture(ctx, startedAt)) {
     throw createFieldError('startedAt', "The start can't be in the future");
   }
 }

@@ -1,0 +1,58 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
+import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import type { ActivityImport, ImportDetail } from '@turnout/domain/imports/activity-import.ts';
+import type { SelectQueryBuilder } from 'kysely';
+import type { ReadContext } from '../../core/context.ts';
+import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
+import { compareRow } from '../../db/expressions.ts';
+import type { DB } from '../../db/tables.ts';
+import type { ImportRow } from './lease.ts';
+
+type UploadedRow = ImportRow & Pick<ActivityImport, 'status'>;
+
+function selectOwnImports(
+  ctx: ReadContext,
+): SelectQueryBuilder<DB, 'activityImports', UploadedRow> {
+  return ctx.db
+    .selectFrom('activityImports')
+    .selectAll()
+    .where('userId', '=', ctx.userId)
+    .where('status', '!=', 'uploading')
+    .$narrowType<Pick<ActivityImport, 'status'>>();
+}
+
+function toImportView(row: UploadedRow): ActivityImport {
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+export async function listImports(
+  ctx: ReadContext,
+  cursor: string | undefined,
+): Promise<Page<ActivityImport>> {
+  let query = selectOwnImports(ctx)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE + 1);
+  if (cursor) {
+    query = query.where(
+      compareRow(['createdAt', 'id'], '<', decodeCursor(cursor, timeAndIdCursorSchema)),
+    );
+  }
+  const rows = await query.execute();
+  return toPage(rows.map(toImportView), ({ createdAt, id }) => [createdAt, id]);
+}
+
+export async function getImportDetail(ctx: ReadContext, importId: string): Promise<ImportDetail> {
+  const row = await selectOwnImports(ctx)
+    .where('id', '=', importId)
+    .executeTakeFirstOrThrow(() => new ApiError('not-found', "This import isn't available"));
+  if (row.status === 'running') return { ...toImportView(row), results: [] };
+
+  const results = await ctx.db
+    .selectFrom('importResults')
+    .select(['name', 'outcome', 'reason', 'activityId'])
+    .where('importId', '=', importId)
+    .orderBy('seq')
+    .execute();
+  return { ...toImportView(row), results };
+}
