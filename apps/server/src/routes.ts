@@ -1,6 +1,7 @@
 import type { Services } from './core/services.ts';
 import { achievementRoutes } from './features/achievements/routes.ts';
 import { activityRoutes } from './features/activities/routes.ts';
+import { activityLinkRoutes } from './features/activity-links/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { calendarRoutes } from './features/calendars/routes.ts';
 import { cardRoutes } from './features/card/routes.ts';
@@ -17,6 +18,7 @@ import { hostingRoutes } from './features/hosting/routes.ts';
 import { importRoutes } from './features/imports/routes.ts';
 import { linkRoutes } from './features/links/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
+import { paceRoutes } from './features/pace/routes.ts';
 import { peopleRoutes } from './features/people/routes.ts';
 import { photoRoutes } from './features/photos/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
@@ -31,6 +33,7 @@ export function createRoutes(services: Services): Route[] {
   return [
     ...achievementRoutes,
     ...activityRoutes,
+    ...activityLinkRoutes,
     ...authRoutes,
     ...calendarRoutes,
     ...cardRoutes,
@@ -47,6 +50,7 @@ export function createRoutes(services: Services): Route[] {
     ...importRoutes,
     ...linkRoutes,
     ...notificationRoutes,
+    ...paceRoutes,
     ...photoRoutes,
     ...peopleRoutes,
     ...placeRoutes,

@@ -1,6 +1,7 @@
 import type { Command } from './core/outbox/command.ts';
 import { updateMeCommand } from './core/session/me.ts';
 import { activityCommands } from './features/activities/commands.ts';
+import { setActivityLinkCommand } from './features/activity-links/commands.ts';
 import { chatCommands } from './features/chat/commands.ts';
 import { communityCommands } from './features/communities/commands.ts';
 import { eventCommands } from './features/events/commands.ts';
@@ -17,6 +18,7 @@ export const commands: Command[] = [
   updateMeCommand,
   setProfilePhotoCommand,
   ...activityCommands,
+  setActivityLinkCommand,
   ...chatCommands,
   ...communityCommands,
   ...eventCommands,

@@ -97,11 +97,13 @@ function createEventRows({ series, unattachedPhotoUrl, event, inviteOnlyEvent, d
     ['searchEvents', SIGNED_IN, { query: { q: 'Park' } }],
     ['listMyEvents', SIGNED_IN],
     ['listTimeZones', SIGNED_IN],
-    ...['getEvent', 'listEventDates', 'listAttendees', 'getRegistration'].flatMap((name) => [
-      [name, UNBLOCKED, { params: event }],
-      [name, GUESTS, { params: inviteOnlyEvent }],
-      [name, OWNER, { params: draft }],
-    ]),
+    ...['getEvent', 'getEventPace', 'listEventDates', 'listAttendees', 'getRegistration'].flatMap(
+      (name) => [
+        [name, UNBLOCKED, { params: event }],
+        [name, GUESTS, { params: inviteOnlyEvent }],
+        [name, OWNER, { params: draft }],
+      ],
+    ),
     ['joinEvent', UNBLOCKED, { params: event }],
     ['joinEvent', GUESTS, { params: inviteOnlyEvent }],
     ['leaveEvent', GUESTS, { params: inviteOnlyEvent }],
@@ -261,7 +263,7 @@ function createLinkRows({ event, inviteOnlyEvent, draft, community, ...scenario 
   ];
 }
 
-function createActivityRows({ activity, route }) {
+function createActivityRows({ activity, recordedEvent, route }) {
   const fields = pick(activity, ['type', 'startedAt', 'durationSec', 'distanceM']);
   const body = { ...fields, manual: false, route };
   const params = { date: '2026-06-06' };
@@ -279,6 +281,9 @@ function createActivityRows({ activity, route }) {
     ['createActivity', OWNER, { params: activity, body }],
     ['updateActivity', OWNER, { params: activity, body: { ...fields, notes: 'Windy' } }],
     ['deleteActivity', OWNER, { params: activity }, IGNORES_OTHERS],
+    ['listEventMatches', SIGNED_IN, { query: { activityId: activity.id } }],
+    ['linkActivity', OWNER, { params: activity, body: { eventId: recordedEvent.id } }],
+    ['unlinkActivity', OWNER, { params: activity }, IGNORES_OTHERS],
     ['listWeights', SIGNED_IN],
     ['logWeight', SIGNED_IN, { params, body: { kg: 70, loggedAt } }],
     ['deleteWeight', SIGNED_IN, { params, query: { loggedAt } }],

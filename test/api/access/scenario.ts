@@ -1,7 +1,8 @@
 import { createSystemContext } from '@turnout/server/core/context.ts';
 import { runInTransaction } from '@turnout/server/core/transaction.ts';
 import { suspendAccount } from '@turnout/server/features/moderation/suspension.ts';
-import { buildFixes, createRecordedActivity } from '../../support/activities.ts';
+import { addHours } from 'date-fns/addHours';
+import { buildFixes, createRecordedActivity, TRAILHEAD } from '../../support/activities.ts';
 import { getCalendarToken } from '../../support/calendars.ts';
 import { sendMessage } from '../../support/chat.ts';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
@@ -38,6 +39,7 @@ export async function startScenario() {
   const content = { ...(await createEvents(users)), ...(await createOtherContent(server, users)) };
 
   Object.assign(content, await createLinkedContent(users.host, content));
+  content.recordedEvent = await createRecordedEvent(server, users, content.activity);
   await blockUser(users.host, users.blocked);
   await deleteAccount(server, users.deleted);
   await runInTransaction(createSystemContext(server.services), (ctx) =>
@@ -108,6 +110,19 @@ async function createLinkedContent(host, { event, inviteOnlyEvent, draft, post, 
     calendarToken: await getCalendarToken(host),
     eventCalendarQuery: Object.fromEntries(new URL(eventAddress.url).searchParams),
   };
+}
+
+/** An event to which the host's activity is linked. Only SQL can date an event in the past. */
+async function createRecordedEvent(server, { host, going }, { id, startedAt }) {
+  const event = await createPublishedEvent(host, TRAILHEAD);
+  await joinInOrder(event, [host, going]);
+  await server.db
+    .updateTable('events')
+    .set({ startAt: startedAt, endAt: addHours(startedAt, 1), status: 'completed' })
+    .where('id', '=', event.id)
+    .execute();
+  await host.api.linkActivity({ params: { id }, body: { eventId: event.id } });
+  return event;
 }
 
 /** The snapshot restores a deleted photo's row, so its files must still exist. */

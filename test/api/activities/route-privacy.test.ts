@@ -117,6 +117,7 @@ test('without a map, others receive the figures and nothing else', async () => {
       isPartial: false,
     },
     withMap: null,
+    eventStretch: null,
   });
 });
 

@@ -28,6 +28,7 @@ const EXPECTED_DELETE_RULES = {
   'read_markers.user_id': 'CASCADE',
   'redemptions.user_id': 'CASCADE',
   'registrations.user_id': 'CASCADE',
+  'series_pace_contributors.user_id': 'CASCADE',
   'sessions.user_id': 'CASCADE',
   'thread_mutes.user_id': 'CASCADE',
   'weight_entries.user_id': 'CASCADE',

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { emptyResponseSchema, type EndpointGroup } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/page.ts';
 import { idParamsSchema } from '../validation/id.ts';
@@ -7,9 +6,9 @@ import {
   activityFieldsSchema,
   activityViewSchema,
   newActivitySchema,
-  sharedActivitySchema,
 } from './activity.ts';
 import { personalBestSchema } from './best-times.ts';
+import { sharedViewsSchema } from './shared-views.ts';
 import { trimRangeSchema } from './trim.ts';
 
 export const activityEndpoints = {
@@ -68,12 +67,8 @@ export const activityEndpoints = {
   previewSharedActivity: {
     method: 'GET',
     path: '/activities/{id}/share-preview',
-    summary: 'Preview what others would see of my activity, without and with its map',
+    summary: 'Preview what others would see of my activity, in each form that a post can take',
     params: idParamsSchema,
-    response: z.object({
-      withoutMap: sharedActivitySchema,
-      /** Null when there is no route, or all of it is hidden. */
-      withMap: sharedActivitySchema.nullable(),
-    }),
+    response: sharedViewsSchema,
   },
 } satisfies EndpointGroup;

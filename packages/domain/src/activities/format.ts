@@ -39,5 +39,5 @@ export function formatPace({ distanceM, durationSec }: Measures, units: Units): 
 export function formatSpeed({ distanceM, durationSec }: Measures, units: Units): string | null {
   if (distanceM === 0 || durationSec === 0) return null;
   const speed = distanceM / DISTANCE_UNITS[units].lengthM / (durationSec / secondsInHour);
-  return `${speed.toFixed(1)} ${units === 'metric' ? 'km/h' : 'mph'}`;
+  return `${speed.toFixed(1)} ${DISTANCE_UNITS[units].speedSymbol}`;
 }

@@ -1,5 +1,6 @@
 import { achievementEndpoints } from '../achievements/endpoints.ts';
 import { activityEndpoints } from '../activities/endpoints.ts';
+import { activityLinkEndpoints } from '../activity-links/endpoints.ts';
 import { authEndpoints } from '../auth/endpoints.ts';
 import { calendarEndpoints } from '../calendars/endpoints.ts';
 import { cardEndpoints } from '../card/endpoints.ts';
@@ -14,6 +15,7 @@ import { hostingEndpoints } from '../hosting/endpoints.ts';
 import { importEndpoints } from '../imports/endpoints.ts';
 import { linkEndpoints } from '../links/endpoints.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
+import { paceEndpoints } from '../pace/endpoints.ts';
 import { peopleEndpoints } from '../people/endpoints.ts';
 import { photoEndpoints } from '../photos/endpoints.ts';
 import { placeEndpoints } from '../places/endpoints.ts';
@@ -28,6 +30,7 @@ import type { RequestInput, ResponseBody } from './endpoint.ts';
 export const contract = {
   ...achievementEndpoints,
   ...activityEndpoints,
+  ...activityLinkEndpoints,
   ...authEndpoints,
   ...calendarEndpoints,
   ...cardEndpoints,
@@ -42,6 +45,7 @@ export const contract = {
   ...importEndpoints,
   ...linkEndpoints,
   ...notificationEndpoints,
+  ...paceEndpoints,
   ...photoEndpoints,
   ...peopleEndpoints,
   ...placeEndpoints,

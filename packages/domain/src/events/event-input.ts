@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates.ts';
 import { activitySchema } from '../interests/activity.ts';
 import { levelSchema } from '../interests/skill.ts';
+import { statedPaceSchema } from '../pace/pace.ts';
 import { supportedYearCheck } from '../time/instant.ts';
 import { idSchema } from '../validation/id.ts';
 import { createTextSchema } from '../validation/text.ts';
@@ -42,6 +43,7 @@ export const eventFieldsSchema = z.object({
     .int(`Capacity must be a whole number from 1 to ${MAX_CAPACITY}`)
     .min(1)
     .max(MAX_CAPACITY),
+  ...statedPaceSchema.partial().shape,
   visibility: visibilitySchema,
   communityId: idSchema.nullish(),
   recurrence: recurrenceSchema.nullish(),

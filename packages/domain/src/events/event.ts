@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { activitySchema } from '../interests/activity.ts';
 import { levelSchema } from '../interests/skill.ts';
+import { statedPaceSchema } from '../pace/pace.ts';
 import type { Place } from '../places/place.ts';
 import { userSummarySchema } from '../users/user.ts';
 import { recurrenceSchema, visibilitySchema } from './event-input.ts';
@@ -24,6 +25,7 @@ export const eventViewSchema = z.object({
   photoUrl: z.string().nullable(),
   activity: activitySchema,
   level: levelSchema,
+  ...statedPaceSchema.shape,
   startAt: z.string(),
   endAt: z.string(),
   timeZone: z.string(),

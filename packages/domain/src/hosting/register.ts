@@ -13,6 +13,8 @@ export const registrantSchema = userSummarySchema.extend({
   status: z.enum(REGISTER_STATUSES),
   waitlistPosition: z.number().nullable(),
   checkedIn: z.boolean(),
+  /** True while a recording that they linked awaits a host's confirmation. */
+  isCheckInProposed: z.boolean(),
 });
 export type Registrant = z.infer<typeof registrantSchema>;
 

@@ -25,6 +25,8 @@ export const postFieldsSchema = z
     activityId: idSchema.nullish(),
     /** Whether the linked activity shows the visible part of its route. */
     hasMap: z.boolean().default(false),
+    /** Limits the linked activity to its event stretch, if it has one. */
+    isEventStretch: z.boolean().default(false),
   })
   .refine(({ text, photoUrl }) => text !== '' || Boolean(photoUrl), {
     path: ['text'],
@@ -41,7 +43,7 @@ export const postFieldsSchema = z
   });
 export type PostFields = z.infer<typeof postFieldsSchema>;
 
-const linkedEventSchema = eventViewSchema.pick({
+export const linkedEventSchema = eventViewSchema.pick({
   id: true,
   title: true,
   activity: true,

@@ -1,9 +1,9 @@
 import type { Units } from '../users/user.ts';
 
 export const DISTANCE_UNITS = {
-  metric: { symbol: 'km', lengthM: 1000 },
-  imperial: { symbol: 'mi', lengthM: 1609.344 },
-} satisfies Record<Units, { symbol: string; lengthM: number }>;
+  metric: { symbol: 'km', speedSymbol: 'km/h', lengthM: 1000 },
+  imperial: { symbol: 'mi', speedSymbol: 'mph', lengthM: 1609.344 },
+} satisfies Record<Units, { symbol: string; speedSymbol: string; lengthM: number }>;
 
 /** How far away something is: "2.4 km", or a whole number from 10 up, such as "16 mi". */
 export function formatDistance(distanceM: number, units: Units): string {

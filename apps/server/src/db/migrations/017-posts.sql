@@ -8,6 +8,7 @@ create table posts (
   event_id uuid references events on delete set null,
   activity_id uuid references activities on delete set null,
   has_map boolean not null default false,
+  is_event_stretch boolean not null default false,
   kind post_kind not null default 'moment',
   audience post_audience not null,
   text text not null check (char_length(text) <= 2000),

@@ -3,7 +3,7 @@ import { toRadians, type Coordinates } from '@turnout/domain/geo/coordinates.ts'
 import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
 import { addOffset, toOffset } from '@turnout/domain/geo/offset.ts';
 import { getHome } from '@turnout/domain/users/home.ts';
-import type { WriteContext } from '../../core/context.ts';
+import type { ReadContext, WriteContext } from '../../core/context.ts';
 import { acquireAdvisoryLock } from '../../core/transaction.ts';
 
 const ZONE_RADIUS_M = 500;
@@ -31,14 +31,18 @@ export async function ensurePrivacyZones(
   for (const place of places) {
     zones.push({ center: await ensureZoneCenter(ctx, place), radiusM: ZONE_RADIUS_M });
   }
+  return [...zones, ...(await loadHomeZones(ctx))];
+}
 
+/** The zone that hides the user's home, or none before they have set one. */
+export async function loadHomeZones(ctx: ReadContext): Promise<PrivacyZone[]> {
   const user = await ctx.db
     .selectFrom('users')
     .select(['homeLat', 'homeLon'])
     .where('id', '=', ctx.userId)
     .executeTakeFirstOrThrow();
   const home = getHome(user);
-  return home ? [...zones, { center: home, radiusM: HOME_ZONE_RADIUS_M }] : zones;
+  return home ? [{ center: home, radiusM: HOME_ZONE_RADIUS_M }] : [];
 }
 
 async function ensureZoneCenter(ctx: WriteContext, place: Coordinates): Promise<Coordinates> {

@@ -1,30 +1,32 @@
+import type { SharedActivityView } from '@turnout/domain/activities/activity.ts';
 import { routeLinesSchema } from '@turnout/domain/activities/route.ts';
-import type { ResponseOf } from '@turnout/domain/api/contract.ts';
+import type { SharedViews, ShareOptions } from '@turnout/domain/activities/shared-views.ts';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { SystemContext, WriteContext } from '../../core/context.ts';
 import { acquireAdvisoryLock } from '../../core/transaction.ts';
 import { isAnyOf } from '../../db/expressions.ts';
+import { computeVisibleStretch, refreshSharedStretch, shareStretch } from './shared-stretch.ts';
 import { createActivityNotFoundError, getOwnActivity } from './view.ts';
-import { computeVisibleRoute } from './visible-route.ts';
+import { computeVisibleRoute, storeVisibleRoute } from './visible-route.ts';
 
-type SharedViews = ResponseOf<'previewSharedActivity'>;
+const PART_COLUMNS = ['part.lines', 'part.distanceM', 'part.durationSec'] as const;
 
-/** Call when a post links an activity. Throws unless the user owns it. */
+/**
+ * Call when a post links an activity. Throws unless the user owns it. Returns the options that took
+ * effect, which the post must store.
+ */
 export async function shareActivity(
   ctx: WriteContext,
   activityId: string,
-  { hasMap }: { hasMap: boolean },
-): Promise<void> {
+  { hasMap, isEventStretch }: ShareOptions,
+): Promise<ShareOptions> {
   // Waits for a trim in progress, whose removed points must not be shared.
   await acquireAdvisoryLock(ctx, `activities:${activityId}`);
   await getOwnActivity(ctx, activityId);
+  if (isEventStretch && (await shareStretch(ctx, activityId))) return { hasMap, isEventStretch };
   const visibleRoute = hasMap ? await computeVisibleRoute(ctx, activityId) : null;
-  if (!visibleRoute) return;
-  const columns = { ...visibleRoute, lines: JSON.stringify(visibleRoute.lines) };
-  await ctx.db
-    .insertInto('sharedRoutes')
-    .values({ activityId, ...columns })
-    .onConflict((conflict) => conflict.column('activityId').doUpdateSet(columns))
-    .execute();
+  if (visibleRoute) await storeVisibleRoute(ctx, 'sharedRoutes', activityId, visibleRoute);
+  return { hasMap, isEventStretch: false };
 }
 
 /** Call after a route has changed. A shared map is cut again, or removed if nothing is visible. */
@@ -35,11 +37,12 @@ export async function refreshSharedRoute(ctx: WriteContext, activityId: string):
     .returning('activityId')
     .executeTakeFirst();
   if (sharedRoute) await shareActivity(ctx, activityId, { hasMap: true });
+  await refreshSharedStretch(ctx, activityId);
 }
 
 /**
  * What others see of each activity, by id, in one query. The caller decides who may see it.
- * Once a map is shared, `withoutMap` has its figures too: a true total would give away the rest.
+ * Once a part is shared, `withoutMap` has its figures too: a true total would give away the rest.
  */
 export async function loadSharedActivities(
   ctx: SystemContext,
@@ -47,22 +50,35 @@ export async function loadSharedActivities(
 ): Promise<Map<string, SharedViews>> {
   const rows = await ctx.db
     .selectFrom('activities')
-    .leftJoin('sharedRoutes', 'sharedRoutes.activityId', 'activities.id')
+    .select(['id', 'type', 'distanceM', 'durationSec'])
     .select((eb) => [
-      'id',
-      'type',
-      'lines',
-      eb.fn.coalesce('sharedRoutes.distanceM', 'activities.distanceM').as('distanceM'),
-      eb.fn.coalesce('sharedRoutes.durationSec', 'activities.durationSec').as('durationSec'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('sharedRoutes as part')
+          .select(PART_COLUMNS)
+          .whereRef('part.activityId', '=', 'activities.id'),
+      ).as('route'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('sharedStretches as part')
+          .select(PART_COLUMNS)
+          .whereRef('part.activityId', '=', 'activities.id'),
+      ).as('stretch'),
     ])
     .where(isAnyOf('activities.id', activityIds))
     .execute();
   return new Map(
-    rows.map(({ id, lines, ...figures }) => {
-      const withoutMap = { ...figures, lines: [], isPartial: lines !== null };
-      const withMap =
-        lines === null ? null : { ...withoutMap, lines: routeLinesSchema.parse(lines) };
-      return [id, { withoutMap, withMap }];
+    rows.map(({ id, type, route, stretch, ...totals }) => {
+      const toView = (part: typeof route): SharedActivityView | null =>
+        part && { ...part, type, lines: routeLinesSchema.parse(part.lines), isPartial: true };
+      const sharedPart = route ?? stretch;
+      const withoutMap = {
+        ...(sharedPart ?? totals),
+        type,
+        lines: [],
+        isPartial: sharedPart !== null,
+      };
+      return [id, { withoutMap, withMap: toView(route), eventStretch: toView(stretch) }];
     }),
   );
 }
@@ -75,5 +91,10 @@ export async function previewSharedActivity(
   const sharedViews = (await loadSharedActivities(ctx, [activityId])).get(activityId);
   if (!sharedViews) throw createActivityNotFoundError();
   const visibleRoute = await computeVisibleRoute(ctx, activityId);
-  return { ...sharedViews, withMap: visibleRoute && { ...visibleRoute, type, isPartial: true } };
+  const stretch = await computeVisibleStretch(ctx, activityId);
+  return {
+    ...sharedViews,
+    withMap: visibleRoute && { ...visibleRoute, type, isPartial: true },
+    eventStretch: stretch && { ...stretch, type, isPartial: true },
+  };
 }

@@ -30,6 +30,14 @@ export async function computeVisibleRoute(
   if (ends.length === 0) return null;
 
   const zones = await ensurePrivacyZones(ctx, [...ends, ...(storedRoute.untrimmedEnds ?? [])]);
+  return toVisibleRoute(storedRoute, zones);
+}
+
+/** What is left of `storedRoute` outside `zones`, or null when nothing is. */
+export function toVisibleRoute(
+  storedRoute: StoredRoute,
+  zones: PrivacyZone[],
+): VisibleRoute | null {
   // The cut precedes the filter, whose choice of points would otherwise depend on the hidden ones.
   const points = cutZones(storedRoute.points, zones);
   const route = dropShortSegments(toFilteredRoute({ ...storedRoute, points }));
@@ -41,6 +49,20 @@ export async function computeVisibleRoute(
     durationSec: Math.round(durationSec),
     lines: toRouteLines(route, SHARED_POINT_COUNT),
   };
+}
+
+export async function storeVisibleRoute(
+  ctx: WriteContext,
+  table: 'sharedRoutes' | 'sharedStretches',
+  activityId: string,
+  visibleRoute: VisibleRoute,
+): Promise<void> {
+  const columns = { ...visibleRoute, lines: JSON.stringify(visibleRoute.lines) };
+  await ctx.db
+    .insertInto(table)
+    .values({ activityId, ...columns })
+    .onConflict((conflict) => conflict.column('activityId').doUpdateSet(columns))
+    .execute();
 }
 
 /** The start and the end, or neither when the route is too short to have them. */

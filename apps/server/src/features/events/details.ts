@@ -10,6 +10,7 @@ import { findTimeZone, moveToTimeZone, parseTimeInZone } from '@turnout/domain/t
 import { pick } from 'es-toolkit';
 import { assertNoSlurs } from '../../core/slurs.ts';
 import { EVENT_DETAIL_COLUMNS, type EventDetails } from './columns.ts';
+import { resolveStatedPace } from './stated-pace.ts';
 
 export type DetailFields = Omit<EventFields, 'recurrence'>;
 
@@ -23,6 +24,7 @@ export function resolveDetails(fields: DetailFields): EventDetails {
     : lookUpTimeZone(fields.lat, fields.lon);
   return {
     ...fields,
+    ...resolveStatedPace(fields),
     communityId: fields.communityId ?? null,
     photoUrl: null,
     timeZone,
@@ -43,6 +45,7 @@ export function mergeDetails(current: EventDetails, changes: Partial<DetailField
   return {
     ...pick(current, EVENT_DETAIL_COLUMNS),
     ...changes,
+    ...resolveStatedPace({ ...current, ...changes }),
     timeZone,
     startAt: resolveTime('startAt'),
     endAt: resolveTime('endAt'),

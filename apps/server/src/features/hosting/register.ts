@@ -30,6 +30,9 @@ export async function listRegistrants(
     select ${sql.join(USER_SUMMARY_COLUMNS.map((column) => sql.ref(column)))}, register.*, status_order
     from (
       select user_id, checked_in, queue_order,
+        status = 'going' and not checked_in and user_id in (
+          select user_id from activity_links where event_id = ${eventId} and not is_reviewed
+        ) as is_check_in_proposed,
         case when status = 'left' then 'invited' else status end as status,
         case when status = 'waitlist'
           then row_number() over (partition by status order by queue_order) end as waitlist_position
@@ -75,5 +78,11 @@ export async function setCheckIn(
   if (checkedIn && !updatedRow) {
     throw new ApiError('conflict', "This person doesn't have a spot at this event");
   }
+  await ctx.db
+    .updateTable('activityLinks')
+    .set({ isReviewed: true })
+    .where('eventId', '=', eventId)
+    .where('userId', '=', userId)
+    .execute();
   signalRegisterChanged(ctx, event);
 }

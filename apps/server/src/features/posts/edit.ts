@@ -24,10 +24,10 @@ export async function createPost(ctx: WriteContext, id: string, fields: PostFiel
   await assertCanPostToCommunity(ctx, fields);
   if (fields.eventId) await assertEventVisible(ctx, fields.eventId);
   await assertOwnPhoto(ctx, fields.photoUrl);
-  if (fields.activityId) await shareActivity(ctx, fields.activityId, fields);
+  const shareOptions = fields.activityId ? await shareActivity(ctx, fields.activityId, fields) : {};
   await ctx.db
     .insertInto('posts')
-    .values({ ...fields, id, authorId: ctx.userId, createdAt: ctx.now })
+    .values({ ...fields, ...shareOptions, id, authorId: ctx.userId, createdAt: ctx.now })
     .execute();
 }
 

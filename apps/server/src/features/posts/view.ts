@@ -1,3 +1,4 @@
+import { selectSharedView } from '@turnout/domain/activities/shared-views.ts';
 import type { PostView } from '@turnout/domain/posts/post.ts';
 import { compact, keyBy } from 'es-toolkit/array';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -16,7 +17,7 @@ export async function loadPostViews(ctx: ReadContext, postIds: string[]): Promis
   const rows = await selectVisiblePosts(ctx)
     .where(isAnyOf('posts.id', postIds))
     .select(['id', 'kind', 'authorId', 'text', 'photoUrl', 'audience', 'createdAt'])
-    .select(['eventId', 'activityId', 'hasMap'])
+    .select(['eventId', 'activityId', 'hasMap', 'isEventStretch'])
     .select((eb) => [
       jsonObjectFrom(
         eb
@@ -43,7 +44,7 @@ export async function loadPostViews(ctx: ReadContext, postIds: string[]): Promis
     loadEventViews(ctx, compact(rows.map((row) => row.eventId))),
     loadSharedActivities(ctx, compact(rows.map((row) => row.activityId))),
   ]);
-  const views = rows.map(({ hasMap, ...row }): PostView => {
+  const views = rows.map(({ hasMap, isEventStretch, ...row }): PostView => {
     const event = events.find(({ id }) => id === row.eventId) ?? null;
     const sharedViews = row.activityId ? activitiesById.get(row.activityId) : undefined;
     return {
@@ -51,7 +52,7 @@ export async function loadPostViews(ctx: ReadContext, postIds: string[]): Promis
       communityId: row.community?.id ?? null,
       eventId: event?.id ?? null,
       event,
-      activity: (hasMap ? sharedViews?.withMap : null) ?? sharedViews?.withoutMap ?? null,
+      activity: sharedViews ? selectSharedView(sharedViews, { hasMap, isEventStretch }) : null,
       createdAt: row.createdAt.toISOString(),
     };
   });

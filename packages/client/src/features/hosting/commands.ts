@@ -76,7 +76,7 @@ function storeRegistrant(
   function updateRegistrant(registrant: Registrant): Registrant[] {
     if (registrant.id !== userId) return [registrant];
     if (status === 'none' || status === 'left') return [];
-    return [{ ...registrant, status, checkedIn, waitlistPosition }];
+    return [{ ...registrant, status, checkedIn, waitlistPosition, isCheckInProposed: false }];
   }
 
   queryClient.setQueryData<ListData<'listRegistrants'>>(

@@ -34,7 +34,9 @@ export function applyPendingCheckIns(
   );
   return registrants.map((registrant) => {
     const checkedIn = valuesByUserId.get(registrant.id);
-    return checkedIn === undefined ? registrant : { ...registrant, checkedIn };
+    return checkedIn === undefined
+      ? registrant
+      : { ...registrant, checkedIn, isCheckInProposed: false };
   });
 }
 

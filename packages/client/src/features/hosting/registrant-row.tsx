@@ -41,6 +41,7 @@ export function RegistrantRow({ event, registrant }: RegistrantRowProps): ReactE
           {status === 'going' && event.status !== 'cancelled' ? (
             <CheckboxRow
               label={displayName}
+              hint={registrant.isCheckInProposed ? 'Linked a recording' : undefined}
               leading={avatar}
               value={checkedIn}
               onChange={checkInAction.onPress}

@@ -16,6 +16,7 @@ import { useActivityEntries } from '../../features/activities/pending.ts';
 import { RouteMapCard } from '../../features/activities/route-map.tsx';
 import { SplitsSection } from '../../features/activities/splits-section.tsx';
 import { useActivity } from '../../features/activities/use-activity.ts';
+import { EventMatches } from '../../features/activity-links/event-matches.tsx';
 import { EntryStatus } from '../../features/sync/entry-status.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
@@ -84,6 +85,7 @@ function ActivityBody({ activity }: { activity: ActivityDetail }): ReactElement 
             <Stat label="Time" value={formatDuration(durationSec)} size="huge" align="center" />
           )}
         </Card>
+        {lines.length > 0 && <EventMatches filter={{ activityId: id }} />}
         {lines.length > 0 && <RouteMapCard lines={lines} type={type} />}
         <IconText
           icon={Lock}

@@ -3,6 +3,7 @@ import { canChangeRegistration } from '@turnout/domain/events/lifecycle.ts';
 import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
+import { EventMatches } from '../../features/activity-links/event-matches.tsx';
 import { EventChatActions } from '../../features/chat/event-chat-actions.tsx';
 import { AboutSection } from '../../features/events/detail/about-section.tsx';
 import { AttendanceCard } from '../../features/events/detail/attendance-card.tsx';
@@ -18,6 +19,7 @@ import { applyUnsentEdits, useUnsentEdits } from '../../features/events/unsent-e
 import { useEvent } from '../../features/events/use-event.ts';
 import { useRegistrationEntry } from '../../features/events/use-registration-entry.ts';
 import { HostActions } from '../../features/hosting/host-actions.tsx';
+import { PaceCard } from '../../features/pace/pace-card.tsx';
 import { MapPreview } from '../../features/places/map-preview.tsx';
 import { PostsSection } from '../../features/posts/posts-section.tsx';
 import { EntryStatus } from '../../features/sync/entry-status.tsx';
@@ -67,13 +69,18 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
 }
 
 function EventBody({ event }: { event: EventView }): ReactElement {
+  const hasStarted = new Date(event.startAt) <= useNow();
   return (
     <>
       <Stack gap="md">
         <EventNotice event={event} />
         <UnsentChanges eventId={event.id} />
         {event.isHost && <HostActions event={event} />}
+        {hasStarted && event.registration.status === 'going' && (
+          <EventMatches filter={{ eventId: event.id }} />
+        )}
         <EventFacts event={event} />
+        <PaceCard event={event} />
         <AttendanceCard event={event} />
         <EventChatActions event={event} />
       </Stack>

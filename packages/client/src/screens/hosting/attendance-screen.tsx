@@ -9,6 +9,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
 import { MessageAllButton, UnsentHostMessage } from '../../features/hosting/message-all.tsx';
+import { ProposedCheckIns } from '../../features/hosting/proposed-check-ins.tsx';
 import { REGISTER_STATUS_LABELS, searchRegistrants } from '../../features/hosting/register.ts';
 import { RegistrantRow } from '../../features/hosting/registrant-row.tsx';
 import { useRegister } from '../../features/hosting/use-register.ts';
@@ -64,9 +65,14 @@ export function AttendanceScreen({ route }: ScreenProps<'Attendance'>): ReactEle
       footer={
         event &&
         event.status !== 'draft' && (
-          <><UnsentHostMessage eventId={event.id} /><Row gap="lg">
-            <CheckInProgress attendees={filterByStatus(registrants, 'going')} />
-          <MessageAllButton event={event} /></Row></>
+          <>
+            <UnsentHostMessage eventId={event.id} />
+            <ProposedCheckIns event={event} registrants={registrants} />
+            <Row gap="lg">
+              <CheckInProgress attendees={filterByStatus(registrants, 'going')} />
+              <MessageAllButton event={event} />
+            </Row>
+          </>
         )
       }
     >

@@ -42,7 +42,8 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>): Reac
   const audience = useSelector(form.store, ({ values }) => values.audience);
   const activityId = useSelector(form.store, ({ values }) => values.activityId);
   const hasMap = useSelector(form.store, ({ values }) => values.hasMap);
-  const activityPreview = useActivityPreview(activityId, hasMap);
+  const isEventStretch = useSelector(form.store, ({ values }) => values.isEventStretch);
+  const activityPreview = useActivityPreview(activityId, { hasMap, isEventStretch });
 
   async function submitPost(values: PostFormValues): Promise<void> {
     const outcome = await publishPost(values, activityPreview.activity);
@@ -50,12 +51,31 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>): Reac
     goBack();
   }
 
+  function resetShareOptions(): void {
+    form.setFieldValue('hasMap', BLANK_VALUES.hasMap);
+    form.setFieldValue('isEventStretch', BLANK_VALUES.isEventStretch);
+  }
+
   const mapSwitch = (
     <form.AppField name="hasMap">
       {(field) => (
         <field.SwitchField
           label="Show the map"
-          hint="The parts near your start, your finish and your home stay hidden."
+          hint={
+            isEventStretch && activityPreview.hasEventStretch
+              ? 'Any part near your home stays hidden.'
+              : 'The parts near your start, your finish and your home stay hidden.'
+          }
+        />
+      )}
+    </form.AppField>
+  );
+  const stretchSwitch = (
+    <form.AppField name="isEventStretch">
+      {(field) => (
+        <field.SwitchField
+          label="Only the event's part"
+          hint="From the meeting point and back to it, without your way there or home."
         />
       )}
     </form.AppField>
@@ -82,11 +102,14 @@ export function PostComposerScreen({ route }: ScreenProps<'PostComposer'>): Reac
           <RowGroup>
             <form.AppField name="photoUrl">{() => <PhotoField />}</form.AppField>
             <form.AppField name="eventId">{() => <EventField />}</form.AppField>
-            <form.AppField
-              name="activityId"
-              listeners={{ onChange: () => form.setFieldValue('hasMap', false) }}
-            >
-              {() => <ActivityField preview={activityPreview} mapSwitch={mapSwitch} />}
+            <form.AppField name="activityId" listeners={{ onChange: resetShareOptions }}>
+              {() => (
+                <ActivityField
+                  preview={activityPreview}
+                  mapSwitch={mapSwitch}
+                  stretchSwitch={stretchSwitch}
+                />
+              )}
             </form.AppField>
           </RowGroup>
         </Stack>

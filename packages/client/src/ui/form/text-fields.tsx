@@ -17,20 +17,41 @@ interface NumberFieldProps extends FormTextFieldProps {
 
 /** For a `number | null` value: null while the text is blank, and NaN while it is malformed. */
 export function NumberField({ format, ...props }: NumberFieldProps): ReactElement {
+  return (
+    <ParsedNumberField
+      inputMode={format === 'integer' ? 'numeric' : 'decimal'}
+      {...props}
+      parseText={(text) => parseNumber(text, format)}
+      formatValue={String}
+    />
+  );
+}
+
+interface ParsedNumberFieldProps extends FormTextFieldProps {
+  parseText: (text: string) => number | null;
+  formatValue: (value: number) => string;
+}
+
+/** A `NumberField` whose text has its own notation or unit. */
+export function ParsedNumberField({
+  parseText,
+  formatValue,
+  ...props
+}: ParsedNumberFieldProps): ReactElement {
   const { value, onChange, ...field } = useFormField<number | null>();
   const [typedText, setTypedText] = useState('');
   // Text such as "80," stays as typed for as long as it stands for the form's value.
-  const isTypedTextCurrent = Object.is(parseNumber(typedText, format), value);
+  const isTypedTextCurrent = Object.is(parseText(typedText), value);
+  const valueText = value !== null && Number.isFinite(value) ? formatValue(value) : '';
 
   return (
     <TextField
-      inputMode={format === 'integer' ? 'numeric' : 'decimal'}
       {...props}
       {...field}
-      value={isTypedTextCurrent ? typedText : String(value ?? '')}
+      value={isTypedTextCurrent ? typedText : valueText}
       onChange={(text) => {
         setTypedText(text);
-        onChange(parseNumber(text, format));
+        onChange(parseText(text));
       }}
     />
   );

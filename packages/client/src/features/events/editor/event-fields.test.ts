@@ -1,9 +1,11 @@
 import type { EventFields } from '@turnout/domain/events/event-input.ts';
+import { NO_STATED_PACE } from '@turnout/domain/pace/pace.ts';
 import { expect, test } from 'vitest';
 import { getChangedFields } from '../../../core/outbox/changed-fields.ts';
 import { eventFormSchema, toFormValues } from './form-values.ts';
 
 const SAVED_FIELDS: EventFields = {
+  ...NO_STATED_PACE,
   title: 'Park run',
   activity: 'run',
   level: 'all',
@@ -31,6 +33,19 @@ test('an untouched form has no changes', () => {
 
 test('only the edited field is a change', () => {
   expect(getChangesAfterEditing({ capacity: 12 })).toEqual({ capacity: 12 });
+});
+
+test('a pace range can be typed in either order', () => {
+  expect(getChangesAfterEditing({ fastPaceSecPerKm: 420, slowPaceSecPerKm: 400 })).toEqual({
+    fastPaceSecPerKm: 400,
+    slowPaceSecPerKm: 420,
+  });
+});
+
+test('a malformed pace is ignored once the activity has no pace', () => {
+  expect(getChangesAfterEditing({ fastPaceSecPerKm: NaN, activity: 'yoga' })).toEqual({
+    activity: 'yoga',
+  });
 });
 
 test('turning off the recurrence sends null', () => {

@@ -10,6 +10,7 @@ import { RECURRENCE_LABELS } from '../labels.ts';
 import { CommunityField } from './community-field.tsx';
 import { eventFormOptions } from './form-options.ts';
 import { computeMovedEnd } from './form-values.ts';
+import { PaceFields } from './pace-fields.tsx';
 import { TimeZoneField } from './time-zone-field.tsx';
 import { VisibilityField } from './visibility-field.tsx';
 
@@ -119,6 +120,7 @@ export const DetailsSection = withForm({
         <form.AppField name="level">
           {(field) => <field.ChoiceField label="Level" options={LEVEL_OPTIONS} />}
         </form.AppField>
+        <PaceFields form={form} />
         <form.AppField name="capacity">
           {(field) => (
             <field.NumberField

@@ -6,18 +6,23 @@ import {
   type SeriesScope,
 } from '@turnout/domain/events/event-input.ts';
 import { END_BEFORE_START_MESSAGE } from '@turnout/domain/events/lifecycle.ts';
+import { getPacedType, NO_STATED_PACE, type StatedPace } from '@turnout/domain/pace/pace.ts';
 import { placeSchema, type Place } from '@turnout/domain/places/place.ts';
 import { toLocalDateTime } from '@turnout/domain/time/local-time.ts';
 import type { Me } from '@turnout/domain/users/user.ts';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
+import { compact } from 'es-toolkit/array';
 import { z } from 'zod';
 
 /** `startAt` and `endAt` are wall-clock times, as `yyyy-MM-ddTHH:mm`. */
-export interface EventFormValues extends Pick<
-  EventFields,
-  'title' | 'activity' | 'level' | 'description' | 'startAt' | 'endAt' | 'visibility'
-> {
+export interface EventFormValues
+  extends
+    StatedPace,
+    Pick<
+      EventFields,
+      'title' | 'activity' | 'level' | 'description' | 'startAt' | 'endAt' | 'visibility'
+    > {
   place: Place | null;
   /** Null selects the time zone of `place`. */
   timeZone: string | null;
@@ -31,6 +36,7 @@ export interface EventFormValues extends Pick<
 }
 
 export const BLANK_VALUES: EventFormValues = {
+  ...NO_STATED_PACE,
   title: '',
   activity: 'run',
   level: 'all',
@@ -47,8 +53,7 @@ export const BLANK_VALUES: EventFormValues = {
   inviteeIds: [],
 };
 
-/** Validates `EventFormValues` by the API's own rules, and converts them to `EventFields`. */
-export const eventFormSchema = eventFieldsSchema
+const valuesSchema = eventFieldsSchema
   .omit({ lat: true, lon: true, placeLabel: true })
   .extend({
     place: z.object(placeSchema.shape, 'Choose a place'),
@@ -70,6 +75,23 @@ export const eventFormSchema = eventFieldsSchema
     placeLabel: place.label,
     recurrence: recurrence.everyWeeks === null ? null : recurrence,
   }));
+
+/** Validates `EventFormValues` by the API's own rules, and converts them to `EventFields`. */
+export const eventFormSchema = z
+  .preprocess(clearHiddenPace, valuesSchema)
+  .transform(orderPaceRange);
+
+/** The pace inputs are hidden for some activities, and must not fail validation then. */
+function clearHiddenPace(values: EventFormValues): EventFormValues {
+  return getPacedType(values.activity) ? values : { ...values, ...NO_STATED_PACE };
+}
+
+/** The two ends can be typed in either order, and one alone stands for both. */
+function orderPaceRange(fields: EventFields): EventFields {
+  const paces = compact([fields.fastPaceSecPerKm, fields.slowPaceSecPerKm]);
+  if (paces.length === 0) return fields;
+  return { ...fields, fastPaceSecPerKm: Math.min(...paces), slowPaceSecPerKm: Math.max(...paces) };
+}
 
 /** An hour of the host's first interest tomorrow evening, so only a title and a place are missing. */
 export function createDefaultValues(host: Pick<Me, 'interests'>, now: Date): EventFormValues {

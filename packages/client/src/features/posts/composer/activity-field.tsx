@@ -25,10 +25,16 @@ interface ActivityFieldProps {
   preview: ActivityPreview;
   /** Shown below the preview when there is a map to share. */
   mapSwitch: ReactNode;
+  /** Shown when the activity has an event stretch. */
+  stretchSwitch: ReactNode;
 }
 
 /** For the id of the linked activity, or null. */
-export function ActivityField({ preview, mapSwitch }: ActivityFieldProps): ReactElement {
+export function ActivityField({
+  preview,
+  mapSwitch,
+  stretchSwitch,
+}: ActivityFieldProps): ReactElement {
   const { value: activityId, onChange } = useFormField<string | null>();
   const [isOpen, setIsOpen] = useState(false);
   const mapNote = MAP_NOTES[preview.mapStatus];
@@ -49,6 +55,7 @@ export function ActivityField({ preview, mapSwitch }: ActivityFieldProps): React
             <RemoveButton label="Remove activity" onPress={() => onChange(null)} />
           </Row>
           {preview.activity && <SharedActivity activity={preview.activity} />}
+          {preview.hasEventStretch && stretchSwitch}
           {preview.mapStatus === 'available' && mapSwitch}
           {mapNote ? (
             <Text variant="detail" color="muted">

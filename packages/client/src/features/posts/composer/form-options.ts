@@ -14,6 +14,7 @@ export const BLANK_VALUES: PostFormValues = {
   eventId: null,
   activityId: null,
   hasMap: false,
+  isEventStretch: true,
 };
 
 /** Shared by the form and its sections, which take their types from it. */

@@ -1,4 +1,5 @@
 import type { SharedActivityView } from '@turnout/domain/activities/activity.ts';
+import { selectSharedView, type ShareOptions } from '@turnout/domain/activities/shared-views.ts';
 import { useApiList, useApiQuery } from '../../../core/query/hooks.ts';
 import { flattenPages } from '../../../ui/query/flatten-pages.ts';
 import { useActivityEntries, useApplyPendingActivities } from '../../activities/pending.ts';
@@ -8,9 +9,13 @@ export interface ActivityPreview {
   activity: SharedActivityView | null;
   /** Only the server can cut a route, so the status is `unknown` until it has answered. */
   mapStatus: 'available' | 'no-route' | 'all-hidden' | 'unknown';
+  hasEventStretch: boolean;
 }
 
-export function useActivityPreview(activityId: string | null, hasMap: boolean): ActivityPreview {
+export function useActivityPreview(
+  activityId: string | null,
+  options: ShareOptions,
+): ActivityPreview {
   const id = activityId ?? '';
   const isLinked = activityId !== null;
   const isSaved = useActivityEntries(id).length === 0;
@@ -26,14 +31,20 @@ export function useActivityPreview(activityId: string | null, hasMap: boolean): 
   );
   const hasRoute = Boolean(ownActivity?.outline.length);
 
-  if (views?.withMap) {
-    return { activity: hasMap ? views.withMap : views.withoutMap, mapStatus: 'available' };
+  if (views) {
+    const canShowMap = selectSharedView(views, { ...options, hasMap: true }).lines.length > 0;
+    const noMapStatus = hasRoute ? 'all-hidden' : 'no-route';
+    return {
+      activity: selectSharedView(views, options),
+      mapStatus: canShowMap ? 'available' : noMapStatus,
+      hasEventStretch: views.eventStretch !== null,
+    };
   }
-  if (views) return { activity: views.withoutMap, mapStatus: hasRoute ? 'all-hidden' : 'no-route' };
-  if (!ownActivity) return { activity: null, mapStatus: 'no-route' };
+  if (!ownActivity) return { activity: null, mapStatus: 'no-route', hasEventStretch: false };
   const { type, durationSec, distanceM } = ownActivity;
   return {
     activity: { type, durationSec, distanceM, lines: [], isPartial: false },
     mapStatus: hasRoute ? 'unknown' : 'no-route',
+    hasEventStretch: false,
   };
 }
