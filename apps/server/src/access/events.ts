@@ -42,7 +42,7 @@ export function canSeeEvent(userId: UserIdOperand): RawBuilder<SqlBool> {
 }
 
 /** Whether `userId` may see the row named `users` among the event's attendees. */
-export function canSeeAttendee(userId: string): RawBuilder<SqlBool> {
+export function canSeeAttendee(userId: UserIdOperand): RawBuilder<SqlBool> {
   return sql`(
     ${isNotBlocked(userId, 'users.id')}
     and (
@@ -65,7 +65,7 @@ function hasRegistration(
 }
 
 /** A subquery of the events to which `userId` is invited. */
-export function selectInvitedEventIds(userId: string): RawBuilder<string> {
+export function selectInvitedEventIds(userId: UserIdOperand): RawBuilder<string> {
   return sql`(
     select event_id from registrations as own where own.user_id = ${userId} and ${IS_VALID_INVITATION}
   )`;

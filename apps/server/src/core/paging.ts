@@ -2,7 +2,11 @@ import { createFieldError, type ApiError } from '@turnout/domain/api/errors.ts';
 import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
 import { instantSchema } from '@turnout/domain/time/instant.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
+import { sql } from 'kysely';
 import { z } from 'zod';
+
+/** The `limit` for `toPage`. It is a literal so that PostgreSQL can reuse the statement's plan. */
+export const PAGE_QUERY_LIMIT = sql.lit(PAGE_SIZE + 1);
 
 /** The cursor of a list that is ordered by a timestamp and then an id. */
 export const timeAndIdCursorSchema = z.tuple([instantSchema, idSchema]);

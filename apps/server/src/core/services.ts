@@ -2,6 +2,7 @@ import type { CryptoKey } from 'jose';
 import type { Logger } from 'pino';
 import type { Database } from '../db/database.ts';
 import type { Bus } from '../realtime/bus.ts';
+import type { SessionFinder } from './session-finder.ts';
 import type { Settings } from './settings.ts';
 
 export interface Clock {
@@ -48,5 +49,6 @@ export interface Dependencies {
 /** The dependencies, plus what one server process derives from them at start. */
 export interface Services extends Dependencies {
   tokenKey: CryptoKey;
+  findSession: SessionFinder;
   bus: Bus;
 }

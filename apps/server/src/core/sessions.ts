@@ -4,11 +4,11 @@ import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { chooseOrigin } from '@turnout/domain/users/origin.ts';
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
-import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
+import { SignJWT, type CryptoKey } from 'jose';
 import { signalUserAccessChanged } from '../realtime/signals.ts';
 import type { SystemContext, SystemWriteContext, Viewer } from './context.ts';
+import { TOKEN_ALGORITHM } from './session-finder.ts';
 
-const TOKEN_ALGORITHM = 'HS256';
 const MAX_IDLE_DAYS = 60;
 /** Limits `last_used_at` to one write an hour instead of one a request. */
 const LAST_USE_PRECISION_HOURS = 1;
@@ -64,23 +64,17 @@ export async function authenticateToken(
   token: string,
   position: Coordinates | null = null,
 ): Promise<Viewer> {
-  const sessionId = await readSessionId(ctx, token);
-  const session = await ctx.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['userId', 'lastUsedAt', 'homeLat', 'homeLon', 'sharesLocation'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+  const session = await ctx.services.findSession(token);
   if (!session || session.lastUsedAt < getIdleCutoff(ctx)) throw createUnauthenticatedError();
 
   if (session.lastUsedAt < subHours(ctx.now, LAST_USE_PRECISION_HOURS)) {
     await ctx.db
       .updateTable('sessions')
       .set({ lastUsedAt: ctx.now })
-      .where('id', '=', sessionId)
+      .where('id', '=', session.id)
       .execute();
   }
-  return { userId: session.userId, sessionId, origin: chooseOrigin(session, position) };
+  return { userId: session.userId, sessionId: session.id, origin: chooseOrigin(session, position) };
 }
 
 export async function endSession(ctx: SystemWriteContext, sessionId: string): Promise<void> {
@@ -107,16 +101,6 @@ export async function endUserSessions(
 
 export async function deleteIdleSessions(ctx: SystemContext): Promise<void> {
   await ctx.db.deleteFrom('sessions').where('lastUsedAt', '<', getIdleCutoff(ctx)).execute();
-}
-
-async function readSessionId(ctx: SystemContext, token: string): Promise<string> {
-  try {
-    const options = { algorithms: [TOKEN_ALGORITHM], requiredClaims: ['sid'] };
-    const { payload } = await jwtVerify<{ sid: string }>(token, ctx.services.tokenKey, options);
-    return payload.sid;
-  } catch {
-    throw createUnauthenticatedError();
-  }
 }
 
 function getIdleCutoff(ctx: SystemContext): Date {

@@ -3,11 +3,7 @@ import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import { API_PREFIX, SERVER_TIME_HEADER } from '@turnout/domain/api/endpoint.ts';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Services } from '../core/services.ts';
 import { bindRoutes } from './bind-routes.ts';
 import { drainOnClose } from './drain.ts';
@@ -17,6 +13,7 @@ import { serveMetrics } from './metrics.ts';
 import { registerRequestLog } from './request-log.ts';
 import type { Route } from './route.ts';
 import { registerSecurityHeaders } from './security-headers.ts';
+import { compileSerializer } from './serializer.ts';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const PREFLIGHT_MAX_AGE_SEC = 7200;
@@ -32,14 +29,14 @@ export async function createApp(services: Services, routes: Route[]): Promise<Fa
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   registerJsonParser(app);
   registerRequestLog(app);
   const { metricsHost, metricsPort } = services.settings;
   if (metricsPort !== undefined) serveMetrics(app, { host: metricsHost, port: metricsPort });
 
-  await registerSecurityHeaders(app, services.settings);
+  registerSecurityHeaders(app, services.settings);
   // Requests carry a bearer token and never a cookie, so any origin may call the API.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -1,15 +1,13 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../core/settings.ts';
 
-export async function registerSecurityHeaders(
-  app: FastifyInstance,
-  settings: Settings,
-): Promise<void> {
+/** Calls helmet directly, since its Fastify plugin parses the options again for every request. */
+export function registerSecurityHeaders(app: FastifyInstance, settings: Settings): void {
   const isHttps = settings.publicUrl.startsWith('https:');
   // A map style names its own tile, glyph and sprite hosts, which only the browser learns.
   const mapSources = settings.mapStyleUrl ? [new URL(settings.mapStyleUrl).origin, 'https:'] : [];
-  await app.register(helmet, {
+  const setHeaders = helmet({
     strictTransportSecurity: isHttps,
     contentSecurityPolicy: {
       directives: {
@@ -19,5 +17,8 @@ export async function registerSecurityHeaders(
         upgradeInsecureRequests: isHttps ? [] : null,
       },
     },
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }

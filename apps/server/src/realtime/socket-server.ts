@@ -45,7 +45,7 @@ export async function registerSockets(
   }
 
   for (const route of createRoutes(services, controller.signal)) {
-    app.get(route.path, { websocket: true, helmet: false }, (webSocket, request) =>
+    app.get(route.path, { websocket: true }, (webSocket, request) =>
       acceptSocket(route, { webSocket, stream: request.socket }, request.params),
     );
   }

@@ -1,7 +1,7 @@
 import type { Registration, RegistrationState } from '@turnout/domain/events/registration.ts';
 import { sql, type RawBuilder } from 'kysely';
 import type { ReadContext, SystemContext } from '../../core/context.ts';
-import { isAnyOf } from '../../db/expressions.ts';
+import { isAnyOf, type Operand } from '../../db/expressions.ts';
 
 export const NO_REGISTRATION: Registration = {
   status: 'none',
@@ -19,7 +19,7 @@ export function countRegistrations(status: 'going' | 'waitlist'): RawBuilder<num
  * once for all of them, so the cost is linear in its length however many users are asked for.
  */
 export function selectRegistrations(
-  userIds: string[],
+  userIds: Operand<string[]>,
 ): RawBuilder<(Registration & { userId: string })[]> {
   return sql`(
     select coalesce(json_agg(registration), '[]')

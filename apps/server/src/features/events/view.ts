@@ -1,31 +1,39 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { getOffsetMinutes } from '@turnout/domain/time/time-zone.ts';
+import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import {
   canManageEvent,
   canSeeAttendee,
+  canSeeEvent,
   createEventNotFoundError,
-  selectVisibleEvents,
 } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { isAnyOf } from '../../db/expressions.ts';
+import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
+import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
 import { EVENT_COLUMNS } from './columns.ts';
 import { countRegistrations, NO_REGISTRATION, selectRegistrations } from './registration-view.ts';
 
 const ATTENDEE_PREVIEW_COUNT = 5;
 
-/** Builds every event response, in one query. Keeps the order of `eventIds` and omits hidden events. */
-export async function loadEventViews(ctx: ReadContext, eventIds: string[]): Promise<EventView[]> {
-  if (eventIds.length === 0) return [];
-  const rows = await selectVisibleEvents(ctx)
-    .where(isAnyOf('events.id', eventIds))
+interface ViewInput {
+  userId: string;
+  eventIds: string[];
+}
+
+const selectEventViews = defineStatement((db, input: Placeholders<ViewInput>) => {
+  const userId = hideFromPlanner(input.userId, 'uuid');
+  return db
+    .selectFrom('events')
+    .where(canSeeEvent(userId))
+    .where(isAnyOf('events.id', hideFromPlanner(input.eventIds, 'uuid[]')))
     .select(EVENT_COLUMNS)
     .select((eb) => [
-      canManageEvent(ctx.userId).as('isHost'),
+      canManageEvent(userId).as('isHost'),
       countRegistrations('going').as('goingCount'),
       countRegistrations('waitlist').as('waitlistCount'),
-      selectRegistrations([ctx.userId]).as('ownRegistrations'),
+      selectRegistrations(sql<string[]>`array[${userId}]`).as('ownRegistrations'),
       eb
         .selectFrom('communities')
         .select('name')
@@ -50,13 +58,17 @@ export async function loadEventViews(ctx: ReadContext, eventIds: string[]): Prom
           .select(USER_SUMMARY_COLUMNS)
           .whereRef('registrations.eventId', '=', 'events.id')
           .where('registrations.status', '=', 'going')
-          .where(canSeeAttendee(ctx.userId))
+          .where(canSeeAttendee(userId))
           .orderBy('registrations.queueOrder')
           .limit(eb.lit(ATTENDEE_PREVIEW_COUNT)),
       ).as('attendees'),
-    ])
-    .execute();
+    ]);
+});
 
+/** Builds every event response, in one query. Keeps the order of `eventIds` and omits hidden events. */
+export async function loadEventViews(ctx: ReadContext, eventIds: string[]): Promise<EventView[]> {
+  if (eventIds.length === 0) return [];
+  const rows = await selectEventViews(ctx.db, { userId: ctx.userId, eventIds });
   const views = rows.map(({ ownRegistrations, ...row }) => ({
     ...row,
     startAt: row.startAt.toISOString(),

@@ -2,60 +2,111 @@ import { DEFAULT_DISTANCE_KM, type FeedFilters } from '@turnout/domain/feed/feed
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { canSeeEvent, selectInvitedEventIds } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { selectCosine, toCosine } from '../../db/distance.ts';
+import { selectCosine, toCosine, toUnitVector, type UnitVector } from '../../db/distance.ts';
+import { hideFromPlanner, type Operand } from '../../db/expressions.ts';
+import type { Placeholders } from '../../db/statement.ts';
 
-// Each expression here reads the row named `events` in the enclosing query. Enum values are
-// literals so that a prepared statement can use the partial indexes.
+/** What decides whether an event is in a user's feed. */
+export interface FeedCriteria {
+  userId: string;
+  now: Date;
+  origin: UnitVector | null;
+  radiusCosine: number;
+  isRadiusChosen: boolean;
+  activity: string | null;
+  from: Date | null;
+  to: Date | null;
+}
+
+type Criteria = Placeholders<FeedCriteria>;
+
+export function toFeedCriteria(
+  { userId, now, origin }: ReadContext,
+  filters: FeedFilters,
+): FeedCriteria {
+  return {
+    userId,
+    now,
+    origin: origin && toUnitVector(origin),
+    radiusCosine: toCosine(getRadiusM(filters)),
+    isRadiusChosen: filters.distanceKm !== undefined,
+    activity: filters.activity ?? null,
+    from: filters.from ? new Date(filters.from) : null,
+    to: filters.to ? new Date(filters.to) : null,
+  };
+}
+
+export function hideCriteriaFromPlanner(criteria: Criteria): Criteria {
+  const { userId, now, activity, from, to } = criteria;
+  return {
+    ...criteria,
+    userId: hideFromPlanner(userId, 'uuid'),
+    now: hideFromPlanner(now, 'timestamptz'),
+    activity: activity && hideFromPlanner(activity, 'text'),
+    from: from && hideFromPlanner(from, 'timestamptz'),
+    to: to && hideFromPlanner(to, 'timestamptz'),
+  };
+}
 
 export function getRadiusM({ distanceKm = DEFAULT_DISTANCE_KM }: FeedFilters): number {
   return distanceKm * 1000;
 }
 
-export function isWithinDistance({ origin }: ReadContext, distanceM: number): RawBuilder<SqlBool> {
-  return origin ? sql`(${selectCosine('events', origin)} >= ${toCosine(distanceM)})` : sql`false`;
+// Each expression below reads the row named `events` in the enclosing query. Enum values are
+// literals so that a prepared statement can use the partial indexes.
+
+/** `minCosine` is `toCosine` of the distance. */
+export function isWithinDistance(
+  { origin }: Criteria,
+  minCosine: Operand<number>,
+): RawBuilder<SqlBool> {
+  return origin ? sql`(${selectCosine('events', origin)} >= ${minCosine})` : sql`false`;
 }
 
 /** Null for an event with no community. */
-export function isOfOwnCommunity({ userId }: ReadContext): RawBuilder<SqlBool> {
+export function isOfOwnCommunity({ userId }: Criteria): RawBuilder<SqlBool> {
   return sql`(
     events.community_id = any(array(select community_id from memberships where user_id = ${userId}))
   )`;
 }
 
 /** The user is in the event's community, hosts it or is invited. Each operand has an index. */
-export function isPersonalEvent(ctx: ReadContext): RawBuilder<SqlBool> {
+export function isPersonalEvent(criteria: Criteria): RawBuilder<SqlBool> {
   return sql`(
-    ${isOfOwnCommunity(ctx)}
-    or events.host_id = ${ctx.userId}
-    or events.id = any(array${selectInvitedEventIds(ctx.userId)})
+    ${isOfOwnCommunity(criteria)}
+    or events.host_id = ${criteria.userId}
+    or events.id = any(array${selectInvitedEventIds(criteria.userId)})
   )`;
 }
 
-/** Every rule for one date except `isInRange`. An event in progress still counts. */
-export function isEligible(
-  ctx: ReadContext,
-  { activity, from, to }: FeedFilters,
-): RawBuilder<SqlBool> {
-  const conditions = [
-    sql`events.status = 'published' and events.end_at > ${hideFromPlanner(ctx.now, 'timestamptz')}`,
-  ];
-  if (activity) conditions.push(sql`events.activity = ${hideFromPlanner(activity, 'text')}`);
-  if (from)
-    conditions.push(sql`events.start_at >= ${hideFromPlanner(new Date(from), 'timestamptz')}`);
-  if (to) conditions.push(sql`events.start_at < ${hideFromPlanner(new Date(to), 'timestamptz')}`);
-  return sql`(${sql.join(conditions, sql` and `)} and ${canSeeEvent(ctx.userId)})`;
+export const IS_PUBLISHED = sql<SqlBool>`events.status = 'published'`;
+
+/** An event in progress still counts. */
+export function hasNotEnded({ now }: Criteria): RawBuilder<SqlBool> {
+  return sql`events.end_at > ${now}`;
+}
+
+/** Every rule for one date except `isInRange`. */
+export function isEligible(criteria: Criteria): RawBuilder<SqlBool> {
+  const { userId, activity, from, to } = criteria;
+  const conditions = [IS_PUBLISHED, hasNotEnded(criteria), canSeeEvent(userId)];
+  if (activity) conditions.push(sql`events.activity = ${activity}`);
+  if (from) conditions.push(sql`events.start_at >= ${from}`);
+  if (to) conditions.push(sql`events.start_at < ${to}`);
+  return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
 /** The radius applies to personal events only when the user chose it. */
-export function isInRange(ctx: ReadContext, filters: FeedFilters): RawBuilder<SqlBool> {
-  const isWithinRadius = isWithinDistance(ctx, getRadiusM(filters));
-  return filters.distanceKm === undefined
-    ? sql`((${isWithinRadius} and events.visibility = 'public') or ${isPersonalEvent(ctx)})`
-    : sql`(${isWithinRadius} and (events.visibility = 'public' or ${isPersonalEvent(ctx)}))`;
+export function isInRange(criteria: Criteria): RawBuilder<SqlBool> {
+  const isWithinRadius = isWithinDistance(criteria, criteria.radiusCosine);
+  const isPersonal = isPersonalEvent(criteria);
+  return criteria.isRadiusChosen
+    ? sql`(${isWithinRadius} and (events.visibility = 'public' or ${isPersonal}))`
+    : sql`((${isWithinRadius} and events.visibility = 'public') or ${isPersonal})`;
 }
 
 /** False for a date of a series that has an earlier date in the same feed. */
-export function isFirstMatchingDate(ctx: ReadContext, filters: FeedFilters): RawBuilder<SqlBool> {
+export function isFirstMatchingDate(criteria: Criteria): RawBuilder<SqlBool> {
   // The inner `events` shadows the outer one, so `later` passes the outer row in.
   return sql`(
     events.series_id is null
@@ -64,19 +115,8 @@ export function isFirstMatchingDate(ctx: ReadContext, filters: FeedFilters): Raw
       from (select events.series_id, events.start_at, events.id) as later
       join events on events.series_id = later.series_id
       where (events.start_at, events.id) < (later.start_at, later.id)
-        and ${isEligible(ctx, filters)}
-        and ${isInRange(ctx, filters)}
+        and ${isEligible(criteria)}
+        and ${isInRange(criteria)}
     )
   )`;
-}
-
-/**
- * PostgreSQL plans a prepared statement again on each execution if its parameters' values lower the
- * estimated cost, and planning this query takes longer than running it. A subquery hides the value.
- */
-export function hideFromPlanner<Value>(
-  value: Value,
-  type: 'timestamptz' | 'text' | 'uuid',
-): RawBuilder<Value> {
-  return sql`(select ${value}::${sql.raw(type)})`;
 }

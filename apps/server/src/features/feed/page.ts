@@ -1,19 +1,19 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
 import type { FeedFilters, FeedItem, FeedPage } from '@turnout/domain/feed/feed.ts';
-import type { Interest } from '@turnout/domain/interests/interest.ts';
 import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
 import { instantSchema } from '@turnout/domain/time/instant.ts';
 import type { Origin } from '@turnout/domain/users/origin.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, encodeCursor, timeAndIdCursorSchema } from '../../core/paging.ts';
+import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import { loadEventViews } from '../events/view.ts';
 import { getGazetteer } from '../places/gazetteer/load.ts';
 import { findNearestArea } from '../places/gazetteer/spatial.ts';
 import { toPostPosition, type PostKey } from '../posts/lists.ts';
 import { loadPostViews } from '../posts/view.ts';
+import { selectInterests } from '../users/view.ts';
 import { findFeedPosts } from './posts.ts';
 import { rankEvents, type EventRank } from './ranking.ts';
 
@@ -35,18 +35,25 @@ type FeedPosition = z.infer<typeof cursorSchema>;
 
 type FeedKey = { kind: 'event'; key: EventRank } | { kind: 'post'; key: PostKey };
 
+const selectFeedProfile = defineStatement((db, { userId }: Placeholders<{ userId: string }>) =>
+  db
+    .selectFrom('users')
+    .select((eb) => ['homeLabel', selectInterests(eb).as('interests')])
+    .where('id', '=', userId),
+);
+
 export async function loadFeedPage(
   ctx: ReadContext,
   filters: FeedFilters,
   cursor: string | undefined,
 ): Promise<FeedPage> {
   const after = cursor ? decodeCursor(cursor, cursorSchema) : { event: null, post: null };
-  const limit = PAGE_SIZE + 1;
   const isFiltered = Object.keys(filters).length > 0;
-  const { interests, homeLabel } = await loadFeedProfile(ctx);
+  const [profile] = await selectFeedProfile(ctx.db, { userId: ctx.userId });
+  const { interests = [], homeLabel = null } = profile ?? {};
   const [ranks, postKeys] = await Promise.all([
-    rankEvents(ctx, { interests, filters, after: after.event, limit }),
-    isFiltered ? [] : findFeedPosts(ctx, { after: after.post, limit }),
+    rankEvents(ctx, { interests, filters, after: after.event }),
+    isFiltered ? [] : findFeedPosts(ctx, after.post),
   ]);
 
   const keys = interleaveKeys(ranks, postKeys);
@@ -88,21 +95,6 @@ async function loadFeedItems(ctx: ReadContext, keys: FeedKey[]): Promise<FeedIte
       ? events.filter(({ id }) => id === key.id).map((event) => ({ kind, event }))
       : posts.filter(({ id }) => id === key.id).map((post) => ({ kind, post })),
   );
-}
-
-function loadFeedProfile(
-  ctx: ReadContext,
-): Promise<{ interests: Interest[]; homeLabel: string | null }> {
-  return ctx.db
-    .selectFrom('users')
-    .select((eb) => [
-      'homeLabel',
-      jsonArrayFrom(
-        eb.selectFrom('interests').select(['activity', 'skill']).where('userId', '=', ctx.userId),
-      ).as('interests'),
-    ])
-    .where('id', '=', ctx.userId)
-    .executeTakeFirstOrThrow();
 }
 
 async function findCenterName(

@@ -3,39 +3,51 @@ import { selectOwnCommunityIds } from '../../access/communities.ts';
 import { canSeePost } from '../../access/posts.ts';
 import { selectConnectedIds } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
+import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
+import { hideFromPlanner } from '../../db/expressions.ts';
+import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import type { DB } from '../../db/tables.ts';
 import { selectNewestPosts, type PostKey, type PostPosition } from '../posts/lists.ts';
-import { hideFromPlanner } from './conditions.ts';
 
 /** An author's or a community's id, in the query that `selectFromSources` builds. */
 const SOURCE_ID = sql.ref<string>('source.id');
 
-/** The `limit` posts of the user, their connections and their communities that follow `after`. */
-export async function findFeedPosts(
-  ctx: ReadContext,
-  { after, limit }: { after: PostPosition | null; limit: number },
-): Promise<PostKey[]> {
-  const userId = hideFromPlanner(ctx.userId, 'uuid');
-  const posts = selectNewestPosts(ctx.db.selectFrom('posts').where(canSeePost(userId)), after);
+interface FeedPostsInput {
+  userId: string;
+  after: { createdAt: string; id: string } | null;
+}
+
+const selectFeedPosts = defineStatement((db, input: Placeholders<FeedPostsInput>) => {
+  const userId = hideFromPlanner(input.userId, 'uuid');
+  const posts = selectNewestPosts(
+    db.selectFrom('posts').where(canSeePost(userId)),
+    input.after && [input.after.createdAt, input.after.id],
+  );
   const authorIds = sql<string>`(select ${userId} union all ${selectConnectedIds(userId)})`;
-  const { rows } = await sql<PostKey>`
-    ${selectFromSources(authorIds, posts.where('authorId', '=', SOURCE_ID), limit)}
+  return sql<PostKey>`
+    ${selectFromSources(authorIds, posts.where('authorId', '=', SOURCE_ID))}
     union
-    ${selectFromSources(selectOwnCommunityIds(userId), posts.where('communityId', '=', SOURCE_ID), limit)}
+    ${selectFromSources(selectOwnCommunityIds(userId), posts.where('communityId', '=', SOURCE_ID))}
     order by created_at desc, id desc
-    limit ${sql.lit(limit)}
-  `.execute(ctx.db);
-  return rows;
+    limit ${PAGE_QUERY_LIMIT}
+  `;
+});
+
+/** A page and one more of the posts of the user, their connections and their communities. */
+export function findFeedPosts(ctx: ReadContext, after: PostPosition | null): Promise<PostKey[]> {
+  return selectFeedPosts(ctx.db, {
+    userId: ctx.userId,
+    after: after && { createdAt: after[0], id: after[1] },
+  });
 }
 
 /**
- * A superset of the newest `limit` posts of all `sourceIds`. Only the `limit` sources with the
- * newest posts can contribute, so each of the others costs one index lookup.
+ * A superset of the newest page of posts of all `sourceIds`. Only the sources with the newest
+ * posts can contribute, so each of the others costs one index lookup.
  */
 function selectFromSources(
   sourceIds: RawBuilder<string>,
   sourcePosts: SelectQueryBuilder<DB, 'posts', PostKey>,
-  limit: number,
 ): RawBuilder<PostKey> {
   return sql`
     select candidate.created_at, candidate.id
@@ -44,8 +56,8 @@ function selectFromSources(
         select source.id
         from ${sourceIds} as source (id), lateral ${sourcePosts.limit(sql.lit(1))} as newest
         order by newest.created_at desc, newest.id desc
-        limit ${sql.lit(limit)}
+        limit ${PAGE_QUERY_LIMIT}
       ) as source,
-      lateral ${sourcePosts.limit(sql.lit(limit))} as candidate
+      lateral ${sourcePosts.limit(PAGE_QUERY_LIMIT)} as candidate
   `;
 }

@@ -1,6 +1,6 @@
 import type { FeedFilters } from '@turnout/domain/feed/feed.ts';
-import { createBoundsAround } from '@turnout/domain/geo/bounding-box.ts';
-import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
+import { createBoundsAround, splitAtAntimeridian } from '@turnout/domain/geo/bounding-box.ts';
+import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
 import type { Interest } from '@turnout/domain/interests/interest.ts';
 import { LEVELS } from '@turnout/domain/interests/skill.ts';
 import {
@@ -8,18 +8,26 @@ import {
   MATCH_WEIGHTS,
   NEAR_DISTANCE_M,
 } from '@turnout/domain/matching/score.ts';
+import { compact } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { ReadContext } from '../../core/context.ts';
-import { selectCosine } from '../../db/distance.ts';
-import { isRowInBounds } from '../places/geometry.ts';
+import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
+import { toCosine } from '../../db/distance.ts';
+import { defineStatement, type Placeholders } from '../../db/statement.ts';
+import { isRowInBoxes } from '../places/geometry.ts';
 import {
   getRadiusM,
+  hasNotEnded,
+  hideCriteriaFromPlanner,
+  IS_PUBLISHED,
   isEligible,
   isFirstMatchingDate,
   isInRange,
   isOfOwnCommunity,
   isPersonalEvent,
   isWithinDistance,
+  toFeedCriteria,
+  type FeedCriteria,
 } from './conditions.ts';
 import { listCellsAround } from './grid.ts';
 import { listTiers, listTierScans } from './tiers.ts';
@@ -28,6 +36,11 @@ import { listTiers, listTierScans } from './tiers.ts';
 const SMALL_RADIUS_M = 2_000;
 /** Cells narrow toward the poles, where a circle spans too many to scan one by one. */
 const MAX_CELL_COUNT = 32;
+
+const CANDIDATE_COLUMNS = sql`
+  id, host_id, community_id, series_id, activity, level, start_at, end_at, status, visibility,
+  unit_x, unit_y, unit_z
+`;
 
 /** The feed's sort key: `score` descending, then `startAt`, then `id`. */
 export interface EventRank {
@@ -41,50 +54,99 @@ interface RankingRequest {
   filters: FeedFilters;
   /** The last event of the previous page. */
   after: EventRank | null;
-  limit: number;
 }
 
-/** The next `limit` events of the feed, in one query. */
-export async function rankEvents(ctx: ReadContext, request: RankingRequest): Promise<EventRank[]> {
-  const sources = [selectScoredEvents(ctx, request, isPersonalEvent(ctx))];
-  if (ctx.origin) sources.push(selectNearbyEvents(ctx, request, ctx.origin));
-  const { rows } = await sql<EventRank>`
+interface RankingInput {
+  criteria: FeedCriteria;
+  after: EventRank | null;
+  /** A JSON object of `computeActivityScore` by "activity level". */
+  activityScores: string;
+  /** Null when the user has no origin. */
+  nearby: NearbySearch | null;
+}
+
+type NearbySearch =
+  /** A JSON array of `listTierScans`. */
+  | { tierScans: string }
+  /** `wrappedBox` is the part beyond the antimeridian. */
+  | { box: BoundingBox | undefined; wrappedBox: BoundingBox | undefined };
+
+const selectRanks = defineStatement((_db, placeholders: Placeholders<RankingInput>) => {
+  const input = { ...placeholders, criteria: hideCriteriaFromPlanner(placeholders.criteria) };
+  const { criteria, nearby } = input;
+  const sources = [
+    selectScoredEvents(input, sql`${isPersonalEvent(criteria)} and ${hasNotEnded(criteria)}`),
+  ];
+  if (nearby && 'tierScans' in nearby) {
+    sources.push(selectEventsByTier(input, nearby.tierScans));
+  } else if (nearby) {
+    const isInBoxes = isRowInBoxes(compact([nearby.box, nearby.wrappedBox]));
+    sources.push(selectScoredEvents(input, sql`${isInBoxes} and ${IS_PUBLISHED}`));
+  }
+  return sql<EventRank>`
     select score, start_at, id
     from (${sql.join(sources, sql` union `)}) as candidates
     order by score desc, start_at, id
-    limit ${sql.lit(request.limit)}
-  `.execute(ctx.db);
-  return rows;
+    limit ${PAGE_QUERY_LIMIT}
+  `;
+});
+
+/** The events of the feed's next page and one more, in one query. */
+export function rankEvents(ctx: ReadContext, request: RankingRequest): Promise<EventRank[]> {
+  return selectRanks(ctx.db, {
+    criteria: toFeedCriteria(ctx, request.filters),
+    after: request.after,
+    activityScores: JSON.stringify(computeActivityScores(request.interests)),
+    nearby: planNearbySearch(ctx, request),
+  });
 }
 
-function selectNearbyEvents(
-  ctx: ReadContext,
-  request: RankingRequest,
-  origin: Coordinates,
-): RawBuilder<EventRank> {
-  const radiusM = getRadiusM(request.filters);
+function planNearbySearch(
+  { origin, now }: ReadContext,
+  { interests, filters, after }: RankingRequest,
+): NearbySearch | null {
+  if (!origin) return null;
+  const radiusM = getRadiusM(filters);
   if (radiusM <= SMALL_RADIUS_M || listCellsAround(origin, radiusM).length > MAX_CELL_COUNT) {
-    return selectScoredEvents(ctx, request, isRowInBounds(createBoundsAround(origin, radiusM)));
+    const [box, wrappedBox] = splitAtAntimeridian(createBoundsAround(origin, radiusM));
+    return { box, wrappedBox };
   }
-  return selectEventsByTier(ctx, request, origin);
+  const tiers = listTiers(origin, interests, filters);
+  return { tierScans: JSON.stringify(listTierScans(tiers, after, filters.from ?? now)) };
 }
 
-/** Scores every event that satisfies `isCandidate`, which must select few rows through an index. */
+function computeActivityScores(interests: Interest[]): Record<string, number> {
+  return Object.fromEntries(
+    interests.flatMap(({ activity }) =>
+      LEVELS.map((level) => [
+        `${activity} ${level}`,
+        computeActivityScore(interests, activity, level),
+      ]),
+    ),
+  );
+}
+
+/**
+ * Scores every event that satisfies `isCandidate`, which must select few rows through an index.
+ * `offset 0` keeps the other conditions out of that scan: to evaluate them less often, the planner
+ * would intersect the index with one of every published event.
+ */
 function selectScoredEvents(
-  ctx: ReadContext,
-  { interests, filters, after, limit }: RankingRequest,
+  input: Placeholders<RankingInput>,
   isCandidate: RawBuilder<SqlBool>,
 ): RawBuilder<EventRank> {
+  const { criteria, after } = input;
   return sql`(
     select score, events.start_at, events.id
-    from events, lateral (select ${selectScore(ctx, interests)} as score) as scored
-    where ${isCandidate}
-      and ${isEligible(ctx, filters)}
-      and ${isInRange(ctx, filters)}
+    from
+      (select ${CANDIDATE_COLUMNS} from events where ${isCandidate} offset 0) as events,
+      lateral (select ${selectScore(input)} as score) as scored
+    where ${isEligible(criteria)}
+      and ${isInRange(criteria)}
       and ${isRankedAfter(after)}
-      and ${isFirstMatchingDate(ctx, filters)}
+      and ${isFirstMatchingDate(criteria)}
     order by score desc, events.start_at, events.id
-    limit ${sql.lit(limit)}
+    limit ${PAGE_QUERY_LIMIT}
   )`;
 }
 
@@ -94,19 +156,13 @@ function selectScoredEvents(
  * the outer limit stops it before the lower tiers are read.
  */
 function selectEventsByTier(
-  ctx: ReadContext,
-  { interests, filters, after, limit }: RankingRequest,
-  origin: Coordinates,
+  { criteria, after }: Placeholders<RankingInput>,
+  tierScans: RawBuilder<string>,
 ): RawBuilder<EventRank> {
-  const scans = listTierScans(
-    listTiers(origin, interests, filters),
-    after,
-    filters.from ?? ctx.now,
-  );
   return sql`(
     select tier.score, tier_events.start_at, tier_events.id
     from
-      jsonb_to_recordset(${JSON.stringify(scans)}) as tier (
+      jsonb_to_recordset(${tierScans}) as tier (
         score integer, activities text[], levels event_level[], cells integer[],
         "minCosine" float8, "maxCosine" float8, "minStartAt" timestamptz, "maxStartAt" timestamptz
       ),
@@ -122,41 +178,33 @@ function selectEventsByTier(
               and events.start_at >= tier."minStartAt"
               and events.start_at < tier."maxStartAt"
               and events.visibility = 'public'
-              and ${selectCosine('events', origin)} >= tier."minCosine"
-              and ${selectCosine('events', origin)} < tier."maxCosine"
-              and ${isOfOwnCommunity(ctx)} is not true
-              and ${isEligible(ctx, filters)}
+              and ${isWithinDistance(criteria, sql<number>`tier."minCosine"`)}
+              and not ${isWithinDistance(criteria, sql<number>`tier."maxCosine"`)}
+              and ${isOfOwnCommunity(criteria)} is not true
+              and ${isEligible(criteria)}
               and ${isRankedAfter(after)}
-              and ${isFirstMatchingDate(ctx, filters)}
+              and ${isFirstMatchingDate(criteria)}
             order by events.start_at, events.id
-            limit ${sql.lit(limit)}
+            limit ${PAGE_QUERY_LIMIT}
           ) as scan
         order by scan.start_at, scan.id
-        limit ${sql.lit(limit)}
+        limit ${PAGE_QUERY_LIMIT}
       ) as tier_events
-    limit ${sql.lit(limit)}
+    limit ${PAGE_QUERY_LIMIT}
   )`;
 }
 
 /** `computeMatchScore` for the row named `events`. */
-function selectScore(ctx: ReadContext, interests: Interest[]): RawBuilder<number> {
-  const scoresByPair = Object.fromEntries(
-    interests.flatMap(({ activity }) =>
-      LEVELS.map((level) => [
-        `${activity} ${level}`,
-        computeActivityScore(interests, activity, level),
-      ]),
-    ),
-  );
+function selectScore({ criteria, activityScores }: Placeholders<RankingInput>): RawBuilder<number> {
   return sql`(
-    coalesce((${JSON.stringify(scoresByPair)}::jsonb -> (events.activity || ' ' || events.level))::integer, 0)
-    + case when ${isWithinDistance(ctx, NEAR_DISTANCE_M)} then ${MATCH_WEIGHTS.near} else 0 end
-    + case when ${isOfOwnCommunity(ctx)} then ${MATCH_WEIGHTS.sharedCommunity} else 0 end
+    coalesce((${activityScores}::jsonb -> (events.activity || ' ' || events.level))::integer, 0)
+    + case when ${isWithinDistance(criteria, toCosine(NEAR_DISTANCE_M))} then ${MATCH_WEIGHTS.near} else 0 end
+    + case when ${isOfOwnCommunity(criteria)} then ${MATCH_WEIGHTS.sharedCommunity} else 0 end
   )`;
 }
 
 /** The keyset condition. It reads the enclosing query's `score`, negated since it sorts descending. */
-function isRankedAfter(rank: EventRank | null): RawBuilder<SqlBool> {
+function isRankedAfter(rank: Placeholders<EventRank> | null): RawBuilder<SqlBool> {
   if (!rank) return sql`true`;
-  return sql`(-score, events.start_at, events.id) > (${-rank.score}, ${rank.startAt}, ${rank.id})`;
+  return sql`(-score, events.start_at, events.id) > (-${rank.score}::integer, ${rank.startAt}, ${rank.id})`;
 }

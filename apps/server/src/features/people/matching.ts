@@ -10,7 +10,7 @@ import {
 } from '@turnout/domain/matching/score.ts';
 import type { PeopleFilters } from '@turnout/domain/people/person.ts';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import { selectCosine, toCosine } from '../../db/distance.ts';
+import { selectCosine, toCosine, toUnitVector } from '../../db/distance.ts';
 import { normalizeGoal, toWordPatterns } from '../users/match-profile.ts';
 import { encodeSkillBits, getActivityMask } from '../users/skill-bits.ts';
 
@@ -55,7 +55,7 @@ export function selectMatchScore(
       end
     `,
   );
-  const isNear = sql`${selectCosine('matchProfiles', origin)} >= ${toCosine(NEAR_DISTANCE_M)}`;
+  const isNear = sql`${selectCosine('matchProfiles', toUnitVector(origin))} >= ${toCosine(NEAR_DISTANCE_M)}`;
   const scores = [
     ...activityScores,
     sql`case when ${isNear} then ${sql.lit(near)} else 0 end`,

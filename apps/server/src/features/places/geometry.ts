@@ -1,12 +1,20 @@
 import { splitAtAntimeridian } from '@turnout/domain/geo/bounding-box.ts';
 import type { BoundingBox, Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Operand } from '../../db/expressions.ts';
 
 // These expressions read the `lon` and `lat` columns of the innermost table, and can use a GiST
 // index on `point(lon, lat)`.
 
 export function isRowInBounds(bounds: BoundingBox): RawBuilder<SqlBool> {
-  const conditions = splitAtAntimeridian(bounds).map(
+  return isRowInBoxes(splitAtAntimeridian(bounds));
+}
+
+/** None of `boxes` may cross the antimeridian. */
+export function isRowInBoxes(
+  boxes: Record<keyof BoundingBox, Operand<number>>[],
+): RawBuilder<SqlBool> {
+  const conditions = boxes.map(
     ({ west, south, east, north }) =>
       sql`point(lon, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`,
   );

@@ -6,7 +6,7 @@ import { assertEventVisible } from '../../access/events.ts';
 import { selectVisiblePosts } from '../../access/posts.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
-import { compareRow } from '../../db/expressions.ts';
+import { compareRow, type Operand } from '../../db/expressions.ts';
 import type { DB } from '../../db/tables.ts';
 import { loadPostViews } from './view.ts';
 
@@ -25,7 +25,7 @@ export function toPostPosition({ createdAt, id }: PostKey): PostPosition {
 /** Those of `posts` that follow `after`, newest first. */
 export function selectNewestPosts(
   posts: SelectQueryBuilder<DB, 'posts', object>,
-  after: PostPosition | null,
+  after: [createdAt: Operand<string>, id: Operand<string>] | null,
 ): SelectQueryBuilder<DB, 'posts', PostKey> {
   const keys = posts
     .select(['posts.createdAt', 'posts.id'])

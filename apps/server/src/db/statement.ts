@@ -1,0 +1,74 @@
+import { isPlainObject, mapValues } from 'es-toolkit';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
+import type { Database } from './database.ts';
+
+/** `Input` with a bound parameter in place of each string, number, date and array. */
+export type Placeholders<Input> = { [Key in keyof Input]: ToPlaceholder<Input[Key]> };
+
+type ToPlaceholder<Value> = Value extends ShapeValue
+  ? Value
+  : Value extends string | number | Date | readonly unknown[]
+    ? RawBuilder<Value>
+    : Placeholders<Value>;
+
+/** A value that a statement's builder receives as it is, and may branch on. */
+type ShapeValue = boolean | null | undefined;
+
+type StatementBuilder<Input, Row> = (
+  db: Database,
+  input: Placeholders<Input>,
+) => { compile: (db: Database) => CompiledQuery<Row> };
+
+/** Stands in a compiled query's parameters for the input value at `path`. */
+class Placeholder {
+  readonly #path: string[];
+
+  constructor(path: string[]) {
+    this.#path = path;
+  }
+
+  readValue(input: unknown): unknown {
+    return this.#path.reduce((parent, key) => (parent as Record<string, unknown>)[key], input);
+  }
+}
+
+/**
+ * Defines a statement that is built and compiled once, for a hot path where Kysely would take longer
+ * than PostgreSQL. `buildQuery` runs again only for a new shape of input: other booleans or nulls.
+ */
+export function defineStatement<Input, Row>(
+  buildQuery: StatementBuilder<Input, Row>,
+): (db: Database, input: Input) => Promise<Row[]> {
+  const queriesByShape = new Map<string, CompiledQuery<Row>>();
+
+  return async (db, input) => {
+    const shape = describeShape(input);
+    const query =
+      queriesByShape.get(shape) ??
+      buildQuery(db, toPlaceholders(input, []) as Placeholders<Input>).compile(db);
+    queriesByShape.set(shape, query);
+
+    const parameters = query.parameters.map((parameter) =>
+      parameter instanceof Placeholder ? parameter.readValue(input) : parameter,
+    );
+    const { rows } = await db.executeQuery<Row>({ ...query, parameters });
+    return rows;
+  };
+}
+
+function isShapeValue(value: unknown): value is ShapeValue {
+  return value === null || value === undefined || typeof value === 'boolean';
+}
+
+function describeShape(value: unknown): string {
+  if (isShapeValue(value)) return String(value);
+  if (!isPlainObject(value)) return '?';
+  const fields = Object.entries(value).map(([key, field]) => `${key}:${describeShape(field)}`);
+  return `{${fields.join()}}`;
+}
+
+function toPlaceholders(value: unknown, path: string[]): unknown {
+  if (isShapeValue(value)) return value;
+  if (!isPlainObject(value)) return sql.val(new Placeholder(path));
+  return mapValues(value, (field, key) => toPlaceholders(field, [...path, String(key)]));
+}
