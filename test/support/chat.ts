@@ -5,6 +5,7 @@ import { appendMessages } from '@turnout/server/features/chat/append.ts';
 import { createThread } from '@turnout/server/features/chat/threads.ts';
 import { signalUserAccessChanged } from '@turnout/server/realtime/signals.ts';
 import { createPublishedEvent, joinInOrder } from './events.ts';
+import { connectUsers } from './people.ts';
 import { createUser } from './users.ts';
 
 /** An event hosted by Hana, to which Ada and Ben are going. */
@@ -15,6 +16,16 @@ export async function createEventChat(server, eventFields = {}) {
   const event = await createPublishedEvent(host, eventFields);
   await joinInOrder(event, [ada, ben]);
   return { host, ada, ben, event, threadId: event.threadId };
+}
+
+/** Ada and Ben are connected, and have an empty direct thread. */
+export async function createDirectChat(server) {
+  const [ada, ben] = await Promise.all(
+    ['Ada', 'Ben'].map((displayName) => createUser(server, { displayName })),
+  );
+  await connectUsers(ada, ben);
+  const thread = await ada.api.openDirectThread({ params: { userId: ben.id } });
+  return { ada, ben, threadId: thread.id };
 }
 
 export function sendMessage(sender, threadId, text, messageId = randomUUID()) {

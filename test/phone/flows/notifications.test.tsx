@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from '@jest/globals';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
+import { connectUsers } from '../../support/people.ts';
 import { createPublishedEvent, joinInOrder } from '../../support/events.ts';
 import { notificationCenter, tapNotification } from '../native/notifications.ts';
 import { executeTask, registeredTasks } from '../native/task-manager.ts';
@@ -23,7 +25,7 @@ async function prepareClosedApp() {
   await screen.findByText('News about your events will show up here');
   await waitFor(() => expect(notificationCenter.scheduledRequests.size).toBe(1));
   await screen.unmount();
-  return { event, cancelEvent };
+  return { user, event, cancelEvent };
 }
 
 function listShownTitles() {
@@ -86,6 +88,21 @@ test('tapping a polled notification starts the app on its event', async () => {
   await launchApp();
 
   expect(await screen.findByText(event.description)).toBeOnTheScreen();
+});
+
+test('a direct message to a closed app is shown by a poll, and a tap opens the chat', async () => {
+  const { user } = await prepareClosedApp();
+  const sender = await createUser();
+  await connectUsers(sender, user);
+  const thread = await sender.api.openDirectThread({ params: { userId: user.id } });
+  const params = { id: thread.id, messageId: randomUUID() };
+  await sender.api.sendMessage({ params, body: { text: 'Run tonight?' } });
+  await executeTask('poll-notifications');
+
+  tapNotification(notificationCenter.shownRequests.at(-1));
+  await launchApp();
+
+  expect(await screen.findByText('Run tonight?')).toBeOnTheScreen();
 });
 
 test('signing out stops polling and cancels reminders', async () => {

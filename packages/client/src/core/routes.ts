@@ -43,7 +43,8 @@ export type StackParamList = {
   ActivityDetail: { activityId: string };
   EditActivity: { activityId: string };
   Thread: { threadId: string };
-  DirectChat: { userId: string };
+  /** `displayName` is the title until the thread has loaded. */
+  DirectChat: { userId: string; displayName?: string };
   People: { list: 'suggested' | 'connections' } | undefined;
   Person: { userId: string };
   ConnectionRequests: undefined;

@@ -30,3 +30,7 @@ export type ThreadView = z.infer<typeof threadViewSchema>;
 
 export const unreadThreadSchema = threadViewSchema.pick({ id: true, lastSeq: true });
 export type UnreadThread = z.infer<typeof unreadThreadSchema>;
+
+export function getDirectChatPath(peerId: string): string {
+  return `/chats/with/${peerId}`;
+}

@@ -11,6 +11,7 @@ const notificationKindSchema = z.enum([
   'event-removal',
   'event-readmission',
   'host-message',
+  'direct-message',
   'post-cheered',
   'post-commented',
   'community-transferred',

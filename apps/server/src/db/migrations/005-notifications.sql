@@ -14,3 +14,5 @@ create table notifications (
 create index notifications_by_user on notifications (user_id, seq);
 create index notifications_unread on notifications (user_id, seq) where not is_read;
 create index notifications_by_actor on notifications (actor_id) where actor_id is not null;
+create unique index notifications_of_direct_messages on notifications (user_id, actor_id)
+  where kind = 'direct-message';

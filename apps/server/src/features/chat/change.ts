@@ -2,6 +2,7 @@ import { ApiError } from '@turnout/domain/api/errors.ts';
 import { sql } from 'kysely';
 import type { SystemWriteContext, WriteContext } from '../../core/context.ts';
 import { signalMessagesChanged } from '../../realtime/signals.ts';
+import { deleteMessageNotification } from './direct-notifications.ts';
 import { lockThreads } from './threads.ts';
 
 interface MessageChanges {
@@ -28,8 +29,9 @@ export async function deleteOwnMessage(
 }
 
 /** Removes the content and keeps the row, so that devices which hold the message learn of it. */
-export function deleteMessage(ctx: SystemWriteContext, messageId: string): Promise<void> {
-  return updateMessages(ctx, 'id', messageId, { text: '', photoUrl: null, isDeleted: true });
+export async function deleteMessage(ctx: SystemWriteContext, messageId: string): Promise<void> {
+  await updateMessages(ctx, 'id', messageId, { text: '', photoUrl: null, isDeleted: true });
+  await deleteMessageNotification(ctx, messageId);
 }
 
 /**

@@ -14,6 +14,7 @@ import { createTransactionBatcher } from '../../core/transaction-batcher.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { findPhotoRefusals } from '../photos/attach.ts';
 import { appendMessages } from './append.ts';
+import { notifyOfDirectMessage } from './direct-notifications.ts';
 import { lockThreads } from './threads.ts';
 
 const MESSAGE_LIMIT: RateLimit = {
@@ -68,6 +69,9 @@ async function sendMessages(
   const storedIds = new Set(await appendMessages(ctx, threadId, 'user', acceptedRequests));
   const storedRequests = new Set(acceptedRequests.filter(({ id }) => storedIds.has(id)));
   for (const { id, senderId } of storedRequests) senderIdsByMessageId.set(id, senderId);
+  if (isDirect) {
+    for (const request of storedRequests) await notifyOfDirectMessage(ctx, threadId, request);
+  }
 
   return requests.map((request) => {
     if (storedRequests.has(request)) return 'stored';

@@ -5,6 +5,7 @@ import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
 import { signalUsers } from '../../realtime/signals.ts';
 import { isThreadMuted } from './mutes.ts';
+import { deleteReadNotification } from './direct-notifications.ts';
 import { selectOwnThreads } from './own-threads.ts';
 
 /** Bounds the scan where most messages after the read marker are the user's own or hidden. */
@@ -65,5 +66,7 @@ export async function markThreadRead(
     on conflict (user_id, thread_id) do update set read_seq = excluded.read_seq
     where read_markers.read_seq < excluded.read_seq
   `.execute(ctx.db);
-  if (numAffectedRows === 1n) signalUsers(ctx, 'threads', [ctx.userId]);
+  if (numAffectedRows !== 1n) return;
+  await deleteReadNotification(ctx, threadId, throughSeq);
+  signalUsers(ctx, 'threads', [ctx.userId]);
 }

@@ -1,4 +1,5 @@
 import { createFieldError } from '@turnout/domain/api/errors.ts';
+import { getDirectChatPath } from '@turnout/domain/chat/thread.ts';
 import { getPersonPath } from '@turnout/domain/people/person.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { WriteContext } from '../../core/context.ts';
@@ -148,7 +149,7 @@ async function deleteNotificationsAbout(
   const { numDeletedRows } = await ctx.db
     .deleteFrom('notifications')
     .where('userId', '=', recipientId)
-    .where('path', '=', getPersonPath(subjectId))
+    .where('path', 'in', [getPersonPath(subjectId), getDirectChatPath(subjectId)])
     .executeTakeFirst();
   if (numDeletedRows > 0n) signalUsers(ctx, 'notifications', [recipientId]);
 }

@@ -3,18 +3,17 @@ import { hasErrorCode } from '@turnout/domain/api/errors.ts';
 import type { MessageContent } from '@turnout/domain/chat/message.ts';
 import type { ThreadView, UnreadThread } from '@turnout/domain/chat/thread.ts';
 import type { Command } from '../../core/outbox/command.ts';
-import { getQueryKey } from '../../core/query/cache.ts';
+import { getQueryKey, setCachedResponse } from '../../core/query/cache.ts';
 import { updateCachedEntities } from '../../core/query/update-entities.ts';
+import type { SessionServices } from '../../core/session/services.ts';
 import { withPhotoUpload } from '../photos/upload.ts';
+import type { ChatReference } from './chat-reference.ts';
 import { mergeMessages } from './thread-log.ts';
 import { getThreadSync } from './thread-sync.ts';
 
 const MAX_DESCRIBED_TEXT_LENGTH = 60;
 
-interface MessageReference {
-  threadId: string;
-  messageId: string;
-}
+type MessageReference = ChatReference & { messageId: string };
 
 export type OutgoingMessage = MessageReference & MessageContent;
 
@@ -24,24 +23,40 @@ export const sendMessageCommand = withPhotoUpload<OutgoingMessage>({
     text === '' || text.length > MAX_DESCRIBED_TEXT_LENGTH ? 'Send a message' : `Send “${text}”`,
   // The outbox already keeps the order. A subject for the thread would let one refusal hold up the rest.
   getSubject: ({ messageId }) => `message:${messageId}`,
-  send: ({ session }, { threadId, messageId, ...content }) =>
-    getThreadSync(session, threadId).sendMessage(messageId, content),
+  async send({ session }, message) {
+    const { messageId, text, photoUrl } = message;
+    const threadId = await resolveThreadId(session, message);
+    await getThreadSync(session, threadId).sendMessage(messageId, { text, photoUrl });
+  },
 });
 
 export const deleteMessageCommand: Command<MessageReference> = {
   type: 'chat.delete-message',
   describe: () => 'Delete a message',
   getSubject: ({ messageId }) => `message:${messageId}`,
-  async send({ api, session }, { threadId, messageId }) {
+  async send({ api, session }, { messageId, ...chat }) {
     try {
+      const threadId = await resolveThreadId(session, chat);
       const message = await api.deleteMessage({ params: { id: threadId, messageId } });
       getThreadSync(session, threadId).updateLog((log) => mergeMessages(log, [message]));
     } catch (error) {
       // A message that was deleted before it was sent does not exist on the server.
-      if (!hasErrorCode(error, 'not-found')) throw error;
+      if (!hasErrorCode(error, 'not-found', 'forbidden')) throw error;
     }
   },
 };
+
+/** Has the server create the thread of a direct chat that was started without a connection. */
+async function resolveThreadId(
+  { api, queryClient }: SessionServices,
+  chat: ChatReference,
+): Promise<string> {
+  if (chat.threadId !== null) return chat.threadId;
+  const input = { params: { userId: chat.peerId } };
+  const thread = await api.openDirectThread(input);
+  await setCachedResponse(queryClient, 'openDirectThread', input, thread);
+  return thread.id;
+}
 
 interface ReadMarker {
   threadId: string;

@@ -11,18 +11,19 @@ import { Row } from '../../ui/stack.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { saveUnsentPhoto } from '../photos/upload.ts';
 import { usePhotoPicker } from '../photos/use-photo-picker.tsx';
+import type { ChatReference } from './chat-reference.ts';
 import { sendMessageCommand } from './commands.ts';
 import { useDraft } from './drafts.ts';
 
 interface ComposerProps {
-  threadId: string;
+  chat: ChatReference;
   /** Called once a message is in the outbox. */
   onQueued: () => void;
 }
 
-export function Composer({ threadId, onQueued }: ComposerProps): ReactElement {
+export function Composer({ chat, onQueued }: ComposerProps): ReactElement {
   const session = useSession();
-  const [text, setText] = useDraft(threadId);
+  const [text, setText] = useDraft(chat);
   const [pickedUri, setPickedUri] = useState<string | null>(null);
   const { openPicker, sourceMenu } = usePhotoPicker(setPickedUri);
   const { data: trimmedText = '', error } = messageContentSchema.shape.text.safeParse(text);
@@ -36,7 +37,7 @@ export function Composer({ threadId, onQueued }: ComposerProps): ReactElement {
     setPickedUri(null);
     try {
       const photoUrl = pickedUri && (await saveUnsentPhoto(session, pickedUri));
-      const message = { threadId, messageId: session.createId(), text: trimmedText, photoUrl };
+      const message = { ...chat, messageId: session.createId(), text: trimmedText, photoUrl };
       await session.outbox.enqueue(sendMessageCommand, message);
     } catch (enqueueError) {
       setText(text);

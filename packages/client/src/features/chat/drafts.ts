@@ -4,14 +4,15 @@ import { coalesceCalls } from '../../core/coalesce.ts';
 import { useSession } from '../../core/session/context.ts';
 import { createSessionScoped } from '../../core/session/session-scoped.ts';
 import { readJson } from '../../platform/storage.ts';
+import { getChatKey, type ChatReference } from './chat-reference.ts';
 
 const STORAGE_KEY = 'chat-drafts';
 
-type DraftsByThreadId = Record<string, string | undefined>;
+type DraftsByChatKey = Record<string, string | undefined>;
 
 const getDraftStore = createSessionScoped(({ storage, signal }) => {
-  const store = createStore<DraftsByThreadId>(() => ({}));
-  const restoration = readJson<DraftsByThreadId>(storage, STORAGE_KEY)
+  const store = createStore<DraftsByChatKey>(() => ({}));
+  const restoration = readJson<DraftsByChatKey>(storage, STORAGE_KEY)
     .then((drafts) => store.setState({ ...drafts, ...store.getState() }))
     .catch(console.warn);
   const writeDrafts = coalesceCalls(async () => {
@@ -24,10 +25,11 @@ const getDraftStore = createSessionScoped(({ storage, signal }) => {
 });
 
 /** The unsent text of a thread's composer. It outlives the screen and the app's process. */
-export function useDraft(threadId: string): [text: string, setText: (text: string) => void] {
+export function useDraft(chat: ChatReference): [text: string, setText: (text: string) => void] {
   const store = getDraftStore(useSession());
+  const key = getChatKey(chat);
   return [
-    useStore(store, (drafts) => drafts[threadId] ?? ''),
-    (text) => store.setState({ [threadId]: text === '' ? undefined : text }),
+    useStore(store, (drafts) => drafts[key] ?? ''),
+    (text) => store.setState({ [key]: text === '' ? undefined : text }),
   ];
 }

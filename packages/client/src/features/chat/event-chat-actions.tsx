@@ -11,9 +11,9 @@ import { useNow } from '../../ui/use-now.ts';
 export function EventChatActions({ event }: { event: EventView }): ReactElement | null {
   const navigation = useNavigation();
   const now = useNow();
-  const { hostId, isHost, registration, status, threadId } = event;
+  const { host, isHost, registration, status, threadId } = event;
   const isMember = status !== 'draft' && (isHost || registration.status === 'going');
-  const canAskHost = !isHost && hostId !== null && getClosedReason(event, now) === null;
+  const canAskHost = !isHost && host !== null && getClosedReason(event, now) === null;
   if (!isMember && !canAskHost) return null;
 
   return (
@@ -32,7 +32,9 @@ export function EventChatActions({ event }: { event: EventView }): ReactElement 
           flex
           label="Ask the host"
           variant="neutral"
-          onPress={() => navigation.navigate('DirectChat', { userId: hostId })}
+          onPress={() =>
+            navigation.navigate('DirectChat', { userId: host.id, displayName: host.displayName })
+          }
         />
       )}
     </Row>

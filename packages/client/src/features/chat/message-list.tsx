@@ -8,6 +8,7 @@ import { Button } from '../../ui/button.tsx';
 import { getListKeyboardProps } from '../../ui/list-keyboard-props.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { sizes, space } from '../../ui/tokens.ts';
+import type { ChatReference } from './chat-reference.ts';
 import { MessageItem } from './message-item.tsx';
 import { MessageMenu } from './message-menu.tsx';
 import type { MessageRow, ShownMessage } from './message-rows.ts';
@@ -16,7 +17,7 @@ import { getThreadSync } from './thread-sync.ts';
 const ESTIMATED_ROW_HEIGHT = 72;
 
 interface MessageListProps {
-  threadId: string;
+  chat: ChatReference;
   rows: MessageRow[];
   hasOlder: boolean;
   showsSenders: boolean;
@@ -25,16 +26,19 @@ interface MessageListProps {
 
 /** Starts at the newest message, follows new ones, and loads older ones above without moving. */
 export function MessageList({
-  threadId,
+  chat,
   rows,
   hasOlder,
   showsSenders,
   ref,
 }: MessageListProps): ReactElement {
+  const session = useSession();
   const [menu, setMenu] = useState<{ message: ShownMessage; isOpen: boolean } | null>(null);
   const openMenu = useCallback((message: ShownMessage) => setMenu({ message, isOpen: true }), []);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: getThreadSync(useSession(), threadId).fetchOlderMessages,
+    mutationFn: async () => {
+      if (chat.threadId !== null) await getThreadSync(session, chat.threadId).fetchOlderMessages();
+    },
     networkMode: 'always',
   });
 
@@ -72,7 +76,9 @@ export function MessageList({
         style={styles.list}
         contentContainerStyle={styles.content}
       />
-      {menu && <MessageMenu {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />}
+      {menu && (
+        <MessageMenu {...menu} chat={chat} onClose={() => setMenu({ ...menu, isOpen: false })} />
+      )}
     </>
   );
 }

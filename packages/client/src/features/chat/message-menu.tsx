@@ -12,20 +12,22 @@ import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useSafetyActions } from '../safety/use-safety-actions.ts';
+import type { ChatReference } from './chat-reference.ts';
 import { deleteMessageCommand } from './commands.ts';
 import { findLinks } from './links.ts';
 import type { ShownMessage } from './message-rows.ts';
 
 interface MessageMenuProps {
+  chat: ChatReference;
   message: ShownMessage;
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function MessageMenu({ message, isOpen, onClose }: MessageMenuProps): ReactElement {
+export function MessageMenu({ chat, message, isOpen, onClose }: MessageMenuProps): ReactElement {
   const isOwn = message.senderId === useSession().userId;
   const textActions = useTextActions(message.text);
-  const deleteAction = useDeleteAction(message);
+  const deleteAction = useDeleteAction(chat, message);
   const senderActions = useSenderActions(message);
   const actions = [...textActions, ...(isOwn ? [deleteAction] : senderActions)];
   return <ActionMenu title="Message options" actions={actions} isOpen={isOpen} onClose={onClose} />;
@@ -55,7 +57,10 @@ function useSenderActions({ id, sender }: ShownMessage): MenuAction[] {
   return [{ label: 'View profile', icon: CircleUser, onPress: openProfile }, ...safetyActions];
 }
 
-function useDeleteAction({ id: messageId, threadId, sendEntry }: ShownMessage): MenuAction {
+function useDeleteAction(
+  chat: ChatReference,
+  { id: messageId, sendEntry }: ShownMessage,
+): MenuAction {
   const { outbox } = useSession();
   const confirm = useConfirm();
   const { onPress } = useAction(async () => {
@@ -67,7 +72,7 @@ function useDeleteAction({ id: messageId, threadId, sendEntry }: ShownMessage): 
     });
     if (!isConfirmed) return;
     // An unsent message may have reached the server already, so it is deleted there too.
-    await outbox.enqueue(deleteMessageCommand, { threadId, messageId });
+    await outbox.enqueue(deleteMessageCommand, { ...chat, messageId });
     if (sendEntry) await outbox.discardEntry(sendEntry);
   });
   return { label: 'Delete message', icon: Trash, isDestructive: true, onPress };

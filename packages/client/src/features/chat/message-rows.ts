@@ -8,7 +8,7 @@ import type { OutgoingMessage } from './commands.ts';
 const MAX_GROUP_GAP_MINUTES = 5;
 
 /** A stored message, or one that is still in the outbox. */
-export interface ShownMessage extends Omit<Message, 'seq' | 'changedSeq'> {
+export interface ShownMessage extends Omit<Message, 'threadId' | 'seq' | 'changedSeq'> {
   /** The outbox entries that will send or delete this message. */
   sendEntry?: OutboxEntry;
   deleteEntry?: OutboxEntry;
@@ -42,11 +42,10 @@ export function applyUnsentChanges(
   const unsentMessages = sendEntries
     .filter((entry) => !storedIds.has(entry.payload.messageId))
     .map((sendEntry): ShownMessage => {
-      const { messageId: id, threadId, text, photoUrl = null } = sendEntry.payload;
+      const { messageId: id, text, photoUrl = null } = sendEntry.payload;
       const sentAt = now.toISOString();
       return {
         id,
-        threadId,
         kind: 'user',
         senderId: sender.id,
         sender,

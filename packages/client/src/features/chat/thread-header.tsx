@@ -8,12 +8,18 @@ import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { formatThreadSubtitle } from './labels.ts';
 
-export function ThreadHeader({ thread }: { thread: ThreadView | undefined }): ReactElement {
+interface ThreadHeaderProps {
+  thread: ThreadView | undefined;
+  /** Shown until `thread` has loaded. */
+  fallbackTitle?: string;
+}
+
+export function ThreadHeader({ thread, fallbackTitle = 'Chat' }: ThreadHeaderProps): ReactElement {
   const now = useNow();
   const subjectAction = useSubjectAction(thread);
   return (
     <ScreenHeader
-      title={thread?.title ?? 'Chat'}
+      title={thread?.title ?? fallbackTitle}
       subtitle={thread && formatThreadSubtitle(thread, now)}
       actions={subjectAction && <IconButton {...subjectAction} icon={Info} />}
     />

@@ -12,6 +12,7 @@ import { Row, Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { isSameChat, type ChatReference } from './chat-reference.ts';
 import { sendMessageCommand } from './commands.ts';
 import { useDraft } from './drafts.ts';
 import { formatContent, formatPreview, formatThreadSubtitle } from './labels.ts';
@@ -22,7 +23,7 @@ export function ThreadRow({ thread, now }: { thread: ThreadView; now: Date }): R
   const navigation = useNavigation();
   const { userId } = useSession();
   const isReadOnDevice = useIsReadOnDevice();
-  const unsentPreview = useUnsentPreview(thread.id);
+  const unsentPreview = useUnsentPreview({ threadId: thread.id, peerId: thread.peer?.id });
   const unreadCount = isReadOnDevice(thread) ? 0 : thread.unreadCount;
   const isUnread = unreadCount > 0;
 
@@ -63,11 +64,9 @@ export function ThreadRow({ thread, now }: { thread: ThreadView; now: Date }): R
 }
 
 /** Describes the thread's draft, or else its newest message in the outbox. */
-function useUnsentPreview(threadId: string): string | null {
-  const [draft] = useDraft(threadId);
-  const entry = useOutboxEntries(sendMessageCommand, (payload) => payload.threadId === threadId).at(
-    -1,
-  );
+function useUnsentPreview(chat: ChatReference): string | null {
+  const [draft] = useDraft(chat);
+  const entry = useOutboxEntries(sendMessageCommand, (payload) => isSameChat(payload, chat)).at(-1);
   if (draft.trim() !== '') return `Draft: ${formatContent(draft)}`;
   if (!entry) return null;
   return `${entry.refusal === null ? 'Sending' : 'Not sent'}: ${formatContent(entry.payload.text)}`;

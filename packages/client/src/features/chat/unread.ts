@@ -23,7 +23,7 @@ export function useUnreadThreadCount(): number {
 
 /** Queues a read marker whenever the thread is on screen with new messages from others. */
 export function useMarkThreadRead(
-  threadId: string,
+  threadId: string | null,
   { messages, readSeq, syncCursor = 0 }: ThreadLog,
 ): void {
   const session = useSession();
@@ -35,7 +35,7 @@ export function useMarkThreadRead(
   const throughSeq = hasUnread && isScreenFocused && isAppActive ? syncCursor : null;
 
   useEffect(() => {
-    if (throughSeq === null) return;
+    if (threadId === null || throughSeq === null) return;
     const { updateLog } = getThreadSync(session, threadId);
     session.outbox
       .enqueue(markThreadReadCommand, { threadId, throughSeq })

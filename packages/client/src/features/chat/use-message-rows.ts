@@ -4,15 +4,16 @@ import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useMe } from '../../core/session/me.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { useBlockedUsers } from '../safety/use-blocked-users.ts';
+import { isSameChat, type ChatReference } from './chat-reference.ts';
 import { deleteMessageCommand, sendMessageCommand } from './commands.ts';
 import { applyUnsentChanges, groupMessages, type MessageRow } from './message-rows.ts';
 
-export function useMessageRows(threadId: string, messages: Message[]): MessageRow[] {
+export function useMessageRows(chat: ChatReference, messages: Message[]): MessageRow[] {
   const sender = useMe();
   const now = useNow();
-  const isInThread = (payload: { threadId: string }): boolean => payload.threadId === threadId;
-  const sendEntries = useOutboxEntries(sendMessageCommand, isInThread);
-  const deleteEntries = useOutboxEntries(deleteMessageCommand, isInThread);
+  const isInChat = (payload: ChatReference): boolean => isSameChat(payload, chat);
+  const sendEntries = useOutboxEntries(sendMessageCommand, isInChat);
+  const deleteEntries = useOutboxEntries(deleteMessageCommand, isInChat);
   const blockedUsers = useBlockedUsers();
   return useMemo(() => {
     const visibleMessages = messages.filter(

@@ -1,20 +1,29 @@
 import type { ThreadView } from '@turnout/domain/chat/thread.ts';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 import { useApiList, useApiQuery } from '../../core/query/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { getVisibleData, type QueryState } from '../../ui/query/query-state.ts';
-import type { ThreadLog } from './thread-log.ts';
+import { EMPTY_LOG, type ThreadLog } from './thread-log.ts';
+import type { ThreadState } from './thread-store.ts';
 import { getThreadSync } from './thread-sync.ts';
 
 export type ThreadLogQuery = QueryState<ThreadLog> & { data: ThreadLog };
 
-/** Keeps the thread live while the component is mounted. */
-export function useThreadLog(threadId: string): ThreadLogQuery {
-  const sync = getThreadSync(useSession(), threadId);
-  useEffect(() => sync.open(), [sync]);
-  const { log, error, isFetching } = useStore(sync.store);
-  return { data: log, error, isFetching, refetch: sync.fetchChanges };
+const EMPTY_STORE = createStore<ThreadState>(() => ({
+  log: EMPTY_LOG,
+  error: null,
+  isFetching: false,
+}));
+
+/** Keeps the thread live while the component is mounted. The log is empty while `threadId` is null. */
+export function useThreadLog(threadId: string | null): ThreadLogQuery {
+  const session = useSession();
+  const sync = threadId === null ? null : getThreadSync(session, threadId);
+  useEffect(() => sync?.open(), [sync]);
+  const { log, error, isFetching } = useStore(sync?.store ?? EMPTY_STORE);
+  return { data: log, error, isFetching, refetch: async () => sync?.fetchChanges() };
 }
 
 export function useThread(threadId: string): ThreadView | undefined {

@@ -1,5 +1,5 @@
 import { NavigationContainerRefContext, useLinkTo, type Route } from '@react-navigation/native';
-import type { ThreadView } from '@turnout/domain/chat/thread.ts';
+import { getDirectChatPath, type ThreadView } from '@turnout/domain/chat/thread.ts';
 import { findEventId, type NotificationView } from '@turnout/domain/notifications/notification.ts';
 import { use, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
@@ -65,7 +65,7 @@ function useScheduledReminders(): void {
   }, [session, data, dataUpdatedAt]);
 }
 
-/** True while the user is looking at the inbox, or at the chat of the notification's event. */
+/** True while the user is looking at the inbox, or at the chat that the notification is about. */
 function isAlreadyVisible(
   { queryClient }: SessionServices,
   { path }: NotificationView,
@@ -74,8 +74,11 @@ function isAlreadyVisible(
   if (!route || AppState.currentState === 'background') return false;
   const { name, params = {} } = route;
   if (name === 'Notifications') return true;
+  if (name === 'DirectChat' && 'userId' in params)
+    return path === getDirectChatPath(String(params.userId));
   if (!('threadId' in params)) return false;
   const threadKey = getQueryKey('getThread', { params: { id: String(params.threadId) } });
   const thread = queryClient.getQueryData<ThreadView>(threadKey);
+  if (thread?.peer) return path === getDirectChatPath(thread.peer.id);
   return thread?.kind === 'event' && thread.refId === findEventId(path);
 }

@@ -15,6 +15,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -40,6 +41,7 @@ const ICONS_BY_KIND: Record<NotificationKind, LucideIcon> = {
   'event-removal': UserX,
   'event-readmission': CalendarCheck,
   'host-message': Megaphone,
+  'direct-message': MessagesSquare,
   'post-cheered': PartyPopper,
   'post-commented': MessageCircle,
 };

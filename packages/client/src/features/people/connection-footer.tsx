@@ -35,7 +35,12 @@ export function ConnectionFooter({ person }: { person: Person }): ReactElement {
         <Button
           label="Message"
           icon={MessageCircle}
-          onPress={() => navigation.navigate('DirectChat', { userId: person.id })}
+          onPress={() =>
+            navigation.navigate('DirectChat', {
+              userId: person.id,
+              displayName: person.displayName,
+            })
+          }
         />
       )}
     </>

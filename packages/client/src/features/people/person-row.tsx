@@ -68,7 +68,12 @@ function RowActions({ person }: { person: Person }): ReactElement {
           icon={MessageCircle}
           label={`Message ${name}`}
           variant="tinted"
-          onPress={() => navigation.navigate('DirectChat', { userId: person.id })}
+          onPress={() =>
+            navigation.navigate('DirectChat', {
+              userId: person.id,
+              displayName: person.displayName,
+            })
+          }
         />
       );
   }

@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { ThreadView } from '@turnout/domain/chat/thread.ts';
+import { getDirectChatPath, type ThreadView } from '@turnout/domain/chat/thread.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { isActiveStatus } from '@turnout/domain/events/registration.ts';
 import { getPersonPath } from '@turnout/domain/people/person.ts';
@@ -31,6 +31,8 @@ function belongsToUser(item: CachedItem, userId: string): boolean {
   // A joined event stays, so that the user can still leave it.
   if (item.hostId === userId) return !isActiveStatus(item.registration?.status ?? 'none');
   return (
-    [item.id, item.authorId, item.peer?.id].includes(userId) || item.path === getPersonPath(userId)
+    [item.id, item.authorId, item.peer?.id].includes(userId) ||
+    item.path === getPersonPath(userId) ||
+    item.path === getDirectChatPath(userId)
   );
 }

@@ -1,23 +1,26 @@
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
-import { useListedThread } from '../../features/chat/use-thread.ts';
-import { QueryFailure } from '../../ui/query/query-failure.tsx';
+import { useListedThread, useThreadLog } from '../../features/chat/use-thread.ts';
 import { getVisibleData } from '../../ui/query/query-state.ts';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
-import { Thread } from './thread-screen.tsx';
+import { ChatLayout } from './chat-layout.tsx';
 
+/** Takes messages before the server has created the thread, so a chat can be started offline. */
 export function DirectChatScreen({ route }: ScreenProps<'DirectChat'>): ReactElement {
-  const { userId } = route.params;
-  const query = useApiQuery('openDirectThread', { params: { userId } });
+  const { userId, displayName } = route.params;
+  const threadQuery = useApiQuery('openDirectThread', { params: { userId } });
   const listedThread = useListedThread(({ peer }) => peer?.id === userId);
-  const thread = getVisibleData(query) ?? listedThread;
-  if (thread) return <Thread key={thread.id} threadId={thread.id} />;
+  const thread = getVisibleData(threadQuery) ?? listedThread;
+  const threadId = thread?.id ?? null;
+  const logQuery = useThreadLog(threadId);
+  const { error, isFetching, refetch } = threadQuery;
   return (
-    <Screen header={<ScreenHeader title="Chat" />}>
-      {query.error ? <QueryFailure query={query} error={query.error} /> : <RowsSkeleton />}
-    </Screen>
+    <ChatLayout
+      key={userId}
+      chat={{ threadId, peerId: userId }}
+      thread={thread}
+      query={thread ? logQuery : { ...logQuery, error, isFetching, refetch }}
+      fallbackTitle={displayName}
+    />
   );
 }
