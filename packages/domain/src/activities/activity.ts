@@ -40,12 +40,19 @@ export const activityFieldsSchema = z.object({
 });
 export type ActivityFields = z.infer<typeof activityFieldsSchema>;
 
-/** Checks the length first, so that an oversized route is refused without validating each point. */
+/**
+ * Checks the length first, and reports only the first invalid point. Issues for each of 50,000
+ * points would take more than 100 MB.
+ */
 const recordedRouteSchema = z.preprocess((route, ctx) => {
-  if (Array.isArray(route) && route.length > MAX_ROUTE_POINT_COUNT) {
+  if (!Array.isArray(route)) return route;
+  const points: unknown[] = route;
+  if (points.length > MAX_ROUTE_POINT_COUNT) {
     ctx.addIssue(`A route can have at most ${MAX_ROUTE_POINT_COUNT.toLocaleString('en')} points`);
+    return [];
   }
-  return route;
+  const invalidIndex = points.findIndex((point) => !z.validate(fixSchema, point));
+  return invalidIndex === -1 ? points : points.slice(0, invalidIndex + 1);
 }, z.array(fixSchema));
 
 export const newActivitySchema = activityFieldsSchema
