@@ -8,6 +8,7 @@ import { createAuth } from './core/session/auth.ts';
 import { AuthContext, useAuth, useAuthState } from './core/session/context.ts';
 import { SessionProvider } from './core/session/session-provider.tsx';
 import { Navigation } from './navigation/navigation.tsx';
+import { ScreenBoundary } from './navigation/screen-boundary.tsx';
 import { PlatformContext } from './platform/context.ts';
 import type { Platform } from './platform/platform.ts';
 import { EmptyState } from './ui/empty-state.tsx';
@@ -58,7 +59,9 @@ function AppContent(): ReactElement | null {
   const session = authState.status === 'signed-in' ? authState.session : null;
   return (
     <SessionProvider session={session}>
-      <Navigation session={session} />
+      <ScreenBoundary>
+        <Navigation session={session} />
+      </ScreenBoundary>
     </SessionProvider>
   );
 }

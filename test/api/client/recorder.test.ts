@@ -83,6 +83,33 @@ test('a fix taken before a pause counts when it arrives during the pause', async
   await expect.poll(() => recorder.store.getState().distanceM).toBeCloseTo(STEP_M);
 });
 
+test.each([600, -600])(
+  'a device clock that leads the GPS by %d s loses no route',
+  async (leadSec) => {
+    const moveWithLead = (lat, elapsedSec) => {
+      setElapsedSec(elapsedSec + leadSec);
+      return receiveFix(lat, elapsedSec);
+    };
+    await recorder.discard();
+    setElapsedSec(leadSec);
+
+    await recorder.start('run');
+    await moveWithLead(53.8, 0);
+    await moveWithLead(53.801, 60);
+    await recorder.pause();
+    await moveWithLead(53.806, 180);
+    setElapsedSec(300 + leadSec);
+    await recorder.resume();
+    await moveWithLead(53.811, 300);
+    await moveWithLead(53.812, 360);
+
+    expect(await saveRecording()).toMatchObject({
+      distanceM: expect.closeTo(2 * STEP_M),
+      durationSec: 120,
+    });
+  },
+);
+
 test('the saved distance is the one that was on screen', async () => {
   await moveTo(53.8, 120);
   await receiveFix(53.801, 60);

@@ -59,6 +59,7 @@ async function readStoredTimesSec() {
 
 test('late, repeated and overlapping batches are stored once, in order, 5 s apart', async () => {
   await startInBackground();
+  jest.setSystemTime(START_MS + 30_000);
   await deliverLocations(20, 30);
   await Promise.all([deliverLocations(0, 9), deliverLocations(0, 9), deliverLocations(10, 24)]);
   expect(await readStoredTimesSec()).toEqual([0, 5, 10, 15, 20, 25, 30]);
@@ -66,10 +67,10 @@ test('late, repeated and overlapping batches are stored once, in order, 5 s apar
 
 test('what the task stored with no screen mounted is in the distance when the app opens', async () => {
   await startInBackground();
+  jest.setSystemTime(START_MS + 300_000);
   await deliverLocations(200, 300);
   await deliverLocations(0, 199);
   await deliverLocations(100, 199);
-  jest.setSystemTime(START_MS + 300_000);
   expect((await openRecorder()).store.getState()).toMatchObject({
     recording: { status: 'recording' },
     distanceM: expect.closeTo(300 * SPEED_MPS),

@@ -40,6 +40,7 @@ import { PostComposerScreen } from '../screens/posts/post-composer-screen.tsx';
 import { PostsScreen } from '../screens/posts/posts-screen.tsx';
 import { ProgressScreen } from '../screens/progress-screen.tsx';
 import { UnsentChangesScreen } from '../screens/unsent-changes-screen.tsx';
+import { ScreenBoundary } from './screen-boundary.tsx';
 import type { Stage } from './stage.ts';
 import { Tabs } from './tabs.tsx';
 
@@ -61,7 +62,11 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
       {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
       {stage === 'onboarded' && (
         <Stack.Group
-          screenLayout={({ children }) => <SyncBannerProvider>{children}</SyncBannerProvider>}
+          screenLayout={({ children }) => (
+            <SyncBannerProvider>
+              <ScreenBoundary>{children}</ScreenBoundary>
+            </SyncBannerProvider>
+          )}
         >
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />

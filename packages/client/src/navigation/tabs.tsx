@@ -19,6 +19,7 @@ import { ExploreScreen } from '../screens/explore-screen.tsx';
 import { FeedScreen } from '../screens/feed-screen.tsx';
 import { useTheme } from '../ui/theme.ts';
 import { sizes, typography } from '../ui/tokens.ts';
+import { ScreenBoundary } from './screen-boundary.tsx';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -28,6 +29,7 @@ export function Tabs(): ReactElement {
   const unreadThreadCount = useUnreadThreadCount();
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={({ route }) => ({
         headerShown: false,
         // The default label is the `title` option, which `ScreenHeader` sets.

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useOutbox } from '../core/outbox/hooks.ts';
 import { EntryStatus } from '../features/sync/entry-status.tsx';
+import { Button } from '../ui/button.tsx';
 import { Card } from '../ui/card.tsx';
 import { EmptyState } from '../ui/empty-state.tsx';
 import { ScreenHeader } from '../ui/screen-header.tsx';
@@ -12,7 +13,9 @@ import { Text } from '../ui/text.tsx';
 import { useGoBack } from '../ui/use-go-back.ts';
 
 export function UnsentChangesScreen(): ReactElement {
-  const entries = useStore(useOutbox().store, (state) => state.entries);
+  const outbox = useOutbox();
+  const entries = useStore(outbox.store, (state) => state.entries);
+  const refusedEntries = entries.filter((entry) => entry.refusal !== null);
   const goBack = useGoBack();
   return (
     <Screen header={<ScreenHeader title="Unsent changes" />}>
@@ -25,6 +28,13 @@ export function UnsentChangesScreen(): ReactElement {
       ) : (
         <Stack gap="md">
           <Text color="muted">These are saved on this device, and are sent in order.</Text>
+          {refusedEntries.length > 1 && (
+            <Button
+              label="Retry all"
+              variant="tinted"
+              onPress={() => void Promise.all(refusedEntries.map(outbox.retryEntry))}
+            />
+          )}
           {entries.map((entry) => (
             <Card key={entry.id}>
               <Stack gap="sm">
