@@ -14,6 +14,9 @@ if (isReleaseBuild && !serverUrl?.startsWith('https://')) {
   );
 }
 
+const cameraPermission =
+  'Turnout uses the camera when you take a photo, and when you scan member cards at an event that you host.';
+
 const config: ExpoConfig = {
   name: 'Turnout',
   slug: 'turnout',
@@ -41,6 +44,7 @@ const config: ExpoConfig = {
     // Expo's project template or a library declares these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -48,11 +52,11 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-background-task',
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',
       {
-        cameraPermission:
-          'Turnout uses the camera when you take a photo for a message, a post or your profile.',
+        cameraPermission,
         photosPermission:
           'Turnout uses the photos that you choose for a message, a post or your profile.',
         microphonePermission: false,

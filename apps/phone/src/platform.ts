@@ -26,6 +26,7 @@ export function createPhonePlatform(serverUrl: string): Platform {
     MapView,
     DateTimeInput,
     loadLineChart: async () => (await import('./adapters/line-chart.ts')).LineChart,
+    loadScanner: async () => (await import('./adapters/scanner.tsx')).Scanner,
     getFirstWeekday,
   };
 }

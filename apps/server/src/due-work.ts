@@ -4,6 +4,7 @@ import { deleteExpiredRateLimitCounters } from './core/rate-limit.ts';
 import type { Services } from './core/services.ts';
 import { deleteIdleSessions } from './core/sessions.ts';
 import { deleteExpiredCodes } from './features/auth/codes.ts';
+import { settleDueDraws } from './features/events/draw.ts';
 import { completeEndedEvents } from './features/events/lifecycle.ts';
 import { sweepImports } from './features/imports/sweep.ts';
 import { sendOwedEmails } from './features/notifications/email.ts';
@@ -13,6 +14,7 @@ import { deleteExpiredReports } from './features/safety/reports.ts';
 
 /** Each task finds what is due in our tables, so it is safe to run late, twice or concurrently. */
 const TASKS: ((ctx: SystemContext) => Promise<void>)[] = [
+  settleDueDraws,
   storeDueReminders,
   completeEndedEvents,
   deleteIdleSessions,

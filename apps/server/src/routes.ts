@@ -7,6 +7,7 @@ import { calendarRoutes } from './features/calendars/routes.ts';
 import { cardRoutes } from './features/card/routes.ts';
 import { createChatRoutes } from './features/chat/routes.ts';
 import { communityRoutes } from './features/communities/routes.ts';
+import { teamRoutes } from './features/communities/team-routes.ts';
 import { coverRoutes } from './features/covers/routes.ts';
 import { deletionRoutes } from './features/deletion/routes.ts';
 import { createRegistrationRoutes } from './features/events/registration-routes.ts';
@@ -58,6 +59,7 @@ export function createRoutes(services: Services): Route[] {
     ...postRoutes,
     ...safetyRoutes,
     ...systemRoutes,
+    ...teamRoutes,
     ...userRoutes,
   ];
 }

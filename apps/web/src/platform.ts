@@ -24,6 +24,7 @@ export function createWebPlatform(serverUrl: string): Platform {
     MapView,
     DateTimeInput,
     loadLineChart: async () => (await import('./adapters/line-chart.ts')).LineChart,
+    loadScanner: async () => (await import('./adapters/scanner.tsx')).Scanner,
     getFirstWeekday,
   };
 }

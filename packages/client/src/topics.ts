@@ -12,6 +12,13 @@ export const ENDPOINTS_BY_TOPIC: Record<UserTopic, EndpointName[]> = {
     'getMyStats',
   ],
   card: ['getMemberCard', 'listOffers'],
+  communities: [
+    'getCommunity',
+    'listMyCommunities',
+    'listCommunityMembers',
+    'listCommunityEvents',
+    'listNonMembers',
+  ],
   hosting: ['listHostedEvents', 'listRegistrants', 'getEvent'],
   imports: ['listActivityImports', 'getActivityImport'],
   notifications: ['listNotifications', 'listReminders'],

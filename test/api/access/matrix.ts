@@ -33,6 +33,7 @@ export function createMatrix(scenario) {
     ...createHostingRows(scenario),
     ...createChatRows(scenario),
     ...createCommunityRows(scenario),
+    ...createTeamRows(scenario),
     ...createPeopleRows(scenario),
     ...createPostRows(scenario),
     ...createLinkRows(scenario),
@@ -119,13 +120,19 @@ function createEventRows({ series, unattachedPhotoUrl, event, inviteOnlyEvent, d
   ];
 }
 
-function createHostingRows({ users, event }) {
+function createHostingRows({ users, community, event }) {
   const attendee = { id: event.id, userId: users.attendee.id };
   const newMessage = { id: event.id, messageId: newId };
   return [
     ['listHostedEvents', SIGNED_IN],
     ['listRegistrants', OWNER, { params: event }],
     ['setCheckIn', OWNER, { params: attendee, body: { checkedIn: true } }],
+    ['exportRegister', OWNER, { params: event }],
+    ['addWalkIn', OWNER, { params: event, body: { userId: users.waitlisted.id } }],
+    ['addGuest', OWNER, { params: { id: event.id, guestId: newId }, body: { name: 'Sam' } }],
+    ['removeGuest', OWNER, { params: { id: event.id, guestId: newId } }],
+    ['setNoShows', OWNER, { params: event, body: { userIds: [attendee.userId], isNoShow: false } }],
+    ['inviteCommunity', OWNER, { params: event, body: { communityId: community.id } }],
     ['removeRegistrant', OWNER, { params: attendee }],
     ['readmitRegistrant', OWNER, { params: attendee }],
     ['inviteConnections', OWNER, { params: event, body: { userIds: [users.invited.id] } }],
@@ -173,6 +180,20 @@ function createCommunityRows({ community }) {
     ['createCommunity', OWNER, { params: community, body }],
     ['setCommunityCover', OWNER, { params: community, body: { photoUrl: null } }],
     ['updateCommunity', OWNER, { params: community, body: { ...body, name: 'New name' } }],
+  ];
+}
+
+function createTeamRows({ users, community }) {
+  const params = { id: community.id, userId: users.member.id };
+  return [
+    ['listNonMembers', OWNER, { params: community }],
+    ['setMemberRole', OWNER, { params, body: { role: 'host' } }],
+    ['setMemberRole', OWNER, { params, body: { role: 'owner' } }],
+    ['approveMember', OWNER, { params }],
+    ['declineRequest', OWNER, { params }],
+    ['removeMember', OWNER, { params }],
+    ['banMember', OWNER, { params }],
+    ['unbanMember', OWNER, { params }],
   ];
 }
 

@@ -21,6 +21,7 @@ const EXPECTED_DELETE_RULES = {
   'interests.user_id': 'CASCADE',
   'match_profiles.user_id': 'CASCADE',
   'memberships.user_id': 'CASCADE',
+  'non_members.user_id': 'CASCADE',
   'notifications.actor_id': 'CASCADE',
   'notifications.user_id': 'CASCADE',
   'posts.author_id': 'CASCADE',

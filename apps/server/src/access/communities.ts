@@ -23,16 +23,27 @@ export function canSeeCommunity(userId: string): RawBuilder<SqlBool> {
   )`;
 }
 
-/** Whether `userId` may see the row named `users` as the holder of the row named `memberships`. */
+/**
+ * Whether `userId` may see the row named `users` as the holder of the row named `memberships`. Hosts
+ * see every member, so that blocking them is no protection from a ban.
+ */
 export function canSeeMember(userId: string): RawBuilder<SqlBool> {
   return sql`(
-    ${isNotBlocked(userId, 'users.id')}
-    and (
+    memberships.community_id in ${selectHostedCommunityIds(userId)}
+    or ${isNotBlocked(userId, 'users.id')} and (
       users.is_discoverable
       or memberships.role = 'host'
       or memberships.community_id in ${selectOwnCommunityIds(userId)}
       or users.id in ${selectConnectedIds(userId)}
     )
+  )`;
+}
+
+/** Whether `userId` is banned from the community of the row named `events`. */
+export function isBannedFromEvent(userId: UserIdOperand): RawBuilder<boolean> {
+  return sql`exists (
+    select from non_members as ban
+    where ban.user_id = ${userId} and ban.community_id = events.community_id and ban.standing = 'banned'
   )`;
 }
 

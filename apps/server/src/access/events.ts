@@ -25,7 +25,7 @@ export function isHostedBy(userId: string): RawBuilder<SqlBool> {
 
 /** A registered user keeps access after blocking the host, so that they can still leave. */
 export function canSeeEvent(userId: UserIdOperand): RawBuilder<SqlBool> {
-  const isRegistered = hasRegistration(userId, sql`own.status in ('going', 'waitlist')`);
+  const isRegistered = hasRegistration(userId, sql`own.status in ('going', 'waitlist', 'entered')`);
   const isInvited = hasRegistration(userId, IS_VALID_INVITATION);
   const isInAudience = sql`(
     events.visibility = 'public'

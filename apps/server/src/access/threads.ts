@@ -1,6 +1,7 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { canSeeEvent } from './events.ts';
+import { selectHostedCommunityIds } from './communities.ts';
+import { canManageEvent, canSeeEvent } from './events.ts';
 import { isNotBlocked, type UserIdOperand } from './users.ts';
 
 type ThreadIdOperand = string | Expression<string>;
@@ -70,6 +71,16 @@ export function canReadThread(
   threadId: ThreadIdOperand,
 ): RawBuilder<boolean> {
   return sql`exists ${selectThreadMembers({ threadId, userId })}`;
+}
+
+/** True for the hosts of the thread's event or community. */
+export function canModerateThread(userId: string, threadId: ThreadIdOperand): RawBuilder<boolean> {
+  return sql`exists (
+    select from events where events.thread_id = ${threadId} and ${canManageEvent(userId)}
+    union all
+    select from communities
+    where communities.thread_id = ${threadId} and communities.id in ${selectHostedCommunityIds(userId)}
+  )`;
 }
 
 /** Every reader may write, except in a direct thread that neither of its users could start now. */

@@ -27,13 +27,14 @@ export type StackParamList = {
   MyEvents: undefined;
   HostDashboard: undefined;
   Attendance: { eventId: string };
+  Door: { eventId: string };
   Progress: { tab?: ProgressTab } | undefined;
   Communities: undefined;
   MyCommunities: undefined;
   NewCommunity: undefined;
   CommunityDetail: { communityId: string };
   EditCommunity: { communityId: string };
-  CommunityMembers: { communityId: string };
+  CommunityMembers: { communityId: string; list?: 'members' | 'requested' | 'banned' };
   CommunityEvents: { communityId: string };
   PostComposer:
     { eventId?: string; activityId?: string; communityId?: string; kind?: PostKind } | undefined;

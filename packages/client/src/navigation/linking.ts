@@ -21,6 +21,7 @@ const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs'>, string> = {
   MyEvents: 'my-events',
   HostDashboard: 'hosting',
   Attendance: 'events/:eventId/attendance',
+  Door: 'events/:eventId/door',
   Progress: 'progress',
   Communities: 'communities',
   MyCommunities: 'my-communities',

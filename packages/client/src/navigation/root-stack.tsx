@@ -29,6 +29,7 @@ import { EventDetailScreen } from '../screens/events/event-detail-screen.tsx';
 import { MyEventsScreen } from '../screens/events/my-events-screen.tsx';
 import { NewEventScreen } from '../screens/events/new-event-screen.tsx';
 import { AttendanceScreen } from '../screens/hosting/attendance-screen.tsx';
+import { DoorScreen } from '../screens/hosting/door-screen.tsx';
 import { HostDashboardScreen } from '../screens/hosting/host-dashboard-screen.tsx';
 import { NotificationsScreen } from '../screens/notifications-screen.tsx';
 import { BlockedPeopleScreen } from '../screens/people/blocked-people-screen.tsx';
@@ -76,6 +77,7 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="MyEvents" component={MyEventsScreen} />
           <Stack.Screen name="HostDashboard" component={HostDashboardScreen} />
           <Stack.Screen name="Attendance" component={AttendanceScreen} />
+          <Stack.Screen name="Door" component={DoorScreen} />
           <Stack.Screen name="Progress" component={ProgressScreen} />
           <Stack.Screen name="Communities" component={CommunitiesScreen} />
           <Stack.Screen name="MyCommunities" component={MyCommunitiesScreen} />

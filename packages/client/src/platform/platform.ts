@@ -7,6 +7,7 @@ import type { MapViewProps } from './map.ts';
 import type { NetworkAdapter } from './network.ts';
 import type { NotificationAdapter } from './notifications.ts';
 import type { PhotoAdapter } from './photos.ts';
+import type { ScannerProps } from './scanner.ts';
 import type { KeyValueStorage, TokenStorage } from './storage.ts';
 import type { TrackingAdapter } from './tracking.ts';
 
@@ -28,6 +29,7 @@ export interface Platform {
   MapView: ComponentType<MapViewProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   loadLineChart: () => Promise<ComponentType<LineChartProps>>;
+  loadScanner: () => Promise<ComponentType<ScannerProps>>;
   /** The day on which the device's calendar starts a week: 0 for Sunday, 1 for Monday, and so on. */
   getFirstWeekday: () => number;
 }

@@ -6,6 +6,7 @@ import { calendarEndpoints } from '../calendars/endpoints.ts';
 import { cardEndpoints } from '../card/endpoints.ts';
 import { chatEndpoints } from '../chat/endpoints.ts';
 import { communityEndpoints } from '../communities/endpoints.ts';
+import { teamEndpoints } from '../communities/team-endpoints.ts';
 import { coverEndpoints } from '../covers/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { exploreEndpoints } from '../explore/endpoints.ts';
@@ -53,6 +54,7 @@ export const contract = {
   ...postEndpoints,
   ...safetyEndpoints,
   ...systemEndpoints,
+  ...teamEndpoints,
   ...userEndpoints,
 };
 

@@ -9,6 +9,11 @@ export const memberCardSchema = z.object({
 });
 export type MemberCard = z.infer<typeof memberCardSchema>;
 
+/** Null unless `scannedText` is the content of a member card's QR code. */
+export function findCardToken(scannedText: string): string | null {
+  return idSchema.safeParse(/\/cards\/([^/]+)$/.exec(scannedText)?.[1]).data ?? null;
+}
+
 export const redemptionSchema = z.object({
   offerId: idSchema,
   /** Unique to this redemption. */

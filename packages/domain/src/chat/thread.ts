@@ -20,6 +20,8 @@ export const threadViewSchema = z.object({
   /** The other user of a direct thread, until they delete their account. */
   peer: userSummarySchema.nullable(),
   canWrite: z.boolean(),
+  /** Whether the reader may delete other people's messages. */
+  canModerate: z.boolean(),
   isMuted: z.boolean(),
   /** The thread's counter. A read marker at this value covers every message. */
   lastSeq: z.number(),

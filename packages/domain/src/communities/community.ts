@@ -15,10 +15,16 @@ export const communityFieldsSchema = z.object({
   lat: latitudeSchema,
   lon: longitudeSchema,
   areaLabel: createTextSchema({ label: 'Area', minLength: 1, maxLength: MAX_PLACE_LABEL_LENGTH }),
+  /** Whether a host must approve each new member. The default is false. */
+  requiresApproval: z.boolean().optional(),
 });
 export type CommunityFields = z.infer<typeof communityFieldsSchema>;
 
 const membershipRoleSchema = z.enum(['member', 'host']);
+
+/** `requested`: waiting for a host's approval. */
+export const standingSchema = z.enum(['requested', 'banned']);
+export type Standing = z.infer<typeof standingSchema>;
 
 export const memberSchema = userSummarySchema.extend({ role: membershipRoleSchema });
 export type Member = z.infer<typeof memberSchema>;
@@ -46,6 +52,11 @@ export const communityViewSchema = communitySummarySchema.extend({
   members: z.array(memberSchema),
   /** The reader's role. Null when they are not a member. */
   role: membershipRoleSchema.nullable(),
+  /** The reader's standing. Null for a member, and for someone who has not asked to join. */
+  standing: standingSchema.nullable(),
+  requiresApproval: z.boolean(),
+  /** How many wait for approval. It is 0 unless the reader is a host. */
+  requestCount: z.number(),
 });
 export type CommunityView = z.infer<typeof communityViewSchema>;
 

@@ -78,7 +78,11 @@ export const communityEndpoints = {
     path: '/communities/{id}/members',
     summary: 'List the members whom I may see: hosts, then the newest',
     params: idParamsSchema,
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({
+      q: createTextSchema({ label: 'Search', maxLength: 200 })
+        .optional()
+        .describe('Part of a name'),
+    }),
     response: createPageSchema(memberSchema),
   },
   listCommunityEvents: {

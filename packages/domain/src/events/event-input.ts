@@ -8,6 +8,7 @@ import { idSchema } from '../validation/id.ts';
 import { createTextSchema } from '../validation/text.ts';
 
 export const MAX_CAPACITY = 500;
+const MAX_SIGN_UP_LEAD_HOURS = 60 * 24;
 export const MAX_SERIES_DATE_COUNT = 26;
 
 /** `members`: for the members of the event's community, and anyone whom a host invites. */
@@ -26,6 +27,11 @@ export const seriesExtensionSchema = recurrenceSchema.pick({ count: true });
 const eventTimeSchema = z.iso
   .datetime({ offset: true, local: true, error: 'Choose a date and time' })
   .check(supportedYearCheck);
+
+const signUpHoursSchema = z
+  .int(`Choose a whole number of hours from 1 to ${MAX_SIGN_UP_LEAD_HOURS}`)
+  .min(1)
+  .max(MAX_SIGN_UP_LEAD_HOURS);
 
 export const eventFieldsSchema = z.object({
   title: createTextSchema({ label: 'Title', minLength: 3, maxLength: 80 }),
@@ -47,8 +53,33 @@ export const eventFieldsSchema = z.object({
   visibility: visibilitySchema,
   communityId: idSchema.nullish(),
   recurrence: recurrenceSchema.nullish(),
+  /** Sign-up opens this long before each date. Null, the default, opens it on publishing. */
+  signUpLeadHours: signUpHoursSchema.nullish(),
+  /** Requests in these first hours of sign-up are settled by a draw. Null, the default, has none. */
+  drawWindowHours: signUpHoursSchema.nullish(),
 });
 export type EventFields = z.infer<typeof eventFieldsSchema>;
+
+type EventOptions = Pick<
+  EventFields,
+  'visibility' | 'communityId' | 'signUpLeadHours' | 'drawWindowHours'
+>;
+
+/** The first option that contradicts another, with a message for the user. */
+export function findOptionConflict(
+  options: EventOptions,
+): { field: keyof EventOptions; message: string } | null {
+  if (options.visibility === 'members' && !options.communityId) {
+    return { field: 'visibility', message: 'An event for members needs a community' };
+  }
+  if (options.drawWindowHours && options.drawWindowHours >= (options.signUpLeadHours ?? 0)) {
+    return {
+      field: 'drawWindowHours',
+      message: 'Open sign-up earlier, so that the draw comes before the start',
+    };
+  }
+  return null;
+}
 
 /** Which dates of a series a change applies to: this date, or this and all later ones. */
 export const seriesScopeSchema = z.enum(['this', 'later']).default('this');

@@ -41,6 +41,10 @@ export const eventViewSchema = z.object({
   seriesId: z.string().nullable(),
   /** `count` is the number of dates at publication, without those that were added later. */
   recurrence: recurrenceSchema.nullable(),
+  signUpLeadHours: z.number().nullable(),
+  drawWindowHours: z.number().nullable(),
+  /** How many are waiting for the draw. */
+  enteredCount: z.number(),
   goingCount: z.number(),
   waitlistCount: z.number(),
   /** The first few attendees whom the reader may see. */

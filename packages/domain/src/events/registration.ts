@@ -1,9 +1,14 @@
 import { z } from 'zod';
+import { drawPrioritySchema } from './draw.ts';
 
-/** `none`: never registered or invited. `removed`: excluded by the host until readmitted. */
+/**
+ * `none`: never registered or invited. `entered`: waiting for the draw. `removed`: excluded by the
+ * host until readmitted.
+ */
 export const registrationStatusSchema = z.enum([
   'none',
   'invited',
+  'entered',
   'going',
   'waitlist',
   'left',
@@ -16,6 +21,9 @@ export const registrationSchema = z.object({
   /** 1 for the first in line. Null unless `status` is `waitlist`. */
   waitlistPosition: z.number().nullable(),
   checkedIn: z.boolean(),
+  isNoShow: z.boolean(),
+  /** Null unless a draw gave this registration its turn. */
+  drawPriority: drawPrioritySchema.nullable(),
 });
 export type Registration = z.infer<typeof registrationSchema>;
 
@@ -26,7 +34,7 @@ export const registrationStateSchema = registrationSchema.extend({
 });
 export type RegistrationState = z.infer<typeof registrationStateSchema>;
 
-export const ACTIVE_STATUSES = ['going', 'waitlist'] as const;
+export const ACTIVE_STATUSES = ['going', 'waitlist', 'entered'] as const;
 
 export function isActiveStatus(status: RegistrationStatus): boolean {
   return ACTIVE_STATUSES.some((activeStatus) => activeStatus === status);

@@ -37,7 +37,11 @@ export function countDaysBetweenStarts(from: Schedule, to: Schedule): number {
 
 /** "Sat 9 Jan at 9:00", in the event's time zone. */
 export function formatStart({ startAt, timeZone }: Schedule): string {
-  return formatDateAndTime(toOffsetTime(startAt, timeZone));
+  return formatInstant(startAt, timeZone);
+}
+
+export function formatInstant(instant: Date, timeZone: string): string {
+  return formatDateAndTime(toOffsetTime(instant, timeZone));
 }
 
 /** "Sat 9 Jan at 9:00 until 10:30". The end has a date when it differs from the start's. */

@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { emptyResponseSchema, type EndpointGroup } from '../api/endpoint.ts';
+import { binaryResponseSchema, emptyResponseSchema, type EndpointGroup } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/page.ts';
-import { seriesScopeSchema } from '../events/event-input.ts';
+import { MAX_CAPACITY, seriesScopeSchema } from '../events/event-input.ts';
 import { eventViewSchema } from '../events/event.ts';
 import { registrationStateSchema } from '../events/registration.ts';
 import { idParamsSchema, idSchema } from '../validation/id.ts';
 import {
+  guestFieldsSchema,
+  guestSchema,
   hostedEventSchema,
   hostedEventsListSchema,
   hostMessageSchema,
@@ -15,6 +17,16 @@ import {
 const MAX_INVITEE_COUNT = 500;
 
 const registrantParamsSchema = idParamsSchema.extend({ userId: idSchema });
+const guestParamsSchema = idParamsSchema.extend({ guestId: idSchema });
+
+const walkInSchema = z.xor(
+  [
+    z.object({ cardToken: idSchema }),
+    z.object({ userId: idSchema.describe('Someone who is on the register without a spot') }),
+  ],
+  'Give either cardToken or userId',
+);
+export type WalkIn = z.infer<typeof walkInSchema>;
 
 export const hostingEndpoints = {
   listHostedEvents: {
@@ -30,7 +42,10 @@ export const hostingEndpoints = {
     summary: "List my event's register. The first page holds everyone who is going",
     params: idParamsSchema,
     query: pageQuerySchema,
-    response: createPageSchema(registrantSchema).extend({ event: eventViewSchema }),
+    response: createPageSchema(registrantSchema).extend({
+      event: eventViewSchema,
+      guests: z.array(guestSchema),
+    }),
   },
   setCheckIn: {
     method: 'PUT',
@@ -39,6 +54,45 @@ export const hostingEndpoints = {
     params: registrantParamsSchema,
     body: z.object({ checkedIn: z.boolean() }),
     response: registrationStateSchema,
+  },
+  exportRegister: {
+    method: 'GET',
+    path: '/events/{id}/register.csv',
+    summary: "Download my event's register for a spreadsheet",
+    params: idParamsSchema,
+    response: binaryResponseSchema,
+    responseMediaType: 'text/csv; charset=utf-8',
+  },
+  addWalkIn: {
+    method: 'POST',
+    path: '/events/{id}/walk-ins',
+    summary: "Give someone a spot and check them in. A full event's capacity rises by one",
+    params: idParamsSchema,
+    body: walkInSchema,
+    response: emptyResponseSchema,
+  },
+  addGuest: {
+    method: 'PUT',
+    path: '/events/{id}/guests/{guestId}',
+    summary: 'Record a walk-in who has no account',
+    params: guestParamsSchema,
+    body: guestFieldsSchema,
+    response: emptyResponseSchema,
+  },
+  removeGuest: {
+    method: 'DELETE',
+    path: '/events/{id}/guests/{guestId}',
+    summary: 'Delete the record of a walk-in who has no account',
+    params: guestParamsSchema,
+    response: emptyResponseSchema,
+  },
+  setNoShows: {
+    method: 'PATCH',
+    path: '/events/{id}/no-shows',
+    summary: 'Mark attendees as no-shows, or undo it. Walk-ins and those checked in are skipped',
+    params: idParamsSchema,
+    body: z.object({ userIds: z.array(idSchema).min(1).max(MAX_CAPACITY), isNoShow: z.boolean() }),
+    response: emptyResponseSchema,
   },
   removeRegistrant: {
     method: 'PUT',
@@ -67,6 +121,14 @@ export const hostingEndpoints = {
         .overwrite((userIds) => [...new Set(userIds)]),
       scope: seriesScopeSchema,
     }),
+    response: emptyResponseSchema,
+  },
+  inviteCommunity: {
+    method: 'POST',
+    path: '/events/{id}/community-invitations',
+    summary: 'Invite every member of a community that I host to my published event',
+    params: idParamsSchema,
+    body: z.object({ communityId: idSchema, scope: seriesScopeSchema }),
     response: emptyResponseSchema,
   },
   withdrawInvitation: {

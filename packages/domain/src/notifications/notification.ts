@@ -10,7 +10,12 @@ const notificationKindSchema = z.enum([
   'event-invitation',
   'event-removal',
   'event-readmission',
+  'event-drawn',
+  'event-walk-in',
+  'event-no-show',
   'host-message',
+  'membership-requested',
+  'membership-changed',
   'direct-message',
   'post-cheered',
   'post-commented',
@@ -39,6 +44,10 @@ export type Reminder = z.infer<typeof reminderSchema>;
 
 export function getEventPath(eventId: string): string {
   return `/events/${eventId}`;
+}
+
+export function getCommunityPath(communityId: string): string {
+  return `/communities/${communityId}`;
 }
 
 /** The id of the event that a notification's `path` belongs to, if any. */

@@ -3,6 +3,7 @@ export const USER_TOPICS = [
   'achievements',
   'activities',
   'card',
+  'communities',
   'hosting',
   'imports',
   'notifications',

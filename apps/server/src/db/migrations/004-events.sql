@@ -1,7 +1,7 @@
 create type event_level as enum ('all', 'beginner', 'intermediate', 'advanced');
 create type event_visibility as enum ('public', 'members', 'invite');
 create type event_status as enum ('draft', 'published', 'cancelled', 'completed');
-create type registration_status as enum ('invited', 'going', 'waitlist', 'left', 'removed');
+create type registration_status as enum ('invited', 'entered', 'going', 'waitlist', 'left', 'removed');
 
 create table event_series (
   id uuid primary key default gen_random_uuid(),

@@ -1,5 +1,6 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { sql } from 'kysely';
+import { canModerateThread } from '../../access/threads.ts';
 import type { SystemWriteContext, WriteContext } from '../../core/context.ts';
 import { signalMessagesChanged } from '../../realtime/signals.ts';
 import { deleteMessageNotification } from './direct-notifications.ts';
@@ -12,8 +13,8 @@ interface MessageChanges {
   isDeleted?: true;
 }
 
-/** An author can delete their message even after leaving its thread. */
-export async function deleteOwnMessage(
+/** A thread's hosts can delete any message, and an author their own even after leaving. */
+export async function deleteMessageAsUser(
   ctx: WriteContext,
   threadId: string,
   messageId: string,
@@ -23,7 +24,7 @@ export async function deleteOwnMessage(
     .select('isDeleted')
     .where('id', '=', messageId)
     .where('threadId', '=', threadId)
-    .where('senderId', '=', ctx.userId)
+    .where((eb) => eb('senderId', '=', ctx.userId).or(canModerateThread(ctx.userId, threadId)))
     .executeTakeFirstOrThrow(() => new ApiError('not-found', "This message isn't available"));
   if (!message.isDeleted) await deleteMessage(ctx, messageId);
 }

@@ -2,7 +2,7 @@ import { contract } from '@turnout/domain/api/contract.ts';
 import type { Services } from '../../core/services.ts';
 import { runInTransaction } from '../../core/transaction.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
-import { deleteOwnMessage } from './change.ts';
+import { deleteMessageAsUser } from './change.ts';
 import { openDirectThread } from './direct.ts';
 import { listMessageChanges, listMessages } from './history.ts';
 import { loadMessage } from './message-view.ts';
@@ -51,7 +51,7 @@ export function createChatRoutes(services: Services): Route[] {
     }),
     defineRoute(contract.deleteMessage, async (ctx, { params }) => {
       await runInTransaction(ctx, (writeCtx) =>
-        deleteOwnMessage(writeCtx, params.id, params.messageId),
+        deleteMessageAsUser(writeCtx, params.id, params.messageId),
       );
       return loadMessage(ctx, params.messageId);
     }),

@@ -7,6 +7,7 @@ import { getOffsetMinutes } from '@turnout/domain/time/time-zone.ts';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import {
+  canModerateThread,
   canReadThread,
   createThreadNotFoundError,
   isThreadReadOnly,
@@ -33,6 +34,7 @@ export async function loadThreadViews(
     .select(['threads.id', 'threads.kind', 'threads.lastSeq'])
     .select((eb) => [
       eb.not(isThreadReadOnly(ctx.userId, threadId, ctx.now)).as('canWrite'),
+      canModerateThread(ctx.userId, threadId).as('canModerate'),
       isThreadMuted(ctx.userId).as('isMuted'),
       countUnreadMessages(ctx.userId, MAX_UNREAD_COUNT).as('unreadCount'),
       jsonObjectFrom(

@@ -1,5 +1,6 @@
+import { getCommunityPath } from '@turnout/domain/notifications/notification.ts';
 import type { SystemWriteContext } from '../../core/context.ts';
-import { signalThreadAccessChanged } from '../../realtime/signals.ts';
+import { signalUserAccessChanged } from '../../realtime/signals.ts';
 import { deleteThreads } from '../chat/threads.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 
@@ -35,6 +36,7 @@ export async function releaseOwnedCommunities(
       .where('communityId', '=', community.id)
       .where('role', '=', 'host')
       .where('userId', '<>', ownerId)
+      .orderBy('appointedAt', (order) => order.asc().nullsFirst())
       .orderBy('joinedAt')
       .limit(1)
       .forShare()
@@ -44,7 +46,7 @@ export async function releaseOwnedCommunities(
   }
 }
 
-async function transferCommunity(
+export async function transferCommunity(
   ctx: SystemWriteContext,
   community: LockedCommunity,
   ownerId: string,
@@ -54,7 +56,7 @@ async function transferCommunity(
     kind: 'community-transferred',
     title: `You now own ${community.name}`,
     body: 'The community has passed to you.',
-    path: `/communities/${community.id}`,
+    path: getCommunityPath(community.id),
   });
 }
 
@@ -70,6 +72,12 @@ export async function closeCommunity(
     .where('kind', '=', 'moment')
     .where('audience', '<>', 'community')
     .execute();
+  await ctx.db
+    .updateTable('events')
+    .set({ visibility: 'invite' })
+    .where('communityId', '=', community.id)
+    .where('visibility', '=', 'members')
+    .execute();
   const memberships = await ctx.db
     .deleteFrom('memberships')
     .where('communityId', '=', community.id)
@@ -79,7 +87,7 @@ export async function closeCommunity(
   await deleteThreads(ctx, [community.threadId]);
 
   const memberIds = memberships.map((membership) => membership.userId);
-  signalThreadAccessChanged(ctx, community.threadId, memberIds);
+  signalUserAccessChanged(ctx, memberIds);
   await notifyUsers(ctx, memberIds, {
     kind: 'community-closed',
     title: `Closed: ${community.name}`,

@@ -27,7 +27,7 @@ export async function createCommunity(
   const threadId = await createThread(ctx, 'community');
   const community = { ...fields, id, ownerId: ctx.userId, threadId, createdAt: ctx.now };
   await ctx.db.insertInto('communities').values(community).execute();
-  await addMembership(ctx, community, 'host');
+  await addMembership(ctx, community, ctx.userId, 'host');
 }
 
 export async function updateCommunity(

@@ -39,10 +39,14 @@ export function selectVisibleMembers(
 export async function listMembers(
   ctx: ReadContext,
   communityId: string,
-  cursor: string | undefined,
+  { q, cursor }: { q?: string; cursor?: string },
 ): Promise<Page<Member>> {
   await assertCommunityVisible(ctx, communityId);
   let query = selectVisibleMembers(ctx, communityId).limit(sql.lit(PAGE_SIZE + 1));
+  if (q)
+    query = query.where(
+      sql<boolean>`strpos(lower(unaccent(display_name)), lower(unaccent(${q}))) > 0`,
+    );
   if (cursor) {
     const columns = ['memberships.role', 'memberships.joinedAt', 'memberships.userId'];
     query = query.where(compareRow(columns, '<', decodeCursor(cursor, cursorSchema)));

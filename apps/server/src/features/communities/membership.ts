@@ -1,77 +1,71 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import {
-  createCommunityNotFoundError,
-  selectVisibleCommunities,
-} from '../../access/communities.ts';
+import { findCommunityRole } from '../../access/communities.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { acquireAdvisoryLock } from '../../core/transaction.ts';
 import type { MembershipRole } from '../../db/tables.ts';
 import { signalThreadAccessChanged } from '../../realtime/signals.ts';
 import { awardAchievements } from '../achievements/award.ts';
+import { endMembership } from './departure.ts';
+import { lockCommunity } from './locks.ts';
+import { clearStanding, findStanding, requestMembership } from './standing.ts';
 
 /** It bounds the feed's work, and lets one response hold all of a user's communities. */
 const MAX_MEMBERSHIP_COUNT = 200;
 
-interface CommunityKeys {
-  id: string;
-  ownerId: string | null;
-  threadId: string;
-}
-
 export async function joinCommunity(ctx: WriteContext, communityId: string): Promise<void> {
-  await addMembership(ctx, await lockCommunity(ctx, communityId), 'member');
+  const community = await lockCommunity(ctx, communityId, 'shared');
+  if (await findCommunityRole(ctx, communityId)) return;
+  const standing = await findStanding(ctx, community, ctx.userId);
+  if (standing === 'banned') throw new ApiError('forbidden', "You can't join this community");
+  if (community.requiresApproval) {
+    if (standing === null) await requestMembership(ctx, community);
+    return;
+  }
+  if (standing) await clearStanding(ctx, community, ctx.userId, standing);
+  await addMembership(ctx, community, ctx.userId, 'member');
 }
 
+/** Also withdraws a request to join. */
 export async function leaveCommunity(ctx: WriteContext, communityId: string): Promise<void> {
-  const community = await lockCommunity(ctx, communityId);
+  const community = await lockCommunity(ctx, communityId, 'shared');
   if (community.ownerId === ctx.userId) {
     throw new ApiError('conflict', "You own this community, so you can't leave it");
   }
-  await ctx.db
-    .deleteFrom('memberships')
-    .where('communityId', '=', communityId)
-    .where('userId', '=', ctx.userId)
-    .execute();
-  signalThreadAccessChanged(ctx, community.threadId, [ctx.userId]);
+  await clearStanding(ctx, community, ctx.userId, 'requested');
+  await endMembership(ctx, community, ctx.userId);
 }
 
 /** An existing membership keeps its role. */
 export async function addMembership(
   ctx: WriteContext,
-  community: CommunityKeys,
+  community: { id: string; threadId: string },
+  userId: string,
   role: MembershipRole,
 ): Promise<void> {
-  await acquireAdvisoryLock(ctx, `memberships:${ctx.userId}`);
+  await acquireAdvisoryLock(ctx, `memberships:${userId}`);
   const { numInsertedOrUpdatedRows } = await ctx.db
     .insertInto('memberships')
-    .values({ communityId: community.id, userId: ctx.userId, role, joinedAt: ctx.now })
+    .values({ communityId: community.id, userId, role, joinedAt: ctx.now })
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirstOrThrow();
   if (numInsertedOrUpdatedRows === 0n) return;
-  await assertWithinMembershipLimit(ctx);
-  await awardAchievements(ctx, ctx.userId);
-  signalThreadAccessChanged(ctx, community.threadId, [ctx.userId]);
+  await assertWithinMembershipLimit(ctx, userId);
+  await awardAchievements(ctx, userId);
+  signalThreadAccessChanged(ctx, community.threadId, [userId]);
 }
 
-async function assertWithinMembershipLimit(ctx: WriteContext): Promise<void> {
+async function assertWithinMembershipLimit(ctx: WriteContext, userId: string): Promise<void> {
   const { membershipCount } = await ctx.db
     .selectFrom('memberships')
     .select(({ fn }) => fn.countAll<number>().as('membershipCount'))
-    .where('userId', '=', ctx.userId)
+    .where('userId', '=', userId)
     .executeTakeFirstOrThrow();
   if (membershipCount > MAX_MEMBERSHIP_COUNT) {
     throw new ApiError(
       'conflict',
-      `You can be in at most ${MAX_MEMBERSHIP_COUNT} communities. Leave one first.`,
+      userId === ctx.userId
+        ? `You can be in at most ${MAX_MEMBERSHIP_COUNT} communities. Leave one first.`
+        : `This person is in ${MAX_MEMBERSHIP_COUNT} communities already, which is the limit`,
     );
   }
-}
-
-/** The lock only prevents deletion, so concurrent joins do not wait for each other. */
-function lockCommunity(ctx: WriteContext, communityId: string): Promise<CommunityKeys> {
-  return selectVisibleCommunities(ctx)
-    .select(['id', 'ownerId', 'threadId'])
-    .where('id', '=', communityId)
-    .forKeyShare()
-    .executeTakeFirstOrThrow(createCommunityNotFoundError);
 }

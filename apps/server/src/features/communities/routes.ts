@@ -14,7 +14,7 @@ export const communityRoutes: Route[] = [
   defineRoute(contract.listMyCommunities, listMyCommunities),
   defineRoute(contract.getCommunity, (ctx, { params }) => loadCommunityView(ctx, params.id)),
   defineRoute(contract.listCommunityMembers, (ctx, { params, query }) =>
-    listMembers(ctx, params.id, query.cursor),
+    listMembers(ctx, params.id, query),
   ),
   defineRoute(contract.listCommunityEvents, (ctx, { params, query }) =>
     listCommunityEvents(ctx, params.id, query.cursor),

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import {
   createCommunityNotFoundError,
+  selectHostedCommunityIds,
   selectVisibleCommunities,
 } from '../../access/communities.ts';
 import type { ReadContext } from '../../core/context.ts';
@@ -20,7 +21,7 @@ export async function loadCommunityViews(
   const rows = await selectVisibleCommunities(ctx)
     .where(isAnyOf('communities.id', communityIds))
     .select(['id', 'ownerId', 'threadId', 'name', 'description', 'activities'])
-    .select(['lat', 'lon', 'areaLabel', 'photoUrl', 'createdAt'])
+    .select(['lat', 'lon', 'areaLabel', 'photoUrl', 'requiresApproval', 'createdAt'])
     .select((eb) => [
       sql<number>`(select count(*) from memberships where community_id = communities.id)`.as(
         'memberCount',
@@ -31,6 +32,18 @@ export async function loadCommunityViews(
         .whereRef('communityId', '=', 'communities.id')
         .where('userId', '=', ctx.userId)
         .as('role'),
+      eb
+        .selectFrom('nonMembers')
+        .select('standing')
+        .whereRef('communityId', '=', 'communities.id')
+        .where('userId', '=', ctx.userId)
+        .as('standing'),
+      sql<number>`(
+        select count(*) from non_members
+        where community_id = communities.id
+          and standing = 'requested'
+          and communities.id in ${selectHostedCommunityIds(ctx.userId)}
+      )`.as('requestCount'),
       jsonArrayFrom(
         selectVisibleMembers(ctx, eb.ref('communities.id')).limit(eb.lit(MEMBER_PREVIEW_COUNT)),
       ).as('members'),

@@ -1,9 +1,9 @@
 import { ACTIVE_STATUSES } from '@turnout/domain/events/registration.ts';
 import type { WriteContext } from '../../core/context.ts';
-import { signalThreadAccessChanged } from '../../realtime/signals.ts';
 import { deleteDraft } from '../events/drafts.ts';
 import { cancelDates } from '../events/lifecycle.ts';
 import { lockEvent, lockUpcomingHostedEvents, type LockedEvent } from '../events/locks.ts';
+import { transferEvent } from '../events/transfer.ts';
 import { releaseSpot } from '../events/waitlist.ts';
 
 export async function deleteDrafts(ctx: WriteContext): Promise<void> {
@@ -46,9 +46,4 @@ export async function releaseUpcomingSpots(ctx: WriteContext): Promise<void> {
   for (const { eventId } of registrations) {
     await releaseSpot(ctx, await lockEvent(ctx, eventId), ctx.userId, 'left');
   }
-}
-
-async function transferEvent(ctx: WriteContext, event: LockedEvent, hostId: string): Promise<void> {
-  await ctx.db.updateTable('events').set({ hostId }).where('id', '=', event.id).execute();
-  signalThreadAccessChanged(ctx, event.threadId, [hostId]);
 }

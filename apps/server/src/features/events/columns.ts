@@ -20,6 +20,8 @@ export const EVENT_DETAIL_COLUMNS = [
   'capacity',
   'visibility',
   'communityId',
+  'signUpLeadHours',
+  'drawWindowHours',
 ] as const;
 
 export const EVENT_COLUMNS = [

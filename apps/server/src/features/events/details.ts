@@ -1,6 +1,6 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { createFieldError } from '@turnout/domain/api/errors.ts';
-import type { EventFields } from '@turnout/domain/events/event-input.ts';
+import { findOptionConflict, type EventFields } from '@turnout/domain/events/event-input.ts';
 import {
   END_BEFORE_START_MESSAGE,
   START_IN_PAST_MESSAGE,
@@ -26,6 +26,8 @@ export function resolveDetails(fields: DetailFields): EventDetails {
     ...fields,
     ...resolveStatedPace(fields),
     communityId: fields.communityId ?? null,
+    signUpLeadHours: fields.signUpLeadHours ?? null,
+    drawWindowHours: fields.drawWindowHours ?? null,
     photoUrl: null,
     timeZone,
     startAt: parseTimeInZone(fields.startAt, timeZone),
@@ -66,6 +68,11 @@ function parseTimeZone(name: string): string {
   const timeZone = findTimeZone(name);
   if (!timeZone) throw createFieldError('timeZone', 'Choose a time zone such as Europe/London');
   return timeZone;
+}
+
+export function assertOptionsCompatible(details: EventDetails): void {
+  const conflict = findOptionConflict(details);
+  if (conflict) throw createFieldError(conflict.field, conflict.message);
 }
 
 export function assertEndAfterStart({ startAt, endAt }: Schedule): void {

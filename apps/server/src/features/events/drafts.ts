@@ -8,7 +8,7 @@ import type { WriteContext } from '../../core/context.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { createThread, deleteThreads } from '../chat/threads.ts';
 import type { EventDetails } from './columns.ts';
-import { assertEndAfterStart, resolveDetails } from './details.ts';
+import { assertEndAfterStart, assertOptionsCompatible, resolveDetails } from './details.ts';
 import { lockHostedSeries, type LockedEvent, type LockedSeries } from './locks.ts';
 import { applyToDates } from './series.ts';
 
@@ -76,6 +76,7 @@ async function insertDraft(
   draft: EventDetails & { id: string; seriesId: string | null },
 ): Promise<void> {
   assertEndAfterStart(draft);
+  assertOptionsCompatible(draft);
   const threadId = await createThread(ctx, 'event');
   await ctx.db
     .insertInto('events')

@@ -5,8 +5,14 @@ import { assertCommunityHost } from '../../access/communities.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { announceEdits, type DateEdit } from './announcements.ts';
 import type { EventDetails } from './columns.ts';
-import { assertEndAfterStart, assertStartInFuture, mergeDetails } from './details.ts';
+import {
+  assertEndAfterStart,
+  assertOptionsCompatible,
+  assertStartInFuture,
+  mergeDetails,
+} from './details.ts';
 import { replaceRecurrence } from './drafts.ts';
+import { settleDrawIfDue } from './draw.ts';
 import { assertEventOpen, getLaterDates, lockHostedSeries, type LockedEvent } from './locks.ts';
 import { applyToDates } from './series.ts';
 import { countGoing, promoteFromWaitlist } from './waitlist.ts';
@@ -37,7 +43,11 @@ export async function editEvent(
 
   const edits = [firstEdit, ...laterEdits];
   await announceEdits(ctx, edits);
-  for (const { after } of edits) await promoteFromWaitlist(ctx, after);
+  for (const { before, after } of edits) {
+    await promoteFromWaitlist(ctx, after);
+    // The edit can have removed the window, or moved its end into the past.
+    if (before.drawWindowHours) await settleDrawIfDue(ctx, after);
+  }
 }
 
 async function saveDetails(
@@ -46,6 +56,7 @@ async function saveDetails(
   details: EventDetails,
 ): Promise<DateEdit> {
   assertEndAfterStart(details);
+  assertOptionsCompatible(details);
   if (event.status !== 'draft') await assertPublishedEditAllowed(ctx, event, details);
   await ctx.db.updateTable('events').set(details).where('id', '=', event.id).execute();
   return { before: event, after: { ...event, ...details } };

@@ -2,6 +2,7 @@ import { createFieldError } from '@turnout/domain/api/errors.ts';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import { formatStart } from '@turnout/domain/events/schedule.ts';
 import { getEventPath } from '@turnout/domain/notifications/notification.ts';
+import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { selectConnectedIds } from '../../access/users.ts';
 import type { WriteContext } from '../../core/context.ts';
@@ -11,6 +12,7 @@ import { notifyUsers } from '../notifications/notify.ts';
 import { loadMe } from '../users/view.ts';
 import {
   assertEventOpen,
+  getHostIds,
   getLaterDates,
   lockHostedSeries,
   type LockedEvent,
@@ -58,13 +60,14 @@ export async function withdrawInvitation(
 /** Issues a draft's invitations anew on publishing, since its dates may have changed meanwhile. */
 export async function sendDraftInvitations(ctx: WriteContext, dates: LockedEvent[]): Promise<void> {
   const eventIds = dates.map((date) => date.id);
+  const isConnectedToHost = sql<boolean>`exists (
+    select from unnest(${uniq(dates.flatMap(getHostIds))}::uuid[]) as host (id)
+    where registrations.user_id in ${selectConnectedIds(sql.ref('host.id'))}
+  )`;
   const rows = await ctx.db
     .deleteFrom('registrations')
     .where(isAnyOf('eventId', eventIds))
-    .returning((eb) => [
-      'userId',
-      eb('userId', 'in', selectConnectedIds(ctx.userId)).as('isConnected'),
-    ])
+    .returning(['userId', isConnectedToHost.as('isConnected')])
     .execute();
   const userIds = new Set(rows.filter((row) => row.isConnected).map((row) => row.userId));
   const publishedDates = dates.map((date): LockedEvent => ({ ...date, status: 'published' }));
@@ -72,7 +75,7 @@ export async function sendDraftInvitations(ctx: WriteContext, dates: LockedEvent
 }
 
 /** Notifies each user once, about the first of `dates` to which they are newly invited. */
-async function inviteUsers(
+export async function inviteUsers(
   ctx: WriteContext,
   dates: LockedEvent[],
   userIds: string[],

@@ -7,16 +7,18 @@ import {
 } from '@turnout/domain/events/registration.ts';
 import { uniq } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
+import { isBannedFromEvent } from '../../access/communities.ts';
 import { canSeeEvent, createEventNotFoundError } from '../../access/events.ts';
 import type { SystemWriteContext } from '../../core/context.ts';
 import { filterOutReplays, type IdempotentRequest } from '../../core/idempotency.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { lockEvent, type LockedEvent } from './locks.ts';
 import { loadRegistrationStates } from './registration-view.ts';
-import { admitUsers } from './waitlist.ts';
+import { findSignUpRefusal, signUpUsers } from './sign-up.ts';
 
 interface Applicant {
   canSeeEvent: SqlBool;
+  isBanned: boolean;
   status: RegistrationStatus;
 }
 
@@ -41,7 +43,7 @@ export async function joinEvent(
   const unregisteredIds = uniq(newRequests.map((request) => request.userId)).filter(
     (userId) => !isActiveStatus(applicants.get(userId)?.status ?? 'none'),
   );
-  await admitUsers(ctx, event, unregisteredIds);
+  await signUpUsers(ctx, event, unregisteredIds);
 
   const getState = await loadRegistrationStates(ctx, eventId, userIds);
   return userIds.map((userId) => getRefusal(userId) ?? getState(userId));
@@ -57,7 +59,10 @@ function findRefusal(
   // A join whose response was lost can be replayed after the event has ended. It was not refused.
   if (isActiveStatus(applicant.status) && event.status !== 'cancelled') return null;
   const closedReason = getClosedReason(event, now);
-  return closedReason ? new ApiError('event-closed', closedReason) : null;
+  if (closedReason) return new ApiError('event-closed', closedReason);
+  if (applicant.isBanned)
+    return new ApiError('forbidden', "You can't join this community's events");
+  return findSignUpRefusal(event, now);
 }
 
 async function loadApplicants(
@@ -75,6 +80,7 @@ async function loadApplicants(
       'users.id',
       'registrations.status',
       canSeeEvent(sql.ref('users.id')).as('canSeeEvent'),
+      isBannedFromEvent(sql.ref('users.id')).as('isBanned'),
     ])
     .where(isAnyOf('users.id', userIds))
     .execute();

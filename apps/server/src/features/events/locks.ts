@@ -15,6 +15,7 @@ import { EVENT_COLUMNS, type EventRow } from './columns.ts';
 /** A row whose lock this transaction holds. Every change to an event's registrations needs one. */
 export interface LockedEvent extends EventRow {
   communityHostIds: string[];
+  drawnAt: Date | null;
 }
 
 const COMMUNITY_HOST_IDS = sql<string[]>`array(
@@ -31,7 +32,7 @@ function selectForUpdate(ctx: SystemWriteContext): SelectQueryBuilder<DB, 'event
   return ctx.db
     .selectFrom('events')
     .select(EVENT_COLUMNS)
-    .select(COMMUNITY_HOST_IDS.as('communityHostIds'))
+    .select(['drawnAt', COMMUNITY_HOST_IDS.as('communityHostIds')])
     .orderBy('id')
     .forNoKeyUpdate();
 }
@@ -44,8 +45,16 @@ export function lockEvent(ctx: SystemWriteContext, eventId: string): Promise<Loc
 }
 
 export function lockUpcomingHostedEvents(ctx: WriteContext): Promise<LockedEvent[]> {
+  return lockUpcomingEvents(ctx, 'hostId', ctx.userId);
+}
+
+export function lockUpcomingEvents(
+  ctx: SystemWriteContext,
+  column: 'hostId' | 'communityId',
+  value: string,
+): Promise<LockedEvent[]> {
   return selectForUpdate(ctx)
-    .where('hostId', '=', ctx.userId)
+    .where(column, '=', value)
     .where('status', '=', 'published')
     .where('endAt', '>', ctx.now)
     .execute();

@@ -7,10 +7,12 @@ export const NO_REGISTRATION: Registration = {
   status: 'none',
   waitlistPosition: null,
   checkedIn: false,
+  isNoShow: false,
+  drawPriority: null,
 };
 
 /** Counts the registrations of the row named `events` in the enclosing query. */
-export function countRegistrations(status: 'going' | 'waitlist'): RawBuilder<number> {
+export function countRegistrations(status: 'going' | 'waitlist' | 'entered'): RawBuilder<number> {
   return sql`(select count(*) from registrations where event_id = events.id and status = ${sql.lit(status)})`;
 }
 
@@ -24,13 +26,13 @@ export function selectRegistrations(
   return sql`(
     select coalesce(json_agg(registration), '[]')
     from (
-      select user_id, status, checked_in, null as waitlist_position
+      select user_id, status, checked_in, is_no_show, draw_priority, null as waitlist_position
       from registrations
       where event_id = events.id and status <> 'waitlist' and ${isAnyOf('userId', userIds)}
       union all
-      select user_id, status, false, waitlist_position
+      select user_id, status, false, false, draw_priority, waitlist_position
       from (
-        select user_id, status, row_number() over (order by queue_order) as waitlist_position
+        select user_id, status, draw_priority, row_number() over (order by queue_order) as waitlist_position
         from registrations
         where event_id = events.id and status = 'waitlist'
       ) as waitlist

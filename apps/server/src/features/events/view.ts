@@ -33,6 +33,13 @@ const selectEventViews = defineStatement((db, input: Placeholders<ViewInput>) =>
       canManageEvent(userId).as('isHost'),
       countRegistrations('going').as('goingCount'),
       countRegistrations('waitlist').as('waitlistCount'),
+      eb
+        .case()
+        .when('drawWindowHours', 'is', null)
+        .then(eb.lit(0))
+        .else(countRegistrations('entered'))
+        .end()
+        .as('enteredCount'),
       selectRegistrations(sql<string[]>`array[${userId}]`).as('ownRegistrations'),
       eb
         .selectFrom('communities')

@@ -52,7 +52,7 @@ export async function releaseSpot(
 ): Promise<void> {
   await ctx.db
     .updateTable('registrations')
-    .set({ status, checkedIn: false })
+    .set({ status, checkedIn: false, isWalkIn: false, isNoShow: false, drawPriority: null })
     .where('eventId', '=', event.id)
     .where('userId', '=', userId)
     .where('status', '<>', 'removed')
@@ -88,6 +88,6 @@ export async function promoteFromWaitlist(
   await announcePromotion(ctx, event, promotedIds);
 }
 
-async function countFreeSpots(ctx: SystemWriteContext, event: LockedEvent): Promise<number> {
+export async function countFreeSpots(ctx: SystemWriteContext, event: LockedEvent): Promise<number> {
   return countSpotsLeft({ capacity: event.capacity, goingCount: await countGoing(ctx, event) });
 }

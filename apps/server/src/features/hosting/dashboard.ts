@@ -13,11 +13,15 @@ export async function listHostedEvents(
 ): Promise<Page<HostedEvent>> {
   const { items: events, nextCursor } = await loadHostedEventPage(ctx, list, cursor);
   const eventIds = events.map((event) => event.id);
-  const rows = await ctx.db
+  const checkIns = ctx.db
     .selectFrom('registrations')
+    .select('eventId')
+    .where((eb) => eb.ref('checkedIn'))
+    .unionAll(ctx.db.selectFrom('guests').select('eventId'));
+  const rows = await ctx.db
+    .selectFrom(checkIns.as('checkIns'))
     .select((eb) => ['eventId', eb.fn.countAll<number>().as('checkedInCount')])
     .where(isAnyOf('eventId', eventIds))
-    .where((eb) => eb.ref('checkedIn'))
     .groupBy('eventId')
     .execute();
   const countsByEventId = new Map(rows.map((row) => [row.eventId, row.checkedInCount]));

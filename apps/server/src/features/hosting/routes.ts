@@ -4,10 +4,15 @@ import type { ReadContext } from '../../core/context.ts';
 import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
 import { inviteConnections, withdrawInvitation } from '../events/invitations.ts';
 import { loadEventView } from '../events/view.ts';
+import { setCheckIn, setNoShows } from './attendance.ts';
+import { inviteCommunity } from './community-invitation.ts';
 import { listHostedEvents } from './dashboard.ts';
+import { addGuest, listGuests, removeGuest } from './guests.ts';
 import { messageRegistrants } from './host-message.ts';
-import { listRegistrants, loadRegistrantState, setCheckIn } from './register.ts';
+import { exportRegister } from './register-csv.ts';
+import { listRegistrants, loadRegistrantState } from './register.ts';
 import { readmitRegistrant, removeRegistrant } from './removal.ts';
+import { addWalkIn } from './walk-ins.ts';
 
 function respondWithRegistrant(
   ctx: ReadContext,
@@ -23,7 +28,30 @@ export const hostingRoutes: Route[] = [
   defineRoute(contract.listRegistrants, async (ctx, { params, query }) => ({
     ...(await listRegistrants(ctx, params.id, query.cursor)),
     event: await loadEventView(ctx, params.id),
+    guests: await listGuests(ctx, params.id),
   })),
+  defineRoute(contract.exportRegister, (ctx, { params }) => exportRegister(ctx, params.id)),
+  defineWriteRoute(contract.addWalkIn, {
+    apply: (ctx, { params, body }) => addWalkIn(ctx, params.id, body),
+    respond: () => ({}),
+  }),
+  defineWriteRoute(contract.addGuest, {
+    apply: (ctx, { params, body }) =>
+      addGuest(ctx, params.id, { id: params.guestId, name: body.name }),
+    respond: () => ({}),
+  }),
+  defineWriteRoute(contract.removeGuest, {
+    apply: (ctx, { params }) => removeGuest(ctx, params.id, params.guestId),
+    respond: () => ({}),
+  }),
+  defineWriteRoute(contract.setNoShows, {
+    apply: (ctx, { params, body }) => setNoShows(ctx, params.id, body),
+    respond: () => ({}),
+  }),
+  defineWriteRoute(contract.inviteCommunity, {
+    apply: (ctx, { params, body }) => inviteCommunity(ctx, params.id, body),
+    respond: () => ({}),
+  }),
   defineWriteRoute(contract.setCheckIn, {
     apply: (ctx, { params, body }) => setCheckIn(ctx, params.id, params.userId, body.checkedIn),
     respond: respondWithRegistrant,

@@ -10,6 +10,7 @@ import { signalUsers } from '../../realtime/signals.ts';
 /** A closed app can poll hours late, so what changes someone's plans is also e-mailed. */
 const EMAILED_KINDS: NotificationKind[] = [
   'waitlist-promoted',
+  'event-drawn',
   'event-changed',
   'event-cancelled',
   'host-message',

@@ -34,12 +34,13 @@ export async function createPost(ctx: WriteContext, id: string, fields: PostFiel
 /** Does nothing for a missing or hidden post, so a repeated request succeeds. */
 export async function deletePost(ctx: WriteContext, id: string): Promise<void> {
   const post = await selectVisiblePosts(ctx)
-    .select('authorId')
+    .select(['authorId', 'communityId'])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!post) return;
-  if (post.authorId !== ctx.userId) {
-    throw new ApiError('forbidden', 'Only its author can delete a post');
+  const role = post.communityId && (await findCommunityRole(ctx, post.communityId));
+  if (post.authorId !== ctx.userId && role !== 'host') {
+    throw new ApiError('forbidden', "Only its author or its community's hosts can delete a post");
   }
   await ctx.db.deleteFrom('posts').where('id', '=', id).execute();
 }

@@ -6,6 +6,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
+import { useApiQuery } from '../../core/query/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/action-menu.tsx';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
@@ -26,11 +27,24 @@ interface MessageMenuProps {
 
 export function MessageMenu({ chat, message, isOpen, onClose }: MessageMenuProps): ReactElement {
   const isOwn = message.senderId === useSession().userId;
+  const canModerate = useCanModerate(chat);
   const textActions = useTextActions(message.text);
   const deleteAction = useDeleteAction(chat, message);
   const senderActions = useSenderActions(message);
-  const actions = [...textActions, ...(isOwn ? [deleteAction] : senderActions)];
+  const actions = [
+    ...textActions,
+    ...(isOwn ? [] : senderActions),
+    ...(isOwn || canModerate ? [deleteAction] : []),
+  ];
   return <ActionMenu title="Message options" actions={actions} isOpen={isOpen} onClose={onClose} />;
+}
+
+/** Reads the thread that the screen has loaded. */
+function useCanModerate(chat: ChatReference): boolean {
+  const id = chat.threadId ?? '';
+  return (
+    useApiQuery('getThread', { params: { id } }, { enabled: false }).data?.canModerate ?? false
+  );
 }
 
 function useTextActions(text: string): MenuAction[] {

@@ -3,6 +3,7 @@ import type { CommunityFields, CommunityView } from '@turnout/domain/communities
 import type { Command } from '../../core/outbox/command.ts';
 import { setCachedResponse } from '../../core/query/cache.ts';
 import { updateCachedEntities } from '../../core/query/update-entities.ts';
+import { decideMemberCommand, setRoleCommand } from './team/commands.ts';
 
 interface CommunityPayload {
   communityId: string;
@@ -53,6 +54,8 @@ export const communityCommands: Command[] = [
   createCommunityCommand,
   updateCommunityCommand,
   setMembershipCommand,
+  setRoleCommand,
+  decideMemberCommand,
 ];
 
 /** `community` is null when the change has hidden it from the user. */

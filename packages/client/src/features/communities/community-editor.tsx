@@ -14,12 +14,21 @@ import { Screen } from '../../ui/screen.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { PlaceField } from '../places/place-field.tsx';
 
-interface FormValues extends Pick<CommunityFields, 'name' | 'description' | 'activities'> {
+interface FormValues extends Pick<
+  CommunityFields,
+  'name' | 'description' | 'activities' | 'requiresApproval'
+> {
   area: Place | null;
 }
 
 // The area does not default to the user's home, which a community would make public.
-const BLANK_VALUES: FormValues = { name: '', description: '', activities: [], area: null };
+const BLANK_VALUES: FormValues = {
+  name: '',
+  description: '',
+  activities: [],
+  requiresApproval: false,
+  area: null,
+};
 
 const formSchema = communityFieldsSchema
   .omit({ lat: true, lon: true, areaLabel: true })
@@ -87,6 +96,14 @@ export function CommunityEditor({
                 label="Description"
                 placeholder="Who it's for and what you do together (optional)"
                 multiline
+              />
+            )}
+          </form.AppField>
+          <form.AppField name="requiresApproval">
+            {(field) => (
+              <field.SwitchField
+                label="Approve new members"
+                hint="People ask to join, and a host lets them in."
               />
             )}
           </form.AppField>

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { getCommunityPlace, type CommunityView } from '@turnout/domain/communities/community.ts';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
 import { PlaceRow } from '../events/detail/event-facts.tsx';
+import { formatPeopleCount } from '../events/labels.ts';
 import { formatMemberCount } from './labels.ts';
 
 /** Where the community meets, and who is in it. */
@@ -24,6 +26,18 @@ export function CommunityFacts({ community }: { community: CommunityView }): Rea
         subtitle={hostNames.length > 0 ? `Hosted by ${hostNames.join(', ')}` : undefined}
         onPress={() => navigation.navigate('CommunityMembers', { communityId: community.id })}
       />
+      {community.requestCount > 0 && (
+        <ListRow
+          leading={<IconTile icon={UserPlus} tone="accent" />}
+          title={`${formatPeopleCount(community.requestCount)} asked to join`}
+          onPress={() =>
+            navigation.navigate('CommunityMembers', {
+              communityId: community.id,
+              list: 'requested',
+            })
+          }
+        />
+      )}
     </RowGroup>
   );
 }

@@ -14,9 +14,9 @@ interface MembershipButtonProps extends Pick<ButtonProps, 'size' | 'flex'> {
   community: CommunityView;
 }
 
-/** Join or Leave. It draws nothing for the owner, who cannot leave. */
+/** Joins, asks to join, or undoes either. It draws nothing for the owner and for a banned user. */
 export function MembershipButton({
-  community: { id, name, role, ownerId },
+  community: { id, name, role, ownerId, standing, requiresApproval },
   ...props
 }: MembershipButtonProps): ReactElement | null {
   const me = useMe();
@@ -26,13 +26,15 @@ export function MembershipButton({
   const waitingEntry = useCommunityEntries(setMembershipCommand, id).find(
     (entry) => entry.refusal === null,
   );
+  const needsApproval = requiresApproval && role === null;
+  const hasJoinedOrAsked = role !== null || (needsApproval && standing === 'requested');
   // Offline, the button reverses the waiting change.
-  const isJoined = waitingEntry && !isOnline ? waitingEntry.payload.isJoined : role !== null;
+  const isJoined = waitingEntry && !isOnline ? waitingEntry.payload.isJoined : hasJoinedOrAsked;
 
   function confirmLeaving(): Promise<boolean> {
     return confirm({
       title: 'Leave this community?',
-      message: "You'll lose its chat and its members' posts. You can join again later.",
+      message: `You'll lose its chat, its members' posts and your spots at members-only events. You can ${requiresApproval ? 'ask to join' : 'join'} again later.`,
       confirmLabel: 'Leave',
       cancelLabel: 'Stay',
       isDestructive: true,
@@ -40,14 +42,17 @@ export function MembershipButton({
   }
 
   const { onPress } = useAction(async () => {
-    if (isJoined && !(await confirmLeaving())) return;
+    if (isJoined && !needsApproval && !(await confirmLeaving())) return;
     await outbox.enqueue(setMembershipCommand, { communityId: id, name, isJoined: !isJoined });
   });
 
-  if (ownerId === me.id) return null;
+  if (ownerId === me.id || standing === 'banned') return null;
   // The full-size button shares a screen with the Join buttons of events.
   const joinLabel = props.size === 'compact' ? 'Join' : 'Join community';
-  const label = isJoined ? 'Leave' : joinLabel;
+  const labels = needsApproval
+    ? { join: 'Ask to join', leave: 'Cancel request' }
+    : { join: joinLabel, leave: 'Leave' };
+  const label = isJoined ? labels.leave : labels.join;
   return (
     <Button
       {...props}

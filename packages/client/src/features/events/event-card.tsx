@@ -17,9 +17,10 @@ import { useNow } from '../../ui/use-now.ts';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { UserAvatarStack } from '../users/user-avatar.tsx';
 import { JoinButton } from './join-button.tsx';
-import { formatSpotsLeft, getStatusTag, VISIBILITY_LABELS } from './labels.ts';
+import { formatAvailability, getStatusTag, VISIBILITY_LABELS } from './labels.ts';
 import { useDistanceText } from './use-distance-text.ts';
 import { useRegistrationEntry } from './use-registration-entry.ts';
+import { useSignUpPhase } from './use-sign-up-phase.ts';
 
 interface EventCardProps {
   event: EventView;
@@ -80,6 +81,7 @@ export function EventCardHeading({ event }: { event: EventView }): ReactElement 
 
 function EventCardFooter({ event, isOpen }: { event: EventView; isOpen: boolean }): ReactElement {
   const entry = useRegistrationEntry(event.id);
+  const availabilityText = formatAvailability(event, useSignUpPhase(event), useNow());
   return (
     <>
       <Row>
@@ -93,7 +95,7 @@ function EventCardFooter({ event, isOpen }: { event: EventView; isOpen: boolean 
             <EntryStatus entry={entry} />
           ) : (
             <Text variant="detail" color="muted">
-              {isOpen ? formatSpotsLeft(event) : `${event.goingCount} signed up`}
+              {isOpen ? availabilityText : `${event.goingCount} signed up`}
             </Text>
           )}
         </Row>

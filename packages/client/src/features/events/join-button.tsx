@@ -1,5 +1,6 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { countSpotsLeft, isActiveStatus } from '@turnout/domain/events/registration.ts';
+import type { SignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import type { ReactElement } from 'react';
 import { useIsOnline, useSession } from '../../core/session/context.ts';
 import { Button, type ButtonProps } from '../../ui/button.tsx';
@@ -8,6 +9,7 @@ import { useAction } from '../../ui/use-action.ts';
 import { requestNotificationPermissionOnce } from '../notifications/permission.ts';
 import { setRegistrationCommand } from './commands.ts';
 import { useRegistrationEntry } from './use-registration-entry.ts';
+import { useSignUpPhase } from './use-sign-up-phase.ts';
 
 interface JoinButtonProps extends Pick<ButtonProps, 'size' | 'flex'> {
   event: EventView;
@@ -19,6 +21,7 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const entry = useRegistrationEntry(event.id);
+  const phase = useSignUpPhase(event);
   const isWaiting = entry?.refusal === null;
   const isSending = isWaiting && isOnline;
   // Offline, the button reverses the waiting change.
@@ -26,12 +29,8 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
     isWaiting && !isOnline ? entry.payload.isJoined : isActiveStatus(event.registration.status);
 
   function confirmLeaving(): Promise<boolean> {
-    const isWaitlisted = event.registration.status === 'waitlist';
     return confirm({
-      title: isWaitlisted ? 'Leave the waitlist?' : 'Leave this event?',
-      message: isWaitlisted
-        ? "If you join again, you'll go to the back of the line."
-        : 'Your spot will be free for someone else.',
+      ...getLeaveQuestion(event),
       confirmLabel: 'Leave',
       cancelLabel: 'Stay',
       isDestructive: true,
@@ -45,7 +44,7 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
     if (payload.isJoined) requestNotificationPermissionOnce(session).catch(console.warn);
   });
 
-  const label = isJoined ? 'Leave' : getJoinLabel(event);
+  const label = isJoined ? 'Leave' : getJoinLabel(event, phase);
   // Joining is not a host's main action.
   const joinVariant = event.isHost ? 'tinted' : 'filled';
   return (
@@ -55,12 +54,32 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
       accessibleName={`${label} ${event.title}`}
       variant={isJoined ? 'neutral' : joinVariant}
       isBusy={isSending}
+      isDisabled={!isJoined && phase.name === 'upcoming'}
       onPress={onPress}
     />
   );
 }
 
-function getJoinLabel(event: EventView): string {
-  const hasSpot = countSpotsLeft(event) > 0 || event.registration.status === 'going';
+function getLeaveQuestion({ registration }: EventView): { title: string; message: string } {
+  switch (registration.status) {
+    case 'entered':
+      return { title: 'Leave the draw?', message: 'You can enter again until it closes.' };
+    case 'waitlist':
+      return {
+        title: 'Leave the waitlist?',
+        message: registration.drawPriority
+          ? "You'll lose your place in line, and won't count as having missed out next time."
+          : "If you join again, you'll go to the back of the line.",
+      };
+    default:
+      return { title: 'Leave this event?', message: 'Your spot will be free for someone else.' };
+  }
+}
+
+function getJoinLabel(event: EventView, phase: SignUpPhase): string {
+  if (phase.name === 'upcoming') return 'Not open yet';
+  if (phase.name === 'window') return 'Enter draw';
+  const hasSpot =
+    countSpotsLeft(event) > event.enteredCount || event.registration.status === 'going';
   return hasSpot ? 'Join' : 'Join waitlist';
 }

@@ -1,6 +1,8 @@
+import { formatShortStart } from '@turnout/domain/events/event-time.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { hasEnded } from '@turnout/domain/events/lifecycle.ts';
 import { countSpotsLeft } from '@turnout/domain/events/registration.ts';
+import type { SignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import type { Tone } from '../../ui/tones.ts';
 
 export const RECURRENCE_LABELS = { 1: 'Weekly', 2: 'Every 2 weeks' };
@@ -31,6 +33,19 @@ export function formatSpotsLeft(event: Pick<EventView, 'capacity' | 'goingCount'
   return spotCount === 1 ? '1 spot left' : `${spotCount} spots left`;
 }
 
+/** In the device's time zone, since it says when the reader must act. */
+export function formatDeadline(instant: Date, now: Date): string {
+  return formatShortStart(
+    { startAt: instant.toISOString(), startOffsetMinutes: -instant.getTimezoneOffset() },
+    now,
+  );
+}
+
+export function formatAvailability(event: EventView, phase: SignUpPhase, now: Date): string {
+  if (phase.name === 'open') return event.enteredCount > 0 ? 'Drawing now' : formatSpotsLeft(event);
+  return `${phase.name === 'upcoming' ? 'Opens' : 'Draw'}: ${formatDeadline(phase.endsAt, now)}`;
+}
+
 /** The event's state when it is closed, or else the user's part in it. Null when they have none. */
 export function getStatusTag(event: EventView, now: Date): { label: string; tone: Tone } | null {
   const { status, waitlistPosition } = event.registration;
@@ -39,6 +54,7 @@ export function getStatusTag(event: EventView, now: Date): { label: string; tone
   if (hasEnded(event, now)) return { label: 'Ended', tone: 'neutral' };
   if (status === 'going') return { label: 'Going', tone: 'accent' };
   if (waitlistPosition !== null) return { label: `Waitlist #${waitlistPosition}`, tone: 'warning' };
+  if (status === 'entered') return { label: 'In the draw', tone: 'warning' };
   if (status === 'invited') return { label: 'Invited', tone: 'accent' };
   if (event.isHost) return { label: 'Hosting', tone: 'accent' };
   return null;

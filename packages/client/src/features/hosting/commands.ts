@@ -4,6 +4,7 @@ import type { RegistrationState } from '@turnout/domain/events/registration.ts';
 import type { Registrant } from '@turnout/domain/hosting/register.ts';
 import type { Command } from '../../core/outbox/command.ts';
 import { getListKey, invalidateEndpoints, type ListData } from '../../core/query/cache.ts';
+import { doorCommands } from './door/commands.ts';
 
 export interface RegistrantPayload {
   eventId: string;
@@ -61,7 +62,25 @@ export const messageRegistrantsCommand: Command<{
   },
 };
 
+export const inviteCommunityCommand: Command<{
+  eventId: string;
+  title: string;
+  communityId: string;
+  communityName: string;
+  scope: SeriesScope;
+}> = {
+  type: 'hosting.invite-community',
+  describe: ({ communityName, title }) => `Invite ${communityName} to ${title}`,
+  getSubject: ({ eventId, communityId }) => `community-invitation:${eventId}:${communityId}`,
+  async send({ api, queryClient }, { eventId, communityId, scope }) {
+    await api.inviteCommunity({ params: { id: eventId }, body: { communityId, scope } });
+    void invalidateEndpoints(queryClient, ['listRegistrants']);
+  },
+};
+
 export const hostingCommands: Command[] = [
+  ...doorCommands,
+  inviteCommunityCommand,
   setCheckInCommand,
   setRemovalCommand,
   withdrawInvitationCommand,
@@ -71,12 +90,14 @@ export const hostingCommands: Command[] = [
 function storeRegistrant(
   queryClient: QueryClient,
   { id, userId }: { id: string; userId: string },
-  { status, checkedIn, waitlistPosition }: RegistrationState,
+  { status, checkedIn, isNoShow, waitlistPosition }: RegistrationState,
 ): void {
   function updateRegistrant(registrant: Registrant): Registrant[] {
     if (registrant.id !== userId) return [registrant];
     if (status === 'none' || status === 'left') return [];
-    return [{ ...registrant, status, checkedIn, waitlistPosition, isCheckInProposed: false }];
+    return [
+      { ...registrant, status, checkedIn, isNoShow, waitlistPosition, isCheckInProposed: false },
+    ];
   }
 
   queryClient.setQueryData<ListData<'listRegistrants'>>(

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
-import type { Registrant } from '@turnout/domain/hosting/register.ts';
+import { REGISTER_STATUS_LABELS, type Registrant } from '@turnout/domain/hosting/register.ts';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
@@ -12,7 +12,7 @@ import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { inviteCommand } from '../events/commands.ts';
 import { ConnectionPicker } from '../events/invitations/connection-picker.tsx';
 import { formatPeopleCount, SCOPE_OPTIONS } from '../events/labels.ts';
-import { REGISTER_STATUS_LABELS } from './register.ts';
+import { CommunityInvitations } from './community-invitations.tsx';
 
 interface InviteButtonProps {
   event: EventView;
@@ -48,17 +48,33 @@ export function InviteButton({ event, registrants }: InviteButtonProps): ReactEl
 
   return (
     <>
-      <Button label="Invite" icon={UserPlus} variant="tinted" flex onPress={() => setIsOpen(true)} />
+      <Button
+        label="Invite"
+        icon={UserPlus}
+        variant="tinted"
+        flex
+        onPress={() => setIsOpen(true)}
+      />
       <ConnectionPicker
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         selectedIds={userIds}
         onChange={setUserIds}
         getRowState={getRowState}
+        header={
+          !isDraft && (
+            <CommunityInvitations event={event} scope={scope} onInvited={() => setIsOpen(false)} />
+          )
+        }
         footer={
           <>
             {event.seriesId !== null && !isDraft && (
-              <SegmentedControl label="Invite to" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
+              <SegmentedControl
+                label="Invite to"
+                options={SCOPE_OPTIONS}
+                value={scope}
+                onChange={setScope}
+              />
             )}
             {invitation.error && <ErrorText message={invitation.error.message} />}
             <Button

@@ -1,17 +1,12 @@
+import type { EventView } from '@turnout/domain/events/event.ts';
 import {
+  REGISTER_STATUS_LABELS,
   REGISTER_STATUSES,
-  type RegisterStatus,
+  type Guest,
   type Registrant,
 } from '@turnout/domain/hosting/register.ts';
 import { deburr } from 'es-toolkit/string';
 import type { StoredEntry } from '../../core/outbox/entry.ts';
-
-export const REGISTER_STATUS_LABELS: Record<RegisterStatus, string> = {
-  going: 'Going',
-  waitlist: 'Waitlist',
-  invited: 'Invited',
-  removed: 'Removed',
-};
 
 /** By status, and then by name. The waitlist stays in its own order. */
 export function sortRegistrants(registrants: Registrant[]): Registrant[] {
@@ -40,13 +35,42 @@ export function applyPendingCheckIns(
   });
 }
 
+export function applyPendingGuests(
+  guests: Guest[],
+  entries: StoredEntry<{ guest: Guest; isPresent: boolean }>[],
+): Guest[] {
+  const guestsById = new Map(guests.map((guest) => [guest.id, guest]));
+  for (const { payload } of entries.filter((entry) => entry.refusal === null)) {
+    if (payload.isPresent) guestsById.set(payload.guest.id, payload.guest);
+    else guestsById.delete(payload.guest.id);
+  }
+  return [...guestsById.values()];
+}
+
+export function formatRegisterStatus({ status, waitlistPosition }: Registrant): string {
+  const label = REGISTER_STATUS_LABELS[status];
+  return waitlistPosition ? `${label} #${waitlistPosition}` : label;
+}
+
+export function canTakeAttendance({ status }: EventView): boolean {
+  return status === 'published' || status === 'completed';
+}
+
+export function canMarkNoShows(event: EventView, now: Date): boolean {
+  return canTakeAttendance(event) && new Date(event.startAt) <= now;
+}
+
+/** Whether the person signed up for a spot, and is neither checked in nor marked as a no-show. */
+export function isUnaccountedFor({ status, checkedIn, isWalkIn, isNoShow }: Registrant): boolean {
+  return status === 'going' && !checkedIn && !isWalkIn && !isNoShow;
+}
+
 /** Matches each word of `searchText` anywhere in the name, ignoring case and accents. */
-export function searchRegistrants(registrants: Registrant[], searchText: string): Registrant[] {
-  const words = normalizeName(searchText).split(/\s+/);
-  return registrants.filter((registrant) => {
-    const name = normalizeName(registrant.displayName);
-    return words.every((word) => name.includes(word));
-  });
+export function isNameMatch(name: string, searchText: string): boolean {
+  const normalizedName = normalizeName(name);
+  return normalizeName(searchText)
+    .split(/\s+/)
+    .every((word) => normalizedName.includes(word));
 }
 
 /** Phone keyboards differ in the apostrophe that they type. */

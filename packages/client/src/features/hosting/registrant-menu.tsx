@@ -2,17 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { isActiveStatus } from '@turnout/domain/events/registration.ts';
-import type { RegisterStatus } from '@turnout/domain/hosting/register.ts';
+import type { Registrant } from '@turnout/domain/hosting/register.ts';
 import MailX from 'lucide-react-native/icons/mail-x';
 import User from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { MenuButton, type MenuAction } from '../../ui/overlay/action-menu.tsx';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { setRemovalCommand, withdrawInvitationCommand, type RegistrantPayload } from './commands.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
+import { useNow } from '../../ui/use-now.ts';
+import {
+  setRemovalCommand,
+  withdrawInvitationCommand,
+  type RegistrantPayload,
+} from './commands.ts';
+import { addWalkInCommand, setNoShowsCommand } from './door/commands.ts';
+import { canMarkNoShows, canTakeAttendance, isUnaccountedFor } from './register.ts';
 
 const SERIES_WITHDRAW_LABELS: Record<SeriesScope, string> = {
   this: 'Withdraw invitation to this date',
@@ -21,7 +30,7 @@ const SERIES_WITHDRAW_LABELS: Record<SeriesScope, string> = {
 
 interface RegistrantMenuProps {
   event: EventView;
-  status: RegisterStatus;
+  registrant: Registrant;
   payload: RegistrantPayload;
 }
 
@@ -30,6 +39,8 @@ export function RegistrantMenu(props: RegistrantMenuProps): ReactElement {
   const { userId, displayName } = props.payload;
   const actions = [
     { label: 'View profile', icon: User, onPress: () => navigation.navigate('Person', { userId }) },
+    useWalkInAction(props),
+    useNoShowAction(props),
     useReadmitAction(props),
     useRemoveAction(props),
     useWithdrawAction(props, 'this'),
@@ -40,7 +51,46 @@ export function RegistrantMenu(props: RegistrantMenuProps): ReactElement {
 
 // Each hook returns null when its action does not apply to the person.
 
-function useReadmitAction({ status, payload }: RegistrantMenuProps): MenuAction | null {
+function useWalkInAction({ event, registrant }: RegistrantMenuProps): MenuAction | null {
+  const outbox = useOutbox();
+  const { id: userId, displayName, status, cardDigest } = registrant;
+  const action = useConfirmedAction(
+    {
+      title: `Let ${displayName} in?`,
+      message: 'They get a spot and are checked in. If the event is full, this adds a spot.',
+      confirmLabel: 'Let in as a walk-in',
+    },
+    () =>
+      outbox.enqueue(addWalkInCommand, {
+        eventId: event.id,
+        walkIn: { userId },
+        cardDigest,
+        displayName,
+      }),
+  );
+  if (status === 'going' || status === 'removed' || !canTakeAttendance(event)) return null;
+  return { ...action, icon: UserCheck };
+}
+
+function useNoShowAction({ event, registrant }: RegistrantMenuProps): MenuAction | null {
+  const outbox = useOutbox();
+  const now = useNow();
+  const { onPress } = useAction(() =>
+    outbox.enqueue(setNoShowsCommand, {
+      eventId: event.id,
+      userIds: [registrant.id],
+      isNoShow: !registrant.isNoShow,
+    }),
+  );
+  if (registrant.isNoShow) return { label: 'Undo no-show', icon: UserCheck, onPress };
+  if (!isUnaccountedFor(registrant) || !canMarkNoShows(event, now)) return null;
+  return { label: 'Mark as no-show', icon: UserMinus, onPress };
+}
+
+function useReadmitAction({
+  registrant: { status },
+  payload,
+}: RegistrantMenuProps): MenuAction | null {
   const outbox = useOutbox();
   const { onPress } = useAction(() =>
     outbox.enqueue(setRemovalCommand, { ...payload, isRemoved: false }),
@@ -48,7 +98,11 @@ function useReadmitAction({ status, payload }: RegistrantMenuProps): MenuAction 
   return status === 'removed' ? { label: 'Readmit', icon: UserCheck, onPress } : null;
 }
 
-function useRemoveAction({ event, status, payload }: RegistrantMenuProps): MenuAction | null {
+function useRemoveAction({
+  event,
+  registrant: { status },
+  payload,
+}: RegistrantMenuProps): MenuAction | null {
   const outbox = useOutbox();
   const confirm = useConfirm();
   const { onPress } = useAction(async () => {
@@ -65,7 +119,7 @@ function useRemoveAction({ event, status, payload }: RegistrantMenuProps): MenuA
 }
 
 function useWithdrawAction(
-  { event, status, payload }: RegistrantMenuProps,
+  { event, registrant: { status }, payload }: RegistrantMenuProps,
   scope: SeriesScope,
 ): MenuAction | null {
   const outbox = useOutbox();

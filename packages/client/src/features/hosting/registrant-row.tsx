@@ -12,7 +12,7 @@ import { useAction } from '../../ui/use-action.ts';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { UserAvatar } from '../users/user-avatar.tsx';
 import { setCheckInCommand } from './commands.ts';
-import { REGISTER_STATUS_LABELS } from './register.ts';
+import { formatRegisterStatus } from './register.ts';
 import { RegistrantMenu } from './registrant-menu.tsx';
 import { useRegistrantEntries } from './use-register.ts';
 
@@ -23,7 +23,7 @@ interface RegistrantRowProps {
 
 export function RegistrantRow({ event, registrant }: RegistrantRowProps): ReactElement {
   const outbox = useOutbox();
-  const { id: userId, displayName, status, checkedIn, waitlistPosition } = registrant;
+  const { id: userId, displayName, status, checkedIn } = registrant;
   const payload = { eventId: event.id, userId, displayName };
   const isOnline = useIsOnline();
   // Online, a line that came and went would move the rows under the host's thumb.
@@ -32,7 +32,6 @@ export function RegistrantRow({ event, registrant }: RegistrantRowProps): ReactE
     outbox.enqueue(setCheckInCommand, { ...payload, checkedIn: !checkedIn }),
   );
   const avatar = <UserAvatar user={registrant} />;
-  const statusLabel = REGISTER_STATUS_LABELS[status];
 
   return (
     <Stack>
@@ -41,7 +40,7 @@ export function RegistrantRow({ event, registrant }: RegistrantRowProps): ReactE
           {status === 'going' && event.status !== 'cancelled' ? (
             <CheckboxRow
               label={displayName}
-              hint={registrant.isCheckInProposed ? 'Linked a recording' : undefined}
+              hint={getAttendanceNote(registrant)}
               leading={avatar}
               value={checkedIn}
               onChange={checkInAction.onPress}
@@ -49,12 +48,12 @@ export function RegistrantRow({ event, registrant }: RegistrantRowProps): ReactE
           ) : (
             <ListRow
               title={displayName}
-              subtitle={waitlistPosition ? `${statusLabel} #${waitlistPosition}` : statusLabel}
+              subtitle={formatRegisterStatus(registrant)}
               leading={avatar}
             />
           )}
         </Stack>
-        <RegistrantMenu event={event} status={status} payload={payload} />
+        <RegistrantMenu event={event} registrant={registrant} payload={payload} />
       </Row>
       {entries.map((entry) => (
         <Stack key={entry.id} style={{ paddingBottom: space.md }}>
@@ -63,6 +62,18 @@ export function RegistrantRow({ event, registrant }: RegistrantRowProps): ReactE
       ))}
     </Stack>
   );
+}
+
+function getAttendanceNote({
+  checkedIn,
+  isCheckInProposed,
+  isNoShow,
+  isWalkIn,
+}: Registrant): string | undefined {
+  // An unsent check-in will clear the no-show.
+  if (isNoShow && !checkedIn) return 'No-show';
+  if (isCheckInProposed) return 'Linked a recording';
+  return isWalkIn ? 'Walk-in' : undefined;
 }
 
 /** The checkbox shows what an unsent check-in does. Other changes need naming. */

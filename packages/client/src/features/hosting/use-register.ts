@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { EventView } from '@turnout/domain/events/event.ts';
-import type { Registrant } from '@turnout/domain/hosting/register.ts';
+import type { Guest, Registrant } from '@turnout/domain/hosting/register.ts';
 import { useEffect, useMemo } from 'react';
 import type { OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
@@ -8,25 +8,30 @@ import type { ListData } from '../../core/query/cache.ts';
 import { useApiList } from '../../core/query/hooks.ts';
 import { flattenPages } from '../../ui/query/flatten-pages.ts';
 import { getVisibleData } from '../../ui/query/query-state.ts';
+import { useScannerComponent } from '../../ui/scanner.tsx';
 import {
   setCheckInCommand,
   setRemovalCommand,
   withdrawInvitationCommand,
   type RegistrantPayload,
 } from './commands.ts';
-import { applyPendingCheckIns, sortRegistrants } from './register.ts';
+import { setGuestCommand } from './door/commands.ts';
+import { applyPendingCheckIns, applyPendingGuests, sortRegistrants } from './register.ts';
 
-interface Register {
+export interface Register {
   query: UseInfiniteQueryResult<ListData<'listRegistrants'>>;
   event: EventView | undefined;
   /** In display order, with unsent check-ins applied. */
   registrants: Registrant[];
+  /** With unsent changes applied. */
+  guests: Guest[];
 }
 
 /** Loads an event's whole register, which the query cache then keeps on the device. */
 export function useRegister(eventId: string, { enabled = true } = {}): Register {
-  const isOfEvent = (payload: RegistrantPayload): boolean => payload.eventId === eventId;
+  const isOfEvent = (payload: { eventId: string }): boolean => payload.eventId === eventId;
   const checkIns = useOutboxEntries(setCheckInCommand, isOfEvent);
+  const guestChanges = useOutboxEntries(setGuestCommand, isOfEvent);
   // A queue of check-ins is followed by one download of the register, instead of one for each.
   const isSending = checkIns.some((entry) => entry.refusal === null);
   const query = useApiList(
@@ -34,6 +39,9 @@ export function useRegister(eventId: string, { enabled = true } = {}): Register 
     { params: { id: eventId } },
     { enabled: enabled && !isSending },
   );
+
+  // The door needs the scanner's code offline as well.
+  useScannerComponent({ enabled });
 
   const { fetchNextPage } = query;
   const shouldFetchNextPage = enabled && query.hasNextPage && !query.isFetching && !query.isError;
@@ -50,6 +58,7 @@ export function useRegister(eventId: string, { enabled = true } = {}): Register 
     query,
     event: pages?.[0]?.event,
     registrants: applyPendingCheckIns(savedRegistrants, checkIns),
+    guests: applyPendingGuests(pages?.[0]?.guests ?? [], guestChanges),
   };
 }
 

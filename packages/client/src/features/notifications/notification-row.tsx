@@ -10,6 +10,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Crown from 'lucide-react-native/icons/crown';
+import Dices from 'lucide-react-native/icons/dices';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -20,6 +21,7 @@ import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { getNow } from '../../platform/clock.ts';
 import { IconTile } from '../../ui/icon-tile.tsx';
@@ -40,6 +42,11 @@ const ICONS_BY_KIND: Record<NotificationKind, LucideIcon> = {
   'event-invitation': MailOpen,
   'event-removal': UserX,
   'event-readmission': CalendarCheck,
+  'event-drawn': Dices,
+  'event-walk-in': CalendarCheck,
+  'event-no-show': UserX,
+  'membership-requested': UserPlus,
+  'membership-changed': UsersRound,
   'host-message': Megaphone,
   'direct-message': MessagesSquare,
   'post-cheered': PartyPopper,

@@ -9,6 +9,7 @@ import { MenuButton, type MenuAction } from '../../ui/overlay/action-menu.tsx';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useSafetyActions } from '../safety/use-safety-actions.ts';
+import { useIsCommunityHost } from '../users/use-my-communities.ts';
 import { createPostCommand, deletePostCommand } from './commands.ts';
 
 export function PostMenu({ post }: { post: PostView }): ReactElement {
@@ -32,8 +33,9 @@ function useCommunityAction({ communityId }: PostView): MenuAction | null {
   };
 }
 
-function useDeleteAction({ id, kind, authorId }: PostView): MenuAction | null {
+function useDeleteAction({ id, kind, authorId, communityId }: PostView): MenuAction | null {
   const me = useMe();
+  const isCommunityHost = useIsCommunityHost(communityId);
   const outbox = useOutbox();
   const confirm = useConfirm();
   const [creationEntry] = useOutboxEntries(createPostCommand, ({ preview }) => preview.id === id);
@@ -50,6 +52,6 @@ function useDeleteAction({ id, kind, authorId }: PostView): MenuAction | null {
     if (creationEntry) await outbox.discardEntry(creationEntry);
   });
 
-  if (authorId !== me.id) return null;
+  if (authorId !== me.id && !isCommunityHost) return null;
   return { label: 'Delete', icon: Trash2, isDestructive: true, onPress };
 }

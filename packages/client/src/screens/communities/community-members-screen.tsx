@@ -1,44 +1,66 @@
-import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
-import { useApiList } from '../../core/query/hooks.ts';
+import { standingSchema } from '@turnout/domain/communities/community.ts';
+import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
-import { ROLE_LABELS } from '../../features/communities/labels.ts';
 import { useCommunity } from '../../features/communities/queries.ts';
-import { UserAvatar } from '../../features/users/user-avatar.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { QueryList } from '../../ui/query/query-list.tsx';
+import { MemberList } from '../../features/communities/team/member-list.tsx';
+import { NonMemberList } from '../../features/communities/team/non-member-list.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
+import { QueryView } from '../../ui/query/query-view.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { RowsSkeleton } from '../../ui/skeleton.tsx';
-import { Tag } from '../../ui/tag.tsx';
+
+const LIST_OPTIONS = [
+  { value: 'members', label: 'Members' },
+  { value: 'requested', label: 'Requests' },
+  { value: 'banned', label: 'Banned' },
+] as const;
 
 export function CommunityMembersScreen({
   route,
   navigation,
 }: ScreenProps<'CommunityMembers'>): ReactElement {
-  const { communityId } = route.params;
-  const community = getVisibleData(useCommunity(communityId));
-  const query = useApiList('listCommunityMembers', { params: { id: communityId } });
+  const { communityId, list } = route.params;
+  const query = useCommunity(communityId);
+  const community = getVisibleData(query);
+  const [searchText, setSearchText] = useState('');
+  const isHost = community?.role === 'host';
+  const standing = isHost ? standingSchema.safeParse(list).data : undefined;
 
+  const header = (
+    <ScreenHeader title="Members" subtitle={community?.name}>
+      {isHost && (
+        <SegmentedControl
+          label="Show"
+          options={LIST_OPTIONS}
+          value={standing ?? 'members'}
+          onChange={(value) => navigation.setParams({ list: value })}
+        />
+      )}
+      {!standing && (
+        <SearchField label="Search by name" value={searchText} onChange={setSearchText} />
+      )}
+    </ScreenHeader>
+  );
+
+  if (!community) {
+    return (
+      <Screen header={header}>
+        <QueryView query={query} skeleton={<RowsSkeleton />}>
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
   return (
-    <Screen layout="fixed" header={<ScreenHeader title="Members" subtitle={community?.name} />}>
-      <QueryList
-        query={query}
-        variant="rows"
-        getKey={(member) => member.id}
-        renderItem={(member) => (
-          <ListRow
-            leading={<UserAvatar user={member} />}
-            title={member.displayName}
-            trailing={member.role === 'host' && <Tag label={ROLE_LABELS.host} tone="accent" />}
-            onPress={() => navigation.navigate('Person', { userId: member.id })}
-          />
-        )}
-        skeleton={<RowsSkeleton />}
-        empty={<EmptyState icon={Users} message="This community's members aren't shown to you" />}
-      />
+    <Screen layout="fixed" header={header}>
+      {standing ? (
+        <NonMemberList key={standing} communityId={communityId} standing={standing} />
+      ) : (
+        <MemberList community={community} searchText={searchText} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { getStartTime } from '@turnout/domain/events/event-time.ts';
 import {
+  REGISTER_STATUS_LABELS,
   REGISTER_STATUSES,
+  type Guest,
   type RegisterStatus,
   type Registrant,
 } from '@turnout/domain/hosting/register.ts';
@@ -8,39 +10,47 @@ import { formatLocalDate } from '@turnout/domain/time/local-time.ts';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
+import { CheckInProgress } from '../../features/hosting/check-in-progress.tsx';
+import { GuestRow } from '../../features/hosting/door/guest-row.tsx';
+import { UnsentDoorChanges } from '../../features/hosting/door/unsent-door-changes.tsx';
 import { MessageAllButton, UnsentHostMessage } from '../../features/hosting/message-all.tsx';
 import { ProposedCheckIns } from '../../features/hosting/proposed-check-ins.tsx';
-import { REGISTER_STATUS_LABELS, searchRegistrants } from '../../features/hosting/register.ts';
+import { RegisterMenu } from '../../features/hosting/register-menu.tsx';
+import { canTakeAttendance, isNameMatch } from '../../features/hosting/register.ts';
 import { RegistrantRow } from '../../features/hosting/registrant-row.tsx';
 import { useRegister } from '../../features/hosting/use-register.ts';
+import { Button } from '../../ui/button.tsx';
 import { ChoiceChips } from '../../ui/chip-row.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import type { Option } from '../../ui/option.ts';
-import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { RowsSkeleton } from '../../ui/skeleton.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
-import { Text } from '../../ui/text.tsx';
+import { Row } from '../../ui/stack.tsx';
 
 const EMPTY_MESSAGES: Record<RegisterStatus, string> = {
   going: 'No one has joined yet',
+  entered: 'No one is in the draw',
   waitlist: 'No one is waiting',
   invited: 'There are no open invitations',
   removed: 'No one is removed',
 };
 
-export function AttendanceScreen({ route }: ScreenProps<'Attendance'>): ReactElement {
-  const { query, event, registrants } = useRegister(route.params.eventId);
+export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'>): ReactElement {
+  const { eventId } = route.params;
+  const { query, event, registrants, guests } = useRegister(eventId);
   const [status, setStatus] = useState<RegisterStatus>('going');
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
   // A search covers every status: the person at the door may be on the waitlist.
   const shownRegistrants = isSearching
-    ? searchRegistrants(registrants, searchText)
+    ? registrants.filter(({ displayName }) => isNameMatch(displayName, searchText))
     : filterByStatus(registrants, status);
+  const shownGuests = guests.filter(({ name }) =>
+    isSearching ? isNameMatch(name, searchText) : status === 'going',
+  );
 
   return (
     <Screen
@@ -48,6 +58,7 @@ export function AttendanceScreen({ route }: ScreenProps<'Attendance'>): ReactEle
       header={
         <ScreenHeader
           title="Attendance"
+          actions={event && <RegisterMenu event={event} registrants={registrants} />}
           subtitle={event && `${formatLocalDate(getStartTime(event))} · ${event.title}`}
         >
           <SearchField label="Search by name" value={searchText} onChange={setSearchText} />
@@ -55,7 +66,7 @@ export function AttendanceScreen({ route }: ScreenProps<'Attendance'>): ReactEle
             <ChoiceChips
               label="Show"
               layout="scroll"
-              options={listStatusOptions(registrants)}
+              options={listStatusOptions(registrants, status)}
               value={status}
               onChange={setStatus}
             />
@@ -68,23 +79,37 @@ export function AttendanceScreen({ route }: ScreenProps<'Attendance'>): ReactEle
           <>
             <UnsentHostMessage eventId={event.id} />
             <ProposedCheckIns event={event} registrants={registrants} />
-            <Row gap="lg">
-              <CheckInProgress attendees={filterByStatus(registrants, 'going')} />
+            <Row>
+              <CheckInProgress registrants={registrants} guests={guests} />
+            </Row>
+            <Row>
               <MessageAllButton event={event} />
+              {canTakeAttendance(event) && (
+                <Button
+                  label="Scan cards"
+                  flex
+                  onPress={() => navigation.navigate('Door', { eventId })}
+                />
+              )}
             </Row>
           </>
         )
       }
     >
-      <QueryList
+      <QueryList<Registrant | Guest>
         key={isSearching ? 'search' : status}
         query={query}
         variant="rows"
-        getKey={(registrant) => registrant.id}
-        transformItems={() => shownRegistrants}
-        renderItem={(registrant) => (
-          <>{event && <RegistrantRow event={event} registrant={registrant} />}</>
-        )}
+        header={<UnsentDoorChanges eventId={eventId} />}
+        getKey={(person) => person.id}
+        transformItems={() => [...shownRegistrants, ...shownGuests]}
+        renderItem={(person) =>
+          'name' in person ? (
+            <GuestRow eventId={eventId} guest={person} />
+          ) : (
+            <>{event && <RegistrantRow event={event} registrant={person} />}</>
+          )
+        }
         skeleton={<RowsSkeleton />}
         empty={
           <EmptyState
@@ -97,24 +122,17 @@ export function AttendanceScreen({ route }: ScreenProps<'Attendance'>): ReactEle
   );
 }
 
-function CheckInProgress({ attendees }: { attendees: Registrant[] }): ReactElement {
-  const checkedInCount = attendees.filter((attendee) => attendee.checkedIn).length;
-  return (
-    <Stack flex gap="xs">
-      <Text role="status" variant="detailStrong">
-        {checkedInCount} of {attendees.length} checked in
-      </Text>
-      <ProgressBar label="Checked in" value={checkedInCount} max={attendees.length} />
-    </Stack>
-  );
-}
-
 function filterByStatus(registrants: Registrant[], status: RegisterStatus): Registrant[] {
   return registrants.filter((registrant) => registrant.status === status);
 }
 
-function listStatusOptions(registrants: Registrant[]): Option<RegisterStatus>[] {
-  return REGISTER_STATUSES.map((status) => ({
+function listStatusOptions(
+  registrants: Registrant[],
+  selectedStatus: RegisterStatus,
+): Option<RegisterStatus>[] {
+  const showsDraw =
+    selectedStatus === 'entered' || filterByStatus(registrants, 'entered').length > 0;
+  return REGISTER_STATUSES.filter((status) => status !== 'entered' || showsDraw).map((status) => ({
     value: status,
     label: `${REGISTER_STATUS_LABELS[status]} ${filterByStatus(registrants, status).length}`,
   }));

@@ -71,6 +71,8 @@ function RegistrationStatus({ event }: { event: EventView }): ReactElement | nul
     return <StatusLine icon={CircleCheck} color="accent" text="You're going" />;
   if (status === 'invited')
     return <StatusLine icon={MailOpen} color="accent" text="You're invited" />;
+  if (status === 'entered')
+    return <StatusLine icon={Hourglass} color="warning" text="You're in the draw" />;
   if (waitlistPosition === null) return null;
   return (
     <StatusLine

@@ -3,17 +3,27 @@ import { getClosedReason, REMOVED_MESSAGE } from '@turnout/domain/events/lifecyc
 import type { ReactElement } from 'react';
 import { Banner } from '../../../ui/banner.tsx';
 import { useNow } from '../../../ui/use-now.ts';
+import { SignUpCard } from './sign-up-card.tsx';
 
-/** Says why the user cannot join the event. It draws nothing while they can. */
+const NO_SHOW_MESSAGE = "You're marked as a no-show. Only you and the hosts can see this.";
+
+/** Says why the user cannot simply join the event. It draws nothing while they can. */
 export function EventNotice({ event }: { event: EventView }): ReactElement | null {
   const closedReason = getClosedReason(event, useNow());
   if (event.status === 'draft') {
-    return <Banner tone="warning" message="This is a draft. Only you can see it." />;
+    const readers = event.communityId ? "the community's hosts" : 'you';
+    return <Banner tone="warning" message={`This is a draft. Only ${readers} can see it.`} />;
   }
+  if (event.registration.isNoShow && event.status !== 'cancelled')
+    return <Banner tone="warning" message={NO_SHOW_MESSAGE} />;
   if (closedReason) {
     return (
       <Banner tone={event.status === 'cancelled' ? 'danger' : 'info'} message={closedReason} />
     );
   }
-  return event.registration.status === 'removed' ? <Banner message={REMOVED_MESSAGE} /> : null;
+  return event.registration.status === 'removed' ? (
+    <Banner message={REMOVED_MESSAGE} />
+  ) : (
+    <SignUpCard event={event} />
+  );
 }

@@ -11,6 +11,7 @@ import { CommunityField } from './community-field.tsx';
 import { eventFormOptions } from './form-options.ts';
 import { computeMovedEnd } from './form-values.ts';
 import { PaceFields } from './pace-fields.tsx';
+import { SignUpFields } from './sign-up-fields.tsx';
 import { TimeZoneField } from './time-zone-field.tsx';
 import { VisibilityField } from './visibility-field.tsx';
 
@@ -137,6 +138,7 @@ export const DetailsSection = withForm({
             </form.AppField>
           )}
         </form.Subscribe>
+        <SignUpFields form={form} />
       </Stack>
     </Section>
   ),

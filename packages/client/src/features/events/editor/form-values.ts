@@ -1,5 +1,6 @@
 import {
   eventFieldsSchema,
+  findOptionConflict,
   recurrenceSchema,
   type EventFields,
   type Recurrence,
@@ -28,6 +29,8 @@ export interface EventFormValues
   timeZone: string | null;
   capacity: number | null;
   communityId: string | null;
+  signUpLeadHours: number | null;
+  drawWindowHours: number | null;
   /** `everyWeeks` is null for a single event, and `count` is then ignored. */
   recurrence: { everyWeeks: Recurrence['everyWeeks'] | null; count: number | null };
   scope: SeriesScope;
@@ -48,6 +51,8 @@ export const BLANK_VALUES: EventFormValues = {
   capacity: 20,
   visibility: 'public',
   communityId: null,
+  signUpLeadHours: null,
+  drawWindowHours: null,
   recurrence: { everyWeeks: null, count: 8 },
   scope: 'this',
   inviteeIds: [],
@@ -67,6 +72,11 @@ const valuesSchema = eventFieldsSchema
     error: END_BEFORE_START_MESSAGE,
     // By default this check would be skipped while another field is invalid.
     when: () => true,
+  })
+  .superRefine((fields, context) => {
+    const conflict = findOptionConflict(fields);
+    if (conflict)
+      context.addIssue({ code: 'custom', path: [conflict.field], message: conflict.message });
   })
   .transform(({ place, recurrence, ...fields }): EventFields => ({
     ...fields,
@@ -111,6 +121,8 @@ export function toFormValues({ lat, lon, placeLabel, ...fields }: EventFields): 
     place: { label: placeLabel, lat, lon },
     timeZone: fields.timeZone ?? null,
     communityId: fields.communityId ?? null,
+    signUpLeadHours: fields.signUpLeadHours ?? null,
+    drawWindowHours: fields.drawWindowHours ?? null,
     recurrence: fields.recurrence ?? BLANK_VALUES.recurrence,
   };
 }

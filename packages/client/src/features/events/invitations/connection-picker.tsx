@@ -17,6 +17,8 @@ interface ConnectionListProps {
   onChange: (selectedIds: string[]) => void;
   /** Marks the connections who are already on the event's register. */
   getRowState?: (userId: string) => { hint?: string; isDisabled?: boolean };
+  /** Scrolls with the list, above the first connection. */
+  header?: ReactNode;
 }
 
 interface ConnectionPickerProps extends ConnectionListProps {
@@ -32,13 +34,24 @@ export function ConnectionPicker({
   ...listProps
 }: ConnectionPickerProps): ReactElement {
   return (
-    <Sheet title="Invite connections" layout="fixed" isOpen={isOpen} onClose={onClose} footer={footer}>
+    <Sheet
+      title="Invite connections"
+      layout="fixed"
+      isOpen={isOpen}
+      onClose={onClose}
+      footer={footer}
+    >
       <ConnectionList {...listProps} />
     </Sheet>
   );
 }
 
-function ConnectionList({ selectedIds, onChange, getRowState }: ConnectionListProps): ReactElement {
+function ConnectionList({
+  selectedIds,
+  onChange,
+  getRowState,
+  header,
+}: ConnectionListProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const q = searchText.trim();
   const query = useApiList('listConnections', q ? { query: { q } } : {}, {
@@ -54,6 +67,7 @@ function ConnectionList({ selectedIds, onChange, getRowState }: ConnectionListPr
       <QueryList
         query={query}
         variant="rows"
+        header={header}
         getKey={(person) => person.id}
         renderItem={(person) => (
           <CheckboxRow
