@@ -95,6 +95,49 @@ test('a recording survives a reload, and resumes without the time in between', a
   await expect(getFigure(page, 'Time: 6:00')).toBeVisible();
 });
 
+test.describe('the screen wake lock', () => {
+  /** Headless Chromium has no screen, so the page gets a lock that only counts its holders. */
+  async function startWalkWithWakeLock(server, openApp) {
+    const page = await openTrack(openApp, await createUser(server));
+    await page.evaluate(() => {
+      window.heldLocks = new Set();
+      navigator.wakeLock.request = async () => {
+        const lock = { release: async () => window.heldLocks.delete(lock) };
+        window.heldLocks.add(lock);
+        return lock;
+      };
+    });
+    await startWalk(page);
+    return { page, countLocks: () => page.evaluate(() => window.heldLocks.size) };
+  }
+
+  test('is held from Start until Stop', async ({ server, openApp }) => {
+    const { page, countLocks } = await startWalkWithWakeLock(server, openApp);
+    expect(await countLocks()).toBe(1);
+    await pressButton(page, 'Stop');
+    await expect.poll(countLocks).toBe(0);
+  });
+
+  test('is requested again when a hidden page returns', async ({ server, openApp }) => {
+    const { page, countLocks } = await startWalkWithWakeLock(server, openApp);
+    await page.evaluate(() => {
+      window.heldLocks.clear();
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await expect.poll(countLocks).toBe(1);
+  });
+});
+
+test('an interrupted recording is marked on the Track tab when the app opens on Feed', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openTrack(openApp, await createUser(server));
+  await startWalk(page);
+  await page.goto('/');
+  await expect(page.getByRole('tab', { name: 'Track, activity not saved yet' })).toBeVisible();
+});
+
 test('discarding in the Summary returns to an idle Track', async ({ server, openApp }) => {
   const page = await openTrack(openApp, await createUser(server));
   await startWalk(page);
@@ -139,6 +182,20 @@ test('editing the notes of a recording leaves its figures as they were', async (
   await page.getByRole('textbox', { name: 'Notes' }).fill('Windy');
   await pressButton(page, 'Save');
   await expect.poll(() => listActivities(user)).toEqual([{ ...activity, notes: 'Windy' }]);
+});
+
+test('Track starts on the type of the last recording', async ({ server, openApp }) => {
+  const user = await createUser(server);
+  await createRecordedActivity(
+    user,
+    buildFixes([
+      [0, 0],
+      [0, 100],
+    ]),
+    { type: 'ride' },
+  );
+  const page = await openTrack(openApp, user);
+  await expect(page.getByRole('radio', { name: 'Ride' })).toBeChecked();
 });
 
 test('an activity is deleted after a confirmation', async ({ server, openApp }) => {

@@ -142,6 +142,18 @@ test('after a crash, the recording ends at its last fix', async () => {
   });
 });
 
+test('fixes recorded after the system restarted the app in the background are kept', async () => {
+  await moveTo(53.801, 60);
+  device.platform.tracking.recordings.createdAtMs = START_MS + 300_000;
+  await moveTo(53.805, 300);
+  await moveTo(53.815, 900);
+  await signIn(user);
+  expect(await saveRecording()).toMatchObject({
+    distanceM: expect.closeTo(11 * STEP_M),
+    durationSec: 660,
+  });
+});
+
 test('a recording continues through an expired session', async () => {
   await expireSession();
   await moveTo(53.801, 60);

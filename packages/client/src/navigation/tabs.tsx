@@ -12,21 +12,26 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/routes.ts';
 import { useUnreadThreadCount } from '../features/chat/unread.ts';
+import { useRecorderState } from '../features/tracking/use-recorder.ts';
 import { ProfileScreen } from '../screens/account/profile-screen.tsx';
 import { TrackScreen } from '../screens/activities/track-screen.tsx';
 import { ChatsScreen } from '../screens/chat/chats-screen.tsx';
 import { ExploreScreen } from '../screens/explore-screen.tsx';
 import { FeedScreen } from '../screens/feed-screen.tsx';
 import { useTheme } from '../ui/theme.ts';
-import { sizes, typography } from '../ui/tokens.ts';
+import { sizes, space, typography } from '../ui/tokens.ts';
 import { ScreenBoundary } from './screen-boundary.tsx';
 
 const Tab = createBottomTabNavigator<TabParamList>();
+
+const DOT_STYLE = { top: 0, minWidth: space.md, height: space.md };
 
 export function Tabs(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const unreadThreadCount = useUnreadThreadCount();
+  const recordingStatus = useRecorderState((state) => state.recording?.status);
+  const isRecording = recordingStatus === 'recording';
   return (
     <Tab.Navigator
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
@@ -45,7 +50,21 @@ export function Tabs(): ReactElement {
     >
       <Tab.Screen name="Feed" component={FeedScreen} options={createIconOptions(House)} />
       <Tab.Screen name="Explore" component={ExploreScreen} options={createIconOptions(Compass)} />
-      <Tab.Screen name="Track" component={TrackScreen} options={createIconOptions(Route)} />
+      <Tab.Screen
+        name="Track"
+        component={TrackScreen}
+        options={{
+          ...createIconOptions(Route),
+          ...(recordingStatus && {
+            tabBarBadge: '',
+            tabBarBadgeStyle: {
+              ...DOT_STYLE,
+              backgroundColor: isRecording ? colors.accent : colors.warning,
+            },
+            tabBarAccessibilityLabel: `Track, ${isRecording ? 'recording' : 'activity not saved yet'}`,
+          }),
+        }}
+      />
       <Tab.Screen
         name="Chats"
         component={ChatsScreen}

@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useApiList } from '../../core/query/hooks.ts';
 import { RowGroup } from '../../ui/row-group.tsx';
 import { Section } from '../../ui/section.tsx';
 import { ActivityRow } from './activity-row.tsx';
-import { useApplyPendingActivities } from './pending.ts';
+import { useRecentActivities } from './use-recent-activities.ts';
 
 const RECENT_COUNT = 3;
 
 /** The newest activities, unsent ones included. Draws nothing while there are none to show. */
 export function RecentActivities(): ReactElement | null {
   const navigation = useNavigation();
-  const { data } = useApiList('listActivities', {});
-  const applyPending = useApplyPendingActivities();
-  const activities = applyPending(data?.pages[0]?.items ?? []).slice(0, RECENT_COUNT);
+  const activities = useRecentActivities().slice(0, RECENT_COUNT);
   if (activities.length === 0) return null;
   return (
     <Section

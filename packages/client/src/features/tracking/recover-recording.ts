@@ -1,4 +1,8 @@
-import { closeInterval, type Recording } from '@turnout/domain/activities/recording.ts';
+import {
+  closeInterval,
+  openInterval,
+  type Recording,
+} from '@turnout/domain/activities/recording.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';
 import type { TrackingAdapter } from '../../platform/tracking.ts';
 
@@ -6,6 +10,8 @@ import type { TrackingAdapter } from '../../platform/tracking.ts';
 const MAX_LAUNCH_GAP_MS = 60_000;
 /** The system can restart the GPS this long before the app's JavaScript runs. */
 const NATIVE_STARTUP_MS = 15_000;
+/** Fixes that span less than this can have arrived during an ordinary launch. */
+const MIN_BACKGROUND_RECORDING_MS = 30_000;
 
 /** Reads the user's recording, and reconciles it with the GPS, which can outlive the app. */
 export async function recoverRecording(
@@ -27,10 +33,26 @@ export async function recoverRecording(
   if (isRunning && launchMs - lastActiveMs <= MAX_LAUNCH_GAP_MS) return { recording, fixes };
 
   const interruptedRecording = closeInterval(recording, 'interrupted', lastActiveMs);
+  const restartMs = isRunning ? findBackgroundRestartMs(fixes, launchMs) : null;
+  if (restartMs !== null) {
+    const resumedRecording = openInterval(interruptedRecording, restartMs);
+    await recordings.writeRecording(resumedRecording);
+    return { recording: resumedRecording, fixes };
+  }
+
   // With no GPS of its own this may be a second browser tab, which must not end the first one's recording.
   if (isRunning) {
     await recordings.writeRecording(interruptedRecording);
     await gps.stop();
   }
   return { recording: interruptedRecording, fixes };
+}
+
+/** When fixes resumed, if this process recorded for a while before any screen mounted. */
+function findBackgroundRestartMs(fixes: Fix[], launchMs: number): number | null {
+  const firstFix = fixes.find(({ t }) => t >= launchMs);
+  const lastFix = fixes.at(-1);
+  return firstFix && lastFix && lastFix.t - firstFix.t > MIN_BACKGROUND_RECORDING_MS
+    ? firstFix.t
+    : null;
 }

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { ActivityFigures } from '../../features/activities/activity-figures.tsx';
 import { MOVEMENT_OPTIONS } from '../../features/activities/labels.ts';
 import { RecentActivities } from '../../features/activities/recent-activities.tsx';
+import { useRecentActivities } from '../../features/activities/use-recent-activities.ts';
 import { WellnessBanner } from '../../features/activities/wellness-banner.tsx';
 import { PermissionNotice } from '../../features/tracking/permission-notice.tsx';
 import { RecordingControls, StartControl } from '../../features/tracking/recorder-controls.tsx';
@@ -24,7 +25,9 @@ import { Stack } from '../../ui/stack.tsx';
 export function TrackScreen(): ReactElement {
   const navigation = useNavigation();
   const recording = useRecorderState((state) => state.recording);
-  const [type, setType] = useState<MovementType>('run');
+  const [chosenType, setChosenType] = useState<MovementType | null>(null);
+  const lastRecording = useRecentActivities().find((activity) => !activity.manual);
+  const type = chosenType ?? lastRecording?.type ?? 'run';
   const header = (
     <ScreenHeader
       title="Track"
@@ -62,7 +65,7 @@ export function TrackScreen(): ReactElement {
             label="Activity type"
             options={MOVEMENT_OPTIONS}
             value={type}
-            onChange={setType}
+            onChange={setChosenType}
           />
           <ActivityFigures type={type} distanceM={0} durationSec={0} />
         </Card>
