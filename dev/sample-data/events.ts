@@ -61,6 +61,7 @@ function toEventFields(sample: SampleEvent, now: Date): EventFields {
   const date = nextDay(new TZDate(now, TIME_ZONE), WEEKDAYS[weekday]);
   const startAt = parse(time, 'HH:mm', date);
   return {
+    ...sample.pace,
     title,
     description,
     activity,

@@ -54,7 +54,7 @@ test('a runner links a recording, and the host confirms every proposal with one 
 
   await pressButton(runnerPage, 'Link to this event');
   await expect(hostPage.getByText('2 people linked a recording')).toBeVisible();
-  await pressButton(hostPage, 'Check all in');
+  await pressButton(hostPage, 'Check them in');
 
   await expect
     .poll(async () =>

@@ -30,7 +30,7 @@ test('linking, comparing, confirming and sharing', async ({ server, openApp }) =
   await createLinkedRun(users[1], event);
   const activity = await recordClubRun(users[0], event, { paceSecPerKm: 410 });
   const page = await openApp({ user: users[0], path: `/activities/${activity.id}` });
-  await expect(page.getByText('Your recording matches')).toBeVisible();
+  await expect(page.getByText('Matching recording')).toBeVisible();
   await captureScreen(page, 'activity-event-match');
 
   await pressButton(page, 'Link to this event');

@@ -23,6 +23,11 @@ export async function publishSeriesPace(
     .selectFrom('events')
     .innerJoin('activityLinks', 'activityLinks.eventId', 'events.id')
     .innerJoin('activities', 'activities.id', 'activityLinks.activityId')
+    .innerJoin('registrations', (join) =>
+      join
+        .onRef('registrations.eventId', '=', 'events.id')
+        .onRef('registrations.userId', '=', 'activityLinks.userId'),
+    )
     .select((eb) => [
       'activityLinks.userId',
       eb.fn.avg<number>('activityLinks.paceSecPerKm').as('paceSecPerKm'),
@@ -38,6 +43,7 @@ export async function publishSeriesPace(
     ])
     .where('events.seriesId', '=', seriesId)
     .where('events.activity', '=', activity)
+    .where('registrations.status', '=', 'going')
     .where('activities.type', '=', type)
     .where('activityLinks.paceSecPerKm', 'is not', null)
     .groupBy('activityLinks.userId')

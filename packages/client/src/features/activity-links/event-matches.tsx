@@ -47,10 +47,11 @@ function EventMatchCard({ match }: { match: EventMatch }): ReactElement {
         <ActivityIcon activity={event.activity} size="small" />
         <Stack flex>
           <Text variant="detail" color="muted">
-            {isLinked ? 'Your recording is linked to' : 'Your recording matches'}
+            {isLinked ? 'Linked recording' : 'Matching recording'} ·{' '}
+            {formatLocalDate(getStartTime(event))}
           </Text>
-          <Text variant="bodyStrong">
-            {event.title} · {formatLocalDate(getStartTime(event))}
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {event.title}
           </Text>
         </Stack>
       </Row>

@@ -33,12 +33,12 @@ export function ProposedCheckIns({
   });
   if (proposals.length === 0 || event.status === 'cancelled') return null;
 
-  const isSingle = proposals.length === 1;
+  const peopleText = proposals.length === 1 ? '1 person' : `${proposals.length} people`;
   return (
     <Banner
       icon={Route}
-      message={`${isSingle ? '1 person' : `${proposals.length} people`} linked a recording`}
-      action={{ ...confirmAction, label: isSingle ? 'Check in' : 'Check all in' }}
+      message={`${peopleText} linked a recording`}
+      action={{ ...confirmAction, label: 'Check them in' }}
     />
   );
 }

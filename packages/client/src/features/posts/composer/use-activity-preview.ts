@@ -1,8 +1,10 @@
 import type { SharedActivityView } from '@turnout/domain/activities/activity.ts';
 import { selectSharedView, type ShareOptions } from '@turnout/domain/activities/shared-views.ts';
+import { useOutboxEntries } from '../../../core/outbox/hooks.ts';
 import { useApiList, useApiQuery } from '../../../core/query/hooks.ts';
 import { flattenPages } from '../../../ui/query/flatten-pages.ts';
 import { useActivityEntries, useApplyPendingActivities } from '../../activities/pending.ts';
+import { setActivityLinkCommand } from '../../activity-links/commands.ts';
 
 export interface ActivityPreview {
   /** What others will see. Null while it is unknown. */
@@ -18,12 +20,18 @@ export function useActivityPreview(
 ): ActivityPreview {
   const id = activityId ?? '';
   const isLinked = activityId !== null;
-  const isSaved = useActivityEntries(id).length === 0;
-  const { data: views } = useApiQuery(
+  const unsentEntries = [
+    ...useActivityEntries(id),
+    ...useOutboxEntries(setActivityLinkCommand, (payload) => payload.activityId === id),
+  ];
+  const isSaved = unsentEntries.length === 0;
+  const { data } = useApiQuery(
     'previewSharedActivity',
     { params: { id } },
     { enabled: isLinked && isSaved, isTransient: true },
   );
+  // An unsent change reaches the server before the post does, so it outdates a cached preview.
+  const views = isSaved ? data : undefined;
   const applyPendingActivities = useApplyPendingActivities();
   const pages = useApiList('listActivities', {}, { enabled: isLinked }).data?.pages ?? [];
   const ownActivity = applyPendingActivities(flattenPages(pages, (item) => item.id)).find(
