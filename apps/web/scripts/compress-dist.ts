@@ -13,4 +13,4 @@ async function compressFile(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
-await Promise.all(globSync('dist/**/*.{css,js,mjs,ttf}').map(compressFile));
+await Promise.all(globSync('dist/**/*.{css,html,js,mjs}').map(compressFile));

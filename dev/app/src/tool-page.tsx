@@ -1,5 +1,4 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useAppFonts } from '@turnout/client/ui/fonts.ts';
 import { OverlayProvider } from '@turnout/client/ui/overlay/overlay-provider.tsx';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -20,7 +19,6 @@ export function ToolPage({
   title: string;
   children: ReactNode;
 }): ReactElement {
-  const areFontsReady = useAppFonts();
   useEffect(() => {
     document.title = `${title} · Turnout`;
   }, [title]);
@@ -28,7 +26,7 @@ export function ToolPage({
   return (
     <QueryClientProvider client={queryClient}>
       <SafeAreaProvider>
-        <OverlayProvider>{areFontsReady && children}</OverlayProvider>
+        <OverlayProvider>{children}</OverlayProvider>
       </SafeAreaProvider>
     </QueryClientProvider>
   );

@@ -12,7 +12,6 @@ import { ScreenBoundary } from './navigation/screen-boundary.tsx';
 import { PlatformContext } from './platform/context.ts';
 import type { Platform } from './platform/platform.ts';
 import { EmptyState } from './ui/empty-state.tsx';
-import { useAppFonts } from './ui/fonts.ts';
 import { OverlayProvider } from './ui/overlay/overlay-provider.tsx';
 import { Screen } from './ui/screen.tsx';
 
@@ -40,8 +39,7 @@ export function App({ platform }: { platform: Platform }): ReactElement {
 function AppContent(): ReactElement | null {
   const auth = useAuth();
   const authState = useAuthState();
-  const areFontsReady = useAppFonts();
-  if (!areFontsReady || authState.status === 'restoring') return null;
+  if (authState.status === 'restoring') return null;
 
   if (authState.status === 'unreadable') {
     return (

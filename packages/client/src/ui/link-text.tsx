@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { fontFamilies } from './font-families.ts';
 import { makeStyles } from './theme.ts';
-import { fontFamilies } from './tokens.ts';
 
 interface LinkTextProps {
   onPress: TextProps['onPress'];

@@ -1,4 +1,5 @@
 import type { TextStyle } from 'react-native';
+import { fontFamilies } from './font-families.ts';
 
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 export type Space = keyof typeof space;
@@ -28,13 +29,6 @@ export const sizes = {
 } as const;
 
 export const opacity = { pressed: 0.64, disabled: 0.45 } as const;
-
-/** One family for each weight: Android does not select a loaded font by `fontWeight`. */
-export const fontFamilies = {
-  regular: 'Figtree_400Regular',
-  semibold: 'Figtree_600SemiBold',
-  bold: 'Figtree_700Bold',
-} as const;
 
 export const typography = {
   metric: {

@@ -1,11 +1,10 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
+import { fontFamilies } from '@turnout/client/ui/font-families.ts';
 import './controls.css';
 import { useServerConfig } from '@turnout/client/core/server-config.ts';
 import { CAMERA_ANIMATION_MS, useCameraChange } from '@turnout/client/platform/map-camera.ts';
 import { useMapLoadTimeout } from '@turnout/client/platform/map-load-timeout.ts';
 import type { MapViewProps } from '@turnout/client/platform/map.ts';
 import { useTheme } from '@turnout/client/ui/theme.ts';
-import { fontFamilies } from '@turnout/client/ui/tokens.ts';
 import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
 // This package imports `maplibre-gl` dynamically, which keeps the library out of the first load.
 import {
@@ -18,10 +17,11 @@ import {
   type MapRef,
 } from '@vis.gl/react-maplibre';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { preinit } from 'react-dom';
 import { AccessibleMarker } from './accessible-marker.tsx';
 import { createBaseStyle } from './base-style.ts';
 import { toBoundingBox, toCoordinates, toLngLatBounds } from './map-bounds.ts';
-import { WORKER_PATH } from './map-files.ts';
+import { STYLESHEET_PATH, WORKER_PATH } from './map-files.ts';
 import { PlaceLabels } from './place-labels.tsx';
 import { Polylines } from './polylines.tsx';
 
@@ -37,6 +37,8 @@ export function MapView({
   onPress,
   onUnavailable,
 }: MapViewProps): ReactElement {
+  // An imported stylesheet would be part of every page's first load.
+  preinit(STYLESHEET_PATH, { as: 'style' });
   const { colors, scheme } = useTheme();
   const mapStyleUrl = useServerConfig().data?.mapStyleUrl;
   const baseStyle = useMemo(() => createBaseStyle(scheme), [scheme]);
