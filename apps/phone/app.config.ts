@@ -1,4 +1,5 @@
 import { palettes } from '@turnout/client/ui/tokens.ts';
+import { APP_LINK_PATH_PREFIXES } from '@turnout/domain/links/app-links.ts';
 import type { ExpoConfig } from 'expo/config';
 
 const appId = process.env.APP_ID ?? 'app.turnout';
@@ -17,6 +18,9 @@ if (isReleaseBuild && !serverUrl?.startsWith('https://')) {
 const cameraPermission =
   'Turnout uses the camera when you take a photo, and when you scan member cards at an event that you host.';
 
+// Both systems verify links over HTTPS only.
+const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Turnout',
   slug: 'turnout',
@@ -28,10 +32,17 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appId,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: appId,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: APP_LINK_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
     // A restored backup would bring back another installation's cache and unsent changes.
     allowBackup: false,
     adaptiveIcon: {

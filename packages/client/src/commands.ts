@@ -4,6 +4,7 @@ import { activityCommands } from './features/activities/commands.ts';
 import { setActivityLinkCommand } from './features/activity-links/commands.ts';
 import { chatCommands } from './features/chat/commands.ts';
 import { communityCommands } from './features/communities/commands.ts';
+import { setCoverCommand } from './features/covers/commands.ts';
 import { eventCommands } from './features/events/commands.ts';
 import { hostingCommands } from './features/hosting/commands.ts';
 import { markNotificationsReadCommand } from './features/notifications/commands.ts';
@@ -21,6 +22,7 @@ export const commands: Command[] = [
   setActivityLinkCommand,
   ...chatCommands,
   ...communityCommands,
+  setCoverCommand,
   ...eventCommands,
   ...postCommands,
   ...hostingCommands,

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ShareLink } from '@turnout/domain/links/link.ts';
 import type { PostFilter, PostKind } from '@turnout/domain/posts/post.ts';
 import type { SubjectKind } from '@turnout/domain/safety/report.ts';
 
@@ -19,11 +20,15 @@ export type StackParamList = {
   SignIn: undefined;
   SignInLink: { token: string };
   Onboarding: undefined;
+  SharedLink: ShareLink;
+  FinishOnboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   EventDetail: { eventId: string };
   Attendees: { eventId: string };
   NewEvent: { communityId?: string } | undefined;
   EditEvent: { eventId: string };
+  DuplicateEvent: { eventId: string };
+  EventSearch: undefined;
   MyEvents: undefined;
   HostDashboard: undefined;
   Attendance: { eventId: string };
@@ -38,6 +43,7 @@ export type StackParamList = {
   CommunityEvents: { communityId: string };
   PostComposer:
     { eventId?: string; activityId?: string; communityId?: string; kind?: PostKind } | undefined;
+  PostDetail: { postId: string };
   Posts: PostFilter | undefined;
   ActivitySummary: undefined;
   ManualWorkout: undefined;
@@ -56,6 +62,7 @@ export type StackParamList = {
   UnsentChanges: undefined;
   EditProfile: undefined;
   Settings: undefined;
+  CalendarSubscription: undefined;
   Password: undefined;
   DeleteAccount: undefined;
 };

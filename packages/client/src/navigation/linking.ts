@@ -10,14 +10,17 @@ const TAB_PATHS: Record<keyof TabParamList, string> = {
 };
 
 /** Stored notifications and sent e-mails hold these paths, so a released path must keep working. */
-const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs'>, string> = {
+const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs' | 'SharedLink'>, string> = {
   SignIn: 'sign-in',
   SignInLink: 'sign-in/:token',
   Onboarding: 'welcome',
+  FinishOnboarding: 'profile/finish',
   NewEvent: 'events/new',
   EventDetail: 'events/:eventId',
   EditEvent: 'events/:eventId/edit',
   Attendees: 'events/:eventId/attendees',
+  DuplicateEvent: 'events/:eventId/duplicate',
+  EventSearch: 'search',
   MyEvents: 'my-events',
   HostDashboard: 'hosting',
   Attendance: 'events/:eventId/attendance',
@@ -31,6 +34,7 @@ const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs'>, string> = {
   CommunityMembers: 'communities/:communityId/members',
   CommunityEvents: 'communities/:communityId/events',
   PostComposer: 'posts/new',
+  PostDetail: 'posts/:postId',
   Posts: 'posts',
   ActivitySummary: 'track/summary',
   ManualWorkout: 'activities/new',
@@ -41,20 +45,30 @@ const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs'>, string> = {
   People: 'people',
   Person: 'people/:userId',
   ConnectionRequests: 'people/requests',
-  Report: 'report/:subjectKind(post|message|event|community|person)/:subjectId',
+  Report: 'report/:subjectKind(post|comment|message|event|community|person)/:subjectId',
   BlockedPeople: 'settings/blocked',
   Card: 'card',
   Notifications: 'notifications',
   UnsentChanges: 'unsent',
   EditProfile: 'profile/edit',
   Settings: 'settings',
+  CalendarSubscription: 'settings/calendar',
   Password: 'settings/password',
   DeleteAccount: 'settings/delete-account',
+};
+
+/** A browser gets the server's page for the alias, and that page leads to `path`. */
+const SHARED_LINK_CONFIG = {
+  path: 'join/:kind(event|community|invite)/:id',
+  alias: ['share/:kind(event|community|invite)/:id'],
 };
 
 export function createLinking(prefixes: string[]): LinkingOptions<StackParamList> {
   return {
     prefixes,
-    config: { initialRouteName: 'Tabs', screens: { ...STACK_PATHS, Tabs: { screens: TAB_PATHS } } },
+    config: {
+      initialRouteName: 'Tabs',
+      screens: { ...STACK_PATHS, SharedLink: SHARED_LINK_CONFIG, Tabs: { screens: TAB_PATHS } },
+    },
   };
 }

@@ -2,9 +2,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { StackParamList } from '../core/routes.ts';
 import { SyncBannerProvider } from '../features/sync/sync-banner.tsx';
+import { CalendarSubscriptionScreen } from '../screens/account/calendar-subscription-screen.tsx';
 import { DeleteAccountScreen } from '../screens/account/delete-account-screen.tsx';
 import { EditProfileScreen } from '../screens/account/edit-profile-screen.tsx';
-import { OnboardingScreen } from '../screens/account/onboarding-screen.tsx';
+import { FinishOnboardingScreen, OnboardingScreen } from '../screens/account/onboarding-screen.tsx';
 import { PasswordScreen } from '../screens/account/password-screen.tsx';
 import { SettingsScreen } from '../screens/account/settings-screen.tsx';
 import { SignInLinkScreen } from '../screens/account/sign-in-link-screen.tsx';
@@ -24,8 +25,10 @@ import { EditCommunityScreen } from '../screens/communities/edit-community-scree
 import { MyCommunitiesScreen } from '../screens/communities/my-communities-screen.tsx';
 import { NewCommunityScreen } from '../screens/communities/new-community-screen.tsx';
 import { AttendeesScreen } from '../screens/events/attendees-screen.tsx';
+import { DuplicateEventScreen } from '../screens/events/duplicate-event-screen.tsx';
 import { EditEventScreen } from '../screens/events/edit-event-screen.tsx';
 import { EventDetailScreen } from '../screens/events/event-detail-screen.tsx';
+import { EventSearchScreen } from '../screens/events/event-search-screen.tsx';
 import { MyEventsScreen } from '../screens/events/my-events-screen.tsx';
 import { NewEventScreen } from '../screens/events/new-event-screen.tsx';
 import { AttendanceScreen } from '../screens/hosting/attendance-screen.tsx';
@@ -38,8 +41,10 @@ import { PeopleScreen } from '../screens/people/people-screen.tsx';
 import { PersonScreen } from '../screens/people/person-screen.tsx';
 import { ReportScreen } from '../screens/people/report-screen.tsx';
 import { PostComposerScreen } from '../screens/posts/post-composer-screen.tsx';
+import { PostDetailScreen } from '../screens/posts/post-detail-screen.tsx';
 import { PostsScreen } from '../screens/posts/posts-screen.tsx';
 import { ProgressScreen } from '../screens/progress-screen.tsx';
+import { SharedLinkScreen } from '../screens/shared-link-screen.tsx';
 import { UnsentChangesScreen } from '../screens/unsent-changes-screen.tsx';
 import { ScreenBoundary } from './screen-boundary.tsx';
 import type { Stage } from './stage.ts';
@@ -74,6 +79,8 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="Attendees" component={AttendeesScreen} />
           <Stack.Screen name="NewEvent" component={NewEventScreen} />
           <Stack.Screen name="EditEvent" component={EditEventScreen} />
+          <Stack.Screen name="DuplicateEvent" component={DuplicateEventScreen} />
+          <Stack.Screen name="EventSearch" component={EventSearchScreen} />
           <Stack.Screen name="MyEvents" component={MyEventsScreen} />
           <Stack.Screen name="HostDashboard" component={HostDashboardScreen} />
           <Stack.Screen name="Attendance" component={AttendanceScreen} />
@@ -87,6 +94,7 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="CommunityMembers" component={CommunityMembersScreen} />
           <Stack.Screen name="CommunityEvents" component={CommunityEventsScreen} />
           <Stack.Screen name="PostComposer" component={PostComposerScreen} />
+          <Stack.Screen name="PostDetail" component={PostDetailScreen} />
           <Stack.Screen name="Posts" component={PostsScreen} />
           <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
           <Stack.Screen name="ActivitySummary" component={ActivitySummaryScreen} />
@@ -103,11 +111,14 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="FinishOnboarding" component={FinishOnboardingScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="CalendarSubscription" component={CalendarSubscriptionScreen} />
           <Stack.Screen name="Password" component={PasswordScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       )}
+      <Stack.Screen name="SharedLink" component={SharedLinkScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FeedItem } from '@turnout/domain/feed/feed.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useApiList } from '../core/query/hooks.ts';
+import { useMe } from '../core/session/me.ts';
 import { EventCard } from '../features/events/event-card.tsx';
 import { CreateButton } from '../features/feed/create-button.tsx';
 import { FilterChips } from '../features/feed/filter-chips.tsx';
@@ -14,6 +17,7 @@ import { applyToFeed, usePendingPosts } from '../features/posts/pending.ts';
 import { PostCard } from '../features/posts/post-card.tsx';
 import { Banner } from '../ui/banner.tsx';
 import { EmptyState } from '../ui/empty-state.tsx';
+import { IconButton } from '../ui/icon-button.tsx';
 import { QueryList } from '../ui/query/query-list.tsx';
 import { ScreenHeader } from '../ui/screen-header.tsx';
 import { Screen } from '../ui/screen.tsx';
@@ -29,6 +33,8 @@ export function FeedScreen(): ReactElement {
     { query: toFeedFilters(choices, now) },
     { usesPosition: true },
   );
+  // Onboarding requires an interest, and joining through a link skips that step.
+  const isOnboardingUnfinished = useMe().interests.length === 0;
   const centerName = useCenterName();
   const nextEvent = useNextEvent(now);
   const pendingPosts = usePendingPosts();
@@ -51,6 +57,11 @@ export function FeedScreen(): ReactElement {
       documentTitle="Feed"
       actions={
         <>
+          <IconButton
+            icon={Search}
+            label="Search events"
+            onPress={() => navigation.navigate('EventSearch')}
+          />
           <NotificationBell />
           <CreateButton />
         </>
@@ -70,8 +81,18 @@ export function FeedScreen(): ReactElement {
     <EmptyState {...noEventsNotice} />
   );
 
-  const listHeader = (nextEvent ?? hasOnlyPosts) && (
+  const listHeader = (nextEvent ?? (hasOnlyPosts || isOnboardingUnfinished)) && (
     <>
+      {isOnboardingUnfinished && (
+        <Banner
+          icon={Sparkles}
+          message="Tell us what you enjoy, and we'll find more for you"
+          action={{
+            label: 'Finish set-up',
+            onPress: () => navigation.navigate('FinishOnboarding'),
+          }}
+        />
+      )}
       {nextEvent && <NextEventCard event={nextEvent} now={now} />}
       {hasOnlyPosts && <Banner {...noEventsNotice} />}
     </>

@@ -11,17 +11,19 @@ import { space } from './tokens.ts';
 interface HeroProps {
   activity: Activity;
   title: string;
+  /** Replaces the activity's icon. */
+  cover?: ReactNode;
   /** Drawn below the title: tags or a line of detail. */
   children?: ReactNode;
 }
 
 /** The top of a detail screen. It continues a `ScreenHeader` that has the same `activity`. */
-export function Hero({ activity, title, children }: HeroProps): ReactElement {
+export function Hero({ activity, title, cover, children }: HeroProps): ReactElement {
   const { tint } = useActivityStyle(activity);
   return (
     <View style={{ backgroundColor: tint, paddingTop: space.sm, paddingBottom: space.xl }}>
       <Stack gap="md" style={[columnStyle, { paddingHorizontal: space.lg }]}>
-        <ActivityIcon activity={activity} size="large" isSolid />
+        {cover ?? <ActivityIcon activity={activity} size="large" isSolid />}
         <Text role="heading" aria-level={2} variant="title">
           {title}
         </Text>

@@ -41,6 +41,15 @@ export function PhotoFrame({
   );
 }
 
+export function CoverFrame({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.cover}>
+      <View style={styles.frame}>{children}</View>
+    </View>
+  );
+}
+
 interface PickedPhotoProps {
   uri: string;
   variant?: PhotoVariant;
@@ -78,6 +87,7 @@ function CornerButton({ icon, label, onPress }: Action & { icon: LucideIcon }): 
 
 const useStyles = makeStyles(({ colors }) => ({
   wide: { width: '100%', aspectRatio: 4 / 3 },
+  cover: { width: '100%', aspectRatio: 2 },
   message: { width: '100%', maxWidth: 260, aspectRatio: 1 },
   attachment: { width: 160, height: 120 },
   frame: { flex: 1, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.fill },

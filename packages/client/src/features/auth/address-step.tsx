@@ -19,6 +19,7 @@ import { WelcomeLayout } from './welcome-layout.tsx';
 type Mode = Pick<AddressFormValues, 'method' | 'addressKind'>;
 
 interface AddressStepProps {
+  intro?: ReactElement;
   initialValues: AddressFormValues;
   /** Receives the typed values with the new mode. The parent mounts a fresh step with them. */
   onModeChange: (values: AddressFormValues) => void;
@@ -26,6 +27,7 @@ interface AddressStepProps {
 }
 
 export function AddressStep({
+  intro,
   initialValues,
   onModeChange,
   onSubmit,
@@ -64,7 +66,7 @@ export function AddressStep({
       <ModeButtons mode={initialValues} onChange={changeMode} />
     </form.AppForm>
   );
-  if (method !== 'reset') return <WelcomeLayout>{controls}</WelcomeLayout>;
+  if (method !== 'reset') return <WelcomeLayout intro={intro}>{controls}</WelcomeLayout>;
   return <ResetLayout onBack={() => changeMode({ method: 'password' })}>{controls}</ResetLayout>;
 }
 

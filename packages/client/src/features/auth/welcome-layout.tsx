@@ -21,15 +21,25 @@ const TILES: { activity: Activity; size: TileSize; x: number; y: number; rotate:
   { activity: 'cycling', size: 'regular', x: 84, y: 48, rotate: '10deg' },
 ];
 
+interface WelcomeLayoutProps {
+  /** Replaces the illustration and the greeting. */
+  intro?: ReactNode;
+  children: ReactNode;
+}
+
 /** The first screen that a visitor sees, around the controls that sign them in. */
-export function WelcomeLayout({ children }: { children: ReactNode }): ReactElement {
+export function WelcomeLayout({ intro, children }: WelcomeLayoutProps): ReactElement {
   return (
     <Screen>
       <Stack gap="xl" justify="center" style={styles.column}>
-        <Illustration />
-        <Intro title="Welcome to Turnout" align="center">
-          Find a run, a game or a class near you,{'\n'}and people to go with.
-        </Intro>
+        {intro ?? (
+          <>
+            <Illustration />
+            <Intro title="Welcome to Turnout" align="center">
+              Find a run, a game or a class near you,{'\n'}and people to go with.
+            </Intro>
+          </>
+        )}
         <Stack gap="lg">{children}</Stack>
       </Stack>
       <LegalNotice />

@@ -86,6 +86,19 @@ export const markThreadReadCommand: Command<ReadMarker> = {
   },
 };
 
+export const setThreadMutedCommand: Command<{ threadId: string; isMuted: boolean }> = {
+  type: 'chat.set-muted',
+  describe: ({ isMuted }) => `${isMuted ? 'Mute' : 'Unmute'} a chat`,
+  getSubject: ({ threadId }) => `mute:${threadId}`,
+  isCollapsible: true,
+  async send({ api, queryClient }, { threadId, isMuted }) {
+    await api.setThreadMuted({ params: { id: threadId }, body: { isMuted } });
+    updateCachedEntities(queryClient, isThreadView, (thread) =>
+      thread.id === threadId ? { ...thread, isMuted } : thread,
+    );
+  },
+};
+
 function isThreadView(value: object): value is ThreadView {
   return 'lastSeq' in value && 'unreadCount' in value;
 }
@@ -93,5 +106,6 @@ function isThreadView(value: object): value is ThreadView {
 export const chatCommands: Command[] = [
   sendMessageCommand,
   deleteMessageCommand,
+  setThreadMutedCommand,
   markThreadReadCommand,
 ];

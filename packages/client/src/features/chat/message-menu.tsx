@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -12,6 +11,7 @@ import { ActionMenu, type MenuAction } from '../../ui/overlay/action-menu.tsx';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useCopyText } from '../../ui/use-copy-text.ts';
 import { useSafetyActions } from '../safety/use-safety-actions.ts';
 import type { ChatReference } from './chat-reference.ts';
 import { deleteMessageCommand } from './commands.ts';
@@ -49,9 +49,7 @@ function useCanModerate(chat: ChatReference): boolean {
 
 function useTextActions(text: string): MenuAction[] {
   const showToast = useToast();
-  const { onPress: copyText } = useAction(async () => {
-    if (await setStringAsync(text)) showToast('Copied');
-  });
+  const copyText = useCopyText(text);
   if (text === '') return [];
 
   const linkActions = findLinks(text).map(({ url, host }) => ({

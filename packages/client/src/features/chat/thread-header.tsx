@@ -7,6 +7,7 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { formatThreadSubtitle } from './labels.ts';
+import { MuteButton } from './mute-button.tsx';
 
 interface ThreadHeaderProps {
   thread: ThreadView | undefined;
@@ -21,7 +22,12 @@ export function ThreadHeader({ thread, fallbackTitle = 'Chat' }: ThreadHeaderPro
     <ScreenHeader
       title={thread?.title ?? fallbackTitle}
       subtitle={thread && formatThreadSubtitle(thread, now)}
-      actions={subjectAction && <IconButton {...subjectAction} icon={Info} />}
+      actions={
+        <>
+          {thread && <MuteButton thread={thread} />}
+          {subjectAction && <IconButton {...subjectAction} icon={Info} />}
+        </>
+      }
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ThreadView } from '@turnout/domain/chat/thread.ts';
 import { formatAge } from '@turnout/domain/time/age.ts';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
@@ -9,6 +10,7 @@ import { ActivityIcon } from '../../ui/activity-icon.tsx';
 import { CountBadge } from '../../ui/count-badge.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Row, Stack } from '../../ui/stack.tsx';
+import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
@@ -16,6 +18,7 @@ import { isSameChat, type ChatReference } from './chat-reference.ts';
 import { sendMessageCommand } from './commands.ts';
 import { useDraft } from './drafts.ts';
 import { formatContent, formatPreview, formatThreadSubtitle } from './labels.ts';
+import { useIsThreadMuted } from './mute.ts';
 import { SenderAvatar } from './sender-avatar.tsx';
 import { useIsReadOnDevice } from './unread.ts';
 
@@ -25,6 +28,7 @@ export function ThreadRow({ thread, now }: { thread: ThreadView; now: Date }): R
   const isReadOnDevice = useIsReadOnDevice();
   const unsentPreview = useUnsentPreview({ threadId: thread.id, peerId: thread.peer?.id });
   const unreadCount = isReadOnDevice(thread) ? 0 : thread.unreadCount;
+  const isMuted = useIsThreadMuted(thread);
   const isUnread = unreadCount > 0;
 
   return (
@@ -39,7 +43,7 @@ export function ThreadRow({ thread, now }: { thread: ThreadView; now: Date }): R
             {thread.lastMessage && (
               <Text
                 variant="caption"
-                color={isUnread ? 'accent' : 'muted'}
+                color={isUnread && !isMuted ? 'accent' : 'muted'}
                 style={{ flexShrink: 0 }}
               >
                 {formatAge(thread.lastMessage.sentAt, now)}
@@ -55,7 +59,13 @@ export function ThreadRow({ thread, now }: { thread: ThreadView; now: Date }): R
             <Text variant="detail" color={isUnread ? 'text' : 'muted'} numberOfLines={1}>
               {unsentPreview && !isUnread ? unsentPreview : formatPreview(thread, userId)}
             </Text>
-            <CountBadge count={unreadCount} />
+            {isMuted ? (
+              <Stack style={{ flexShrink: 0 }}>
+                <Tag icon={BellOff} label="Muted" />
+              </Stack>
+            ) : (
+              <CountBadge count={unreadCount} />
+            )}
           </Row>
         </Stack>
       </Row>

@@ -59,7 +59,7 @@ export const communityCommands: Command[] = [
 ];
 
 /** `community` is null when the change has hidden it from the user. */
-async function storeCommunity(
+export async function storeCommunity(
   queryClient: QueryClient,
   community: CommunityView | null,
 ): Promise<void> {

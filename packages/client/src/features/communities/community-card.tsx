@@ -15,6 +15,7 @@ import { Row, Stack } from '../../ui/stack.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useDistanceText } from '../events/use-distance-text.ts';
+import { CoverPhoto } from '../photos/cover-photo.tsx';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { UserAvatarStack } from '../users/user-avatar.tsx';
 import { createCommunityCommand } from './commands.ts';
@@ -26,7 +27,7 @@ const AVATAR_COUNT = 3;
 export function CommunityCard({ community }: { community: CommunityView }): ReactElement {
   const { id, members, memberCount, role } = community;
   return (
-    <CommunityCardFrame communityId={id} fields={community}>
+    <CommunityCardFrame communityId={id} fields={community} photoUrl={community.photoUrl}>
       <Row>
         <Row flex wrap>
           <UserAvatarStack label="Members" users={members.slice(0, AVATAR_COUNT)} />
@@ -57,6 +58,7 @@ export function UnsentCommunityCards(): ReactElement[] {
 interface CommunityCardFrameProps {
   communityId: string;
   fields: CommunityFields;
+  photoUrl?: string | null;
   /** The footer. */
   children: ReactNode;
 }
@@ -64,6 +66,7 @@ interface CommunityCardFrameProps {
 function CommunityCardFrame({
   communityId,
   fields,
+  photoUrl,
   children,
 }: CommunityCardFrameProps): ReactElement {
   const navigation = useNavigation();
@@ -73,6 +76,7 @@ function CommunityCardFrame({
 
   return (
     <Card onPress={() => navigation.navigate('CommunityDetail', { communityId })} footer={children}>
+      {photoUrl ? <CoverPhoto photoUrl={photoUrl} /> : null}
       <Row gap="md" align="flex-start">
         <ActivityIcon activity={mainActivity} isSolid />
         <Stack flex>

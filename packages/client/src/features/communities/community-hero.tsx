@@ -5,10 +5,20 @@ import { ACTIVITY_STYLES } from '../../ui/activity-style.ts';
 import { Hero } from '../../ui/hero.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { Tag } from '../../ui/tag.tsx';
+import { CoverPhoto } from '../photos/cover-photo.tsx';
 
-export function CommunityHero({ community }: { community: CommunityFields }): ReactElement {
+interface CommunityHeroProps {
+  community: CommunityFields;
+  photoUrl: string | null;
+}
+
+export function CommunityHero({ community, photoUrl }: CommunityHeroProps): ReactElement {
   return (
-    <Hero activity={getMainActivity(community)} title={community.name}>
+    <Hero
+      activity={getMainActivity(community)}
+      title={community.name}
+      cover={photoUrl && <CoverPhoto photoUrl={photoUrl} />}
+    >
       <Row wrap>
         {community.activities.map((activity) => (
           <Tag

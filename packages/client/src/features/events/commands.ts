@@ -4,7 +4,7 @@ import type { Command } from '../../core/outbox/command.ts';
 import { invalidateEndpoints } from '../../core/query/cache.ts';
 import { applyRegistrationState } from './apply-registration.ts';
 import { refreshEvents, storeEvent, updateCachedEvent } from './cache.ts';
-import { formatPeopleCount } from './labels.ts';
+import { formatDateCount, formatPeopleCount } from './labels.ts';
 
 interface EventPayload {
   eventId: string;
@@ -92,6 +92,18 @@ export const cancelEventCommand: Command<EventPayload & { scope: SeriesScope }> 
   },
 };
 
+export const extendSeriesCommand: Command<EventPayload & { count: number }> = {
+  type: 'events.extend-series',
+  describe: ({ title, count }) => `Add ${formatDateCount(count)} to ${title}`,
+  getSubject: ({ eventId }) => `extension:${eventId}`,
+  // The new dates copy the last one, which an earlier edit may change.
+  getDependencies: (payload) => [getEventSubject(payload)],
+  async send({ api, queryClient }, { eventId, count }) {
+    const event = await api.extendSeries({ params: { id: eventId }, body: { count } });
+    await storeEvent(queryClient, event);
+  },
+};
+
 export const deleteDraftCommand: Command<EventPayload> = {
   type: 'events.delete-draft',
   describe: ({ title }) => `Delete the draft of ${title}`,
@@ -120,6 +132,7 @@ export const eventCommands: Command[] = [
   updateEventCommand,
   publishEventCommand,
   cancelEventCommand,
+  extendSeriesCommand,
   deleteDraftCommand,
   inviteCommand,
 ];

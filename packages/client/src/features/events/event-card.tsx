@@ -14,6 +14,7 @@ import { Row, Stack } from '../../ui/stack.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useNow } from '../../ui/use-now.ts';
+import { CoverPhoto } from '../photos/cover-photo.tsx';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { UserAvatarStack } from '../users/user-avatar.tsx';
 import { JoinButton } from './join-button.tsx';
@@ -39,6 +40,7 @@ export function EventCard({ event, showsCommunity = true }: EventCardProps): Rea
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
       footer={<EventCardFooter event={event} isOpen={canChangeRegistration(event, now)} />}
     >
+      {event.photoUrl ? <CoverPhoto photoUrl={event.photoUrl} /> : null}
       <EventCardHeading event={event} />
       <Row wrap>
         <Tag label={`${ACTIVITY_LABELS[event.activity]} · ${LEVEL_LABELS[event.level]}`} />

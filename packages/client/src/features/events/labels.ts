@@ -59,3 +59,7 @@ export function getStatusTag(event: EventView, now: Date): { label: string; tone
   if (event.isHost) return { label: 'Hosting', tone: 'accent' };
   return null;
 }
+
+export function formatDateCount(count: number): string {
+  return count === 1 ? '1 date' : `${count} dates`;
+}

@@ -15,6 +15,7 @@ import { EntryStatus } from '../sync/entry-status.tsx';
 import { createPostCommand, deletePostCommand } from './commands.ts';
 import { LinkedEventRow } from './linked-event-row.tsx';
 import { PostHeader } from './post-header.tsx';
+import { PostReactions } from './post-reactions.tsx';
 
 /** Text that is longer than this, or has more lines, starts collapsed. */
 const MAX_UNCOLLAPSED_LENGTH = 500;
@@ -24,9 +25,15 @@ interface PostCardProps {
   post: PostView;
   /** False in the linked event's own list. */
   showsEvent?: boolean;
+  /** False on the post's own screen, which lists the comments. */
+  showsCommentButton?: boolean;
 }
 
-export function PostCard({ post, showsEvent = true }: PostCardProps): ReactElement {
+export function PostCard({
+  post,
+  showsEvent = true,
+  showsCommentButton = true,
+}: PostCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { id, author, text, photoUrl, event, activity } = post;
@@ -53,7 +60,11 @@ export function PostCard({ post, showsEvent = true }: PostCardProps): ReactEleme
           />
         </View>
       )}
-      {entry && <EntryStatus entry={entry} />}
+      {entry ? (
+        <EntryStatus entry={entry} />
+      ) : (
+        <PostReactions post={post} showsCommentButton={showsCommentButton} />
+      )}
     </Card>
   );
 }

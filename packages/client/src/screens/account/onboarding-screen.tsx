@@ -1,8 +1,9 @@
 import { chooseDefaultUnits } from '@turnout/domain/users/default-units.ts';
 import { getLocales } from 'expo-localization';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
-import { updateMeCommand } from '../../core/session/me.ts';
+import type { SubmitOutcome } from '../../core/outbox/outcome-waiters.ts';
+import { updateMeCommand, useMe } from '../../core/session/me.ts';
 import { useSignOut } from '../../features/auth/use-sign-out.ts';
 import {
   ONBOARDING_STEPS,
@@ -10,19 +11,58 @@ import {
   type LocationChoice,
   type OnboardingValues,
 } from '../../features/profile/onboarding-step.tsx';
-import { EMPTY_PROFILE_FORM, getProfileChanges } from '../../features/profile/profile-form.ts';
+import {
+  EMPTY_PROFILE_FORM,
+  getProfileChanges,
+  toProfileFormValues,
+  type ProfileFormValues,
+} from '../../features/profile/profile-form.ts';
 import { useRequestLocation } from '../../features/profile/use-request-location.ts';
 import { Banner } from '../../ui/banner.tsx';
+import { useGoBack } from '../../ui/use-go-back.ts';
 
 const QUEUED_MESSAGE = "Your answers are saved. We'll carry on as soon as you're connected.";
 
+/** Once the server has the home area, the navigator replaces this screen with the tabs. */
 export function OnboardingScreen(): ReactElement {
+  const signOut = useSignOut();
+  const [isQueued, setIsQueued] = useState(false);
+  return (
+    <OnboardingFlow
+      initialValues={EMPTY_PROFILE_FORM}
+      notice={isQueued && <Banner tone="warning" message={QUEUED_MESSAGE} />}
+      onExit={() => void signOut()}
+      onSaved={(outcome) => setIsQueued(outcome === 'queued')}
+    />
+  );
+}
+
+/** For a user who joined through a link, and gave only a name. */
+export function FinishOnboardingScreen(): ReactElement {
+  const me = useMe();
+  const goBack = useGoBack();
+  const [initialValues] = useState(() => toProfileFormValues(me));
+  return <OnboardingFlow initialValues={initialValues} onExit={goBack} onSaved={goBack} />;
+}
+
+interface OnboardingFlowProps {
+  initialValues: ProfileFormValues;
+  notice?: ReactNode;
+  /** Called for Back on the first step. */
+  onExit: () => void;
+  onSaved: (outcome: SubmitOutcome) => void;
+}
+
+function OnboardingFlow({
+  initialValues,
+  notice,
+  onExit,
+  onSaved,
+}: OnboardingFlowProps): ReactElement {
   const outbox = useOutbox();
   const requestLocation = useRequestLocation();
-  const signOut = useSignOut();
   const [stepIndex, setStepIndex] = useState(0);
-  const [draft, setDraft] = useState({ ...EMPTY_PROFILE_FORM, isDiscoverable: true });
-  const [isQueued, setIsQueued] = useState(false);
+  const [draft, setDraft] = useState({ ...initialValues, isDiscoverable: true });
 
   function openStep(index: number, values: OnboardingValues): void {
     setDraft(values);
@@ -30,7 +70,7 @@ export function OnboardingScreen(): ReactElement {
   }
 
   function handleBack(values: OnboardingValues): void {
-    if (stepIndex === 0) void signOut();
+    if (stepIndex === 0) onExit();
     else openStep(stepIndex - 1, values);
   }
 
@@ -39,14 +79,13 @@ export function OnboardingScreen(): ReactElement {
       openStep(stepIndex + 1, values);
       return;
     }
-    // Once the server has the home area, the navigator replaces this screen with the tabs.
     const outcome = await outbox.submit(updateMeCommand, {
-      ...getProfileChanges(EMPTY_PROFILE_FORM, values),
+      ...getProfileChanges(initialValues, values),
       isDiscoverable: values.isDiscoverable,
       sharesLocation: choice.shouldUseLocation && (await requestLocation()),
       units: chooseDefaultUnits(getLocales()[0]),
     });
-    setIsQueued(outcome === 'queued');
+    onSaved(outcome);
   }
 
   return (
@@ -54,7 +93,7 @@ export function OnboardingScreen(): ReactElement {
       key={stepIndex}
       stepIndex={stepIndex}
       initialValues={draft}
-      notice={isQueued && <Banner tone="warning" message={QUEUED_MESSAGE} />}
+      notice={notice}
       onBack={handleBack}
       onSubmit={handleSubmit}
     />

@@ -45,6 +45,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             title={me.hasPassword ? 'Change password' : 'Set a password'}
             onPress={() => navigation.navigate('Password')}
           />
+          <ListRow
+            title="Calendar subscription"
+            onPress={() => navigation.navigate('CalendarSubscription')}
+          />
           <ListRow title="Blocked people" onPress={() => navigation.navigate('BlockedPeople')} />
           <ListRow
             title="Delete account"

@@ -9,6 +9,11 @@ import { CodeStep } from '../../features/auth/code-step.tsx';
 import { useRequestCode, useSignIn } from '../../features/auth/requests.ts';
 
 export function SignInScreen(): ReactElement {
+  return <SignInFlow />;
+}
+
+/** `intro` replaces the welcome above the address field. */
+export function SignInFlow({ intro }: { intro?: ReactElement }): ReactElement {
   const requestCode = useRequestCode();
   const signIn = useSignIn();
   const [values, setValues] = useState(EMPTY_ADDRESS_FORM);
@@ -37,6 +42,7 @@ export function SignInScreen(): ReactElement {
   return (
     <AddressStep
       key={`${values.method} ${values.addressKind}`}
+      intro={intro}
       initialValues={values}
       onModeChange={setValues}
       onSubmit={handleSubmit}

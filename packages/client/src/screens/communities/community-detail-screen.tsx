@@ -12,7 +12,9 @@ import { CommunityHero } from '../../features/communities/community-hero.tsx';
 import { CommunityMenu } from '../../features/communities/community-menu.tsx';
 import { useCommunity, useCommunityEntries } from '../../features/communities/queries.ts';
 import { UpcomingEventsSection } from '../../features/communities/upcoming-events-section.tsx';
+import { useCover } from '../../features/covers/use-cover.ts';
 import { AboutSection } from '../../features/events/detail/about-section.tsx';
+import { CommunityShareButton } from '../../features/links/share-buttons.tsx';
 import { PostsSection } from '../../features/posts/posts-section.tsx';
 import { UnsentEntriesCard } from '../../features/sync/unsent-entries-card.tsx';
 import { Banner } from '../../ui/banner.tsx';
@@ -27,6 +29,7 @@ export function CommunityDetailScreen({ route }: ScreenProps<'CommunityDetail'>)
   const { communityId } = route.params;
   const query = useCommunity(communityId);
   const community = getVisibleData(query);
+  const cover = useCover({ kind: 'community', id: communityId }, community?.photoUrl);
   const [creationEntry] = useCommunityEntries(createCommunityCommand, communityId);
   const fields = community ?? creationEntry?.payload.fields;
 
@@ -36,12 +39,21 @@ export function CommunityDetailScreen({ route }: ScreenProps<'CommunityDetail'>)
         <ScreenHeader
           title="Community"
           activity={fields && getMainActivity(fields)}
-          actions={community && <CommunityMenu community={community} />}
+          actions={
+            community && (
+              <>
+                <CommunityShareButton community={community} />
+                <CommunityMenu community={community} hostActions={cover.actions} />
+                {cover.sourceMenu}
+              </>
+            )
+          }
         />
       }
-      hero={fields && <CommunityHero community={fields} />}
+      hero={fields && <CommunityHero community={fields} photoUrl={cover.photoUrl} />}
       footer={community && <CommunityFooter community={community} />}
     >
+      <UnsentEntriesCard entries={cover.unsentEntries} />
       {creationEntry ? (
         <Stack gap="md">
           <Banner icon={Smartphone} message="Saved on this device. No one else can see it yet." />

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
 import { EventMatches } from '../../features/activity-links/event-matches.tsx';
 import { EventChatActions } from '../../features/chat/event-chat-actions.tsx';
+import { useCover } from '../../features/covers/use-cover.ts';
 import { AboutSection } from '../../features/events/detail/about-section.tsx';
 import { AttendanceCard } from '../../features/events/detail/attendance-card.tsx';
 import { EventFacts } from '../../features/events/detail/event-facts.tsx';
@@ -19,10 +20,12 @@ import { applyUnsentEdits, useUnsentEdits } from '../../features/events/unsent-e
 import { useEvent } from '../../features/events/use-event.ts';
 import { useRegistrationEntry } from '../../features/events/use-registration-entry.ts';
 import { HostActions } from '../../features/hosting/host-actions.tsx';
+import { EventShareButton } from '../../features/links/share-buttons.tsx';
 import { PaceCard } from '../../features/pace/pace-card.tsx';
 import { MapPreview } from '../../features/places/map-preview.tsx';
 import { PostsSection } from '../../features/posts/posts-section.tsx';
 import { EntryStatus } from '../../features/sync/entry-status.tsx';
+import { UnsentEntriesCard } from '../../features/sync/unsent-entries-card.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
@@ -37,6 +40,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
   const now = useNow();
   const query = useEvent(eventId);
   const event = getVisibleData(query);
+  const cover = useCover({ kind: 'event', id: eventId }, event?.photoUrl);
   const registrationEntry = useRegistrationEntry(eventId);
   const unsentFields = applyUnsentEdits(null, useUnsentEdits(eventId));
   if (!event && unsentFields) return <UnsentEvent eventId={eventId} fields={unsentFields} />;
@@ -49,10 +53,18 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
           title={event ? ACTIVITY_LABELS[event.activity] : 'Event'}
           documentTitle={event?.title}
           activity={event?.activity}
-          actions={event && <EventMenu event={event} />}
+          actions={
+            event && (
+              <>
+                <EventShareButton event={event} />
+                <EventMenu event={event} hostActions={cover.actions} />
+                {cover.sourceMenu}
+              </>
+            )
+          }
         />
       }
-      hero={event && <EventHero event={event} />}
+      hero={event && <EventHero event={event} photoUrl={cover.photoUrl} />}
       footer={
         hasActions ? (
           <EventFooter event={event} />
@@ -61,6 +73,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
         )
       }
     >
+      <UnsentEntriesCard entries={cover.unsentEntries} />
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(loadedEvent) => <EventBody event={loadedEvent} />}
       </QueryView>

@@ -1,5 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../banner.tsx';
 import { Button } from '../button.tsx';
@@ -22,6 +22,7 @@ interface InfiniteQueryState<Item> extends QueryState<{ pages: readonly ItemPage
 }
 
 interface QueryListProps<Item> {
+  ref?: Ref<LegendListRef>;
   query: InfiniteQueryState<Item>;
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
@@ -38,6 +39,7 @@ interface QueryListProps<Item> {
 
 /** Draws an infinite query in each of its states. Its parent has the `fixed` layout. */
 export function QueryList<Item>({
+  ref,
   query,
   getKey,
   renderItem,
@@ -73,6 +75,7 @@ export function QueryList<Item>({
       )}
       <LegendList
         {...VARIANTS[variant]}
+        ref={ref}
         data={items}
         keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}

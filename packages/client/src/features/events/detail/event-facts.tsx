@@ -5,6 +5,7 @@ import {
   formatTimeRange,
 } from '@turnout/domain/events/event-time.ts';
 import { getEventPlace, type EventView } from '@turnout/domain/events/event.ts';
+import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { splitPlaceLabel, type Place } from '@turnout/domain/places/place.ts';
 import type { UserSummary } from '@turnout/domain/users/user.ts';
@@ -12,7 +13,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { IconTile } from '../../../ui/icon-tile.tsx';
@@ -20,6 +21,7 @@ import { ListRow } from '../../../ui/list-row.tsx';
 import { RowGroup } from '../../../ui/row-group.tsx';
 import { useAction } from '../../../ui/use-action.ts';
 import { useNow } from '../../../ui/use-now.ts';
+import { AddToCalendarButton } from '../../calendars/add-to-calendar-button.tsx';
 import { UserAvatar } from '../../users/user-avatar.tsx';
 import { useDistanceText } from '../use-distance-text.ts';
 
@@ -31,6 +33,7 @@ export function EventFacts({ event }: { event: EventView }): ReactElement {
       <TimeRow
         dateText={formatStartDate(event, now)}
         timeText={appendTimeZone(formatTimeRange(event, now), event)}
+        actions={!getClosedReason(event, now) && <AddToCalendarButton eventId={event.id} />}
       />
       <PlaceRow place={getEventPlace(event)} />
       {event.host && <HostRow host={event.host} />}
@@ -44,12 +47,19 @@ export function EventFacts({ event }: { event: EventView }): ReactElement {
 export function TimeRow({
   dateText,
   timeText,
+  actions,
 }: {
   dateText: string;
   timeText: string;
+  actions?: ReactNode;
 }): ReactElement {
   return (
-    <ListRow leading={<IconTile icon={CalendarDays} />} title={dateText} subtitle={timeText} />
+    <ListRow
+      leading={<IconTile icon={CalendarDays} />}
+      title={dateText}
+      subtitle={timeText}
+      actions={actions}
+    />
   );
 }
 

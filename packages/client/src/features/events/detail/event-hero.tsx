@@ -7,11 +7,21 @@ import type { ReactElement } from 'react';
 import { Hero } from '../../../ui/hero.tsx';
 import { Row } from '../../../ui/stack.tsx';
 import { Tag } from '../../../ui/tag.tsx';
+import { CoverPhoto } from '../../photos/cover-photo.tsx';
 import { RECURRENCE_LABELS, VISIBILITY_LABELS } from '../labels.ts';
 
-export function EventHero({ event }: { event: EventFields }): ReactElement {
+interface EventHeroProps {
+  event: EventFields;
+  photoUrl?: string | null;
+}
+
+export function EventHero({ event, photoUrl }: EventHeroProps): ReactElement {
   return (
-    <Hero activity={event.activity} title={event.title}>
+    <Hero
+      activity={event.activity}
+      title={event.title}
+      cover={photoUrl && <CoverPhoto photoUrl={photoUrl} />}
+    >
       <Row wrap>
         <Tag tone="surface" icon={Gauge} label={LEVEL_LABELS[event.level]} />
         {event.recurrence && (

@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import { isActiveStatus } from '@turnout/domain/events/registration.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useOutbox } from '../../../core/outbox/hooks.ts';
 import { MenuButton, type MenuAction } from '../../../ui/overlay/action-menu.tsx';
 import { useConfirm } from '../../../ui/overlay/confirm.tsx';
@@ -14,24 +17,55 @@ import { useNow } from '../../../ui/use-now.ts';
 import { useSafetyActions } from '../../safety/use-safety-actions.ts';
 import { cancelEventCommand, deleteDraftCommand, setRegistrationCommand } from '../commands.ts';
 import { discardEdits, useUnsentEdits } from '../unsent-edits.ts';
+import { ExtendSeriesSheet } from './extend-series-sheet.tsx';
 
 const SERIES_CANCEL_LABELS: Record<SeriesScope, string> = {
   this: 'Cancel this date',
   later: 'Cancel this and later dates',
 };
 
-export function EventMenu({ event }: { event: EventView }): ReactElement | null {
+interface EventMenuProps {
+  event: EventView;
+  /** Listed for a host only. */
+  hostActions: MenuAction[];
+}
+
+export function EventMenu({ event, hostActions }: EventMenuProps): ReactElement {
+  const [isExtending, setIsExtending] = useState(false);
   const actions = [
+    ...(event.isHost ? hostActions : []),
+    useDuplicateAction(event),
+    getExtendAction(event, () => setIsExtending(true)),
     useCancelAction(event, 'this'),
     useCancelAction(event, 'later'),
     useDeleteDraftAction(event),
     useRemoveCancelledAction(event),
     ...useSafetyActions({ kind: 'event', id: event.id, author: event.host }),
   ].filter((action) => action !== null);
-  return actions.length > 0 ? <MenuButton label="Event options" actions={actions} /> : null;
+  return (
+    <>
+      <MenuButton label="Event options" actions={actions} />
+      <ExtendSeriesSheet event={event} isOpen={isExtending} onClose={() => setIsExtending(false)} />
+    </>
+  );
 }
 
-// Each hook returns null when its action does not apply to the event.
+// Each function returns null when its action does not apply to the event.
+
+function useDuplicateAction(event: EventView): MenuAction | null {
+  const navigation = useNavigation();
+  if (!event.isHost) return null;
+  return {
+    label: 'Duplicate',
+    icon: CopyPlus,
+    onPress: () => navigation.navigate('DuplicateEvent', { eventId: event.id }),
+  };
+}
+
+function getExtendAction(event: EventView, onPress: () => void): MenuAction | null {
+  if (!event.isHost || !event.seriesId || event.status === 'draft') return null;
+  return { label: 'Add more dates', icon: Repeat, onPress };
+}
 
 function useCancelAction(event: EventView, scope: SeriesScope): MenuAction | null {
   const outbox = useOutbox();

@@ -16,6 +16,8 @@ import { RowsSkeleton } from '../../../ui/skeleton.tsx';
 import { Tag } from '../../../ui/tag.tsx';
 import { useNow } from '../../../ui/use-now.ts';
 import { formatSpotsLeft, getStatusTag } from '../labels.ts';
+import { useRegistrationEntry } from '../use-registration-entry.ts';
+import { JoinDatesButton } from './join-dates-button.tsx';
 
 const COLLAPSED_DATE_COUNT = 3;
 
@@ -44,12 +46,15 @@ export function OtherDatesSection({ eventId }: { eventId: string }): ReactElemen
           </RowGroup>
         )}
       </QueryView>
+      {query.data && <JoinDatesButton dates={query.data.items} />}
     </Section>
   );
 }
 
 function DateRow({ date, now }: { date: EventView; now: Date }): ReactElement {
   const navigation = useNavigation();
+  const entry = useRegistrationEntry(date.id);
+  const unsentTag = entry && { label: entry.refusal === null ? 'Waiting to send' : 'Not sent' };
   const title = formatStartDate(date, now);
   const subtitle = appendTimeZone(formatTimeRange(date, now), date);
   // A draft series is edited as a whole, from its first date.
@@ -58,7 +63,9 @@ function DateRow({ date, now }: { date: EventView; now: Date }): ReactElement {
     <ListRow
       title={title}
       subtitle={subtitle}
-      trailing={<Tag {...(getStatusTag(date, now) ?? { label: formatSpotsLeft(date) })} />}
+      trailing={
+        <Tag {...(unsentTag ?? getStatusTag(date, now) ?? { label: formatSpotsLeft(date) })} />
+      }
       onPress={() => navigation.dispatch(StackActions.push('EventDetail', { eventId: date.id }))}
     />
   );

@@ -1,0 +1,87 @@
+import { formatStartDate, formatTimeRange } from '@turnout/domain/events/event-time.ts';
+import type { EventView } from '@turnout/domain/events/event.ts';
+import { canChangeRegistration } from '@turnout/domain/events/lifecycle.ts';
+import { isActiveStatus } from '@turnout/domain/events/registration.ts';
+import { xor } from 'es-toolkit/array';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState, type ReactElement } from 'react';
+import { useSession } from '../../../core/session/context.ts';
+import { Button } from '../../../ui/button.tsx';
+import { CheckboxRow } from '../../../ui/checkbox-row.tsx';
+import { Divider } from '../../../ui/divider.tsx';
+import { Sheet } from '../../../ui/overlay/sheet.tsx';
+import { Stack } from '../../../ui/stack.tsx';
+import { useAction } from '../../../ui/use-action.ts';
+import { useNow } from '../../../ui/use-now.ts';
+import { requestNotificationPermissionOnce } from '../../notifications/permission.ts';
+import { setRegistrationCommand } from '../commands.ts';
+import { formatDateCount, formatSpotsLeft } from '../labels.ts';
+
+/** Queues one Join for each chosen date, so a full or refused date affects no other. */
+export function JoinDatesButton({ dates }: { dates: EventView[] }): ReactElement {
+  const session = useSession();
+  const now = useNow();
+  const [isOpen, setIsOpen] = useState(false);
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const openDates = dates.filter(
+    (date) => canChangeRegistration(date, now) && !isActiveStatus(date.registration.status),
+  );
+  const chosenDates = openDates.filter((date) => chosenIds.includes(date.id));
+
+  const joinAction = useAction(async () => {
+    for (const date of chosenDates) {
+      await session.outbox.enqueue(setRegistrationCommand, {
+        eventId: date.id,
+        title: `${date.title} on ${formatStartDate(date, now)}`,
+        isJoined: true,
+      });
+    }
+    setIsOpen(false);
+    requestNotificationPermissionOnce(session).catch(console.warn);
+  });
+
+  const footer = (
+    <Button
+      {...joinAction}
+      label={chosenDates.length > 0 ? `Join ${formatDateCount(chosenDates.length)}` : 'Join'}
+      isDisabled={chosenDates.length === 0}
+    />
+  );
+  return (
+    <>
+      {openDates.length > 1 && (
+        <Button
+          label="Choose several dates"
+          icon={CalendarCheck}
+          variant="tinted"
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+      <Sheet
+        title="Join several dates"
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        onClosed={() => setChosenIds([])}
+        footer={footer}
+      >
+        <Stack>
+          <CheckboxRow
+            label="All dates"
+            value={chosenDates.length === openDates.length}
+            onChange={(isChosen) => setChosenIds(isChosen ? openDates.map((date) => date.id) : [])}
+          />
+          <Divider />
+          {openDates.map((date) => (
+            <CheckboxRow
+              key={date.id}
+              label={formatStartDate(date, now)}
+              hint={`${formatTimeRange(date, now)} · ${formatSpotsLeft(date)}`}
+              value={chosenIds.includes(date.id)}
+              onChange={() => setChosenIds(xor(chosenIds, [date.id]))}
+            />
+          ))}
+        </Stack>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useRef, type ReactElement } from 'react';
+import { useApiList, useApiQuery } from '../../core/query/hooks.ts';
+import type { ScreenProps } from '../../core/routes.ts';
+import { CommentComposer } from '../../features/posts/comments/comment-composer.tsx';
+import { CommentRow } from '../../features/posts/comments/comment-row.tsx';
+import { useApplyPendingComments } from '../../features/posts/comments/pending-comments.ts';
+import { PostCard } from '../../features/posts/post-card.tsx';
+import { QueryFailure } from '../../ui/query/query-failure.tsx';
+import { QueryList } from '../../ui/query/query-list.tsx';
+import { isAccessError } from '../../ui/query/query-state.ts';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+
+const HEADER = <ScreenHeader title="Comments" />;
+
+export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
+  const { postId } = route.params;
+  const listRef = useRef<LegendListRef>(null);
+  const postQuery = useApiQuery('getPost', { params: { id: postId } });
+  const commentsQuery = useApiList('listComments', { params: { id: postId } });
+  const applyPendingComments = useApplyPendingComments(postId);
+  const { data: post, error } = postQuery;
+
+  if (error && isAccessError(error)) {
+    return (
+      <Screen header={HEADER}>
+        <QueryFailure query={postQuery} error={error} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      layout="fixed"
+      header={HEADER}
+      footer={
+        <CommentComposer postId={postId} onQueued={() => void listRef.current?.scrollToEnd()} />
+      }
+    >
+      <QueryList
+        ref={listRef}
+        query={commentsQuery}
+        variant="rows"
+        header={post && <PostCard post={post} showsCommentButton={false} />}
+        getKey={(comment) => comment.id}
+        renderItem={(comment) => <CommentRow comment={comment} />}
+        transformItems={applyPendingComments}
+        skeleton={<RowsSkeleton count={3} />}
+        empty={
+          <Stack padding="lg">
+            <Text color="muted" align="center">
+              No comments yet. Be the first.
+            </Text>
+          </Stack>
+        }
+      />
+    </Screen>
+  );
+}
