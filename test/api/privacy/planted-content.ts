@@ -12,6 +12,7 @@ import { createUser } from '../../support/users.ts';
 export const MARKERS = {
   draft: 'xdraftx',
   inviteOnlyEvent: 'xinvitex',
+  membersOnlyEvent: 'xclubx',
   connectionsPost: 'xconnectionsx',
   membersContent: 'xmembersx',
   directMessage: 'xdirectx',
@@ -99,7 +100,15 @@ async function plantHiddenEvents(host, { communityId }) {
   const photoUrl = await uploadPhoto(host);
   await host.api.setEventCover({ params: inviteOnlyEvent, body: { photoUrl } });
 
-  const events = [draft, inviteOnlyEvent];
+  const membersOnlyEvent = await createPublishedEvent(host, {
+    ...toEventText(MARKERS.membersOnlyEvent),
+    communityId: (await createCommunity(host)).id,
+    lon: -1.8,
+    visibility: 'members',
+  });
+  await joinInOrder(membersOnlyEvent, [host]);
+
+  const events = [draft, inviteOnlyEvent, membersOnlyEvent];
   const posts = await Promise.all(
     events.map(({ id }) => createPost(host, { communityId, eventId: id })),
   );
@@ -107,7 +116,12 @@ async function plantHiddenEvents(host, { communityId }) {
     events,
     posts,
     photoUrls: [photoUrl],
-    ids: { draftId: draft.id, inviteOnlyEventId: inviteOnlyEvent.id },
+    communities: [await host.api.getCommunity({ params: { id: membersOnlyEvent.communityId } })],
+    ids: {
+      draftId: draft.id,
+      membersOnlyEventId: membersOnlyEvent.id,
+      inviteOnlyEventId: inviteOnlyEvent.id,
+    },
   };
 }
 

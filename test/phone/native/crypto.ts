@@ -1,4 +1,8 @@
-import { getRandomValues, randomUUID } from 'node:crypto';
+import { getRandomValues, hash, randomUUID } from 'node:crypto';
 import { installExpoModule } from '../support/expo-modules.ts';
 
-installExpoModule('ExpoCrypto', { getRandomValues, randomUUID });
+installExpoModule('ExpoCrypto', {
+  getRandomValues,
+  randomUUID,
+  digestStringAsync: async (algorithm, text, { encoding }) => hash(algorithm, text, encoding),
+});

@@ -40,7 +40,7 @@ export async function transferEventsToOwner(
   }
 }
 
-/** Ends the user's registrations and invitations. */
+/** Ends the user's registrations and invitations. A no-show at an event in progress is kept. */
 export async function withdrawFromEvents(
   ctx: WriteContext,
   events: LockedEvent[],
@@ -52,6 +52,7 @@ export async function withdrawFromEvents(
     .set({ isInvited: false })
     .where(isAnyOf('eventId', eventIds))
     .where('userId', '=', userId)
+    .where('isNoShow', '=', false)
     .returning('eventId')
     .execute();
   const registeredIds = new Set(registrations.map((registration) => registration.eventId));
