@@ -85,7 +85,9 @@ export async function createMember({ cluster, network, user, threadId, eventIds,
     },
     /** The app stops a failing upload after four attempts, and offers Retry. */
     async retryFailedUploads() {
-      const entries = device.entries.filter(({ payload, refusal }) => payload.photoUrl && refusal);
+      const entries = device.entries.filter(
+        ({ payload, refusal }) => payload.photoUrl && refusal?.startsWith('Something went wrong'),
+      );
       await Promise.all(entries.map(device.session.outbox.retryEntry));
     },
   };

@@ -22,6 +22,7 @@ test.each([
   'je serai en retard',
   'a chink of light',
   'a damn hard hill',
+  'https://turnout.example/events/989e3022-f467-4cb4-a307-65c1716d7745',
 ])('"%s" contains no slur', (text) => {
   expect(containsSlur(text)).toBe(false);
 });
