@@ -5,7 +5,7 @@ import {
 } from '@turnout/client/platform/photos.ts';
 import { MAX_PHOTO_SIDE_PX } from '@turnout/domain/photos/photo.ts';
 import { createStore, del, get, set } from 'idb-keyval';
-import { chooseFile } from './choose-file.ts';
+import { chooseFiles } from './choose-files.ts';
 
 const JPEG_MEDIA_TYPE = 'image/jpeg';
 
@@ -40,8 +40,8 @@ export const photos: PhotoAdapter = {
   // A phone's browser offers the camera in its own file chooser.
   sources: ['library'],
   async pickPhoto() {
-    const file = await chooseFile('image/*');
-    return file && URL.createObjectURL(await shrinkToJpeg(file));
+    const [file] = await chooseFiles({ accept: 'image/*' });
+    return file ? URL.createObjectURL(await shrinkToJpeg(file)) : null;
   },
   unsentPhotos,
   // A page cannot clear the HTTP cache. Its entries are keyed by the token, which sign-out ends.

@@ -49,6 +49,9 @@ export type StackParamList = {
   ManualWorkout: undefined;
   ActivityDetail: { activityId: string };
   EditActivity: { activityId: string };
+  TrimActivity: { activityId: string };
+  Import: undefined;
+  ImportDetail: { importId: string };
   Thread: { threadId: string };
   /** `displayName` is the title until the thread has loaded. */
   DirectChat: { userId: string; displayName?: string };

@@ -13,7 +13,10 @@ import { SignInScreen } from '../screens/account/sign-in-screen.tsx';
 import { ActivityDetailScreen } from '../screens/activities/activity-detail-screen.tsx';
 import { ActivitySummaryScreen } from '../screens/activities/activity-summary-screen.tsx';
 import { EditActivityScreen } from '../screens/activities/edit-activity-screen.tsx';
+import { ImportDetailScreen } from '../screens/activities/import-detail-screen.tsx';
+import { ImportScreen } from '../screens/activities/import-screen.tsx';
 import { ManualWorkoutScreen } from '../screens/activities/manual-workout-screen.tsx';
+import { TrimActivityScreen } from '../screens/activities/trim-activity-screen.tsx';
 import { CardScreen } from '../screens/card-screen.tsx';
 import { DirectChatScreen } from '../screens/chat/direct-chat-screen.tsx';
 import { ThreadScreen } from '../screens/chat/thread-screen.tsx';
@@ -99,6 +102,14 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
           <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
           <Stack.Screen name="ActivitySummary" component={ActivitySummaryScreen} />
           <Stack.Screen name="EditActivity" component={EditActivityScreen} />
+          {/* On iOS, dragging a slider to the right would also swipe the screen away. */}
+          <Stack.Screen
+            name="TrimActivity"
+            component={TrimActivityScreen}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="ImportDetail" component={ImportDetailScreen} />
           <Stack.Screen name="ManualWorkout" component={ManualWorkoutScreen} />
           <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen name="DirectChat" component={DirectChatScreen} />

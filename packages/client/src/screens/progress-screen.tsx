@@ -1,9 +1,11 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import type { ProgressTab, ScreenProps } from '../core/routes.ts';
 import { MilestonesTab } from '../features/achievements/milestones-tab.tsx';
 import { HistoryTab } from '../features/progress/history-tab.tsx';
 import { WeightFooter } from '../features/progress/weight-footer.tsx';
 import { WeightTab } from '../features/progress/weight-tab.tsx';
+import { Button } from '../ui/button.tsx';
 import type { Option } from '../ui/option.ts';
 import { ScreenHeader } from '../ui/screen-header.tsx';
 import { Screen } from '../ui/screen.tsx';
@@ -24,7 +26,19 @@ export function ProgressScreen({ navigation, route }: ScreenProps<'Progress'>): 
     <Screen
       layout="fixed"
       header={
-        <ScreenHeader title="Progress">
+        <ScreenHeader
+          title="Progress"
+          actions={
+            <Button
+              label="Import"
+              accessibleName="Import activities"
+              icon={FileUp}
+              variant="plain"
+              size="compact"
+              onPress={() => navigation.navigate('Import')}
+            />
+          }
+        >
           <SegmentedControl
             label="Show"
             options={TAB_OPTIONS}

@@ -4,6 +4,8 @@ import { MAX_HEART_RATE_BPM, splitSegments, type RoutePoint } from './route.ts';
 
 /** A smaller change of elevation is taken for sensor noise. */
 const MIN_ELEVATION_CHANGE_M = 3;
+/** A phone's altitude wanders by tens of metres within a minute. */
+const SMOOTHING_TIME_MS = 30_000;
 /** A reading after a longer gap says nothing about the rest of that gap. */
 const MAX_READING_WEIGHT_MS = 30_000;
 const MIN_READING_WEIGHT_MS = 1000;
@@ -31,7 +33,7 @@ function computeElevationGainM(route: RoutePoint[]): number | null {
   if (route.every(({ elevationM }) => elevationM === undefined)) return null;
   let gainM = 0;
   for (const segment of splitSegments(route)) {
-    const elevationsM = segment.flatMap(({ elevationM }) => elevationM ?? []);
+    const elevationsM = smoothElevations(segment);
     let [referenceM = 0] = elevationsM;
     for (const elevationM of elevationsM) {
       if (Math.abs(elevationM - referenceM) < MIN_ELEVATION_CHANGE_M) continue;
@@ -40,6 +42,22 @@ function computeElevationGainM(route: RoutePoint[]): number | null {
     }
   }
   return sensorFiguresSchema.shape.elevationGainM.safeParse(Math.round(gainM)).data ?? null;
+}
+
+/** An exponential moving average over time. Untimed points are not smoothed. */
+function smoothElevations(segment: RoutePoint[]): number[] {
+  const elevationsM: number[] = [];
+  let previousMs: number | undefined;
+  for (const { t, elevationM } of segment) {
+    if (elevationM === undefined) continue;
+    const intervalMs = t && previousMs ? Math.abs(t - previousMs) : Infinity;
+    const previousM = elevationsM.at(-1) ?? elevationM;
+    elevationsM.push(
+      elevationM + (previousM - elevationM) * Math.exp(-intervalMs / SMOOTHING_TIME_MS),
+    );
+    previousMs = t;
+  }
+  return elevationsM;
 }
 
 /** The average is weighted by time, because many watches record at uneven intervals. */

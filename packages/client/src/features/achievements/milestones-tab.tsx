@@ -16,25 +16,29 @@ import { RowsSkeleton } from '../../ui/skeleton.tsx';
 import { Row, Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/tokens.ts';
+import { PersonalBestsSection } from '../activities/best-times-section.tsx';
 import { ACHIEVEMENT_STYLES, getAchievementTitle } from './labels.ts';
 
 export function MilestonesTab(): ReactElement {
   const query = useApiQuery('listMilestones', {});
   return (
-    <ScrollArea><Stack gap="xl" padding="lg">
-      <QueryView query={query} skeleton={<RowsSkeleton />}>
-        {({ items }) => {
-          const [earned, unearned] = partition(items, ({ earnedAt }) => earnedAt !== null);
-          const nearestFirst = unearned.sort((a, b) => getFraction(b) - getFraction(a));
-          return (
-            <>
-              <MilestoneSection title="Earned" milestones={earned} />
-              <MilestoneSection title="Up next" milestones={nearestFirst} />
-            </>
-          );
-        }}
-      </QueryView>
-    </Stack></ScrollArea>
+    <ScrollArea>
+      <Stack gap="xl" padding="lg">
+        <PersonalBestsSection />
+        <QueryView query={query} skeleton={<RowsSkeleton />}>
+          {({ items }) => {
+            const [earned, unearned] = partition(items, ({ earnedAt }) => earnedAt !== null);
+            const nearestFirst = unearned.sort((a, b) => getFraction(b) - getFraction(a));
+            return (
+              <>
+                <MilestoneSection title="Earned" milestones={earned} />
+                <MilestoneSection title="Up next" milestones={nearestFirst} />
+              </>
+            );
+          }}
+        </QueryView>
+      </Stack>
+    </ScrollArea>
   );
 }
 

@@ -1,9 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ActivityDetail } from '@turnout/domain/activities/activity.ts';
+import { hasTime } from '@turnout/domain/activities/route.ts';
+import { format } from 'date-fns/format';
+import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
+import { downloadFile } from '../../core/download.ts';
 import { useOutbox } from '../../core/outbox/hooks.ts';
+import { useSession } from '../../core/session/context.ts';
 import { MenuButton } from '../../ui/overlay/action-menu.tsx';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useAction } from '../../ui/use-action.ts';
@@ -17,6 +23,7 @@ export function ActivityMenu({
   activity: ActivityDetail;
 }): ReactElement {
   const navigation = useNavigation();
+  const session = useSession();
   const outbox = useOutbox();
   const confirm = useConfirm();
   const goBack = useGoBack();
@@ -36,6 +43,21 @@ export function ActivityMenu({
     goBack();
   });
 
+  const exportAction = useAction(async () => {
+    if (entries.length > 0) throw new Error('You can export this once its changes have been sent');
+    const fileName = `${format(activity.startedAt, 'yyyy-MM-dd')}-${activity.type}.gpx`;
+    await downloadFile(session, 'exportActivity', { params: { id: activity.id } }, fileName);
+  });
+
+  const routeActions = [
+    {
+      label: 'Trim',
+      icon: Scissors,
+      onPress: () => navigation.navigate('TrimActivity', { activityId: activity.id }),
+    },
+    { label: 'Export as GPX', icon: Download, onPress: exportAction.onPress },
+  ];
+
   return (
     <MenuButton
       label="Activity options"
@@ -45,6 +67,7 @@ export function ActivityMenu({
           icon: Pencil,
           onPress: () => navigation.navigate('EditActivity', { activityId: activity.id }),
         },
+        ...(route.some(hasTime) ? routeActions : []),
         { label: 'Delete', icon: Trash2, isDestructive: true, onPress: deleteAction.onPress },
       ]}
     />

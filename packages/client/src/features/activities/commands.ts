@@ -6,6 +6,7 @@ import type {
 } from '@turnout/domain/activities/activity.ts';
 import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';
+import { trimRoute, type TrimmedFigures, type TrimRange } from '@turnout/domain/activities/trim.ts';
 import type { Command } from '../../core/outbox/command.ts';
 import { getListKey, getQueryKey, type ListData } from '../../core/query/cache.ts';
 import { getActivityTitle } from './labels.ts';
@@ -49,6 +50,23 @@ export const updateActivityCommand: Command<
   },
 };
 
+export const trimActivityCommand: Command<
+  ActivityPayload & { range: TrimRange; changes: TrimmedFigures }
+> = {
+  type: 'activities.trim',
+  describe: ({ activity }) => `Trim your ${getActivityTitle(activity).toLowerCase()}`,
+  getSubject: ({ activity }) => getActivitySubject(activity.id),
+  async send({ api, queryClient }, { activity: { id }, range }) {
+    const savedActivity = await api.trimActivity({ params: { id }, body: range });
+    updateCachedDetail(
+      queryClient,
+      id,
+      (detail) => detail && { ...detail, ...savedActivity, route: trimRoute(detail.route, range) },
+    );
+    await storeActivity(queryClient, id, savedActivity);
+  },
+};
+
 export const deleteActivityCommand: Command<ActivityPayload> = {
   type: 'activities.delete',
   describe: ({ activity }) => `Delete your ${getActivityTitle(activity).toLowerCase()}`,
@@ -62,6 +80,7 @@ export const deleteActivityCommand: Command<ActivityPayload> = {
 export const activityCommands: Command[] = [
   createActivityCommand,
   updateActivityCommand,
+  trimActivityCommand,
   deleteActivityCommand,
 ];
 

@@ -2,19 +2,25 @@ import type { ActivityView } from '@turnout/domain/activities/activity.ts';
 import { useCallback } from 'react';
 import type { OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
-import { createActivityCommand, deleteActivityCommand, updateActivityCommand } from './commands.ts';
+import {
+  createActivityCommand,
+  deleteActivityCommand,
+  trimActivityCommand,
+  updateActivityCommand,
+} from './commands.ts';
 
 /** Returns a function that applies the unsent changes to saved activities, and sorts them newest first. */
 export function useApplyPendingActivities(): (savedActivities: ActivityView[]) => ActivityView[] {
   const creations = useOutboxEntries(createActivityCommand);
   const updates = useOutboxEntries(updateActivityCommand);
+  const trims = useOutboxEntries(trimActivityCommand);
   const deletions = useOutboxEntries(deleteActivityCommand);
 
   return useCallback(
     (savedActivities) => {
       const activities = [...creations.map(({ payload }) => payload.activity), ...savedActivities];
       const activitiesById = new Map(activities.map((activity) => [activity.id, activity]));
-      for (const { payload } of updates) {
+      for (const { payload } of [...trims, ...updates]) {
         const activity = activitiesById.get(payload.activity.id);
         if (activity) activitiesById.set(activity.id, { ...activity, ...payload.changes });
       }
@@ -25,7 +31,7 @@ export function useApplyPendingActivities(): (savedActivities: ActivityView[]) =
         (a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt),
       );
     },
-    [creations, updates, deletions],
+    [creations, trims, updates, deletions],
   );
 }
 
@@ -35,6 +41,7 @@ export function useActivityEntries(activityId: string): OutboxEntry[] {
   return [
     ...useOutboxEntries(createActivityCommand, isMatch),
     ...useOutboxEntries(updateActivityCommand, isMatch),
+    ...useOutboxEntries(trimActivityCommand, isMatch),
     ...useOutboxEntries(deleteActivityCommand, isMatch),
   ];
 }

@@ -1,11 +1,12 @@
 import type { ActivityDetail, ActivityView } from '@turnout/domain/activities/activity.ts';
 import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
 import type { RoutePoint } from '@turnout/domain/activities/route.ts';
+import { trimRoute } from '@turnout/domain/activities/trim.ts';
 import { useMemo } from 'react';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useApiList, useApiQuery } from '../../core/query/hooks.ts';
 import type { QueryState } from '../../ui/query/query-state.ts';
-import { createActivityCommand } from './commands.ts';
+import { createActivityCommand, trimActivityCommand } from './commands.ts';
 import { useApplyPendingActivities } from './pending.ts';
 
 /**
@@ -14,6 +15,7 @@ import { useApplyPendingActivities } from './pending.ts';
  */
 export function useActivity(id: string): QueryState<ActivityDetail> {
   const [creation] = useOutboxEntries(createActivityCommand, ({ activity }) => activity.id === id);
+  const trims = useOutboxEntries(trimActivityCommand, ({ activity }) => activity.id === id);
   const {
     data: detail,
     error,
@@ -27,10 +29,14 @@ export function useActivity(id: string): QueryState<ActivityDetail> {
   const activity = applyPending(savedActivities).find((candidate) => candidate.id === id);
   const outline = activity?.outline;
   const savedRoute = detail?.route;
-  const route = useMemo(() => {
+  const untrimmedRoute = useMemo(() => {
     if (creation) return filterRoute(creation.payload.route, creation.payload.activity.type);
     return savedRoute ?? toUntimedRoute(outline ?? []);
   }, [creation, savedRoute, outline]);
+  const route = useMemo(
+    () => trims.reduce((points, { payload }) => trimRoute(points, payload.range), untrimmedRoute),
+    [trims, untrimmedRoute],
+  );
 
   return { data: activity && { ...activity, route }, error, isFetching, refetch };
 }

@@ -4,6 +4,7 @@ import type { ScreenProps } from '../../core/routes.ts';
 import { useMe } from '../../core/session/me.ts';
 import { LegalRow } from '../../features/auth/legal.tsx';
 import { useSignOut } from '../../features/auth/use-sign-out.ts';
+import { DownloadDataRow } from '../../features/profile/download-data-row.tsx';
 import { NotificationSettings } from '../../features/profile/notification-settings.tsx';
 import { PrivacySettings } from '../../features/profile/privacy-settings.tsx';
 import { useSaveSetting } from '../../features/profile/use-save-setting.ts';
@@ -50,6 +51,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('CalendarSubscription')}
           />
           <ListRow title="Blocked people" onPress={() => navigation.navigate('BlockedPeople')} />
+          <DownloadDataRow />
           <ListRow
             title="Delete account"
             isDestructive

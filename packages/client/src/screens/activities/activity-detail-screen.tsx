@@ -7,6 +7,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
 import { ActivityFigures } from '../../features/activities/activity-figures.tsx';
 import { ActivityMenu } from '../../features/activities/activity-menu.tsx';
+import { BestTimesSection } from '../../features/activities/best-times-section.tsx';
 import {
   formatStartTime,
   getActivityTitle,
@@ -14,6 +15,7 @@ import {
 } from '../../features/activities/labels.ts';
 import { useActivityEntries } from '../../features/activities/pending.ts';
 import { RouteMapCard } from '../../features/activities/route-map.tsx';
+import { SensorSections } from '../../features/activities/sensor-sections.tsx';
 import { SplitsSection } from '../../features/activities/splits-section.tsx';
 import { useActivity } from '../../features/activities/use-activity.ts';
 import { EventMatches } from '../../features/activity-links/event-matches.tsx';
@@ -96,6 +98,8 @@ function ActivityBody({ activity }: { activity: ActivityDetail }): ReactElement 
           <Text selectable>{notes}</Text>
         </Section>
       )}
+      <BestTimesSection activity={activity} />
+      <SensorSections activity={activity} />
       <SplitsSection activity={activity} />
     </>
   );

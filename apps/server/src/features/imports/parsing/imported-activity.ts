@@ -5,6 +5,7 @@ import {
   downsamplePoints,
   MAX_ROUTE_POINT_COUNT,
   measureRoute,
+  splitSegments,
   type Measures,
   type RoutePoint,
 } from '@turnout/domain/activities/route.ts';
@@ -24,7 +25,10 @@ export interface ImportedActivity {
 }
 
 export function toImportedActivity(track: Track): ImportedActivity {
-  const route = track.samples.filter(hasPosition);
+  // Numbered again, because a file can have segments with no positions.
+  const route = splitSegments(track.samples.filter(hasPosition)).flatMap((points, segment) =>
+    points.map((point) => ({ ...point, segment })),
+  );
   const timesMs = track.samples.flatMap(({ t }) => t ?? []).sort((a, b) => a - b);
   const startMs = timesMs[0] ?? track.startMs;
   const fields = track.exportedActivity ?? computeFields({ ...track, startMs }, route);

@@ -1,0 +1,28 @@
+import type { ActivityImport } from '@turnout/domain/imports/activity-import.ts';
+
+export const OUTCOME_LABELS = { saved: 'Added', skipped: 'Already here', failed: 'Not imported' };
+
+export function listOutcomeCounts(job: ActivityImport): { label: string; count: number }[] {
+  return [
+    { label: OUTCOME_LABELS.saved, count: job.savedCount },
+    { label: OUTCOME_LABELS.skipped, count: job.skippedCount },
+    { label: OUTCOME_LABELS.failed, count: job.failedCount },
+  ];
+}
+
+/** "2 added, 1 not imported". */
+export function describeOutcome(job: ActivityImport): string {
+  return listOutcomeCounts(job)
+    .filter(({ count }) => count > 0)
+    .map(({ label, count }) => `${formatCount(count)} ${label.toLowerCase()}`)
+    .join(', ');
+}
+
+export function describeProgress({ processedCount, totalCount }: ActivityImport): string {
+  if (totalCount === 0) return 'Waiting to start';
+  return `Importing ${formatCount(Math.min(processedCount + 1, totalCount))} of ${formatCount(totalCount)}`;
+}
+
+export function formatCount(count: number): string {
+  return count.toLocaleString('en');
+}

@@ -1,0 +1,79 @@
+import type { ImportDetail } from '@turnout/domain/imports/activity-import.ts';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../core/query/hooks.ts';
+import type { ScreenProps } from '../../core/routes.ts';
+import { describeProgress, formatCount, listOutcomeCounts } from '../../features/imports/labels.ts';
+import { ResultsSection } from '../../features/imports/results-section.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { ProgressBar } from '../../ui/progress-bar.tsx';
+import { QueryView } from '../../ui/query/query-view.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { Row, Stack } from '../../ui/stack.tsx';
+import { Stat } from '../../ui/stat.tsx';
+import { Text } from '../../ui/text.tsx';
+
+const END_TITLES = { done: 'Import finished', failed: 'Nothing was imported' };
+
+export function ImportDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ImportDetail'>): ReactElement {
+  const params = { id: route.params.importId };
+  const query = useApiQuery('getActivityImport', { params }, { isTransient: true });
+  return (
+    <Screen
+      header={<ScreenHeader title="Import" subtitle={query.data?.fileName} />}
+      footer={
+        query.data?.status === 'done' && (
+          <Button
+            label="See your history"
+            onPress={() => navigation.popTo('Progress', { tab: 'history' })}
+          />
+        )
+      }
+    >
+      <QueryView query={query} skeleton={<RowsSkeleton />}>
+        {(job) => (
+          <>
+            <SummaryCard job={job} />
+            <ResultsSection outcome="failed" results={job.results} />
+            <ResultsSection outcome="skipped" results={job.results} />
+            <ResultsSection outcome="saved" results={job.results} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function SummaryCard({ job }: { job: ImportDetail }): ReactElement {
+  return (
+    <Card>
+      <Stack gap="lg">
+        <Text variant="heading">
+          {job.status === 'running' ? describeProgress(job) : END_TITLES[job.status]}
+        </Text>
+        {job.status === 'running' && (
+          <Stack gap="sm">
+            <ProgressBar
+              label="Import progress"
+              value={job.processedCount}
+              max={Math.max(1, job.totalCount)}
+            />
+            <Text variant="detail" color="muted">
+              You can close the app. The import carries on.
+            </Text>
+          </Stack>
+        )}
+        <Row align="flex-start">
+          {listOutcomeCounts(job).map(({ label, count }) => (
+            <Stat key={label} flex label={label} value={formatCount(count)} />
+          ))}
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
