@@ -3,13 +3,13 @@ import { expect, test } from '../support/browser.ts';
 import {
   createEventChat,
   createNumberedTexts,
-  insertCommunity,
-  insertConnection,
   seedMessages,
   sendMessage,
 } from '../support/chat.ts';
+import { createCommunity, joinCommunity } from '../support/communities.ts';
 import { deleteAccount } from '../support/deletion.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
+import { connectUsers } from '../support/people.ts';
 import { createUser } from '../support/users.ts';
 import { captureScreen } from './capture.ts';
 
@@ -42,9 +42,10 @@ test('chats', async ({ server, openApp }) => {
   await joinInOrder(await createPublishedEvent(host, { title: 'Slow flow', activity: 'yoga' }), [
     ada,
   ]);
-  const clubThreadId = await insertCommunity(server, 'Hyde Park Harriers', [ada, host]);
-  await seedMessages(server, host, clubThreadId, createNumberedTexts(120));
-  await insertConnection(server, ada, peer);
+  const community = await createCommunity(host, { name: 'Hyde Park Harriers' });
+  await joinCommunity(community, [ada]);
+  await seedMessages(server, host, community.threadId, createNumberedTexts(120));
+  await connectUsers(ada, peer);
   const directThread = await peer.api.openDirectThread({ params: { userId: ada.id } });
   await sendMessage(
     peer,

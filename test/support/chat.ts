@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { createSystemContext } from '@turnout/server/core/context.ts';
 import { runInTransaction } from '@turnout/server/core/transaction.ts';
 import { appendMessages } from '@turnout/server/features/chat/append.ts';
-import { createThread } from '@turnout/server/features/chat/threads.ts';
-import { signalUserAccessChanged } from '@turnout/server/realtime/signals.ts';
 import { createPublishedEvent, joinInOrder } from './events.ts';
 import { connectUsers } from './people.ts';
 import { createUser } from './users.ts';
@@ -35,55 +33,9 @@ export function sendMessage(sender, threadId, text, messageId = randomUUID()) {
 /** Stores a long history in one statement. */
 export function seedMessages(server, sender, threadId, texts) {
   const messages = texts.map((text) => ({ id: randomUUID(), senderId: sender.id, text }));
-  return runOnServer(server, (ctx) => appendMessages(ctx, threadId, 'user', messages));
-}
-
-export function insertBlock(server, blocker, blocked) {
-  return runOnServer(server, async (ctx) => {
-    const values = { blockerId: blocker.id, blockedId: blocked.id, createdAt: ctx.now };
-    await ctx.db.insertInto('blocks').values(values).execute();
-    signalUserAccessChanged(ctx, [blocker.id, blocked.id]);
-  });
-}
-
-export function insertConnection(server, from, to, status = 'accepted') {
-  const values = { fromId: from.id, toId: to.id, status, createdAt: server.clock.getNow() };
-  return server.db.insertInto('connections').values(values).execute();
-}
-
-/** Returns the id of the community's thread. */
-export function insertCommunity(server, name, members) {
-  return runOnServer(server, async (ctx) => {
-    const id = randomUUID();
-    const threadId = await createThread(ctx, 'community');
-    const details = {
-      description: '',
-      activities: ['run'],
-      lat: 53.8,
-      lon: -1.55,
-      areaLabel: 'Leeds',
-    };
-    await ctx.db
-      .insertInto('communities')
-      .values({ ...details, id, threadId, name, createdAt: ctx.now })
-      .execute();
-    await ctx.db
-      .insertInto('memberships')
-      .values(
-        members.map((user) => ({
-          communityId: id,
-          userId: user.id,
-          role: 'member',
-          joinedAt: ctx.now,
-        })),
-      )
-      .execute();
-    return threadId;
-  });
-}
-
-function runOnServer(server, work) {
-  return runInTransaction(createSystemContext(server.services), work);
+  return runInTransaction(createSystemContext(server.services), (ctx) =>
+    appendMessages(ctx, threadId, 'user', messages),
+  );
 }
 
 export function createNumberedTexts(count) {

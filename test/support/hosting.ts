@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { insertConnection } from './chat.ts';
 import { createPublishedEvent, joinInOrder } from './events.ts';
+import { connectUsers } from './people.ts';
 import { createUser, createUsers } from './users.ts';
 
 /** A new host's event, which `userCount` users have joined in order. */
@@ -14,7 +14,7 @@ export async function createHostedEvent(server, { userCount, ...fields }) {
 
 export async function createConnection(server, user, displayName = 'Friend') {
   const friend = await createUser(server, { displayName });
-  await insertConnection(server, user, friend);
+  await connectUsers(user, friend);
   return friend;
 }
 

@@ -1,7 +1,8 @@
 import { afterAll, expect, test } from 'vitest';
-import { insertBlock, insertConnection, listAllTexts, sendMessage } from '../../support/chat.ts';
+import { listAllTexts, sendMessage } from '../../support/chat.ts';
 import { deleteAccount } from '../../support/deletion.ts';
 import { createPublishedEvent } from '../../support/events.ts';
+import { addConnection, blockUser, connectUsers, removeConnection } from '../../support/people.ts';
 import { openThreadSocket } from '../../support/sockets.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUsers } from '../../support/users.ts';
@@ -15,9 +16,9 @@ function openDirectThread(user, peer) {
   return user.api.openDirectThread({ params: { userId: peer.id } });
 }
 
-async function createConnectedUsers(status) {
+async function createConnectedUsers() {
   const [user, peer] = await createUsers(server, 2);
-  await insertConnection(server, user, peer, status);
+  await connectUsers(user, peer);
   return { user, peer };
 }
 
@@ -38,7 +39,8 @@ test('two connections who open their chat at once share one thread', async () =>
 });
 
 test('a pending connection request does not allow a chat', async () => {
-  const { user, peer } = await createConnectedUsers('pending');
+  const [user, peer] = await createUsers(server, 2);
+  await addConnection(user, peer);
 
   await expect(openDirectThread(user, peer)).rejects.toMatchObject(FORBIDDEN);
 });
@@ -55,7 +57,7 @@ test('removing the connection ends access to the chat', async () => {
   const { user, peer } = await createConnectedUsers();
   const thread = await openDirectThread(user, peer);
 
-  await server.db.deleteFrom('connections').where('fromId', '=', user.id).execute();
+  await removeConnection(user, peer);
 
   await expect(listAllTexts(peer, thread.id)).rejects.toMatchObject({ code: 'not-found' });
 });
@@ -117,7 +119,7 @@ test('a block closes the open chat, and prevents opening it again', async () => 
   await sendMessage(stranger, thread.id, 'Hello');
   const socket = await openThreadSocket(server.url, thread.id, stranger);
 
-  await insertBlock(server, host, stranger);
+  await blockUser(host, stranger);
 
   await expect.poll(socket.getCloseCode).toBe(4403);
   await expect(openDirectThread(stranger, host)).rejects.toMatchObject(FORBIDDEN);

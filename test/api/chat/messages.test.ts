@@ -3,13 +3,14 @@ import { afterAll, expect, test } from 'vitest';
 import {
   createEventChat,
   createNumberedTexts,
-  insertBlock,
   listAllMessages,
   listAllTexts,
   seedMessages,
   sendMessage,
 } from '../../support/chat.ts';
 import { deleteAccount } from '../../support/deletion.ts';
+import { blockUser } from '../../support/people.ts';
+import { setRateLimitUsage } from '../../support/rate-limits.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
 
@@ -93,11 +94,7 @@ test.each([
 test('a sender at the rate limit is refused, and others are not', async () => {
   const { ada, ben, threadId } = await createEventChat(server);
   await sendMessage(ada, threadId, 'first');
-  await server.db
-    .updateTable('rateLimitCounters')
-    .set({ usedCount: 1000 })
-    .where('key', '=', ada.id)
-    .execute();
+  await setRateLimitUsage(server, ada, 1000);
 
   await expect(sendMessage(ada, threadId, 'hi')).rejects.toMatchObject({
     code: 'rate-limited',
@@ -119,18 +116,18 @@ test('a block hides messages in both directions', async () => {
   await sendMessage(ada, threadId, 'from Ada');
   await sendMessage(ben, threadId, 'from Ben');
 
-  await insertBlock(server, ada, ben);
+  await blockUser(ada, ben);
 
   expect(await listAllTexts(ada, threadId)).toEqual(['from Ada']);
   expect(await listAllTexts(ben, threadId)).toEqual(['from Ben']);
 });
 
-test('only its author can delete a message', async () => {
-  const { host, ada, threadId } = await createEventChat(server);
+test("an attendee cannot delete another attendee's message", async () => {
+  const { ada, ben, threadId } = await createEventChat(server);
   const { id: messageId } = await sendMessage(ada, threadId, 'mine');
 
   await expect(
-    host.api.deleteMessage({ params: { id: threadId, messageId } }),
+    ben.api.deleteMessage({ params: { id: threadId, messageId } }),
   ).rejects.toMatchObject({ code: 'not-found' });
 });
 
@@ -164,7 +161,7 @@ test('anonymised messages are reported after the cursor', async () => {
 
 test("the cursor moves past a blocked sender's messages", async () => {
   const { ada, ben, threadId } = await createEventChat(server);
-  await insertBlock(server, ada, ben);
+  await blockUser(ada, ben);
   const position = await listChanges(ada, threadId);
 
   await sendMessage(ben, threadId, 'hidden');

@@ -2,14 +2,14 @@ import { afterAll, expect, test } from 'vitest';
 import {
   createEventChat,
   createNumberedTexts,
-  insertBlock,
-  insertCommunity,
   listAllTexts,
   seedMessages,
   sendMessage,
 } from '../../support/chat.ts';
+import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { deleteAccount } from '../../support/deletion.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
+import { blockUser } from '../../support/people.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser, createUsers } from '../../support/users.ts';
 
@@ -59,7 +59,8 @@ test('a host who also joins has the chat once', async () => {
 
 test("a community's chat is for its members only", async () => {
   const [first, second, stranger] = await createUsers(server, 3);
-  const threadId = await insertCommunity(server, 'Hyde Park Harriers', [first, second]);
+  const { id, threadId } = await createCommunity(first, { name: 'Hyde Park Harriers' });
+  await joinCommunity({ id }, [second]);
 
   await sendMessage(first, threadId, 'Welcome');
 
@@ -82,31 +83,29 @@ test('drafts and the later dates of a series add no empty chats to the list', as
 
 test('a message moves its thread to the top of the list', async () => {
   const user = await createUser(server);
-  const olderThreadId = await insertCommunity(server, 'Older', [user]);
-  await insertCommunity(server, 'Newer', [user]);
+  const olderCommunity = await createCommunity(user, { name: 'Older' });
+  await createCommunity(user, { name: 'Newer' });
 
-  await sendMessage(user, olderThreadId, 'hi');
+  await sendMessage(user, olderCommunity.threadId, 'hi');
 
   expect(await listTitles(user)).toEqual(['Older', 'Newer']);
 });
 
 test('paging returns each thread once', async () => {
   const user = await createUser(server);
-  const threadIds = await Promise.all(
-    Array.from({ length: 25 }, () => insertCommunity(server, 'Club', [user])),
-  );
+  const communities = await Promise.all(Array.from({ length: 25 }, () => createCommunity(user)));
 
   const firstPage = await user.api.listThreads();
   const lastPage = await user.api.listThreads({ query: { cursor: firstPage.nextCursor } });
 
   const listedIds = [...firstPage.items, ...lastPage.items].map((thread) => thread.id);
-  expect(listedIds.sort()).toEqual(threadIds.sort());
+  expect(listedIds.sort()).toEqual(communities.map(({ threadId }) => threadId).sort());
   expect(lastPage.nextCursor).toBeNull();
 });
 
 test("the unread count omits my own and blocked messages, keeps a deleted user's, and falls to 0", async () => {
   const { host, ada, ben, threadId } = await createEventChat(server);
-  await insertBlock(server, ada, host);
+  await blockUser(ada, host);
   await seedMessages(server, ada, threadId, createNumberedTexts(1));
   await seedMessages(server, ben, threadId, createNumberedTexts(2));
   await seedMessages(server, host, threadId, createNumberedTexts(3));
@@ -121,7 +120,7 @@ test("the unread count omits my own and blocked messages, keeps a deleted user's
 
 test("the preview skips a blocked sender's message", async () => {
   const { host, ada, ben, threadId } = await createEventChat(server);
-  await insertBlock(server, ada, ben);
+  await blockUser(ada, ben);
   await sendMessage(host, threadId, 'visible');
   await sendMessage(ben, threadId, 'hidden');
 

@@ -7,10 +7,10 @@ import { startServerProcess } from '../../../dev/support/server-process.ts';
 import {
   createEventChat,
   createNumberedTexts,
-  insertBlock,
   listAllTexts,
   sendMessage,
 } from '../../support/chat.ts';
+import { blockUser } from '../../support/people.ts';
 import { openSocket, openThreadSocket } from '../../support/sockets.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
@@ -91,7 +91,7 @@ test("a block stops the blocked user's messages on a socket that is already open
   const { host, ada, ben, threadId } = await createEventChat(server);
   const socket = await openThreadSocket(secondProcess.url, threadId, ada);
 
-  await insertBlock(server, ada, ben);
+  await blockUser(ada, ben);
   await expect.poll(() => socket.listFrames('ready')).toHaveLength(2);
   await sendMessage(ben, threadId, 'hidden');
   await sendMessage(host, threadId, 'visible');

@@ -3,11 +3,11 @@ import { openChatOnDevice } from '../../support/chat-device.ts';
 import {
   createEventChat,
   createNumberedTexts,
-  insertBlock,
   listAllTexts,
   seedMessages,
   sendMessage,
 } from '../../support/chat.ts';
+import { blockUser } from '../../support/people.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const server = await startTestServer();
@@ -75,7 +75,7 @@ test('messages arrive on a network that blocks sockets', async () => {
 
 test("a blocked sender's hole in the numbering does not stop later messages", async () => {
   const { host, ada, ben, threadId } = await createEventChat(server);
-  await insertBlock(server, ada, ben);
+  await blockUser(ada, ben);
   const chat = await openChat(ada, threadId);
 
   await sendMessage(ben, threadId, 'hidden');
@@ -90,7 +90,7 @@ test("a block removes the blocked user's messages from the device", async () => 
   await sendMessage(host, threadId, 'visible');
   const chat = await openChat(ada, threadId);
 
-  await insertBlock(server, ada, ben);
+  await blockUser(ada, ben);
 
   await expect.poll(chat.listTexts).toEqual(['visible']);
 });

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createDraftEvent, createPublishedEvent } from '../../support/events.ts';
 import { listAllItems } from '../../support/paging.ts';
 import { blockUser } from '../../support/people.ts';
+import { setRateLimitUsage } from '../../support/rate-limits.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser, createUsers } from '../../support/users.ts';
 
@@ -192,4 +194,36 @@ test('upcoming events show a series once, and omit cancelled events', async () =
   const { items } = await outsider.api.listCommunityEvents({ params });
 
   expect(items.map(({ id }) => id)).toEqual([series.id]);
+});
+
+test('the 26th new community of a day is refused', async () => {
+  const user = await createUser(server);
+  await createCommunity(user);
+  await setRateLimitUsage(server, user, 24);
+  await createCommunity(user);
+
+  await expect(createCommunity(user)).rejects.toMatchObject({
+    code: 'rate-limited',
+    message: 'Too many new communities. The limit is 25 in 1 day. Try again later.',
+  });
+});
+
+test('the 201st membership is refused', async () => {
+  const user = await createUser(server);
+  await sql`
+    with thread as (
+      insert into threads (kind) select 'community' from generate_series(1, 199) returning id
+    ), community as (
+      insert into communities (id, thread_id, name, description, activities, lat, lon, area_label, created_at)
+      select id, id, 'Club', '', '{run}', 0, 0, 'Area', now() from thread returning id
+    )
+    insert into memberships (community_id, user_id, role, joined_at)
+    select id, ${user.id}, 'member', now() from community
+  `.execute(server.db);
+  await createCommunity(user);
+  const community = await createCommunity(await createUser(server));
+
+  await expect(joinCommunity(community, [user])).rejects.toMatchObject({
+    message: 'You can be in at most 200 communities. Leave one first.',
+  });
 });

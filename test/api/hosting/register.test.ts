@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
-import { insertBlock, listAllTexts, sendMessage } from '../../support/chat.ts';
+import { listAllTexts, sendMessage } from '../../support/chat.ts';
 import { createPublishedEvent } from '../../support/events.ts';
 import {
   createHostedEvent,
@@ -9,6 +9,7 @@ import {
   setCheckIn,
 } from '../../support/hosting.ts';
 import { listNotificationsOfKind } from '../../support/notifications.ts';
+import { blockUser } from '../../support/people.ts';
 import { openSocket } from '../../support/sockets.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
@@ -73,7 +74,7 @@ test('the register pages without gaps, with everyone going on its first page', a
 
 test('the register includes an attendee who blocked the host', async () => {
   const { host, users, params } = await createHostedEvent(server, { userCount: 1 });
-  await insertBlock(server, users[0], host);
+  await blockUser(users[0], host);
 
   expect(await listStandings(host, params)).toEqual([['User 1', 'going']]);
 });
@@ -102,7 +103,10 @@ test('someone on the waitlist cannot be checked in', async () => {
 });
 
 test("a removed attendee's spot goes to the waitlist, not to a newcomer", async () => {
-  const { host, event, users, params } = await createHostedEvent(server, { capacity: 2, userCount: 3 });
+  const { host, event, users, params } = await createHostedEvent(server, {
+    capacity: 2,
+    userCount: 3,
+  });
 
   await removeUser(host, event, users[0]);
   await (await createUser(server, { displayName: 'User 4' })).api.joinEvent({ params });
@@ -121,7 +125,9 @@ test('a removed person can neither rejoin nor use the chat', async () => {
   await removeUser(host, event, users[0]);
 
   await expect(users[0].api.joinEvent({ params })).rejects.toMatchObject({ code: 'forbidden' });
-  await expect(sendMessage(users[0], event.threadId, 'Hi')).rejects.toMatchObject({ code: 'not-found' });
+  await expect(sendMessage(users[0], event.threadId, 'Hi')).rejects.toMatchObject({
+    code: 'not-found',
+  });
 });
 
 test('a removed person is told once, and gets no later notices', async () => {
@@ -152,13 +158,15 @@ test('readmission to a full event goes to the back of the waitlist', async () =>
 test('readmission cannot register someone who was never removed', async () => {
   const { host, event } = await createHostedEvent(server, { userCount: 0 });
 
-  expect(await readmitUser(host, event, await createUser(server))).toMatchObject({ status: 'none' });
+  expect(await readmitUser(host, event, await createUser(server))).toMatchObject({
+    status: 'none',
+  });
 });
 
 test('a block prevents readmission', async () => {
   const { host, event, users } = await createHostedEvent(server, { userCount: 1 });
   await removeUser(host, event, users[0]);
-  await insertBlock(server, users[0], host);
+  await blockUser(users[0], host);
 
   await expect(readmitUser(host, event, users[0])).rejects.toMatchObject({ code: 'forbidden' });
 });
@@ -172,6 +180,8 @@ test('message all reaches the chat, those going and the waitlist, once when repe
 
   expect(await listAllTexts(users[0], event.threadId)).toEqual(['Meet at the gate']);
   for (const user of users) {
-    expect(await listNotificationsOfKind(user, 'host-message')).toMatchObject([{ body: 'Meet at the gate' }]);
+    expect(await listNotificationsOfKind(user, 'host-message')).toMatchObject([
+      { body: 'Meet at the gate' },
+    ]);
   }
 });

@@ -2,7 +2,7 @@ import { createSystemContext } from '@turnout/server/core/context.ts';
 import { runInTransaction } from '@turnout/server/core/transaction.ts';
 import { notifyUsers } from '@turnout/server/features/notifications/notify.ts';
 import { afterAll, expect, test } from 'vitest';
-import { insertBlock } from '../../support/chat.ts';
+import { blockUser } from '../../support/people.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUsers } from '../../support/users.ts';
 
@@ -20,7 +20,7 @@ function notifyFromActor(actor, recipients) {
 
 test('only the recipients who have not blocked the actor are notified', async () => {
   const [actor, blocker, other] = await createUsers(server, 3);
-  await insertBlock(server, blocker, actor);
+  await blockUser(blocker, actor);
 
   await notifyFromActor(actor, [blocker, other]);
 
@@ -36,7 +36,7 @@ test("a later block hides the actor's notifications", async () => {
   const [actor, user] = await createUsers(server, 2);
   await notifyFromActor(actor, [user]);
 
-  await insertBlock(server, user, actor);
+  await blockUser(user, actor);
 
   expect(await user.api.listNotifications()).toMatchObject(EMPTY_INBOX);
 });

@@ -4,7 +4,8 @@ import { addDays } from 'date-fns/addDays';
 import { camelCase } from 'es-toolkit';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
-import { createEventChat, insertBlock } from '../../support/chat.ts';
+import { createEventChat } from '../../support/chat.ts';
+import { blockUser } from '../../support/people.ts';
 import { listPhotoFiles, uploadPhoto } from '../../support/photos.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser, createUsers } from '../../support/users.ts';
@@ -70,7 +71,7 @@ test('a profile photo is served to other users', async () => {
 
 test('a block hides message and profile photos', async () => {
   const { ada, ben, photoUrl } = await createChatWithPhoto();
-  await insertBlock(server, ada, ben);
+  await blockUser(ada, ben);
 
   expect(await fetchStatus(ben, photoUrl)).toBe(404);
   expect(await fetchStatus(ben, await setProfilePhoto(ada))).toBe(404);

@@ -11,6 +11,7 @@ import { listAllItems } from '../../support/paging.ts';
 import { connectUsers } from '../../support/people.ts';
 import { downloadPhoto, uploadPhoto } from '../../support/photos.ts';
 import { createPost } from '../../support/posts.ts';
+import { setRateLimitUsage } from '../../support/rate-limits.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser, createUsers } from '../../support/users.ts';
 
@@ -195,5 +196,17 @@ test('only its author can delete a post', async () => {
 
   await expect(stranger.api.deletePost({ params: { id } })).rejects.toMatchObject({
     code: 'forbidden',
+  });
+});
+
+test('the 121st post of an hour is refused', async () => {
+  const user = await createUser(server);
+  await createPost(user);
+  await setRateLimitUsage(server, user, 119);
+  await createPost(user);
+
+  await expect(createPost(user)).rejects.toMatchObject({
+    code: 'rate-limited',
+    message: 'Too many posts. The limit is 120 in 1 hour. Try again later.',
   });
 });

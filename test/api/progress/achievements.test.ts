@@ -1,9 +1,9 @@
 import { afterAll, expect, test } from 'vitest';
 import { createManualActivity } from '../../support/activities.ts';
-import { insertCommunity, insertConnection } from '../../support/chat.ts';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createDraftEvent } from '../../support/events.ts';
 import { createConnection, createHostedEvent, setCheckIn } from '../../support/hosting.ts';
+import { addConnection } from '../../support/people.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
 
@@ -66,7 +66,7 @@ test('the first hosted event is earned on publishing', async () => {
 
 test('joining a fifth community earns its milestone', async () => {
   const user = await createUser(server);
-  for (let index = 0; index < 4; index += 1) await insertCommunity(server, 'Harriers', [user]);
+  for (let index = 0; index < 4; index += 1) await createCommunity(user);
 
   await joinCommunity(await createCommunity(await createUser(server)), [user]);
 
@@ -94,9 +94,9 @@ test('only one of two devices claims a celebration', async () => {
 test('the counters count activities, memberships and accepted connections', async () => {
   const user = await createUser(server);
   await createActivities(user, 2);
-  await insertCommunity(server, 'Harriers', [user]);
+  await createCommunity(user);
   await createConnection(server, user);
-  await insertConnection(server, await createUser(server), user, 'pending');
+  await addConnection(await createUser(server), user);
 
   expect((await user.api.getMyStats()).counters).toEqual({
     eventsAttended: 0,
