@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { vi } from 'vitest';
 
 /** A refused request can change these too, as can the e-mail sender at any time. */
 const BOOKKEEPING_TABLES = ['idempotency_keys', 'owed_emails', 'rate_limit_counters'];
@@ -27,9 +28,14 @@ export async function createDatabaseSnapshot(db) {
       `insert into ${name} (${columns}) overriding system value select ${columns} from snapshot.${name}`,
   );
 
+  const hasNoRunningImport = async () =>
+    (await runSql(`select from activity_imports where status = 'running'`)).length === 0;
+
   return {
     /** Undoes every change, and returns the rows that had been added or removed, as text. */
     async revertChanges() {
+      // An import keeps writing after its request has been answered.
+      await vi.waitUntil(hasNoRunningImport, { interval: 5, timeout: 20_000 });
       const changedRows = [...initialRows.symmetricDifference(await dumpRows())];
       if (changedRows.length > 0) {
         await runSql(`begin; ${toOneStatement(deletions)}; ${toOneStatement(insertions)}; commit`);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toPhotoId } from '@turnout/domain/photos/photo.ts';
 import { pick, without } from 'es-toolkit';
+import { buildGpx } from '../../../dev/support/track-files.ts';
 import { buildEventFields } from '../../support/events.ts';
 import { STRONG_PASSWORD } from '../../support/sign-in.ts';
 import {
@@ -284,7 +285,7 @@ function createLinkRows({ event, inviteOnlyEvent, draft, community, ...scenario 
   ];
 }
 
-function createActivityRows({ activity, recordedEvent, route }) {
+function createActivityRows({ activity, activityImport, recordedEvent, route }) {
   const fields = pick(activity, ['type', 'startedAt', 'durationSec', 'distanceM']);
   const body = { ...fields, manual: false, route };
   const params = { date: '2026-06-06' };
@@ -301,6 +302,13 @@ function createActivityRows({ activity, recordedEvent, route }) {
     ['createActivity', SIGNED_IN, { params: { id: newId }, body }],
     ['createActivity', OWNER, { params: activity, body }],
     ['updateActivity', OWNER, { params: activity, body: { ...fields, notes: 'Windy' } }],
+    ['trimActivity', OWNER, { params: activity, body: { startMs: route[1].t, endMs: route[3].t } }],
+    ['listPersonalBests', SIGNED_IN],
+    ['exportActivity', OWNER, { params: activity }],
+    ['exportMyData', SIGNED_IN],
+    ['createActivityImport', SIGNED_IN, { body: Buffer.from(buildGpx(route)) }],
+    ['listActivityImports', SIGNED_IN],
+    ['getActivityImport', OWNER, { params: activityImport }],
     ['deleteActivity', OWNER, { params: activity }, IGNORES_OTHERS],
     ['listEventMatches', SIGNED_IN, { query: { activityId: activity.id } }],
     ['linkActivity', OWNER, { params: activity, body: { eventId: recordedEvent.id } }],

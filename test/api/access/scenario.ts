@@ -9,6 +9,7 @@ import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createDatabaseSnapshot } from '../../support/database-snapshot.ts';
 import { deleteAccount } from '../../support/deletion.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
+import { importFile } from '../../support/imports.ts';
 import { createOffer } from '../../support/offers.ts';
 import { blockUser, connectUsers, removeConnection } from '../../support/people.ts';
 import { createImage, uploadPhoto } from '../../support/photos.ts';
@@ -85,6 +86,7 @@ async function createOtherContent(server, { host, member, invited, suspended, de
     membersPhotoUrl,
     unattachedPhotoUrl: await uploadPhoto(host, jpeg),
     activity: await createRecordedActivity(host, route),
+    activityImport: await importFile(host, 'Not an activity'),
     post: await createPost(host),
     connectionsPost: await createPost(host, { audience: 'connections' }),
     membersPost: await createPost(host, {

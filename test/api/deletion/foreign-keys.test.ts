@@ -10,6 +10,7 @@ const EXPECTED_DELETE_RULES = {
   // The user's own data goes with them.
   'achievements.user_id': 'CASCADE',
   'activities.user_id': 'CASCADE',
+  'activity_imports.user_id': 'CASCADE',
   'blocks.blocked_id': 'CASCADE',
   'blocks.blocker_id': 'CASCADE',
   'cheers.user_id': 'CASCADE',

@@ -1,6 +1,7 @@
 import { contract } from '@turnout/domain/api/contract.ts';
 import { hasErrorCode } from '@turnout/domain/api/errors.ts';
 import { afterAll, describe, expect, test } from 'vitest';
+import { readZip } from '../../support/imports.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { MARKERS, plantContent } from './planted-content.ts';
 import { createReadCases } from './read-cases.ts';
@@ -28,6 +29,9 @@ function callRoute(user, routeName) {
       try {
         const response = await user.api[routeName](input);
         if (contract[routeName].responseMediaType === 'image/jpeg') return PHOTO_MARKER;
+        if (contract[routeName].responseMediaType === 'application/zip') {
+          return JSON.stringify(await readZip(response));
+        }
         return response instanceof Uint8Array
           ? Buffer.from(response).toString()
           : JSON.stringify(response);

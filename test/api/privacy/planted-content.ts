@@ -3,6 +3,7 @@ import { getCalendarToken } from '../../support/calendars.ts';
 import { sendMessage } from '../../support/chat.ts';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
+import { importFile } from '../../support/imports.ts';
 import { blockUser, connectUsers } from '../../support/people.ts';
 import { uploadPhoto } from '../../support/photos.ts';
 import { createComment, createPost } from '../../support/posts.ts';
@@ -17,6 +18,7 @@ export const MARKERS = {
   membersContent: 'xmembersx',
   directMessage: 'xdirectx',
   activityNotes: 'xnotesx',
+  importedFileName: 'ximportx',
   blockedName: 'xblockednamex',
   blockedContent: 'xblockedx',
   blockerName: 'xblockernamex',
@@ -77,6 +79,7 @@ export async function plantContent(server) {
     communities: listAll('communities'),
     posts: listAll('posts'),
     activities: listAll('activities'),
+    imports: listAll('imports'),
     photoUrls: listAll('photoUrls'),
     threads: [...groupThreads, ...listAll('directThreads')],
   };
@@ -144,6 +147,7 @@ async function plantPrivatePosts(insider, friend, sharedIds) {
   return {
     communities: [community],
     activities: [activity],
+    imports: [await importFile(insider, 'Not an activity', MARKERS.importedFileName)],
     photoUrls: [photoUrl],
     directThreads: [await sendDirectMessage(friend, insider, MARKERS.directMessage)],
     posts: [

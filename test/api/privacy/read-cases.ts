@@ -22,7 +22,10 @@ export function createReadCases(content) {
   const eachUser = content.otherUsers.map(({ id }) => ({ params: { userId: id } }));
 
   return {
+    exportActivity: eachActivity,
+    exportMyData: noInput,
     getActivity: eachActivity,
+    getActivityImport: toIdInputs(content.imports),
     getCalendar: [{ params: { token: content.outsiderCalendarToken } }],
     getCalendarAddress: noInput,
     getCommunity: eachCommunity,
@@ -48,6 +51,7 @@ export function createReadCases(content) {
     getRegistration: eachEvent,
     getThread: eachThread,
     listActivities: noInput,
+    listActivityImports: noInput,
     listActivityTotals: [{ query: { boundaries: '2020-01-01T00:00:00Z,2100-01-01T00:00:00Z' } }],
     listAttendees: eachEvent,
     listBlocks: noInput,
@@ -76,6 +80,7 @@ export function createReadCases(content) {
     listNotifications: noInput,
     listOffers: noInput,
     listPeople: [...noInput, ...eachMarker],
+    listPersonalBests: noInput,
     listPersonEvents: eachUser,
     listPosts: [
       ...toQueryInputs('authorId', content.otherUsers),

@@ -59,13 +59,22 @@ function createEventQueries(ctx: ReadContext): RecordQueries {
       .orderBy('startAt'),
     registrations: selectVisibleEvents(ctx)
       .innerJoin('registrations', 'registrations.eventId', 'events.id')
-      .select(['eventId', 'title', 'startAt', 'registrations.status', 'checkedIn'])
+      .select(['eventId', 'title', 'startAt', 'registrations.status', 'checkedIn', 'isNoShow'])
       .where('registrations.userId', '=', userId)
       .orderBy('startAt'),
+    'linked-activities': db
+      .selectFrom('activityLinks')
+      .select(['activityId', 'eventId'])
+      .where('userId', '=', userId),
     'owned-communities': db
       .selectFrom('communities')
       .select(['id', 'name', 'description', 'activities', 'areaLabel', 'lat', 'lon'])
       .where('ownerId', '=', userId),
+    'membership-requests': db
+      .selectFrom('nonMembers')
+      .select(['communityId', 'createdAt'])
+      .where('userId', '=', userId)
+      .where('standing', '=', 'requested'),
     memberships: db
       .selectFrom('memberships')
       .innerJoin('communities', 'communities.id', 'memberships.communityId')
@@ -82,6 +91,17 @@ function createSocialQueries({ db, userId }: ReadContext): RecordQueries {
       .select(['activityId', 'eventId', 'communityId'])
       .where('authorId', '=', userId)
       .orderBy('createdAt'),
+    comments: db
+      .selectFrom('comments')
+      .select(['postId', 'text', 'createdAt'])
+      .where('authorId', '=', userId)
+      .orderBy('seq'),
+    cheers: db
+      .selectFrom('cheers')
+      .select('postId')
+      .where('userId', '=', userId)
+      .where('isWithdrawn', '=', false),
+    'muted-chats': db.selectFrom('threadMutes').select('threadId').where('userId', '=', userId),
     messages: db
       .selectFrom('messages')
       .select(['threadId', 'text', 'photoUrl', 'sentAt'])

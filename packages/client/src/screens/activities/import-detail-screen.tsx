@@ -2,6 +2,7 @@ import type { ImportDetail } from '@turnout/domain/imports/activity-import.ts';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
+import { EventMatches } from '../../features/activity-links/event-matches.tsx';
 import { describeProgress, formatCount, listOutcomeCounts } from '../../features/imports/labels.ts';
 import { ResultsSection } from '../../features/imports/results-section.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -40,6 +41,7 @@ export function ImportDetailScreen({
           <>
             <SummaryCard job={job} />
             <ResultsSection outcome="failed" results={job.results} />
+            {job.status === 'done' && <EventMatches filter={{}} />}
             <ResultsSection outcome="skipped" results={job.results} />
             <ResultsSection outcome="saved" results={job.results} />
           </>
