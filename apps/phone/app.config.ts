@@ -19,7 +19,7 @@ const cameraPermission =
   'Turnout uses the camera when you take a photo, and when you scan member cards at an event that you host.';
 
 // Both systems verify links over HTTPS only.
-const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : [];
+const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : undefined;
 
 const config: ExpoConfig = {
   name: 'Turnout',
@@ -32,12 +32,12 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appId,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    associatedDomains: linkHosts?.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: appId,
-    intentFilters: linkHosts.map((host) => ({
+    intentFilters: linkHosts?.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
       category: ['BROWSABLE', 'DEFAULT'],

@@ -1,7 +1,11 @@
+import type { ApiClient } from '@turnout/domain/api/client.ts';
+import { drawLandscape } from '../support/draw-landscape.ts';
 import type { SampleUsers } from './accounts.ts';
 import { COMMUNITIES, type SampleCommunity } from './fixtures/communities.ts';
 import type { Username } from './fixtures/people.ts';
 import { createSampleId } from './sample-id.ts';
+
+const HUE_STEP_DEG = 70;
 
 export async function loadSampleCommunities(users: SampleUsers): Promise<void> {
   await Promise.all(COMMUNITIES.map((sample) => loadCommunity(users, sample)));
@@ -27,11 +31,12 @@ async function loadCommunity(users: SampleUsers, sample: SampleCommunity): Promi
   const params = { id: communityId };
   const body = { ...fields, areaLabel: area.label, lat: area.lat, lon: area.lon };
   await users[owner].api.createCommunity({ params, body });
+  await addCover(users[owner].api, communityId, COMMUNITIES.indexOf(sample) * HUE_STEP_DEG);
   await Promise.all(members.map((username) => users[username].api.joinCommunity({ params })));
 
   for (const [author, text] of posts) {
     const isUpdate = author === owner;
-    await users[author].api.createPost({
+    const post = await users[author].api.createPost({
       params: { id: createSampleId(communityId, text) },
       body: {
         text,
@@ -40,5 +45,29 @@ async function loadCommunity(users: SampleUsers, sample: SampleCommunity): Promi
         audience: isUpdate ? 'public' : 'community',
       },
     });
+    const readers = members.filter((username) => username !== author);
+    await addReactions(
+      readers.map((username) => users[username].api),
+      post.id,
+    );
   }
+}
+
+async function addCover(ownerApi: ApiClient, communityId: string, hueDeg: number): Promise<void> {
+  const body = await ownerApi.uploadPhoto({
+    params: { id: createSampleId(communityId, 'cover') },
+    body: await drawLandscape({ width: 800, height: 400, hueDeg }),
+  });
+  await ownerApi.setCommunityCover({ params: { id: communityId }, body });
+}
+
+/** Every reader cheers, and the first also comments. */
+async function addReactions(readerApis: ApiClient[], postId: string): Promise<void> {
+  for (const api of readerApis) {
+    await api.setCheer({ params: { id: postId }, body: { hasCheered: true } });
+  }
+  await readerApis[0]?.createComment({
+    params: { id: createSampleId(postId, 'comment') },
+    body: { postId, text: 'Love this. See you at the next one!' },
+  });
 }

@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createPublishedEvent } from '../../support/events.ts';
 import { blockUser } from '../../support/people.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -75,6 +76,17 @@ test('the link does not invite someone whom the host blocked', async () => {
 
   await expect(acceptLink()).rejects.toMatchObject(NOT_FOUND);
   expect((await host.api.listRegistrants({ params: event })).items).toEqual([]);
+});
+
+test("the link does not invite someone who is banned from the event's community", async () => {
+  const { host, holder, event, acceptLink } = await createLinkedEvent();
+  const community = await createCommunity(host);
+  await joinCommunity(community, [holder]);
+  await host.api.updateEvent({ params: event, body: { communityId: community.id } });
+
+  await host.api.banMember({ params: { id: community.id, userId: holder.id } });
+
+  await expect(acceptLink()).rejects.toMatchObject(NOT_FOUND);
 });
 
 test('a series has one link, which invites to every date', async () => {

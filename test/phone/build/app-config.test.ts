@@ -78,7 +78,7 @@ test('iOS declares the background modes of expo-task-manager, recording and poll
   ]);
 });
 
-test('iOS needs no entitlement', () => {
+test('without an HTTPS server, iOS needs no entitlement', () => {
   expect(config.entitlements).toEqual({});
 });
 
@@ -88,6 +88,25 @@ test('both systems open turnout:// links', () => {
     $: { 'android:scheme': 'turnout' },
   });
   expect(config.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('turnout');
+});
+
+test("with an HTTPS server, both systems open the server's share links", async () => {
+  const { entitlements, manifest } = await introspectConfig({
+    EXPO_PUBLIC_SERVER_URL: 'https://turnout.example',
+  });
+  const verifiedFilter = manifest.application[0].activity[0]['intent-filter'].find(
+    ({ $ }) => $?.['android:autoVerify'] === 'true',
+  );
+  expect(verifiedFilter.data).toContainEqual({
+    $: {
+      'android:scheme': 'https',
+      'android:host': 'turnout.example',
+      'android:pathPrefix': '/share/',
+    },
+  });
+  expect(entitlements['com.apple.developer.associated-domains']).toEqual([
+    'applinks:turnout.example',
+  ]);
 });
 
 test('with no Google Maps key, the app is told that the manifest has none', () => {

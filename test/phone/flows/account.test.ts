@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
-import { createEmailAddress, parseSecrets } from '../../support/sign-in.ts';
+import { createEmailAddress } from '../../support/sign-in.ts';
 import { deviceLocation } from '../native/location.ts';
 import { keychain } from '../native/secure-store.ts';
 import {
@@ -11,15 +11,8 @@ import {
   pressButton,
   restartApp,
 } from '../support/app.tsx';
-import { createAccount, createUserNearEvent, getMail } from '../support/server.ts';
-
-async function signInByCode(email) {
-  await fillField('E-mail', email);
-  await pressButton('Send me a code');
-  await screen.findByLabelText('Code');
-  const [mail] = await getMail(email);
-  await fillField('Code', parseSecrets(mail.text).code);
-}
+import { createAccount, createUserNearEvent } from '../support/server.ts';
+import { signInByCode } from '../support/sign-in.ts';
 
 /** Answers each step before the location question, with a home in Leeds. */
 async function fillOnboarding() {

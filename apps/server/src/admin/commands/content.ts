@@ -11,6 +11,7 @@ const REMOVE_HELP = `
 This cannot be undone. It also resolves the open reports of the same content.
 
   post       is deleted
+  comment    is deleted
   message    loses its text and photo, on every device
   event      loses its text and is cancelled with notice, with its whole series
   community  is closed, with its chat and members-only posts
@@ -21,7 +22,7 @@ export function addContentCommands(program: Command): void {
     .command('content')
     .description('remove what breaks the terms')
     .command('remove')
-    .description('remove a post, message, event, community or profile')
+    .description('remove a post, comment, message, event, community or profile')
     .addArgument(new Argument('<kind>', 'what the id names').choices(SUBJECT_KINDS))
     .argument('<id>', 'the subject\'s id, which "reports list" shows', parseId)
     .option('--note <text>', 'the reason, for the log')

@@ -1,7 +1,7 @@
-import { ACTIVE_STATUSES } from '@turnout/domain/events/registration.ts';
+import { ACTIVE_STATUSES, type RegistrationStatus } from '@turnout/domain/events/registration.ts';
 import { subDays } from 'date-fns/subDays';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { canSeeEvent } from '../../access/events.ts';
+import { canSeeEvent, isHostedBy } from '../../access/events.ts';
 import type { SystemContext } from '../../core/context.ts';
 import type { DB } from '../../db/tables.ts';
 import type { EventRow } from '../events/columns.ts';
@@ -24,14 +24,14 @@ const ENTRY_COLUMNS = [
 
 /** An event as it stands in one user's calendar. */
 export interface CalendarEntry extends Pick<EventRow, (typeof ENTRY_COLUMNS)[number]> {
-  isWaitlisted: boolean;
+  registrationStatus: RegistrationStatus | null;
   /** Rises whenever any other field changes. */
   sequence: number;
 }
 
 /** The events that the user hosts or has joined. A cancelled one stays among them. */
 export function listCalendarEntries(ctx: SystemContext, userId: string): Promise<CalendarEntry[]> {
-  const hostedIds = ctx.db.selectFrom('events').select('id').where('hostId', '=', userId);
+  const hostedIds = ctx.db.selectFrom('events').select('id').where(isHostedBy(userId));
   const joinedIds = ctx.db
     .selectFrom('registrations')
     .select('eventId as id')
@@ -60,11 +60,11 @@ function selectEntries(
   userId: string,
 ): SelectQueryBuilder<DB, 'events', CalendarEntry> {
   const ownRegistration = sql`registrations as own where own.event_id = events.id and own.user_id = ${userId}`;
-  const isWaitlisted = sql<boolean>`exists (select from ${ownRegistration} and own.status = 'waitlist')`;
+  const ownStatus = sql<RegistrationStatus | null>`(select own.status from ${ownRegistration})`;
   const sequence = sql<number>`events.revision + coalesce((select own.revision from ${ownRegistration}), 0)`;
   return ctx.db
     .selectFrom('events')
-    .select([...ENTRY_COLUMNS, isWaitlisted.as('isWaitlisted'), sequence.as('sequence')])
+    .select([...ENTRY_COLUMNS, ownStatus.as('registrationStatus'), sequence.as('sequence')])
     .where('status', '<>', 'draft')
     .where(canSeeEvent(userId));
 }

@@ -1,3 +1,4 @@
+import type { RegistrationStatus } from '@turnout/domain/events/registration.ts';
 import { getEventPath } from '@turnout/domain/notifications/notification.ts';
 import { secondsInHour } from 'date-fns/constants';
 import { ICalCalendar, ICalEventStatus, type ICalEventData } from 'ical-generator';
@@ -7,6 +8,11 @@ import type { CalendarEntry } from './entries.ts';
 const PRODUCT_ID = { company: 'Turnout', product: 'Turnout', language: 'EN' };
 /** RFC 5545 allows no control character in text, apart from tabs and escaped line breaks. */
 const FORBIDDEN_CHARACTERS = /(?![\t\r\n])\p{Control}/gu;
+
+const TENTATIVE_TITLE_PREFIXES: Partial<Record<RegistrationStatus, string>> = {
+  waitlist: 'Waitlist: ',
+  entered: 'In the draw: ',
+};
 
 export function renderSubscription(ctx: SystemContext, entries: CalendarEntry[]): Buffer {
   const events = entries.map((entry) => toEventData(ctx, entry));
@@ -46,7 +52,8 @@ function getEntryStatus(entry: CalendarEntry): { status: ICalEventStatus; titleP
   if (entry.status === 'cancelled') {
     return { status: ICalEventStatus.CANCELLED, titlePrefix: 'Cancelled: ' };
   }
-  if (entry.isWaitlisted) return { status: ICalEventStatus.TENTATIVE, titlePrefix: 'Waitlist: ' };
+  const titlePrefix = TENTATIVE_TITLE_PREFIXES[entry.registrationStatus ?? 'none'];
+  if (titlePrefix) return { status: ICalEventStatus.TENTATIVE, titlePrefix };
   return { status: ICalEventStatus.CONFIRMED, titlePrefix: '' };
 }
 

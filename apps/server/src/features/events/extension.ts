@@ -8,7 +8,7 @@ import {
 import { daysInWeek } from 'date-fns/constants';
 import { pick } from 'es-toolkit';
 import { sql } from 'kysely';
-import { assertCommunityHost } from '../../access/communities.ts';
+import { assertCommunityHost, isBannedFromEvent } from '../../access/communities.ts';
 import { isNotBlocked } from '../../access/users.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { createThread } from '../chat/threads.ts';
@@ -85,10 +85,11 @@ async function insertCopy(
   await sql`
     insert into registrations (event_id, user_id, status, is_invited, created_at)
     select ${id}, user_id, 'invited', true, ${ctx.now}
-    from registrations
+    from registrations join events on events.id = registrations.event_id
     where event_id = ${template.id}
       and is_invited
-      and status <> 'removed'
+      and registrations.status <> 'removed'
       and ${isNotBlocked(hostId, 'userId')}
+      and not ${isBannedFromEvent(sql.ref('registrations.userId'))}
   `.execute(ctx.db);
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { isBannedFromEvent } from '../../access/communities.ts';
 import { selectInvitedEventIds, selectVisibleEvents } from '../../access/events.ts';
 import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
@@ -41,7 +42,7 @@ export async function revokeInviteLink(ctx: WriteContext, eventId: string): Prom
 
 /**
  * Invites the user to each open date of the link's series, and returns the first of them.
- * To a user who is blocked, or removed from every such date, the link is a missing one.
+ * To a user who is blocked, banned, or removed from every such date, the link is a missing one.
  */
 export async function acceptInviteLink(ctx: WriteContext, token: string): Promise<EventRow> {
   const dateIds = await listLinkedDateIds(ctx, token);
@@ -75,6 +76,7 @@ async function listLinkedDateIds(ctx: WriteContext, token: string): Promise<stri
     .where('endAt', '>', ctx.now)
     .where('visibility', 'in', ['invite', 'public'])
     .where(isNotBlocked(ctx.userId, 'hostId'))
+    .where((eb) => eb.not(isBannedFromEvent(ctx.userId)))
     .orderBy('id')
     .execute();
   return dates.map((date) => date.id);

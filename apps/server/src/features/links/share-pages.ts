@@ -8,6 +8,8 @@ import {
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import { countSpotsLeft } from '@turnout/domain/events/registration.ts';
+import { formatStart } from '@turnout/domain/events/schedule.ts';
+import { getSignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
 import { LEVEL_LABELS } from '@turnout/domain/interests/skill.ts';
 import { getJoinPath, getSharePath, type ShareLink } from '@turnout/domain/links/link.ts';
@@ -47,7 +49,11 @@ export function renderEventPage(ctx: SystemContext, event: PublicEvent): Page {
   const timeText = `${formatTimeRange(times, ctx.now)} (${formatTimeZone(event.timeZone)})`;
   const closedReason = getClosedReason(event, ctx.now);
   const summary = closedReason ?? formatEventSummary(event);
-  const attendance = renderFact(PEOPLE_ICON, `${event.goingCount} going`, formatSpotsLeft(event));
+  const attendance = renderFact(
+    PEOPLE_ICON,
+    `${event.goingCount} going`,
+    formatAvailability(event, ctx.now),
+  );
   return {
     title,
     head: renderPreviewTags(ctx, link, { title, summary, photoUrl }),
@@ -177,7 +183,12 @@ function renderAction(link: ShareLink, label: string): Html {
   </div>`;
 }
 
-function formatSpotsLeft(event: PublicEvent): string {
+function formatAvailability(event: PublicEvent, now: Date): string {
+  const phase = getSignUpPhase(event, now);
+  if (phase.name !== 'open') {
+    const timeText = formatStart({ ...event, startAt: phase.endsAt });
+    return `${phase.name === 'upcoming' ? 'Sign-up opens' : 'Spots are drawn'} on ${timeText}`;
+  }
   const spotCount = countSpotsLeft(event);
   if (spotCount <= 0) return 'Full, with a waitlist';
   return `${spotCount} ${spotCount === 1 ? 'spot' : 'spots'} left`;

@@ -3,6 +3,7 @@ import { getMainActivity } from '@turnout/domain/communities/community.ts';
 import { getEventPlace } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import { formatStart } from '@turnout/domain/events/schedule.ts';
+import { getSignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import type { LinkTarget, PublicLink } from '@turnout/domain/links/link.ts';
 import { toPhotoId } from '@turnout/domain/photos/photo.ts';
 import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
@@ -52,7 +53,7 @@ export async function toEventTarget(event: EventRow, now: Date): Promise<LinkTar
     title: event.title,
     activity: event.activity,
     summary: formatEventSummary(event),
-    canJoin: getClosedReason(event, now) === null,
+    canJoin: !getClosedReason(event, now) && getSignUpPhase(event, now).name !== 'upcoming',
     area: {
       ...getEventPlace(event),
       label: findNearestArea(await getGazetteer(), event)?.label ?? event.placeLabel,

@@ -2,6 +2,7 @@ import { formatStartDate, formatTimeRange } from '@turnout/domain/events/event-t
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { canChangeRegistration } from '@turnout/domain/events/lifecycle.ts';
 import { isActiveStatus } from '@turnout/domain/events/registration.ts';
+import { getSignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import { xor } from 'es-toolkit/array';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
@@ -24,7 +25,10 @@ export function JoinDatesButton({ dates }: { dates: EventView[] }): ReactElement
   const [isOpen, setIsOpen] = useState(false);
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const openDates = dates.filter(
-    (date) => canChangeRegistration(date, now) && !isActiveStatus(date.registration.status),
+    (date) =>
+      canChangeRegistration(date, now) &&
+      getSignUpPhase(date, now).name !== 'upcoming' &&
+      !isActiveStatus(date.registration.status),
   );
   const chosenDates = openDates.filter((date) => chosenIds.includes(date.id));
 

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useSession } from '../../../core/session/context.ts';
 import { useMe } from '../../../core/session/me.ts';
+import { getNow } from '../../../platform/clock.ts';
 import { ErrorText } from '../../../ui/error-text.tsx';
 import { submitForm } from '../../../ui/form/submit-form.ts';
 import { useAppForm } from '../../../ui/form/use-app-form.ts';
@@ -39,7 +40,7 @@ export function CommentComposer({ postId, onQueued }: CommentComposerProps): Rea
         id: createId(),
         authorId: me.id,
         author: me,
-        createdAt: new Date().toISOString(),
+        createdAt: getNow().toISOString(),
         canDelete: true,
       };
       // Parsing drops the fields of the author that a comment does not show.
