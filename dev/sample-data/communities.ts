@@ -23,7 +23,7 @@ function getCommunityId(users: SampleUsers, { owner, name }: SampleCommunity): s
 
 /** An existing community is left alone, so that a developer's changes to it are kept. */
 async function loadCommunity(users: SampleUsers, sample: SampleCommunity): Promise<void> {
-  const { owner, area, members, posts, ...fields } = sample;
+  const { owner, area, members, cohost, applicant, posts, ...fields } = sample;
   const communityId = getCommunityId(users, sample);
   const { items: ownCommunities } = await users[owner].api.listMyCommunities();
   if (ownCommunities.some(({ id }) => id === communityId)) return;
@@ -33,6 +33,16 @@ async function loadCommunity(users: SampleUsers, sample: SampleCommunity): Promi
   await users[owner].api.createCommunity({ params, body });
   await addCover(users[owner].api, communityId, COMMUNITIES.indexOf(sample) * HUE_STEP_DEG);
   await Promise.all(members.map((username) => users[username].api.joinCommunity({ params })));
+  if (cohost) {
+    await users[owner].api.setMemberRole({
+      params: { ...params, userId: users[cohost].id },
+      body: { role: 'host' },
+    });
+  }
+  if (applicant) {
+    await users[owner].api.updateCommunity({ params, body: { requiresApproval: true } });
+    await users[applicant].api.joinCommunity({ params });
+  }
 
   for (const [author, text] of posts) {
     const isUpdate = author === owner;

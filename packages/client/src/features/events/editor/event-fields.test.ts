@@ -18,6 +18,8 @@ const SAVED_FIELDS: EventFields = {
   placeLabel: 'Roundhay Park',
   capacity: 10,
   visibility: 'public',
+  signUpLeadHours: 72,
+  drawWindowHours: 12,
   communityId: null,
   recurrence: { everyWeeks: 1, count: 4 },
 };
