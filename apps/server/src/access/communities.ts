@@ -17,7 +17,7 @@ export function selectHostedCommunityIds(userId: UserIdOperand): RawBuilder<stri
 }
 
 /** Reads the row named `communities`. A block with its owner hides it from everyone but members. */
-export function canSeeCommunity(userId: string): RawBuilder<SqlBool> {
+export function canSeeCommunity(userId: UserIdOperand): RawBuilder<SqlBool> {
   return sql`(
     ${isNotBlocked(userId, 'communities.ownerId')} or communities.id in ${selectOwnCommunityIds(userId)}
   )`;

@@ -1,5 +1,6 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { Operand } from '../db/expressions.ts';
 import { selectHostedCommunityIds } from './communities.ts';
 import { canManageEvent, canSeeEvent } from './events.ts';
 import { isNotBlocked, type UserIdOperand } from './users.ts';
@@ -87,7 +88,7 @@ export function canModerateThread(userId: string, threadId: ThreadIdOperand): Ra
 export function isThreadReadOnly(
   userId: UserIdOperand,
   threadId: ThreadIdOperand,
-  now: Date,
+  now: Operand<Date>,
 ): RawBuilder<boolean> {
   const writerId = sql.ref<string>('writer.userId');
   const peerId = sql.ref<string>('writer.peerId');
@@ -116,7 +117,7 @@ export function areConnected(firstId: UserIdOperand, secondId: UserIdOperand): R
 export function canAskHost(
   userId: UserIdOperand,
   hostId: UserIdOperand,
-  now: Date,
+  now: Operand<Date>,
 ): RawBuilder<boolean> {
   return sql`exists (
     select from events

@@ -21,8 +21,9 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any of our queries runs.
-    options: '-c jit=off',
+    // JIT compilation takes longer than any of our queries runs, and the default page cost
+    // assumes a spinning disk.
+    options: '-c jit=off -c random_page_cost=1.1',
     types,
   });
   // An `error` event with no listener ends the process. The pool emits it for idle

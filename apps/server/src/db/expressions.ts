@@ -35,3 +35,8 @@ export function hideFromPlanner<Value>(
   // Without the outer cast, `any(…)` would read the subquery as a set of rows.
   return sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
 }
+
+/** Makes `condition` a filter, where the planner would otherwise choose an index that is slower. */
+export function preventIndexUse(condition: Expression<SqlBool>): RawBuilder<SqlBool> {
+  return sql`(${condition}) is true`;
+}

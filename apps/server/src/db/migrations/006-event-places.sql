@@ -24,4 +24,10 @@ create index other_events_by_place_words on events
 using gin (to_word_prefixes(place_label), to_word_prefixes(split_part(place_label, ',', 1)))
 with (fastupdate = off) where status <> 'published';
 
-create index published_events_by_point on events using gist (point(lon, lat)) where status = 'published';
+-- Includes every column that the map reads, so its pins are counted from the index alone.
+create index published_events_by_point on events using gist (point(lon, lat))
+include (id, lat, lon, start_at, end_at, host_id, community_id, series_id, status, visibility)
+where status = 'published';
+
+create index published_events_by_start on events (start_at, id) include (lat, lon)
+where status = 'published';

@@ -9,5 +9,3 @@ create table owed_emails (
   created_at timestamptz not null
 );
 create index owed_emails_by_due_time on owed_emails (next_attempt_at);
-
-create index events_awaiting_reminders on events (start_at) where status = 'published';

@@ -73,7 +73,7 @@ async function deliverChanges(ctx: SystemContext, room: Room): Promise<boolean> 
     .where('threadId', '=', room.threadId)
     .where('changedSeq', '>', room.cursor)
     .orderBy('changedSeq')
-    .limit(DELIVERY_BATCH_SIZE)
+    .limit(sql.lit(DELIVERY_BATCH_SIZE))
     .execute();
   if (rows.length === 0) return false;
   // A right may have been lost while the query ran.

@@ -11,7 +11,8 @@ import type { SystemWriteContext, WriteContext } from '../../core/context.ts';
 import { consumeRateLimits, type RateLimit } from '../../core/rate-limit.ts';
 import type { Services } from '../../core/services.ts';
 import { createTransactionBatcher } from '../../core/transaction-batcher.ts';
-import { isAnyOf } from '../../db/expressions.ts';
+import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
+import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import { findPhotoRefusals } from '../photos/attach.ts';
 import { appendMessages } from './append.ts';
 import { notifyOfDirectMessage } from './direct-notifications.ts';
@@ -101,6 +102,27 @@ async function loadSenderIds(
   return new Map(threadRows.map((row) => [row.id, row.senderId]));
 }
 
+interface RightsInput {
+  threadId: string;
+  isDirect: boolean;
+  senderIds: string[];
+  now: Date;
+}
+
+const selectSenderRights = defineStatement(
+  (_db, { threadId, isDirect, senderIds, now }: Placeholders<RightsInput>) => {
+    const senderId = sql.ref<string>('sender.id');
+    // The read-only rule is a large query that can hold for direct threads only.
+    return sql<{ id: string; canRead: boolean; isReadOnly: boolean }>`
+    select
+      sender.id,
+      ${canReadThread(senderId, threadId)} as can_read,
+      ${isDirect ? isThreadReadOnly(senderId, threadId, now) : sql`false`} as is_read_only
+    from unnest(${hideFromPlanner(senderIds, 'uuid[]')}) as sender (id)
+  `;
+  },
+);
+
 /** Checks each sender's right to write, and counts their requests against the rate limit. */
 async function findRefusals(
   ctx: SystemWriteContext,
@@ -108,15 +130,7 @@ async function findRefusals(
   requests: SendRequest[],
 ): Promise<Map<string, ApiError>> {
   const senderIds = requests.map((request) => request.senderId);
-  const senderId = sql.ref<string>('sender.id');
-  // The read-only rule is a large query that can hold for direct threads only.
-  const { rows } = await sql<{ id: string; canRead: boolean; isReadOnly: boolean }>`
-    select
-      sender.id,
-      ${canReadThread(senderId, threadId)} as can_read,
-      ${isDirect ? isThreadReadOnly(senderId, threadId, ctx.now) : sql`false`} as is_read_only
-    from unnest(${senderIds}::uuid[]) as sender (id)
-  `.execute(ctx.db);
+  const rows = await selectSenderRights(ctx.db, { threadId, isDirect, senderIds, now: ctx.now });
   const refusedRows = rows.filter(({ canRead, isReadOnly }) => !canRead || isReadOnly);
   const refusals = new Map(
     refusedRows.map(({ id, canRead }) => [id, createAccessRefusal(canRead)]),

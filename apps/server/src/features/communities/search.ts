@@ -6,10 +6,12 @@ import { coordinatesSchema, type Coordinates } from '@turnout/domain/geo/coordin
 import { MAX_DISTANCE_KM } from '@turnout/domain/geo/distance-filter.ts';
 import { EARTH_RADIUS_M } from '@turnout/domain/geo/distance.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
+import { identity } from 'es-toolkit';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { selectVisibleCommunities } from '../../access/communities.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, toPage } from '../../core/paging.ts';
+import { preventIndexUse } from '../../db/expressions.ts';
 import { isRowInBounds } from '../places/geometry.ts';
 import { hasNameWords } from '../places/word-prefixes.ts';
 import { loadCommunityViews } from './view.ts';
@@ -33,10 +35,14 @@ export async function searchCommunities(
     .limit(sql.lit(PAGE_SIZE + 1));
 
   const radiusKm = distanceKm ?? (q || bbox ? null : MAX_DISTANCE_KM);
-  if (radiusKm !== null) query = query.where(isWithinRadius(ctx.origin, radiusKm * 1000));
+  // Testing each name of an area is far slower than testing the position of each match.
+  const toAreaCondition = q ? preventIndexUse : identity<RawBuilder<SqlBool>>;
+  if (radiusKm !== null) {
+    query = query.where(toAreaCondition(isWithinRadius(ctx.origin, radiusKm * 1000)));
+  }
   if (q) query = query.where(hasNameWords('name', q));
   if (activity) query = query.where(sql<SqlBool>`${activity} = any(activities)`);
-  if (bbox) query = query.where(isRowInBounds(bbox));
+  if (bbox) query = query.where(toAreaCondition(isRowInBounds(bbox)));
   if (cursor) {
     const last = decodeCursor(cursor, cursorSchema);
     const lastDistanceM = selectDistanceM(ctx.origin, last);

@@ -24,10 +24,16 @@ interface ViewInput {
 
 const selectEventViews = defineStatement((db, input: Placeholders<ViewInput>) => {
   const userId = hideFromPlanner(input.userId, 'uuid');
+  const eventIds = hideFromPlanner(input.eventIds, 'uuid[]');
+  const registeredIds = db
+    .selectFrom('registrations')
+    .select('eventId')
+    .where('userId', '=', userId)
+    .where(isAnyOf('eventId', eventIds));
   return db
     .selectFrom('events')
     .where(canSeeEvent(userId))
-    .where(isAnyOf('events.id', hideFromPlanner(input.eventIds, 'uuid[]')))
+    .where(isAnyOf('events.id', eventIds))
     .select(EVENT_COLUMNS)
     .select((eb) => [
       canManageEvent(userId).as('isHost'),
@@ -40,7 +46,12 @@ const selectEventViews = defineStatement((db, input: Placeholders<ViewInput>) =>
         .else(countRegistrations('entered'))
         .end()
         .as('enteredCount'),
-      selectRegistrations(sql<string[]>`array[${userId}]`).as('ownRegistrations'),
+      eb
+        .case()
+        .when('events.id', 'in', registeredIds)
+        .then(selectRegistrations(sql<string[]>`array[${userId}]`))
+        .end()
+        .as('ownRegistrations'),
       eb
         .selectFrom('communities')
         .select('name')
@@ -76,13 +87,13 @@ const selectEventViews = defineStatement((db, input: Placeholders<ViewInput>) =>
 export async function loadEventViews(ctx: ReadContext, eventIds: string[]): Promise<EventView[]> {
   if (eventIds.length === 0) return [];
   const rows = await selectEventViews(ctx.db, { userId: ctx.userId, eventIds });
-  const views = rows.map(({ ownRegistrations, ...row }) => ({
+  const views = rows.map((row) => ({
     ...row,
     startAt: row.startAt.toISOString(),
     endAt: row.endAt.toISOString(),
     startOffsetMinutes: getOffsetMinutes(row.startAt, row.timeZone),
     endOffsetMinutes: getOffsetMinutes(row.endAt, row.timeZone),
-    registration: ownRegistrations[0] ?? NO_REGISTRATION,
+    registration: row.ownRegistrations?.[0] ?? NO_REGISTRATION,
   }));
   const viewsById = new Map(views.map((view) => [view.id, view]));
   return eventIds.flatMap((eventId) => viewsById.get(eventId) ?? []);

@@ -34,6 +34,8 @@ function loadGridCells(ctx: ReadContext, bounds: BoundingBox): Promise<GridCell[
   const points = selectEventsInBounds(ctx, bounds)
     .select(['id', 'lat', 'lon'])
     .unionAll(communityPoints);
+  // One integer sorts faster than a pair of columns.
+  const cellKey = sql`(floor(points.lon / ${width})::bigint << 32) + floor(points.lat / ${height})::bigint`;
   return ctx.db
     .selectFrom(points.as('points'))
     .select(({ fn }) => [
@@ -46,7 +48,7 @@ function loadGridCells(ctx: ReadContext, bounds: BoundingBox): Promise<GridCell[
       fn.max('lat').as('north'),
       sql<string>`(array_agg(id))[1]`.as('memberId'),
     ])
-    .groupBy([sql`floor(points.lon / ${width})`, sql`floor(points.lat / ${height})`])
+    .groupBy(cellKey)
     .execute();
 }
 

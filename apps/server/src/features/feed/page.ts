@@ -7,14 +7,12 @@ import { idSchema } from '@turnout/domain/validation/id.ts';
 import { z } from 'zod';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, encodeCursor, timeAndIdCursorSchema } from '../../core/paging.ts';
-import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import { loadEventViews } from '../events/view.ts';
 import { getGazetteer } from '../places/gazetteer/load.ts';
 import { findNearestArea } from '../places/gazetteer/spatial.ts';
 import { toPostPosition, type PostKey } from '../posts/lists.ts';
 import { loadPostViews } from '../posts/view.ts';
-import { selectInterests } from '../users/view.ts';
-import { findFeedPosts } from './posts.ts';
+import { loadFeedProfile } from './profile.ts';
 import { rankEvents, type EventRank } from './ranking.ts';
 
 /** `PAGE_SIZE` is a multiple of this plus one, so the pattern continues across pages. */
@@ -35,26 +33,17 @@ type FeedPosition = z.infer<typeof cursorSchema>;
 
 type FeedKey = { kind: 'event'; key: EventRank } | { kind: 'post'; key: PostKey };
 
-const selectFeedProfile = defineStatement((db, { userId }: Placeholders<{ userId: string }>) =>
-  db
-    .selectFrom('users')
-    .select((eb) => ['homeLabel', selectInterests(eb).as('interests')])
-    .where('id', '=', userId),
-);
-
 export async function loadFeedPage(
   ctx: ReadContext,
   filters: FeedFilters,
   cursor: string | undefined,
 ): Promise<FeedPage> {
   const after = cursor ? decodeCursor(cursor, cursorSchema) : { event: null, post: null };
-  const isFiltered = Object.keys(filters).length > 0;
-  const [profile] = await selectFeedProfile(ctx.db, { userId: ctx.userId });
-  const { interests = [], homeLabel = null } = profile ?? {};
-  const [ranks, postKeys] = await Promise.all([
-    rankEvents(ctx, { interests, filters, after: after.event }),
-    isFiltered ? [] : findFeedPosts(ctx, after.post),
-  ]);
+  const { interests, homeLabel, postKeys } = await loadFeedProfile(ctx, {
+    hasPosts: Object.keys(filters).length === 0,
+    afterPost: after.post,
+  });
+  const ranks = await rankEvents(ctx, { interests, filters, after: after.event });
 
   const keys = interleaveKeys(ranks, postKeys);
   const pageKeys = keys.slice(0, PAGE_SIZE);

@@ -2,43 +2,29 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { selectOwnCommunityIds } from '../../access/communities.ts';
 import { canSeePost } from '../../access/posts.ts';
 import { selectConnectedIds } from '../../access/users.ts';
-import type { ReadContext } from '../../core/context.ts';
 import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
-import { hideFromPlanner } from '../../db/expressions.ts';
-import { defineStatement, type Placeholders } from '../../db/statement.ts';
+import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/tables.ts';
-import { selectNewestPosts, type PostKey, type PostPosition } from '../posts/lists.ts';
+import { selectNewestPosts, type PostKey } from '../posts/lists.ts';
 
 /** An author's or a community's id, in the query that `selectFromSources` builds. */
 const SOURCE_ID = sql.ref<string>('source.id');
 
-interface FeedPostsInput {
-  userId: string;
-  after: { createdAt: string; id: string } | null;
-}
-
-const selectFeedPosts = defineStatement((db, input: Placeholders<FeedPostsInput>) => {
-  const userId = hideFromPlanner(input.userId, 'uuid');
-  const posts = selectNewestPosts(
-    db.selectFrom('posts').where(canSeePost(userId)),
-    input.after && [input.after.createdAt, input.after.id],
-  );
+/** A subquery of a page and one more of the posts of a user, their connections and their communities. */
+export function selectFeedPosts(
+  db: Database,
+  userId: RawBuilder<string>,
+  after: [createdAt: RawBuilder<string>, id: RawBuilder<string>] | null,
+): RawBuilder<PostKey> {
+  const posts = selectNewestPosts(db.selectFrom('posts').where(canSeePost(userId)), after);
   const authorIds = sql<string>`(select ${userId} union all ${selectConnectedIds(userId)})`;
-  return sql<PostKey>`
+  return sql`(
     ${selectFromSources(authorIds, posts.where('authorId', '=', SOURCE_ID))}
     union
     ${selectFromSources(selectOwnCommunityIds(userId), posts.where('communityId', '=', SOURCE_ID))}
     order by created_at desc, id desc
     limit ${PAGE_QUERY_LIMIT}
-  `;
-});
-
-/** A page and one more of the posts of the user, their connections and their communities. */
-export function findFeedPosts(ctx: ReadContext, after: PostPosition | null): Promise<PostKey[]> {
-  return selectFeedPosts(ctx.db, {
-    userId: ctx.userId,
-    after: after && { createdAt: after[0], id: after[1] },
-  });
+  )`;
 }
 
 /**

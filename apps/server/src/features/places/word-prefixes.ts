@@ -16,12 +16,13 @@ export function hasWordPrefixes(column: string, query: string): RawBuilder<SqlBo
 
 /**
  * True when each word of `searchText` starts a word of the name in `column`. An index covers the
- * first five letters of each word, and the second condition checks the rest.
+ * first five letters of each word, and the second condition checks the rest. The subquery hides the
+ * words from the planner, which for a common one would compute every row's prefixes again.
  */
 export function hasNameWords(column: string, searchText: string): RawBuilder<SqlBool> {
   const name = sql.ref(column);
   return sql`(
-    to_word_prefixes(${name}, 1) @> to_word_prefixes(${searchText}, 5)
+    to_word_prefixes(${name}, 1) @> (select to_word_prefixes(${searchText}, 5))
     and not exists (
       select from regexp_split_to_table(lower(unaccent(${searchText})), '[[:space:][:punct:]]+') as word
       where char_length(word) > 5 and strpos(lower(replace(unaccent(${name}), '''', '')), word) = 0

@@ -3,19 +3,26 @@ import type { PostView } from '@turnout/domain/posts/post.ts';
 import { compact, keyBy } from 'es-toolkit/array';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { canSeeCommunity } from '../../access/communities.ts';
-import { createPostNotFoundError, selectVisiblePosts } from '../../access/posts.ts';
+import { canSeePost, createPostNotFoundError } from '../../access/posts.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { isAnyOf } from '../../db/expressions.ts';
+import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
+import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import { loadSharedActivities } from '../activities/sharing.ts';
 import { loadEventViews } from '../events/view.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
 import { countCheers, countComments, hasCheered } from './reaction-counts.ts';
 
-/** Builds every post response, in three queries. Keeps the order of `postIds` and omits hidden posts. */
-export async function loadPostViews(ctx: ReadContext, postIds: string[]): Promise<PostView[]> {
-  if (postIds.length === 0) return [];
-  const rows = await selectVisiblePosts(ctx)
-    .where(isAnyOf('posts.id', postIds))
+interface ViewInput {
+  userId: string;
+  postIds: string[];
+}
+
+const selectPostViews = defineStatement((db, input: Placeholders<ViewInput>) => {
+  const userId = hideFromPlanner(input.userId, 'uuid');
+  return db
+    .selectFrom('posts')
+    .where(canSeePost(userId))
+    .where(isAnyOf('posts.id', hideFromPlanner(input.postIds, 'uuid[]')))
     .select(['id', 'kind', 'authorId', 'text', 'photoUrl', 'audience', 'createdAt'])
     .select(['eventId', 'activityId', 'hasMap', 'isEventStretch'])
     .select((eb) => [
@@ -32,14 +39,18 @@ export async function loadPostViews(ctx: ReadContext, postIds: string[]): Promis
           .selectFrom('communities')
           .select(['communities.id', 'name', 'activities'])
           .whereRef('communities.id', '=', 'posts.communityId')
-          .where(canSeeCommunity(ctx.userId)),
+          .where(canSeeCommunity(userId)),
       ).as('community'),
-      countCheers(ctx.userId).as('cheerCount'),
-      countComments(ctx.userId).as('commentCount'),
-      hasCheered(ctx.userId).as('hasCheered'),
-    ])
-    .execute();
+      countCheers(userId).as('cheerCount'),
+      countComments(userId).as('commentCount'),
+      hasCheered(userId).as('hasCheered'),
+    ]);
+});
 
+/** Builds every post response, in three queries. Keeps the order of `postIds` and omits hidden posts. */
+export async function loadPostViews(ctx: ReadContext, postIds: string[]): Promise<PostView[]> {
+  if (postIds.length === 0) return [];
+  const rows = await selectPostViews(ctx.db, { userId: ctx.userId, postIds });
   const [events, activitiesById] = await Promise.all([
     loadEventViews(ctx, compact(rows.map((row) => row.eventId))),
     loadSharedActivities(ctx, compact(rows.map((row) => row.activityId))),
