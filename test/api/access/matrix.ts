@@ -214,6 +214,7 @@ function createPeopleRows({ users, inviteOnlyEvent, message, membersPost, commun
     ['addConnection', UNBLOCKED_NOT_HOST, { params }],
     ['removeConnection', ['invited'], { params }, IGNORES_OTHERS],
     ['listBlocks', SIGNED_IN],
+    ['listEndedChats', SIGNED_IN],
     ['blockUser', NOT_HOST, { params }],
     ['unblockUser', OWNER, { params: { userId: users.blocked.id } }, IGNORES_OTHERS],
     ['unblockUser', [], { params }, IGNORES_OTHERS],

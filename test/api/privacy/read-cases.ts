@@ -55,6 +55,7 @@ export function createReadCases(content) {
     listActivityTotals: [{ query: { boundaries: '2020-01-01T00:00:00Z,2100-01-01T00:00:00Z' } }],
     listAttendees: eachEvent,
     listBlocks: noInput,
+    listEndedChats: noInput,
     listComments: toIdInputs(content.posts),
     listCommunities: [...noInput, ...inLeeds, ...eachMarker],
     listCommunityEvents: eachCommunity,

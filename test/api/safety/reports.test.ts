@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
-import { createEventChat, sendMessage } from '../../support/chat.ts';
+import { createDirectChat, createEventChat, sendMessage } from '../../support/chat.ts';
 import { createCommunity } from '../../support/communities.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
-import { blockUser } from '../../support/people.ts';
+import { blockUser, removeConnection } from '../../support/people.ts';
 import { listPhotoFiles, uploadPhoto } from '../../support/photos.ts';
 import { createPost } from '../../support/posts.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -111,6 +111,57 @@ test('the copy outlives a deleted message', async () => {
   await ben.api.deleteMessage({ params: { id: threadId, messageId: message.id } });
 
   expect(await findReport(reportId)).toMatchObject({ text: 'Buy now' });
+});
+
+test('a message in a group can be reported after its sender has blocked the reporter', async () => {
+  const { ada, ben, threadId } = await createEventChat(server);
+  const message = await sendMessage(ben, threadId, 'Buy now');
+  await blockUser(ben, ada);
+
+  const reportId = await sendReport(ada, 'message', message);
+
+  expect(await findReport(reportId)).toMatchObject({ reportedUserId: ben.id, text: 'Buy now' });
+});
+
+test.each([
+  ['blocking', blockUser],
+  ['removing the connection', removeConnection],
+])(
+  "a chat that its sender ended by %s is reported with the sender's messages",
+  async (_description, endChat) => {
+    const { ada, ben, threadId } = await createDirectChat(server);
+    await sendMessage(ben, threadId, 'Buy now');
+    await sendMessage(ada, threadId, 'No');
+    await sendMessage(ben, threadId, 'Goodbye');
+    await endChat(ben, ada);
+
+    const [chat] = (await ada.api.listEndedChats()).items;
+    const reportId = await sendReport(ada, 'message', { id: chat.lastMessageId });
+
+    expect(await findReport(reportId)).toMatchObject({
+      reportedUserId: ben.id,
+      text: 'Buy now\nGoodbye',
+    });
+  },
+);
+
+test('a readable chat is not listed as ended', async () => {
+  const { ada, ben, threadId } = await createDirectChat(server);
+
+  await sendMessage(ben, threadId, 'Hello');
+
+  expect((await ada.api.listEndedChats()).items).toEqual([]);
+});
+
+test("other people's ended chat cannot be reported", async () => {
+  const { ada, ben, threadId } = await createDirectChat(server);
+  const [outsider] = await createUsers(server, 1);
+  const message = await sendMessage(ben, threadId, 'Buy now');
+  await blockUser(ben, ada);
+
+  await expect(sendReport(outsider, 'message', message)).rejects.toMatchObject({
+    code: 'not-found',
+  });
 });
 
 test('a report needs a reason', async () => {

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { emptyResponseSchema, type EndpointGroup } from '../api/endpoint.ts';
 import { createPageSchema } from '../api/page.ts';
 import { userSummarySchema } from '../users/user.ts';
@@ -8,6 +8,10 @@ import { reportFieldsSchema } from './report.ts';
 /** A block hides the photo too. */
 const blockedUserSchema = userSummarySchema.omit({ photoUrl: true });
 export type BlockedUser = z.infer<typeof blockedUserSchema>;
+
+/** A direct chat that the user can no longer read, identified by the last message that they received. */
+const endedChatSchema = z.object({ lastMessageId: z.string(), lastMessageAt: z.string() });
+export type EndedChat = z.infer<typeof endedChatSchema>;
 
 export const safetyEndpoints = {
   listBlocks: {
@@ -29,6 +33,12 @@ export const safetyEndpoints = {
     summary: 'Lift my block of a person',
     params: userIdParamsSchema,
     response: emptyResponseSchema,
+  },
+  listEndedChats: {
+    method: 'GET',
+    path: '/ended-chats',
+    summary: 'List up to 50 direct chats that I can no longer read but can report, latest first',
+    response: createPageSchema(endedChatSchema),
   },
   createReport: {
     method: 'PUT',

@@ -1,6 +1,7 @@
 import { contract } from '@turnout/domain/api/contract.ts';
 import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks.ts';
+import { listEndedChats } from './ended-chats.ts';
 import { createReport } from './reports.ts';
 
 export const safetyRoutes: Route[] = [
@@ -16,6 +17,10 @@ export const safetyRoutes: Route[] = [
     apply: (ctx, { params }) => unblockUser(ctx, params.userId),
     respond: () => ({}),
   }),
+  defineRoute(contract.listEndedChats, async (ctx) => ({
+    items: await listEndedChats(ctx),
+    nextCursor: null,
+  })),
   defineWriteRoute(contract.createReport, {
     apply: (ctx, { params, body }) => createReport(ctx, params.id, body),
     respond: () => ({}),

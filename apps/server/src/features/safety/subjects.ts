@@ -2,13 +2,13 @@ import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { SubjectKind } from '@turnout/domain/safety/report.ts';
 import { sql } from 'kysely';
 import { canReadThread } from '../../access/threads.ts';
-import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { loadCommunityView } from '../communities/view.ts';
 import { loadEventView } from '../events/view.ts';
 import { loadProfile } from '../people/view.ts';
 import { loadCommentView } from '../posts/comments.ts';
 import { loadPostView } from '../posts/view.ts';
+import { listEndedChatMessages } from './ended-chats.ts';
 
 interface SubjectCopy {
   reportedUserId: string | null;
@@ -52,13 +52,25 @@ export async function copySubject(
   }
 }
 
-function copyMessage(ctx: ReadContext, messageId: string): Promise<SubjectCopy> {
-  return ctx.db
+/** Ignores blocks, so that a sender cannot prevent the report by blocking its author. */
+async function copyMessage(ctx: ReadContext, messageId: string): Promise<SubjectCopy> {
+  const message = await ctx.db
     .selectFrom('messages')
     .select(['senderId as reportedUserId', 'text', 'photoUrl'])
     .where('id', '=', messageId)
     .where('isDeleted', '=', false)
     .where(canReadThread(ctx.userId, sql.ref('messages.threadId')))
-    .where(isNotBlocked(ctx.userId, 'messages.senderId'))
-    .executeTakeFirstOrThrow(() => new ApiError('not-found', "This message isn't available"));
+    .executeTakeFirst();
+  return message ?? copyEndedChat(ctx, messageId);
+}
+
+/** The user can no longer choose one message, so the copy has several. */
+async function copyEndedChat(ctx: ReadContext, messageId: string): Promise<SubjectCopy> {
+  const messages = await listEndedChatMessages(ctx, messageId);
+  if (!messages[0]) throw new ApiError('not-found', "This message isn't available");
+  return {
+    reportedUserId: messages[0].senderId,
+    text: messages.map(({ text, isDeleted }) => (isDeleted ? '(deleted)' : text)).join('\n'),
+    photoUrl: messages.findLast((message) => message.photoUrl !== null)?.photoUrl,
+  };
 }
