@@ -1,9 +1,10 @@
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
+import { createPublishedEvent } from '../../support/events.ts';
 import { connectivity } from '../native/network.ts';
 import { evictCachedPhoto, photoPicker } from '../native/photos.ts';
 import { launchApp, launchSignedIn, pressButton } from '../support/app.tsx';
-import { createUser } from '../support/server.ts';
+import { createUser, reserveArea } from '../support/server.ts';
 
 test('a photo taken offline is sent after a restart that emptied the cache', async () => {
   const user = await createUser();
@@ -32,4 +33,22 @@ test('a refused camera permission is explained', async () => {
   await pressButton('Take a photo');
 
   expect(await screen.findByText(/Allow Turnout to use the camera/)).toBeOnTheScreen();
+});
+
+test('a photo that is sent in a chat opens at full size', async () => {
+  const host = await createUser();
+  const event = await createPublishedEvent(host, await reserveArea());
+  await launchSignedIn(host, `/chats/${event.threadId}`);
+
+  await pressButton('Add a photo');
+  await pressButton('Choose from library');
+  await screen.findByLabelText('Chosen photo');
+  await pressButton('Send');
+  await pressButton('Your photo');
+
+  expect(await screen.findByRole('button', { name: 'Close' })).toBeOnTheScreen();
+  await waitFor(async () => {
+    const { items } = await host.api.listMessages({ params: { id: event.threadId } });
+    expect(items).toMatchObject([{ photoUrl: expect.any(String) }]);
+  });
 });

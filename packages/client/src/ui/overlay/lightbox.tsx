@@ -1,12 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../icon-button.tsx';
 import { palettes, space } from '../tokens.ts';
-
-const MAX_ZOOM_SCALE = 4;
+import { ZoomView } from './zoom-view.tsx';
 
 interface LightboxProps {
   /** The accessible name of the dialog. */
@@ -31,9 +30,7 @@ export function Lightbox({ label, onClose, children }: LightboxProps): ReactElem
         onAccessibilityEscape={onClose}
         style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
-        <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <ZoomView>{children}</ZoomView>
         <View style={[styles.closeButton, { top: insets.top + space.sm }]}>
           <IconButton icon={X} label="Close" variant="floating" onPress={onClose} />
         </View>
@@ -44,6 +41,5 @@ export function Lightbox({ label, onClose, children }: LightboxProps): ReactElem
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: palettes.dark.background },
-  content: { flex: 1 },
   closeButton: { position: 'absolute', right: space.lg },
 });
