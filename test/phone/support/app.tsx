@@ -2,6 +2,8 @@ import { jest } from '@jest/globals';
 import { act, render, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { AppRegistry, Platform } from 'react-native';
 import { tokenStorage } from '../../../apps/phone/src/adapters/token-storage.ts';
+// Loaded up front, so that transforming it does not count towards a test's timeout.
+import '../../../packages/client/src/navigation/deferred-chunk.ts';
 import { emitUrl, setInitialUrl } from '../native/linking.ts';
 
 /** Runs the real entry point, and returns the root component that it registers. */

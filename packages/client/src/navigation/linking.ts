@@ -9,11 +9,15 @@ const TAB_PATHS: Record<keyof TabParamList, string> = {
   Profile: 'profile',
 };
 
+const SIGN_UP_PATHS = { SignIn: 'sign-in', SignInLink: 'sign-in/:token', Onboarding: 'welcome' };
+
+type OnboardedRouteName = Exclude<
+  keyof StackParamList,
+  'Tabs' | 'SharedLink' | keyof typeof SIGN_UP_PATHS
+>;
+
 /** Stored notifications and sent e-mails hold these paths, so a released path must keep working. */
-const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs' | 'SharedLink'>, string> = {
-  SignIn: 'sign-in',
-  SignInLink: 'sign-in/:token',
-  Onboarding: 'welcome',
+const ONBOARDED_PATHS: Record<OnboardedRouteName, string> = {
   FinishOnboarding: 'profile/finish',
   NewEvent: 'events/new',
   EventDetail: 'events/:eventId',
@@ -60,6 +64,8 @@ const STACK_PATHS: Record<Exclude<keyof StackParamList, 'Tabs' | 'SharedLink'>, 
   DeleteAccount: 'settings/delete-account',
 };
 
+export const ONBOARDED_ROUTE_NAMES = Object.keys(ONBOARDED_PATHS) as OnboardedRouteName[];
+
 /** A browser gets the server's page for the alias, and that page leads to `path`. */
 const SHARED_LINK_CONFIG = {
   path: 'join/:kind(event|community|invite)/:id',
@@ -71,7 +77,12 @@ export function createLinking(prefixes: string[]): LinkingOptions<StackParamList
     prefixes,
     config: {
       initialRouteName: 'Tabs',
-      screens: { ...STACK_PATHS, SharedLink: SHARED_LINK_CONFIG, Tabs: { screens: TAB_PATHS } },
+      screens: {
+        ...SIGN_UP_PATHS,
+        ...ONBOARDED_PATHS,
+        SharedLink: SHARED_LINK_CONFIG,
+        Tabs: { screens: TAB_PATHS },
+      },
     },
   };
 }

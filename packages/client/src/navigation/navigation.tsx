@@ -5,6 +5,7 @@ import { Celebrations } from '../features/achievements/celebrations.tsx';
 import { usePlatform } from '../platform/context.ts';
 import { SessionEffects } from '../session-effects.tsx';
 import { useTheme } from '../ui/theme.ts';
+import { ChunkPrefetcher } from './chunk-loader.ts';
 import { createLinking } from './linking.ts';
 import { RootStack } from './root-stack.tsx';
 import { useStage } from './stage.ts';
@@ -19,6 +20,7 @@ export function Navigation({ session }: { session: Session | null }): ReactEleme
       documentTitle={{ formatter: formatDocumentTitle }}
     >
       <RootStack stage={useStage(session)} />
+      <ChunkPrefetcher />
       {session && <SessionEffects />}
       {session && <Celebrations />}
     </NavigationContainer>

@@ -13,13 +13,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/routes.ts';
 import { useUnreadThreadCount } from '../features/chat/unread.ts';
 import { useRecorderState } from '../features/tracking/use-recorder.ts';
-import { ProfileScreen } from '../screens/account/profile-screen.tsx';
-import { TrackScreen } from '../screens/activities/track-screen.tsx';
-import { ChatsScreen } from '../screens/chat/chats-screen.tsx';
-import { ExploreScreen } from '../screens/explore-screen.tsx';
 import { FeedScreen } from '../screens/feed-screen.tsx';
 import { useTheme } from '../ui/theme.ts';
 import { sizes, space, typography } from '../ui/tokens.ts';
+import { DeferredScreen } from './deferred.tsx';
 import { ScreenBoundary } from './screen-boundary.tsx';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -49,10 +46,10 @@ export function Tabs(): ReactElement {
       })}
     >
       <Tab.Screen name="Feed" component={FeedScreen} options={createIconOptions(House)} />
-      <Tab.Screen name="Explore" component={ExploreScreen} options={createIconOptions(Compass)} />
+      <Tab.Screen name="Explore" component={DeferredScreen} options={createIconOptions(Compass)} />
       <Tab.Screen
         name="Track"
-        component={TrackScreen}
+        component={DeferredScreen}
         options={{
           ...createIconOptions(Route),
           ...(recordingStatus && {
@@ -67,7 +64,7 @@ export function Tabs(): ReactElement {
       />
       <Tab.Screen
         name="Chats"
-        component={ChatsScreen}
+        component={DeferredScreen}
         options={{
           ...createIconOptions(MessageCircle),
           ...(unreadThreadCount > 0 && {
@@ -79,7 +76,7 @@ export function Tabs(): ReactElement {
       />
       <Tab.Screen
         name="Profile"
-        component={ProfileScreen}
+        component={DeferredScreen}
         options={createIconOptions(CircleUser)}
       />
     </Tab.Navigator>

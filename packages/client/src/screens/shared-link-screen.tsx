@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 import type { ScreenProps } from '../core/routes.ts';
 import { useAuthState, useSession } from '../core/session/context.ts';
 import { LinkIntro } from '../features/links/link-intro.tsx';
-import { NameStep } from '../features/links/name-step.tsx';
 import { useLinkTarget } from '../features/links/use-link-target.ts';
+import { Deferred } from '../navigation/deferred.tsx';
 import { Button } from '../ui/button.tsx';
 import { QueryFailure } from '../ui/query/query-failure.tsx';
 import type { QueryState } from '../ui/query/query-state.ts';
@@ -31,7 +31,8 @@ function SignedInLink({ link }: { link: ShareLink }): ReactElement {
 function NewcomerLink({ link }: { link: ShareLink }): ReactElement {
   const query = useLinkTarget(useSession().api, link);
   const navigation = useNavigation();
-  if (query.data) return <NameStep target={query.data} />;
+  const target = query.data;
+  if (target) return <Deferred render={({ NameStep }) => <NameStep target={target} />} />;
   return (
     <UnresolvedLink
       query={query}

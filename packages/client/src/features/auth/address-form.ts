@@ -1,11 +1,5 @@
-import {
-  emailSchema,
-  passwordSchema,
-  phoneSchema,
-  type AddressInput,
-} from '@turnout/domain/auth/credentials.ts';
+import type { AddressInput } from '@turnout/domain/auth/credentials.ts';
 import { getLocales } from 'expo-localization';
-import { z } from 'zod';
 
 export interface AddressFormValues {
   /** `reset` is a sign-in by code that also sets a new password. */
@@ -24,15 +18,8 @@ export const EMPTY_ADDRESS_FORM: AddressFormValues = {
   password: '',
 };
 
-/** Validates only the fields that `method` and `addressKind` show. */
-export function createAddressFormSchema({ method, addressKind }: AddressFormValues): z.ZodType {
-  return z.object({
-    [addressKind]: addressKind === 'email' ? emailSchema : phoneSchema,
-    ...(method === 'password' && { password: passwordSchema }),
-  });
-}
-
+/** The server validates it, which keeps the schemas out of a browser's first load. */
 export function toAddressInput({ addressKind, email, phone }: AddressFormValues): AddressInput {
-  if (addressKind === 'email') return { email: emailSchema.parse(email) };
-  return { phone: phoneSchema.parse(phone), region: getLocales()[0].regionCode ?? undefined };
+  if (addressKind === 'email') return { email: email.trim() };
+  return { phone: phone.trim(), region: getLocales()[0].regionCode ?? undefined };
 }

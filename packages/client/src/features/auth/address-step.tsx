@@ -5,13 +5,12 @@ import { useAuthState } from '../../core/session/context.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
-import { validateWith } from '../../ui/form/validation.ts';
 import { Intro } from '../../ui/intro.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Row, Stack } from '../../ui/stack.tsx';
 import { useHardwareBack } from '../../ui/use-hardware-back.ts';
-import { createAddressFormSchema, type AddressFormValues } from './address-form.ts';
+import type { AddressFormValues } from './address-form.ts';
 import { CurrentPasswordField, EmailField, PhoneField } from './credential-fields.tsx';
 import { LegalNotice } from './legal.tsx';
 import { WelcomeLayout } from './welcome-layout.tsx';
@@ -37,7 +36,6 @@ export function AddressStep({
   const hasSessionExpired = authState.status === 'signed-out' && authState.hasSessionExpired;
   const form = useAppForm({
     defaultValues: initialValues,
-    ...validateWith(createAddressFormSchema(initialValues)),
     onSubmit: ({ value }) => onSubmit(value),
   });
 

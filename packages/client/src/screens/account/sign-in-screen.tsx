@@ -5,8 +5,8 @@ import {
   type AddressFormValues,
 } from '../../features/auth/address-form.ts';
 import { AddressStep } from '../../features/auth/address-step.tsx';
-import { CodeStep } from '../../features/auth/code-step.tsx';
 import { useRequestCode, useSignIn } from '../../features/auth/requests.ts';
+import { Deferred } from '../../navigation/deferred.tsx';
 
 export function SignInScreen(): ReactElement {
   return <SignInFlow />;
@@ -32,10 +32,14 @@ export function SignInFlow({ intro }: { intro?: ReactElement }): ReactElement {
 
   if (isCodeSent) {
     return (
-      <CodeStep
-        address={toAddressInput(values)}
-        isPasswordReset={values.method === 'reset'}
-        onBack={() => setIsCodeSent(false)}
+      <Deferred
+        render={({ CodeStep }) => (
+          <CodeStep
+            address={toAddressInput(values)}
+            isPasswordReset={values.method === 'reset'}
+            onBack={() => setIsCodeSent(false)}
+          />
+        )}
       />
     );
   }
