@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser.ts';
-import { createEventChat, sendMessage } from '../support/chat.ts';
+import { createDirectChat, createEventChat, sendMessage } from '../support/chat.ts';
+import { createCommunity } from '../support/communities.ts';
 import {
   answerDialog,
   chooseEventOption,
@@ -7,7 +8,18 @@ import {
   pressButton,
 } from '../support/event-screens.ts';
 import { createPublishedEvent } from '../support/events.ts';
+import { blockUser } from '../support/people.ts';
+import { createPost } from '../support/posts.ts';
 import { createUsers } from '../support/users.ts';
+
+async function sendSpamReport(page) {
+  await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await pressButton(page, 'Send report');
+}
+
+function getLastMailSubject(server) {
+  return server.mailbox.messages.at(-1)?.subject;
+}
 
 test('a user reports a message, blocks its sender, and lifts the block in Settings', async ({
   server,
@@ -21,11 +33,8 @@ test('a user reports a message, blocks its sender, and lifts the block in Settin
   await answerDialog(page, 'Message options', 'Report message');
   await pressButton(page, 'Send report');
   await expect(page.getByText('Choose a reason')).toBeVisible();
-  await page.getByRole('radio', { name: 'Spam or a scam' }).click();
-  await pressButton(page, 'Send report');
-  await expect
-    .poll(() => server.mailbox.messages.at(-1)?.subject)
-    .toBe('Reported message: Spam or a scam');
+  await sendSpamReport(page);
+  await expect.poll(() => getLastMailSubject(server)).toBe('Reported message: Spam or a scam');
 
   await pressButton(page, 'Buy now');
   await answerDialog(page, 'Message options', 'Block Ben');
@@ -59,4 +68,44 @@ test("a block made offline clears the host's event from the cached feed, and is 
   await expect(page.getByText('No events nearby yet')).toBeVisible();
   await page.context().setOffline(false);
   await expect.poll(async () => (await user.api.listBlocks()).items).toHaveLength(1);
+});
+
+test('a user reports a post from its menu', async ({ server, openApp }) => {
+  const [user, author] = await createUsers(server, 2);
+  await createPost(author);
+  const page = await openApp({ user, path: `/people/${author.id}` });
+
+  await pressButton(page, 'Post options');
+  await answerDialog(page, 'Post options', 'Report post');
+  await sendSpamReport(page);
+
+  await expect.poll(() => getLastMailSubject(server)).toBe('Reported post: Spam or a scam');
+});
+
+test('a user reports a community from its menu', async ({ server, openApp }) => {
+  const [user, owner] = await createUsers(server, 2);
+  const community = await createCommunity(owner);
+  const page = await openApp({ user, path: `/communities/${community.id}` });
+
+  await pressButton(page, 'Community options');
+  await answerDialog(page, 'Community options', 'Report community');
+  await sendSpamReport(page);
+
+  await expect.poll(() => getLastMailSubject(server)).toBe('Reported community: Spam or a scam');
+});
+
+test('a user reports someone who wrote to them and then blocked them', async ({
+  server,
+  openApp,
+}) => {
+  const { ada, ben, threadId } = await createDirectChat(server);
+  await sendMessage(ben, threadId, 'Buy now');
+  await blockUser(ben, ada);
+  const page = await openApp({ user: ada, path: '/settings' });
+
+  await pressButton(page, 'Report an ended chat');
+  await page.getByRole('button', { name: 'Their last message to you' }).click();
+  await sendSpamReport(page);
+
+  await expect.poll(() => getLastMailSubject(server)).toBe('Reported message: Spam or a scam');
 });

@@ -60,6 +60,7 @@ export type StackParamList = {
   ConnectionRequests: undefined;
   Report: { subjectKind: SubjectKind; subjectId: string };
   BlockedPeople: undefined;
+  EndedChats: undefined;
   Card: undefined;
   Notifications: undefined;
   UnsentChanges: undefined;

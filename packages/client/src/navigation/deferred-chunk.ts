@@ -44,6 +44,7 @@ export { HostDashboardScreen as HostDashboard } from '../screens/hosting/host-da
 export { NotificationsScreen as Notifications } from '../screens/notifications-screen.tsx';
 export { BlockedPeopleScreen as BlockedPeople } from '../screens/people/blocked-people-screen.tsx';
 export { ConnectionRequestsScreen as ConnectionRequests } from '../screens/people/connection-requests-screen.tsx';
+export { EndedChatsScreen as EndedChats } from '../screens/people/ended-chats-screen.tsx';
 export { PeopleScreen as People } from '../screens/people/people-screen.tsx';
 export { PersonScreen as Person } from '../screens/people/person-screen.tsx';
 export { ReportScreen as Report } from '../screens/people/report-screen.tsx';

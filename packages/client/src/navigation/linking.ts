@@ -54,6 +54,7 @@ const ONBOARDED_PATHS: Record<OnboardedRouteName, string> = {
   ConnectionRequests: 'people/requests',
   Report: 'report/:subjectKind(post|comment|message|event|community|person)/:subjectId',
   BlockedPeople: 'settings/blocked',
+  EndedChats: 'settings/ended-chats',
   Card: 'card',
   Notifications: 'notifications',
   UnsentChanges: 'unsent',

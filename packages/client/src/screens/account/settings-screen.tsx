@@ -51,6 +51,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('CalendarSubscription')}
           />
           <ListRow title="Blocked people" onPress={() => navigation.navigate('BlockedPeople')} />
+          <ListRow title="Report an ended chat" onPress={() => navigation.navigate('EndedChats')} />
           <DownloadDataRow />
           <ListRow
             title="Delete account"

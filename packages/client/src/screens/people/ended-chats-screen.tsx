@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { EndedChat } from '@turnout/domain/safety/endpoints.ts';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../core/query/hooks.ts';
+import { formatClockTime, formatDay } from '../../features/chat/labels.ts';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { QueryView } from '../../ui/query/query-view.tsx';
+import { RowGroup } from '../../ui/row-group.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useNow } from '../../ui/use-now.ts';
+
+export function EndedChatsScreen(): ReactElement {
+  const query = useApiQuery('listEndedChats', {});
+  return (
+    <Screen header={<ScreenHeader title="Report an ended chat" />}>
+      <Text variant="detail" color="muted">
+        A chat disappears when either of you ends it, but you can still report it. Moderators will
+        see who it was with, and the last messages that they sent you.
+      </Text>
+      <QueryView query={query} skeleton={<RowsSkeleton count={3} />}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <RowGroup>
+              {items.map((chat) => (
+                <EndedChatRow key={chat.lastMessageId} {...chat} />
+              ))}
+            </RowGroup>
+          ) : (
+            <EmptyState
+              icon={MessageCircleOff}
+              message="None of your chats has ended"
+              hint="To report a message that you can still see, tap it."
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+function EndedChatRow({ lastMessageId, lastMessageAt }: EndedChat): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  return (
+    <ListRow
+      leading={<IconTile icon={MessageCircleOff} tone="neutral" />}
+      title={`${formatDay(lastMessageAt, now)}, ${formatClockTime(lastMessageAt)}`}
+      subtitle="Their last message to you"
+      onPress={() =>
+        navigation.navigate('Report', { subjectKind: 'message', subjectId: lastMessageId })
+      }
+    />
+  );
+}
