@@ -1,5 +1,6 @@
 import { drawLandscape } from '../../dev/support/draw-landscape.ts';
 import { expect, test } from '../support/browser.ts';
+import { sendMessage } from '../support/chat.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
 import { answerDialog, chooseEventOption, pressButton } from '../support/event-screens.ts';
 import { createPublishedEvent } from '../support/events.ts';
@@ -49,7 +50,8 @@ test('a newcomer from a share link', async ({ server, openApp }) => {
   await captureScreen(page, 'feed-unfinished');
 });
 
-test("a host's sharing, calendar and comments", async ({ server, openApp }) => {
+test("a host's sharing, calendar, comments, search and muted chat", async ({ server, openApp }) => {
+  test.slow();
   const { host, community, event } = await createClub(server);
   const member = await createUser(server, {
     displayName: 'Alexandria Montgomery-Featherstonehaugh of Otley',
@@ -78,4 +80,15 @@ test("a host's sharing, calendar and comments", async ({ server, openApp }) => {
   await page.goto(`/posts/${post.id}`);
   await expect(page.getByText('Same time!')).toBeVisible();
   await captureScreen(page, 'comments');
+
+  await page.goto('/search');
+  await page.getByRole('searchbox').fill('lakes');
+  await expect(page.getByRole('button', { name: 'Join The long' })).toBeVisible();
+  await captureScreen(page, 'event-search');
+
+  await host.api.setThreadMuted({ params: { id: community.threadId }, body: { isMuted: true } });
+  await sendMessage(member, community.threadId, 'Who is bringing the cones and the first-aid kit?');
+  await page.goto('/chats');
+  await expect(page.getByText('Muted')).toBeVisible();
+  await captureScreen(page, 'chats-muted');
 });

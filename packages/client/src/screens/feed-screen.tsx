@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FeedItem } from '@turnout/domain/feed/feed.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -17,7 +16,6 @@ import { applyToFeed, usePendingPosts } from '../features/posts/pending.ts';
 import { PostCard } from '../features/posts/post-card.tsx';
 import { Banner } from '../ui/banner.tsx';
 import { EmptyState } from '../ui/empty-state.tsx';
-import { IconButton } from '../ui/icon-button.tsx';
 import { QueryList } from '../ui/query/query-list.tsx';
 import { ScreenHeader } from '../ui/screen-header.tsx';
 import { Screen } from '../ui/screen.tsx';
@@ -57,11 +55,6 @@ export function FeedScreen(): ReactElement {
       documentTitle="Feed"
       actions={
         <>
-          <IconButton
-            icon={Search}
-            label="Search events"
-            onPress={() => navigation.navigate('EventSearch')}
-          />
           <NotificationBell />
           <CreateButton />
         </>

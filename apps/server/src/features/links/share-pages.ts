@@ -49,11 +49,8 @@ export function renderEventPage(ctx: SystemContext, event: PublicEvent): Page {
   const timeText = `${formatTimeRange(times, ctx.now)} (${formatTimeZone(event.timeZone)})`;
   const closedReason = getClosedReason(event, ctx.now);
   const summary = closedReason ?? formatEventSummary(event);
-  const attendance = renderFact(
-    PEOPLE_ICON,
-    `${event.goingCount} going`,
-    formatAvailability(event, ctx.now),
-  );
+  const goingText = event.goingCount > 0 ? `${event.goingCount} going` : 'Be the first to join';
+  const attendance = renderFact(PEOPLE_ICON, goingText, formatAvailability(event, ctx.now));
   return {
     title,
     head: renderPreviewTags(ctx, link, { title, summary, photoUrl }),

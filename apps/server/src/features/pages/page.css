@@ -192,6 +192,10 @@ dd {
   font-weight: 600;
 }
 
+.facts a {
+  text-decoration: none;
+}
+
 .tile {
   display: grid;
   flex: none;
@@ -224,8 +228,9 @@ dd {
 .action {
   position: sticky;
   bottom: 0;
-  margin-top: 0.75rem;
+  margin-top: 1.5rem;
   padding: 0.75rem 0 0.25rem;
+  border-top: 1px solid var(--border);
   background: var(--background);
   text-align: center;
 }

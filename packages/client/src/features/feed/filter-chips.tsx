@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Activity } from '@turnout/domain/interests/activity.ts';
 import { formatDistance } from '@turnout/domain/units/distance.ts';
 import type { Units } from '@turnout/domain/users/user.ts';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
 import { ACTIVITY_OPTIONS } from '../../ui/activity-style.ts';
 import { ChipRow } from '../../ui/chip-row.tsx';
+import { Chip } from '../../ui/chip.tsx';
 import { FilterChip } from '../../ui/filter-chip.tsx';
 import type { Option } from '../../ui/option.ts';
 import type { DateChoice } from './date-range.ts';
@@ -31,8 +34,15 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ choices, onChange }: FilterChipsProps): ReactElement {
+  const navigation = useNavigation();
   return (
     <ChipRow label="Filters" layout="scroll">
+      <Chip
+        label="Search"
+        accessibleName="Search events"
+        trailingIcon={Search}
+        onPress={() => navigation.navigate('EventSearch')}
+      />
       <ActivityChip
         value={choices.activity}
         onChange={(activity) => onChange({ ...choices, activity })}

@@ -18,7 +18,7 @@ export function LinkIntro({ link }: { link: ShareLink }): ReactElement {
         <Logo />
       </Stack>
       <Intro title={isInvite ? "You're invited" : 'Sign in to join'} align="center">
-        New to Turnout? A code and your name are all it takes.
+        New here? It only takes a code and a name.
       </Intro>
       {!isInvite && <PublicTargetCard link={link} />}
     </>

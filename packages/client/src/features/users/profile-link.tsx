@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UserSummary } from '@turnout/domain/users/user.ts';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { space } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { UserAvatar } from './user-avatar.tsx';
@@ -10,11 +11,13 @@ export function ProfileLink({ user }: { user: UserSummary }): ReactElement {
   const navigation = useNavigation();
   return (
     <Touchable
-      label={`View ${user.displayName}'s profile`}
       style={{ margin: -space.sm, padding: space.sm }}
       onPress={() => navigation.navigate('Person', { userId: user.id })}
     >
-      <UserAvatar user={user} size="small" />
+      {/* The label is on an image, so the initials do not count as the button's visible text. */}
+      <View role="img" aria-label={`View ${user.displayName}'s profile`}>
+        <UserAvatar user={user} size="small" />
+      </View>
     </Touchable>
   );
 }
