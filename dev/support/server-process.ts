@@ -10,6 +10,8 @@ const ERROR_LOG_LINE = /^\{"level":[56]0,/;
 export interface ServerProcess {
   url: string;
   pid: number | undefined;
+  /** Null while it runs, and after a signal has killed it. */
+  getExitCode: () => number | null;
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
 
@@ -35,6 +37,7 @@ export async function startServerProcess(
   return {
     url,
     pid: child.pid,
+    getExitCode: () => child.exitCode,
     stop: async (signal = 'SIGTERM') => {
       child.kill(signal);
       await exited;

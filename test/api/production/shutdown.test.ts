@@ -1,3 +1,5 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { createApiClient } from '@turnout/domain/api/client.ts';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
@@ -32,4 +34,19 @@ test('SIGTERM lets a request in flight finish before the process exits', async (
 
   expect(await joinResponse).toMatchObject({ status: 'going' });
   await stopped;
+  expect(serverProcess.getExitCode()).toBe(0);
+});
+
+test('SIGTERM to `npm start` reaches the server', async () => {
+  const npm = spawn('npm', ['start'], { env: { ...process.env, ...server.environment } });
+  npm.stdout.on('data', async (output) => {
+    const url = /listening at (http:[^"]+)/.exec(output)?.[1];
+    if (!url) return;
+    await fetch(`${url}/api/health`);
+    npm.kill('SIGTERM');
+  });
+
+  const [exitCode] = await once(npm, 'exit');
+
+  expect(exitCode).toBe(0);
 });

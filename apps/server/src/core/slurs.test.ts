@@ -17,6 +17,7 @@ test.each([
   'Río Negro',
   'Niamey, Niger',
   'Lagos, Nigeria',
+  'Kike García',
   'snigger',
   'fire retardant',
   'je serai en retard',

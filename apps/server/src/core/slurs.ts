@@ -25,6 +25,8 @@ const SLURS = new Set<EnglishProfaneWord | undefined>([
 const INNOCENT_PHRASES = /\b(niger|en retard|chinks? (of|in))\b/gi;
 /** Such as the parts of an id in a pasted link, whose digits the matcher would read as letters. */
 const HEXADECIMAL_NUMBERS = /\b[\da-f]{4,}\b/gi;
+/** A Spanish short form of Enrique, when a surname follows it. */
+const GIVEN_NAME = /\bKike(?= \p{Lu}\p{Ll})/gu;
 /** What may follow a match within its word. */
 const INFLECTION = /^(g?ots?|e?s|ed|z)?(?!\p{Letter})/iu;
 const LETTER = /\p{Letter}/u;
@@ -39,7 +41,10 @@ const matcher = new RegExpMatcher({
 });
 
 export function containsSlur(text: string): boolean {
-  const checkedText = text.replaceAll(INNOCENT_PHRASES, ' ').replaceAll(HEXADECIMAL_NUMBERS, ' ');
+  const checkedText = text
+    .replaceAll(INNOCENT_PHRASES, ' ')
+    .replaceAll(GIVEN_NAME, ' ')
+    .replaceAll(HEXADECIMAL_NUMBERS, ' ');
   return matcher.getAllMatches(checkedText).some((match) => isWholeWord(checkedText, match));
 }
 

@@ -7,6 +7,11 @@ import type { Route } from './route.ts';
  */
 export function drainOnClose(app: FastifyInstance, routes: Route[]): Route[] {
   const runningHandlers = new Set<Promise<unknown>>();
+  app.addHook('preClose', (done) => {
+    // Node closes only the connections that are idle now. The rest must close after their response.
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
   app.addHook('onClose', async () => {
     await Promise.allSettled(runningHandlers);
   });

@@ -33,5 +33,5 @@ function setCacheHeader(reply: FastifyReply, filePath: string): void {
 
 function isPageRequest({ method, url, headers }: FastifyRequest): boolean {
   const acceptsHtml = headers.accept?.includes('text/html') ?? false;
-  return method === 'GET' && acceptsHtml && !url.startsWith(`${API_PREFIX}/`);
+  return ['GET', 'HEAD'].includes(method) && acceptsHtml && !url.startsWith(`${API_PREFIX}/`);
 }
