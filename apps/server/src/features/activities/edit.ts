@@ -13,6 +13,7 @@ import { claimClientId } from '../../core/client-id.ts';
 import type { SystemContext, WriteContext } from '../../core/context.ts';
 import { awardAchievements } from '../achievements/award.ts';
 import { insertRoute } from './stored-route.ts';
+import { getOwnActivity } from './view.ts';
 
 export async function createActivity(
   ctx: WriteContext,
@@ -49,6 +50,7 @@ export async function updateActivity(
   id: string,
   changes: Partial<ActivityFields>,
 ): Promise<void> {
+  await getOwnActivity(ctx, id);
   if (Object.keys(changes).length === 0) return;
   const { startedAt } = changes;
   if (startedAt) assertNotInFuture(ctx, startedAt);
