@@ -109,7 +109,7 @@ test("the pickleball organiser's month", async ({ server, openApp }) => {
   });
 
   await test.step('she adds a guest, marks the no-show and exports the register', async () => {
-    await pressButton(page, 'Walk-in');
+    await pressButton(page, 'Add by name');
     await page.getByRole('textbox', { name: 'Name', exact: true }).fill('=Sam');
     await answerDialog(page, 'Add a walk-in', 'Check in');
     await page.goBack();

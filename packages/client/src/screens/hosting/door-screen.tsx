@@ -1,4 +1,3 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
@@ -31,8 +30,8 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactElement {
     <Row gap="lg">
       <CheckInProgress registrants={registrants} guests={guests} />
       <Button
-        label="Walk-in"
-        icon={UserPlus}
+        label="Add by name"
+
         variant="tinted"
         onPress={() => setIsSheetOpen(true)}
       />

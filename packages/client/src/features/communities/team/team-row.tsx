@@ -32,6 +32,7 @@ export function TeamRow({ communityId, user, subtitle, children }: TeamRowProps)
         leading={<UserAvatar user={user} />}
         title={user.displayName}
         subtitle={subtitle}
+        numberOfLines={2}
         actions={children}
         onPress={() => navigation.navigate('Person', { userId: user.id })}
       />

@@ -16,7 +16,7 @@ import { useAction } from '../../../ui/use-action.ts';
 import { useNow } from '../../../ui/use-now.ts';
 import { requestNotificationPermissionOnce } from '../../notifications/permission.ts';
 import { setRegistrationCommand } from '../commands.ts';
-import { formatDateCount, formatSpotsLeft } from '../labels.ts';
+import { formatAvailability, formatDateCount } from '../labels.ts';
 
 /** Queues one Join for each chosen date, so a full or refused date affects no other. */
 export function JoinDatesButton({ dates }: { dates: EventView[] }): ReactElement {
@@ -79,7 +79,7 @@ export function JoinDatesButton({ dates }: { dates: EventView[] }): ReactElement
             <CheckboxRow
               key={date.id}
               label={formatStartDate(date, now)}
-              hint={`${formatTimeRange(date, now)} · ${formatSpotsLeft(date)}`}
+              hint={`${formatTimeRange(date, now)} · ${formatAvailability(date, getSignUpPhase(date, now), now)}`}
               value={chosenIds.includes(date.id)}
               onChange={() => setChosenIds(xor(chosenIds, [date.id]))}
             />

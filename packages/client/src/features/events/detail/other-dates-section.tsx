@@ -6,6 +6,7 @@ import {
 } from '@turnout/domain/events/event-time.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { hasEnded } from '@turnout/domain/events/lifecycle.ts';
+import { getSignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../../core/query/hooks.ts';
 import { ListRow } from '../../../ui/list-row.tsx';
@@ -64,9 +65,18 @@ function DateRow({ date, now }: { date: EventView; now: Date }): ReactElement {
       title={title}
       subtitle={subtitle}
       trailing={
-        <Tag {...(unsentTag ?? getStatusTag(date, now) ?? { label: formatSpotsLeft(date) })} />
+        <Tag
+          {...(unsentTag ??
+            getStatusTag(date, now) ?? { label: formatShortAvailability(date, now) })}
+        />
       }
       onPress={() => navigation.dispatch(StackActions.push('EventDetail', { eventId: date.id }))}
     />
   );
+}
+
+function formatShortAvailability(date: EventView, now: Date): string {
+  const { name } = getSignUpPhase(date, now);
+  if (name === 'open') return formatSpotsLeft(date);
+  return name === 'upcoming' ? 'Not open yet' : 'Draw open';
 }
