@@ -40,6 +40,13 @@ test('opening the link again keeps a spot', async () => {
   expect(await holder.api.getRegistration({ params: event })).toMatchObject({ status: 'going' });
 });
 
+test('a host who tries their own link reaches the event, and is not invited to it', async () => {
+  const { host, event, link } = await createLinkedEvent();
+
+  expect(await host.api.acceptInviteLink({ params: link })).toMatchObject({ id: event.id });
+  expect(await host.api.getRegistration({ params: event })).toMatchObject({ status: 'none' });
+});
+
 test('a revoked link invites nobody, even after a new one is created', async () => {
   const { host, event, acceptLink } = await createLinkedEvent();
 

@@ -2,13 +2,19 @@ import { ApiError } from '@turnout/domain/api/errors.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { isBannedFromEvent } from '../../access/communities.ts';
-import { selectInvitedEventIds, selectVisibleEvents } from '../../access/events.ts';
+import { canManageEvent, selectInvitedEventIds, selectVisibleEvents } from '../../access/events.ts';
 import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { EVENT_COLUMNS, type EventRow } from '../events/columns.ts';
 import { insertInvitations } from '../events/invitations.ts';
-import { assertEventOpen, findHostedEvent, lockEvent, lockHostedSeries } from '../events/locks.ts';
+import {
+  assertEventOpen,
+  findHostedEvent,
+  getHostIds,
+  lockEvent,
+  lockHostedSeries,
+} from '../events/locks.ts';
 import { signalRegisterChanged } from '../events/register-signal.ts';
 import { createLinkNotFoundError } from './targets.ts';
 
@@ -48,14 +54,14 @@ export async function acceptInviteLink(ctx: WriteContext, token: string): Promis
   const dateIds = await listLinkedDateIds(ctx, token);
   for (const dateId of dateIds) {
     const date = await lockEvent(ctx, dateId);
-    if (getClosedReason(date, ctx.now)) continue;
+    if (getClosedReason(date, ctx.now) || getHostIds(date).includes(ctx.userId)) continue;
     const newInviteeIds = await insertInvitations(ctx, date, [ctx.userId]);
     if (newInviteeIds.length > 0) signalRegisterChanged(ctx, date);
   }
   return selectVisibleEvents(ctx)
     .select(EVENT_COLUMNS)
     .where(isAnyOf('id', dateIds))
-    .where('id', 'in', selectInvitedEventIds(ctx.userId))
+    .where((eb) => eb('id', 'in', selectInvitedEventIds(ctx.userId)).or(canManageEvent(ctx.userId)))
     .orderBy('startAt')
     .limit(1)
     .executeTakeFirstOrThrow(createLinkNotFoundError);
