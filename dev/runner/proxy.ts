@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
-import { API_PREFIX } from '@turnout/domain/api/endpoint.ts';
+import { API_PREFIX } from '@turnout/domain/api/protocol.ts';
 import { createProxyServer } from 'http-proxy-3';
 import { CONTROL_API_PREFIX } from '../app/src/control-contract.ts';
 import type { Address } from './network.ts';

@@ -1,5 +1,5 @@
 import type { NewActivity } from '@turnout/domain/activities/activity.ts';
-import { FIX_INTERVAL_MS } from '@turnout/domain/activities/route.ts';
+import { FIX_INTERVAL_MS } from '@turnout/domain/activities/route-points.ts';
 import { subDays } from 'date-fns/subDays';
 import { createLoopRoute } from '../app/src/loop-route.ts';
 import type { SampleUsers } from './accounts.ts';

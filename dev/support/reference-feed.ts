@@ -1,4 +1,4 @@
-import { isActiveStatus } from '@turnout/domain/events/registration.ts';
+import { isActiveStatus } from '@turnout/domain/events/spots.ts';
 import { DEFAULT_DISTANCE_KM, type FeedFilters } from '@turnout/domain/feed/feed.ts';
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { computeDistanceM } from '@turnout/domain/geo/distance.ts';

@@ -1,6 +1,7 @@
 // Writes activity files as devices do, for the tests and the benchmark.
 import { buffer } from 'node:stream/consumers';
-import { splitSegments, type Fix, type RoutePoint } from '@turnout/domain/activities/route.ts';
+import { splitSegments } from '@turnout/domain/activities/route-points.ts';
+import type { Fix, RoutePoint } from '@turnout/domain/activities/route.ts';
 import { FitBaseType, FitEncoder, type FitEncoderField } from 'fit-file-parser';
 import yazl from 'yazl';
 

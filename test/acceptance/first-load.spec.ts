@@ -1,7 +1,16 @@
 import { expect, test } from '../support/browser.ts';
+import { createPublishedEvent } from '../support/events.ts';
 import { createUser } from '../support/users.ts';
 
 const DEFERRED_CHUNK_URL = /\/deferred-chunk-\w+\.js$/;
+const MAX_FIRST_LOAD_BYTES = 500_000;
+
+/** Unlike `page.route`, this leaves the other requests and the HTTP cache as they are. */
+async function blockChunk(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.setBlockedURLs', { urls: ['*/deferred-chunk-*'] });
+}
 
 /** The app also retries by itself, and that attempt must not be the one that succeeds. */
 async function failChunkUntilFirstPress(page) {
@@ -13,6 +22,35 @@ async function failChunkUntilFirstPress(page) {
     await (hasBeenPressed ? route.continue() : route.abort());
   });
 }
+
+test('an event can be joined from the feed with under 500 kB downloaded', async ({
+  server,
+  openApp,
+}) => {
+  await createPublishedEvent(await createUser(server));
+  const page = await openApp({
+    user: await createUser(server),
+    extraHTTPHeaders: { 'accept-encoding': 'gzip' },
+    beforeLoad: blockChunk,
+  });
+
+  await page.getByRole('button', { name: /^Join/ }).click();
+  await expect(page.getByText('Going', { exact: true }).first()).toBeVisible();
+
+  const byteCount = await page.evaluate(() =>
+    performance.getEntries().reduce((sum, { transferSize = 0 }) => sum + transferSize, 0),
+  );
+  expect(byteCount).toBeLessThan(MAX_FIRST_LOAD_BYTES);
+});
+
+test('sign-in refuses a malformed address without the deferred chunk', async ({ openApp }) => {
+  const page = await openApp({ beforeLoad: blockChunk });
+
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('asha@example');
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+
+  await expect(page.getByText('Enter an e-mail address, such as name@example.com')).toBeVisible();
+});
 
 test('a screen opens offline for the first time', async ({ server, openApp }) => {
   let chunkResponse;

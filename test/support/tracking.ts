@@ -1,5 +1,5 @@
 import { createRecordingStore } from '@turnout/client/platform/recording-store.ts';
-import { getSampleIndex } from '@turnout/domain/activities/route.ts';
+import { getSampleIndex } from '@turnout/domain/activities/route-points.ts';
 import { sortBy, uniqBy } from 'es-toolkit';
 
 /** A tracking adapter in memory. A test supplies fixes through `recordings.receiveFixes`. */

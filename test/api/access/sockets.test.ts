@@ -1,4 +1,4 @@
-import { CLOSE_CODES } from '@turnout/domain/realtime/frames.ts';
+import { CLOSE_CODES } from '@turnout/domain/realtime/protocol.ts';
 import { createSystemContext } from '@turnout/server/core/context.ts';
 import { runInTransaction } from '@turnout/server/core/transaction.ts';
 import { suspendAccount } from '@turnout/server/features/moderation/suspension.ts';

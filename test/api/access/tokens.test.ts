@@ -1,5 +1,5 @@
 import { createApiClient } from '@turnout/domain/api/client.ts';
-import { CLOSE_CODES, USER_SOCKET_PATH } from '@turnout/domain/realtime/frames.ts';
+import { CLOSE_CODES, USER_SOCKET_PATH } from '@turnout/domain/realtime/protocol.ts';
 import { importTokenKey, signSessionToken } from '@turnout/server/core/sessions.ts';
 import { createUnsubscribeUrl } from '@turnout/server/features/notifications/unsubscribe.ts';
 import { milliseconds } from 'date-fns/milliseconds';

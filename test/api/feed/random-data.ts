@@ -1,5 +1,5 @@
+import { wrapLongitude } from '@turnout/domain/geo/angles.ts';
 import { createBoundsAround, getLongitudeSpan } from '@turnout/domain/geo/bounding-box.ts';
-import { wrapLongitude } from '@turnout/domain/geo/coordinates.ts';
 import { LEVELS, SKILLS } from '@turnout/domain/interests/skill.ts';
 import { addHours } from 'date-fns/addHours';
 import { range, uniqBy } from 'es-toolkit';

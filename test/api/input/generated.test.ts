@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { contract } from '@turnout/domain/api/contract.ts';
+import { binaryBodySchema } from '@turnout/domain/api/endpoint.ts';
 import {
   API_PREFIX,
-  binaryBodySchema,
   IDEMPOTENCY_KEY_HEADER,
   POSITION_HEADER,
-} from '@turnout/domain/api/endpoint.ts';
+} from '@turnout/domain/api/protocol.ts';
 import { mapValues, omitBy, uniqBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';

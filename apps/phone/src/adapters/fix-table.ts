@@ -1,5 +1,6 @@
 import type { FixTable } from '@turnout/client/platform/recording-store.ts';
-import { getSampleIndex, type Fix } from '@turnout/domain/activities/route.ts';
+import { getSampleIndex } from '@turnout/domain/activities/route-points.ts';
+import type { Fix } from '@turnout/domain/activities/route.ts';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 const SCHEMA = `

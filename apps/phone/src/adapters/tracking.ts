@@ -1,7 +1,8 @@
 import { createRecordingStore } from '@turnout/client/platform/recording-store.ts';
 import type { TrackingAdapter } from '@turnout/client/platform/tracking.ts';
 import { palettes } from '@turnout/client/ui/tokens.ts';
-import { FIX_INTERVAL_MS, type Fix } from '@turnout/domain/activities/route.ts';
+import { FIX_INTERVAL_MS } from '@turnout/domain/activities/route-points.ts';
+import type { Fix } from '@turnout/domain/activities/route.ts';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Linking } from 'react-native';

@@ -1,5 +1,5 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { SIGN_IN_FAILED_MESSAGE } from '@turnout/domain/auth/credentials.ts';
+import { SIGN_IN_FAILED_MESSAGE } from '@turnout/domain/auth/policy.ts';
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { chooseOrigin } from '@turnout/domain/users/origin.ts';
 import { subDays } from 'date-fns/subDays';

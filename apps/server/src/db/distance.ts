@@ -1,4 +1,5 @@
-import { toRadians, type Coordinates } from '@turnout/domain/geo/coordinates.ts';
+import { toRadians } from '@turnout/domain/geo/angles.ts';
+import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { EARTH_RADIUS_M } from '@turnout/domain/geo/distance.ts';
 import { sql, type RawBuilder } from 'kysely';
 import type { Operand } from './expressions.ts';

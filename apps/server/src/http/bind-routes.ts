@@ -1,11 +1,6 @@
 import { contract } from '@turnout/domain/api/contract.ts';
-import {
-  API_PREFIX,
-  binaryBodySchema,
-  SERVER_TIME_HEADER,
-  type Endpoint,
-} from '@turnout/domain/api/endpoint.ts';
-import { errorBodySchema } from '@turnout/domain/api/errors.ts';
+import { binaryBodySchema, errorBodySchema, type Endpoint } from '@turnout/domain/api/endpoint.ts';
+import { API_PREFIX, SERVER_TIME_HEADER } from '@turnout/domain/api/protocol.ts';
 import type { FastifyInstance, FastifyRequest, FastifySchema, RouteOptions } from 'fastify';
 import { createSystemContext, type Viewer } from '../core/context.ts';
 import type { Services } from '../core/services.ts';

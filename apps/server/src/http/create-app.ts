@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
-import { API_PREFIX, SERVER_TIME_HEADER } from '@turnout/domain/api/endpoint.ts';
+import { API_PREFIX, SERVER_TIME_HEADER } from '@turnout/domain/api/protocol.ts';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Services } from '../core/services.ts';

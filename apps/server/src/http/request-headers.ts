@@ -1,5 +1,5 @@
-import { IDEMPOTENCY_KEY_HEADER, POSITION_HEADER } from '@turnout/domain/api/endpoint.ts';
 import { ApiError } from '@turnout/domain/api/errors.ts';
+import { IDEMPOTENCY_KEY_HEADER, POSITION_HEADER } from '@turnout/domain/api/protocol.ts';
 import { coordinatesSchema, type Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import type { FastifyRequest } from 'fastify';
 

@@ -1,6 +1,6 @@
 import fastifyStatic from '@fastify/static';
-import { API_PREFIX } from '@turnout/domain/api/endpoint.ts';
 import { ApiError } from '@turnout/domain/api/errors.ts';
+import { API_PREFIX } from '@turnout/domain/api/protocol.ts';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 const CONTENT_HASHED_FILE = /[.-][0-9a-f]{32}[^/]*$/;

@@ -1,9 +1,6 @@
 import { ApiError, hasErrorCode } from '@turnout/domain/api/errors.ts';
-import {
-  clientFrameSchema,
-  CLOSE_CODES,
-  type ClientFrame,
-} from '@turnout/domain/realtime/frames.ts';
+import { clientFrameSchema, type ClientFrame } from '@turnout/domain/realtime/frames.ts';
+import { CLOSE_CODES } from '@turnout/domain/realtime/protocol.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
 import { attempt } from 'es-toolkit';
 import type { Logger } from 'pino';

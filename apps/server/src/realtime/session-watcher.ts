@@ -1,4 +1,4 @@
-import { CLOSE_CODES } from '@turnout/domain/realtime/frames.ts';
+import { CLOSE_CODES } from '@turnout/domain/realtime/protocol.ts';
 import { createBatcher } from '../core/batcher.ts';
 import type { Services } from '../core/services.ts';
 import { isAnyOf } from '../db/expressions.ts';

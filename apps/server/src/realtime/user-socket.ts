@@ -1,4 +1,4 @@
-import { USER_SOCKET_PATH } from '@turnout/domain/realtime/frames.ts';
+import { USER_SOCKET_PATH } from '@turnout/domain/realtime/protocol.ts';
 import { USER_TOPICS } from '@turnout/domain/realtime/topics.ts';
 import type { Bus } from './bus.ts';
 import type { SocketIndex } from './socket-index.ts';

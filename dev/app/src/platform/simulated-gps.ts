@@ -3,7 +3,7 @@ import type { Platform } from '@turnout/client/platform/platform.ts';
 import { createRecordingStore } from '@turnout/client/platform/recording-store.ts';
 import type { KeyValueStorage } from '@turnout/client/platform/storage.ts';
 import type { TrackingAdapter } from '@turnout/client/platform/tracking.ts';
-import { FIX_INTERVAL_MS } from '@turnout/domain/activities/route.ts';
+import { FIX_INTERVAL_MS } from '@turnout/domain/activities/route-points.ts';
 import { fixTable } from '@turnout/web/adapters/fix-table.ts';
 import { WALK_POSITIONS } from './simulated-walk.ts';
 

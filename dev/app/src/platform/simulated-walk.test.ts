@@ -1,5 +1,6 @@
 import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
-import { FIX_INTERVAL_MS, measureRoute } from '@turnout/domain/activities/route.ts';
+import { FIX_INTERVAL_MS } from '@turnout/domain/activities/route-points.ts';
+import { measureRoute } from '@turnout/domain/activities/route.ts';
 import { expect, test } from 'vitest';
 import { WALK_POSITIONS } from './simulated-walk.ts';
 

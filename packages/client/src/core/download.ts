@@ -1,9 +1,10 @@
-import { contract, type EndpointName, type InputOf } from '@turnout/domain/api/contract.ts';
+import type { EndpointName, InputOf } from '@turnout/domain/api/contract.ts';
+import { operations } from '@turnout/domain/api/operations.ts';
 import { buildPath, type UntypedInput } from '@turnout/domain/api/request.ts';
 import type { SessionServices } from './session/services.ts';
 
 type FileEndpointName = {
-  [Name in EndpointName]: (typeof contract)[Name] extends { responseMediaType: string }
+  [Name in EndpointName]: (typeof operations)[Name] extends { responseMediaType: string }
     ? Name
     : never;
 }[EndpointName];
@@ -15,14 +16,14 @@ export async function downloadFile<Name extends FileEndpointName>(
   input: InputOf<Name>,
   fileName: string,
 ): Promise<void> {
-  const endpoint = contract[name];
+  const operation = operations[name];
   try {
     await platform.files.saveDownload({
-      url: platform.serverUrl + buildPath(endpoint, input as UntypedInput),
+      url: platform.serverUrl + buildPath(operation, input as UntypedInput),
       headers: { authorization: `Bearer ${token}` },
       // `fileName` can hold users' text, and these characters are special in a path or a file URI.
       fileName: fileName.replace(/[\s"#%*/:<>?\\|]+/g, '-'),
-      mediaType: endpoint.responseMediaType.replace(/;.*/, ''),
+      mediaType: operation.responseMediaType.replace(/;.*/, ''),
     });
   } catch (cause) {
     throw new Error("That file couldn't be downloaded. Check your connection and try again.", {

@@ -1,4 +1,4 @@
-import { SERVER_TIME_HEADER } from '@turnout/domain/api/endpoint.ts';
+import { SERVER_TIME_HEADER } from '@turnout/domain/api/protocol.ts';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { afterEach, expect, test, vi } from 'vitest';
 import { clockOffsetStore, getNow, withClockSync } from './clock.ts';

@@ -1,4 +1,4 @@
-import { SERVER_TIME_HEADER } from '@turnout/domain/api/endpoint.ts';
+import { SERVER_TIME_HEADER } from '@turnout/domain/api/protocol.ts';
 import type { Connection } from '@turnout/domain/api/request.ts';
 import { createStore } from 'zustand/vanilla';
 

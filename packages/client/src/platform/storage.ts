@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 
 /** Durable string storage. A write has reached the disk when its promise resolves. */
 export interface KeyValueStorage {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { createBoundsAround, getBoundsCenter } from '@turnout/domain/geo/bounding-box.ts';
-import { splitPlaceLabel, type PlaceResult } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
+import type { PlaceResult } from '@turnout/domain/places/place.ts';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';

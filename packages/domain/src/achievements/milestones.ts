@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MILESTONES, type MilestoneMetric } from './targets.ts';
 
 export const achievementCodeSchema = z.enum([
   'first-activity',
@@ -11,22 +12,6 @@ export const achievementCodeSchema = z.enum([
 export type AchievementCode = z.infer<typeof achievementCodeSchema>;
 
 export const ACHIEVEMENT_CODES = achievementCodeSchema.options;
-
-export type MilestoneMetric =
-  | 'activityCount'
-  | 'totalDistanceM'
-  | 'publishedEventCount'
-  | 'communityCount';
-
-/** An achievement is earned when its metric reaches its target, and is kept from then on. */
-export const MILESTONES: Record<AchievementCode, { metric: MilestoneMetric; target: number }> = {
-  'first-activity': { metric: 'activityCount', target: 1 },
-  'activities-10': { metric: 'activityCount', target: 10 },
-  'activities-50': { metric: 'activityCount', target: 50 },
-  'distance-100km': { metric: 'totalDistanceM', target: 100_000 },
-  'first-hosted-event': { metric: 'publishedEventCount', target: 1 },
-  'communities-5': { metric: 'communityCount', target: 5 },
-};
 
 export function listReachedCodes(metrics: Record<MilestoneMetric, number>): AchievementCode[] {
   return ACHIEVEMENT_CODES.filter(

@@ -1,16 +1,16 @@
 import { secondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { instantSchema } from '../time/instant.ts';
+import { movementTypeSchema } from '../validation/choices.ts';
 import { createTextSchema } from '../validation/text.ts';
-import { movementTypeSchema } from './movement-type.ts';
 import { filterRoute } from './route-filter.ts';
+import { toRouteLines } from './route-points.ts';
 import {
   fixSchema,
   MAX_ROUTE_POINT_COUNT,
   measureRoute,
   routeLinesSchema,
   routePointSchema,
-  toRouteLines,
   type RouteLines,
   type RoutePoint,
 } from './route.ts';

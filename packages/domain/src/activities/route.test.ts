@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { downsamplePoints } from './route.ts';
+import { downsamplePoints } from './route-points.ts';
 
 test.each([64, 65, 127, 128, 7200])(
   '%i points downsample to at most 64, with both ends',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { computeDistanceM } from '../geo/distance.ts';
-import { MAX_HEART_RATE_BPM, splitSegments, type RoutePoint } from './route.ts';
+import { splitSegments } from './route-points.ts';
+import { MAX_HEART_RATE_BPM, type RoutePoint } from './route.ts';
 
 /** A smaller change of elevation is taken for sensor noise. */
 const MIN_ELEVATION_CHANGE_M = 3;

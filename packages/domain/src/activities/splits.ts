@@ -1,4 +1,5 @@
-import { hasTime, listSteps, type Measures, type RoutePoint } from './route.ts';
+import { hasTime } from './route-points.ts';
+import { listSteps, type Measures, type RoutePoint } from './route.ts';
 
 /** The pace of a shorter remainder is mostly noise. */
 const MIN_LAST_SPLIT_M = 50;

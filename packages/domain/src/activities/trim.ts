@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { toOutline, type ActivityView } from './activity.ts';
-import { chooseTotal, hasTime, measureRoute, unixMsSchema, type RoutePoint } from './route.ts';
+import { hasTime } from './route-points.ts';
+import { chooseTotal, measureRoute, unixMsSchema, type RoutePoint } from './route.ts';
 import { computeSensorFigures } from './sensors.ts';
 
 /** The times of the first and the last point to keep, as in the route's `t`. */
@@ -13,15 +14,6 @@ export const trimRangeSchema = z
 export type TrimRange = z.infer<typeof trimRangeSchema>;
 
 export type TrimmedFigures = Omit<ActivityView, 'id' | 'type' | 'notes' | 'manual'>;
-
-/** An untimed point goes with the timed point before it, or else with the first. */
-export function trimRoute(route: RoutePoint[], { startMs, endMs }: TrimRange): RoutePoint[] {
-  let latestMs = route.find(hasTime)?.t ?? startMs;
-  return route.filter(({ t }) => {
-    latestMs = t ?? latestMs;
-    return startMs <= latestMs && latestMs <= endMs;
-  });
-}
 
 /** The figures of `activity` once its `route` is cut down to `keptRoute`. */
 export function computeTrimmedFigures(

@@ -1,5 +1,5 @@
-import { contract, type EndpointName, type InputOf, type ResponseOf } from './contract.ts';
-import type { Endpoint } from './endpoint.ts';
+import type { EndpointName, InputOf, ResponseOf } from './contract.ts';
+import { operations } from './operations.ts';
 import { sendRequest, type Connection, type RequestOptions, type UntypedInput } from './request.ts';
 
 /** The input argument is optional when the endpoint requires no part of it. */
@@ -15,10 +15,10 @@ export function createApiClient(
   connection: Connection,
   defaultOptions: RequestOptions = {},
 ): ApiClient {
-  const methods = Object.entries<Endpoint>(contract).map(([name, endpoint]) => [
+  const methods = Object.entries(operations).map(([name, operation]) => [
     name,
     (input: UntypedInput = {}, options: RequestOptions = {}): Promise<unknown> =>
-      sendRequest(connection, endpoint, input, { ...defaultOptions, ...options }),
+      sendRequest(connection, operation, input, { ...defaultOptions, ...options }),
   ]);
   return Object.fromEntries(methods) as ApiClient;
 }

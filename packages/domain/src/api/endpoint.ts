@@ -35,15 +35,6 @@ export type ParsedInput<E extends Endpoint> = {
 
 export type ResponseBody<E extends Endpoint> = z.output<E['response']>;
 
-export const API_PREFIX = '/api';
-
-/** The device's position as `lat,lon`. A header keeps it out of URLs, logs and cache keys. */
-export const POSITION_HEADER = 'turnout-position';
-/** Comma-separated: the request's own key, and then those of the requests that it supersedes. */
-export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
-/** The server's time in Unix ms, on each successful response that may not be cached. */
-export const SERVER_TIME_HEADER = 'turnout-time';
-
 /** `{}` instead of status 204, so that a captive portal's empty reply is never taken for ours. */
 export const emptyResponseSchema = z.object({});
 
@@ -56,3 +47,23 @@ export type BinaryBody = Uint8Array<ArrayBuffer> | Blob;
 export const binaryResponseSchema: z.ZodType<Uint8Array> = z
   .any()
   .meta({ type: 'string', format: 'binary' });
+
+export const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+
+/** The part of an endpoint that a client needs in order to call it. */
+export interface Operation extends Pick<Endpoint, 'method' | 'path' | 'responseMediaType'> {
+  hasBinaryBody?: true;
+}
+
+export function toOperation({ method, path, body, responseMediaType }: Endpoint): Operation {
+  return {
+    method,
+    path,
+    responseMediaType,
+    ...(body === binaryBodySchema && { hasBinaryBody: true }),
+  };
+}

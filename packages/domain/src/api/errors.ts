@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** Codes are stable: clients branch on them. Messages are for users and may change. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
   'invalid-input': 400,
@@ -27,12 +25,6 @@ export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
 /** A message for each invalid field, keyed by the field's dotted path. */
 export type FieldErrors = Record<string, string>;
-
-export const errorBodySchema = z.object({
-  code: z.string(),
-  message: z.string(),
-  fields: z.record(z.string(), z.string()).optional(),
-});
 
 /** A refusal. The server throws it, and the API client throws it again on the other side. */
 export class ApiError extends Error {

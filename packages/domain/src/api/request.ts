@@ -1,13 +1,7 @@
 import type { Coordinates } from '../geo/coordinates.ts';
-import {
-  API_PREFIX,
-  binaryBodySchema,
-  IDEMPOTENCY_KEY_HEADER,
-  POSITION_HEADER,
-  type BinaryBody,
-  type Endpoint,
-} from './endpoint.ts';
-import { ApiError, errorBodySchema, NetworkError, type ErrorCode } from './errors.ts';
+import type { BinaryBody, Operation } from './endpoint.ts';
+import { ApiError, NetworkError } from './errors.ts';
+import { API_PREFIX, IDEMPOTENCY_KEY_HEADER, POSITION_HEADER } from './protocol.ts';
 
 const READ_TIMEOUT_MS = 8_000;
 const WRITE_TIMEOUT_MS = 30_000;
@@ -34,25 +28,25 @@ export interface UntypedInput {
 
 export async function sendRequest(
   connection: Connection,
-  endpoint: Endpoint,
+  operation: Operation,
   input: UntypedInput,
   options: RequestOptions,
 ): Promise<unknown> {
-  const url = connection.serverUrl + buildPath(endpoint, input);
+  const url = connection.serverUrl + buildPath(operation, input);
   const controller = new AbortController();
-  const defaultTimeoutMs = endpoint.method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+  const defaultTimeoutMs = operation.method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
   const timer = setTimeout(() => controller.abort(), options.timeoutMs ?? defaultTimeoutMs);
   // A browser's `fetch` throws when it is called as a method of another object.
   const { fetch } = connection;
   try {
-    const content = encodeBody(endpoint, input);
+    const content = encodeBody(operation, input);
     const response = await fetch(url, {
-      method: endpoint.method,
+      method: operation.method,
       headers: buildHeaders(connection, content?.mediaType, options),
       body: content?.body,
       signal: controller.signal,
     });
-    const body = await readResponse(endpoint, response);
+    const body = await readResponse(operation, response);
     connection.onSettled?.(null);
     return body;
   } catch (cause) {
@@ -65,8 +59,8 @@ export async function sendRequest(
   }
 }
 
-export function buildPath(endpoint: Endpoint, { params = {}, query = {} }: UntypedInput): string {
-  const path = endpoint.path.replace(/\{(\w+)\}/g, (_match, name: string) =>
+export function buildPath(operation: Operation, { params = {}, query = {} }: UntypedInput): string {
+  const path = operation.path.replace(/\{(\w+)\}/g, (_match, name: string) =>
     encodeURIComponent(params[name] ?? ''),
   );
   const search = new URLSearchParams();
@@ -78,11 +72,11 @@ export function buildPath(endpoint: Endpoint, { params = {}, query = {} }: Untyp
 }
 
 function encodeBody(
-  endpoint: Endpoint,
+  operation: Operation,
   { body }: UntypedInput,
 ): { mediaType: string; body: BinaryBody | string } | undefined {
   if (body === undefined) return undefined;
-  return endpoint.body === binaryBodySchema
+  return operation.hasBinaryBody
     ? { mediaType: 'application/octet-stream', body: body as BinaryBody }
     : { mediaType: 'application/json', body: JSON.stringify(body) };
 }
@@ -102,7 +96,10 @@ function buildHeaders(
 }
 
 /** A body that fails to parse came from a proxy or captive portal, and counts as no response. */
-async function readResponse({ responseMediaType }: Endpoint, response: Response): Promise<unknown> {
+async function readResponse(
+  { responseMediaType }: Operation,
+  response: Response,
+): Promise<unknown> {
   if (
     response.ok &&
     responseMediaType &&
@@ -112,6 +109,16 @@ async function readResponse({ responseMediaType }: Endpoint, response: Response)
   }
   const body: unknown = await response.json();
   if (response.ok) return body;
-  const { code, message, fields } = errorBodySchema.parse(body);
-  throw new ApiError(code as ErrorCode, message, fields);
+  if (!isErrorBody(body)) throw new Error(`Status ${response.status} has no error code`);
+  throw new ApiError(body.code, body.message, body.fields);
+}
+
+function isErrorBody(body: unknown): body is Pick<ApiError, 'code' | 'message' | 'fields'> {
+  if (typeof body !== 'object' || body === null) return false;
+  return (
+    'code' in body &&
+    typeof body.code === 'string' &&
+    'message' in body &&
+    typeof body.message === 'string'
+  );
 }

@@ -1,15 +1,10 @@
 import { z } from 'zod';
 import type { Me } from '../users/user.ts';
+import { CODE_LENGTH, MIN_PASSWORD_LENGTH } from './policy.ts';
 
-export const CODE_LENGTH = 6;
-export const CODE_LIFETIME_MINUTES = 10;
-export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_PHONE_LENGTH = 40;
-
-/** The same for every refused credential, so that it never reveals whether an account exists. */
-export const SIGN_IN_FAILED_MESSAGE = 'Sign-in failed, try again';
 
 const INVALID_EMAIL_MESSAGE = 'Enter an e-mail address, such as name@example.com';
 export const INVALID_PHONE_MESSAGE = 'Enter a phone number with its country code, such as +44';

@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { photoUrlSchema } from '../photos/photo.ts';
 import { userSummarySchema } from '../users/user.ts';
+import { photoUrlSchema } from '../validation/photo-url.ts';
 import { createTextSchema } from '../validation/text.ts';
-
-export const MAX_MESSAGE_LENGTH = 2000;
-export const MESSAGE_PAGE_SIZE = 50;
+import { MAX_MESSAGE_LENGTH } from './limits.ts';
 
 export const messageContentSchema = z
   .object({

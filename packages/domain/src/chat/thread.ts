@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { activitySchema } from '../interests/activity.ts';
 import { userSummarySchema } from '../users/user.ts';
+import { activitySchema } from '../validation/choices.ts';
 import { messageSchema } from './message.ts';
 
 /** Counting stops here, and the app shows "99+". */
@@ -32,7 +32,3 @@ export type ThreadView = z.infer<typeof threadViewSchema>;
 
 export const unreadThreadSchema = threadViewSchema.pick({ id: true, lastSeq: true });
 export type UnreadThread = z.infer<typeof unreadThreadSchema>;
-
-export function getDirectChatPath(peerId: string): string {
-  return `/chats/with/${peerId}`;
-}

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates.ts';
-import { activitySchema, type Activity } from '../interests/activity.ts';
 import { MAX_PLACE_LABEL_LENGTH, type Place } from '../places/place.ts';
 import { userSummarySchema } from '../users/user.ts';
+import { activitySchema } from '../validation/choices.ts';
 import { createTextSchema } from '../validation/text.ts';
 
 export const communityFieldsSchema = z.object({
@@ -59,11 +59,6 @@ export const communityViewSchema = communitySummarySchema.extend({
   requestCount: z.number(),
 });
 export type CommunityView = z.infer<typeof communityViewSchema>;
-
-/** The activity that gives a community its icon and hue. */
-export function getMainActivity({ activities }: { activities: Activity[] }): Activity {
-  return activities[0] ?? 'other';
-}
 
 export function getCommunityPlace({ areaLabel, lat, lon }: CommunityFields): Place {
   return { label: areaLabel, lat, lon };

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import type { EndpointGroup } from '../api/endpoint.ts';
 import { communityViewSchema } from '../communities/community.ts';
 import { eventViewSchema } from '../events/event.ts';
-import { photoUrlSchema } from '../photos/photo.ts';
 import { idParamsSchema } from '../validation/id.ts';
+import { photoUrlSchema } from '../validation/photo-url.ts';
 
 const coverSchema = z.object({ photoUrl: photoUrlSchema.nullable() });
 

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates.ts';
-import { activitySchema } from '../interests/activity.ts';
-import { levelSchema } from '../interests/skill.ts';
 import { statedPaceSchema } from '../pace/pace.ts';
 import { supportedYearCheck } from '../time/instant.ts';
+import { activitySchema, levelSchema } from '../validation/choices.ts';
 import { idSchema } from '../validation/id.ts';
 import { createTextSchema } from '../validation/text.ts';
 

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { activitySchema } from '../interests/activity.ts';
-import { levelSchema } from '../interests/skill.ts';
 import { statedPaceSchema } from '../pace/pace.ts';
 import type { Place } from '../places/place.ts';
 import { userSummarySchema } from '../users/user.ts';
+import { activitySchema, levelSchema } from '../validation/choices.ts';
 import { recurrenceSchema, visibilitySchema } from './event-input.ts';
 import { registrationSchema } from './registration.ts';
 

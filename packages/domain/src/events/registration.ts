@@ -33,13 +33,3 @@ export const registrationStateSchema = registrationSchema.extend({
   waitlistCount: z.number(),
 });
 export type RegistrationState = z.infer<typeof registrationStateSchema>;
-
-export const ACTIVE_STATUSES = ['going', 'waitlist', 'entered'] as const;
-
-export function isActiveStatus(status: RegistrationStatus): boolean {
-  return ACTIVE_STATUSES.some((activeStatus) => activeStatus === status);
-}
-
-export function countSpotsLeft(event: { capacity: number; goingCount: number }): number {
-  return event.capacity - event.goingCount;
-}

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { EndpointGroup } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/page.ts';
 import { eventViewSchema } from '../events/event.ts';
-import { bboxParameterSchema } from '../geo/bounding-box.ts';
+import { bboxParameterSchema } from '../validation/bbox.ts';
 import { createTextSchema } from '../validation/text.ts';
 import { pinSchema } from './pin.ts';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../geo/coordinates.ts';
-import { activitySchema } from '../interests/activity.ts';
+import { activitySchema } from '../validation/choices.ts';
 
 const eventPinSchema = coordinatesSchema.extend({
   kind: z.literal('event'),

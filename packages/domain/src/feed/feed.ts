@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { createPageSchema } from '../api/page.ts';
 import { eventViewSchema } from '../events/event.ts';
 import { distanceKmSchema } from '../geo/distance-filter.ts';
-import { activitySchema } from '../interests/activity.ts';
 import { postViewSchema } from '../posts/post.ts';
 import { instantSchema } from '../time/instant.ts';
+import { activitySchema } from '../validation/choices.ts';
 
 export const DEFAULT_DISTANCE_KM = 25;
 

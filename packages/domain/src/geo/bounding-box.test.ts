@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { bboxParameterSchema } from '../validation/bbox.ts';
 import {
-  bboxParameterSchema,
   createBoundsAround,
   getBoundsCenter,
   isInBounds,

@@ -1,25 +1,6 @@
-import { z } from 'zod';
-import {
-  latitudeSchema,
-  longitudeSchema,
-  toDegrees,
-  toRadians,
-  wrapLongitude,
-  type BoundingBox,
-  type Coordinates,
-} from './coordinates.ts';
+import { toDegrees, toRadians, wrapLongitude } from './angles.ts';
+import type { BoundingBox, Coordinates } from './coordinates.ts';
 import { EARTH_RADIUS_M } from './distance.ts';
-
-const BBOX_PATTERN = /^\s*[^,\s]+\s*(,\s*[^,\s]+\s*){3}$/;
-
-/** Parses the `bbox` query parameter. */
-export const bboxParameterSchema = z
-  .string()
-  .regex(BBOX_PATTERN, 'bbox must be four numbers: west,south,east,north')
-  .transform((text) => text.split(',').map(Number))
-  .pipe(z.tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema]))
-  .transform(([west, south, east, north]): BoundingBox => ({ west, south, east, north }))
-  .refine(({ south, north }) => south <= north, 'bbox south must not be greater than north');
 
 export function toBboxParameter({ west, south, east, north }: BoundingBox): string {
   return [west, south, east, north].join(',');

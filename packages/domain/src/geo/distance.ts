@@ -1,4 +1,5 @@
-import { toRadians, type Coordinates } from './coordinates.ts';
+import { toRadians } from './angles.ts';
+import type { Coordinates } from './coordinates.ts';
 
 export const EARTH_RADIUS_M = 6_371_000;
 

@@ -1,4 +1,5 @@
-import { toDegrees, toRadians, wrapLongitude, type Coordinates } from './coordinates.ts';
+import { toDegrees, toRadians, wrapLongitude } from './angles.ts';
+import type { Coordinates } from './coordinates.ts';
 import { EARTH_RADIUS_M } from './distance.ts';
 
 /** A displacement on the plane that touches the Earth at an origin. Accurate over a city. */

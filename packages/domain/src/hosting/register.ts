@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_MESSAGE_LENGTH } from '../chat/message.ts';
+import { MAX_MESSAGE_LENGTH } from '../chat/limits.ts';
 import { eventViewSchema } from '../events/event.ts';
 import { userSummarySchema } from '../users/user.ts';
 import { createTextSchema } from '../validation/text.ts';

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** Add an activity just before `other`: the server stores interests by their index here. */
 export const ACTIVITY_LABELS = {
   run: 'Run',
@@ -22,4 +20,7 @@ export type Activity = keyof typeof ACTIVITY_LABELS;
 
 export const ACTIVITIES = Object.keys(ACTIVITY_LABELS) as Activity[];
 
-export const activitySchema = z.enum(ACTIVITIES, 'Choose an activity');
+/** The activity that gives a community its icon and hue. */
+export function getMainActivity({ activities }: { activities: Activity[] }): Activity {
+  return activities[0] ?? 'other';
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { ACTIVITIES, activitySchema } from './activity.ts';
-import { skillSchema } from './skill.ts';
+import { activitySchema, skillSchema } from '../validation/choices.ts';
+import { ACTIVITIES } from './activity.ts';
 
 export const interestSchema = z.object({ activity: activitySchema, skill: skillSchema });
 export type Interest = z.infer<typeof interestSchema>;

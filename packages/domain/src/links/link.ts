@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { activitySchema } from '../interests/activity.ts';
 import { placeSchema } from '../places/place.ts';
+import { activitySchema } from '../validation/choices.ts';
 import { idSchema } from '../validation/id.ts';
 
 const targetKindSchema = z.enum(['event', 'community']);

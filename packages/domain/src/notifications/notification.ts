@@ -41,16 +41,3 @@ export const reminderSchema = notificationViewSchema
   .pick({ id: true, title: true, body: true, path: true })
   .extend({ remindAt: z.string() });
 export type Reminder = z.infer<typeof reminderSchema>;
-
-export function getEventPath(eventId: string): string {
-  return `/events/${eventId}`;
-}
-
-export function getCommunityPath(communityId: string): string {
-  return `/communities/${communityId}`;
-}
-
-/** The id of the event that a notification's `path` belongs to, if any. */
-export function findEventId(path: string): string | undefined {
-  return /^\/events\/([\w-]+)/.exec(path)?.[1];
-}

@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { activitySchema } from '../interests/activity.ts';
 import { interestSchema } from '../interests/interest.ts';
-import { skillSchema } from '../interests/skill.ts';
 import { goalSchema, userSummarySchema } from '../users/user.ts';
+import { activitySchema, skillSchema } from '../validation/choices.ts';
 import { createTextSchema } from '../validation/text.ts';
 
 export const MAX_SEARCH_LENGTH = 100;
@@ -39,7 +38,3 @@ export const peopleFiltersSchema = z
   })
   .partial();
 export type PeopleFilters = z.infer<typeof peopleFiltersSchema>;
-
-export function getPersonPath(userId: string): string {
-  return `/people/${userId}`;
-}

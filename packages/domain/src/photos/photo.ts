@@ -1,6 +1,4 @@
-import { z } from 'zod';
-import { API_PREFIX } from '../api/endpoint.ts';
-import { idSchema } from '../validation/id.ts';
+import { API_PREFIX } from '../api/protocol.ts';
 
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_MEGAPIXELS = 50;
@@ -10,7 +8,7 @@ export const MAX_PHOTO_SIDE_PX = 2048;
 export const PHOTO_SIZES = ['full', 'thumbnail', 'avatar'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
-const PHOTO_URL_PREFIX = `${API_PREFIX}/photos/`;
+export const PHOTO_URL_PREFIX = `${API_PREFIX}/photos/`;
 
 export function toPhotoUrl(photoId: string): string {
   return PHOTO_URL_PREFIX + photoId;
@@ -19,12 +17,3 @@ export function toPhotoUrl(photoId: string): string {
 export function toPhotoId(photoUrl: string): string {
   return photoUrl.slice(PHOTO_URL_PREFIX.length);
 }
-
-/** Checks the form only. The server also checks that the URL names the sender's own upload. */
-export const photoUrlSchema = z
-  .string()
-  .toLowerCase()
-  .refine(
-    (url) => url.startsWith(PHOTO_URL_PREFIX) && idSchema.safeParse(toPhotoId(url)).success,
-    `photoUrl must be ${PHOTO_URL_PREFIX}{id} of a photo that you uploaded`,
-  );

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { EndpointGroup } from '../api/endpoint.ts';
 import { createPageSchema } from '../api/page.ts';
-import { bboxParameterSchema } from '../geo/bounding-box.ts';
 import { coordinatesSchema } from '../geo/coordinates.ts';
+import { bboxParameterSchema } from '../validation/bbox.ts';
 import { createTextSchema } from '../validation/text.ts';
 import { mapLabelSchema, MAX_PLACE_LABEL_LENGTH, placeResultSchema, placeSchema } from './place.ts';
 

@@ -24,9 +24,3 @@ export const mapLabelSchema = z.object({
   population: z.int(),
 });
 export type MapLabel = z.infer<typeof mapLabelSchema>;
-
-/** Splits "Roundhay Park, Leeds, United Kingdom" at its first comma. */
-export function splitPlaceLabel(label: string): { name: string; region: string } {
-  const [name = '', ...regionParts] = label.split(',');
-  return { name: name.trim(), region: regionParts.join(',').trim() };
-}

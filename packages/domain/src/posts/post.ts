@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { sharedActivitySchema } from '../activities/activity.ts';
 import { communitySummarySchema } from '../communities/community.ts';
 import { eventViewSchema } from '../events/event.ts';
-import { photoUrlSchema } from '../photos/photo.ts';
 import { userSummarySchema } from '../users/user.ts';
 import { idSchema } from '../validation/id.ts';
+import { photoUrlSchema } from '../validation/photo-url.ts';
 import { createTextSchema } from '../validation/text.ts';
 
 const audienceSchema = z.enum(['community', 'connections', 'public'], 'Choose who can see this');

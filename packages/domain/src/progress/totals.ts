@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { movementTypeSchema } from '../activities/movement-type.ts';
 import { DISTANCE_UNITS } from '../units/distance.ts';
 import type { Units } from '../users/user.ts';
+import { movementTypeSchema } from '../validation/choices.ts';
 
 /** The totals of one movement type in one period. */
 export const activityTotalSchema = z.object({

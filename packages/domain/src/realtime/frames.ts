@@ -4,15 +4,6 @@ import { messageContentSchema, type Message } from '../chat/message.ts';
 import { idSchema } from '../validation/id.ts';
 import type { UserTopic } from './topics.ts';
 
-export const USER_SOCKET_PATH = '/ws/me';
-
-export function getThreadSocketPath(threadId: string): string {
-  return `/ws/threads/${threadId}`;
-}
-
-/** WebSocket close codes: 4000 plus the matching HTTP status. */
-export const CLOSE_CODES = { unauthenticated: 4401, forbidden: 4403 } as const;
-
 const sendFrameSchema = messageContentSchema.safeExtend({
   type: z.literal('msg'),
   /** The message's id, which makes the frame safe to repeat. The server creates one if omitted. */

@@ -1,4 +1,5 @@
-import { toRadians, wrapLongitude, type Coordinates } from '../geo/coordinates.ts';
+import { toRadians, wrapLongitude } from '../geo/angles.ts';
+import type { Coordinates } from '../geo/coordinates.ts';
 
 /** 0.01° of latitude is 1.1 km. */
 const GRID_ROWS_PER_DEGREE = 100;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates.ts';
 import { interestListSchema, interestSchema } from '../interests/interest.ts';
-import { photoUrlSchema } from '../photos/photo.ts';
+import { photoUrlSchema } from '../validation/photo-url.ts';
 import { createTextSchema } from '../validation/text.ts';
 
 const MAX_GOAL_COUNT = 10;

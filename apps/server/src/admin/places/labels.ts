@@ -1,4 +1,5 @@
-import { splitPlaceLabel, type PlaceResult } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
+import type { PlaceResult } from '@turnout/domain/places/place.ts';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import type { Gazetteer } from '../../features/places/gazetteer/load.ts';

@@ -1,6 +1,7 @@
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
-import { splitPlaceLabel, type PlaceKind } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
+import type { PlaceKind } from '@turnout/domain/places/place.ts';
 import { around } from 'geokdbush';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';

@@ -1,4 +1,4 @@
-import type { MilestoneMetric } from '@turnout/domain/achievements/milestones.ts';
+import type { MilestoneMetric } from '@turnout/domain/achievements/targets.ts';
 import { sql, type RawBuilder } from 'kysely';
 import type { SystemContext } from '../../core/context.ts';
 

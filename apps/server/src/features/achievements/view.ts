@@ -1,9 +1,6 @@
-import {
-  ACHIEVEMENT_CODES,
-  MILESTONES,
-  type MilestoneView,
-} from '@turnout/domain/achievements/milestones.ts';
+import { ACHIEVEMENT_CODES, type MilestoneView } from '@turnout/domain/achievements/milestones.ts';
 import type { ProfileStats } from '@turnout/domain/achievements/profile-stats.ts';
+import { MILESTONES } from '@turnout/domain/achievements/targets.ts';
 import { sql, type Selectable } from 'kysely';
 import { selectConnectedIds } from '../../access/users.ts';
 import type { ReadContext, SystemContext } from '../../core/context.ts';

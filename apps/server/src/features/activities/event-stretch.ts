@@ -1,4 +1,5 @@
-import { hasTime, type Fix } from '@turnout/domain/activities/route.ts';
+import { hasTime } from '@turnout/domain/activities/route-points.ts';
+import type { Fix } from '@turnout/domain/activities/route.ts';
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
 import { minBy } from 'es-toolkit';

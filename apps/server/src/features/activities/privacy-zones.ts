@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { toRadians, type Coordinates } from '@turnout/domain/geo/coordinates.ts';
+import { toRadians } from '@turnout/domain/geo/angles.ts';
+import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
 import { addOffset, toOffset } from '@turnout/domain/geo/offset.ts';
 import { getHome } from '@turnout/domain/users/home.ts';

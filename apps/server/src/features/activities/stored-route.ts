@@ -1,6 +1,7 @@
 import type { MovementType } from '@turnout/domain/activities/movement-type.ts';
 import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
-import { hasTime, routePointSchema, type RoutePoint } from '@turnout/domain/activities/route.ts';
+import { hasTime } from '@turnout/domain/activities/route-points.ts';
+import { routePointSchema, type RoutePoint } from '@turnout/domain/activities/route.ts';
 import { coordinatesSchema, type Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { z } from 'zod';
 import type { SystemContext, SystemWriteContext } from '../../core/context.ts';

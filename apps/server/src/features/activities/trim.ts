@@ -1,11 +1,8 @@
 import { activityFieldsSchema } from '@turnout/domain/activities/activity.ts';
 import { computeBestTimes } from '@turnout/domain/activities/best-times.ts';
-import { hasTime, measureElapsedSec } from '@turnout/domain/activities/route.ts';
-import {
-  computeTrimmedFigures,
-  trimRoute,
-  type TrimRange,
-} from '@turnout/domain/activities/trim.ts';
+import { hasTime, trimRoute } from '@turnout/domain/activities/route-points.ts';
+import { measureElapsedSec } from '@turnout/domain/activities/route.ts';
+import { computeTrimmedFigures, type TrimRange } from '@turnout/domain/activities/trim.ts';
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { acquireAdvisoryLock } from '../../core/transaction.ts';

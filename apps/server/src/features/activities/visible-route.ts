@@ -1,7 +1,6 @@
+import { splitSegments, toRouteLines } from '@turnout/domain/activities/route-points.ts';
 import {
   measureRoute,
-  splitSegments,
-  toRouteLines,
   type Measures,
   type RouteLines,
   type RoutePoint,

@@ -1,5 +1,5 @@
 import { createHmac, randomBytes, randomInt } from 'node:crypto';
-import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/credentials.ts';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/policy.ts';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { SystemContext } from '../../core/context.ts';
 import { resetRateLimit } from '../../core/rate-limit.ts';

@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/credentials.ts';
+import { CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/policy.ts';
 import type { SystemContext } from '../../core/context.ts';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../core/rate-limit.ts';
 

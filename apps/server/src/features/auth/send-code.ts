@@ -1,5 +1,5 @@
 import { ApiError, createFieldError } from '@turnout/domain/api/errors.ts';
-import { CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/credentials.ts';
+import { CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/policy.ts';
 import type { SystemContext } from '../../core/context.ts';
 import { consumeRateLimit, refundRateLimit, toNetworkKey } from '../../core/rate-limit.ts';
 import type { Services } from '../../core/services.ts';

@@ -1,5 +1,6 @@
 import { ApiError, createFieldError } from '@turnout/domain/api/errors.ts';
-import { SIGN_IN_FAILED_MESSAGE, type SignInInput } from '@turnout/domain/auth/credentials.ts';
+import type { SignInInput } from '@turnout/domain/auth/credentials.ts';
+import { SIGN_IN_FAILED_MESSAGE } from '@turnout/domain/auth/policy.ts';
 import type { SystemContext, SystemWriteContext } from '../../core/context.ts';
 import { toNetworkKey } from '../../core/rate-limit.ts';
 import { startSession } from '../../core/sessions.ts';

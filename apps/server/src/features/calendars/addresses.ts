@@ -1,6 +1,6 @@
 import { createHmac, randomUUID, timingSafeEqual } from 'node:crypto';
-import { API_PREFIX } from '@turnout/domain/api/endpoint.ts';
 import { ApiError } from '@turnout/domain/api/errors.ts';
+import { API_PREFIX } from '@turnout/domain/api/protocol.ts';
 import { assertEventVisible } from '../../access/events.ts';
 import type { ReadContext, SystemContext, WriteContext } from '../../core/context.ts';
 

@@ -1,4 +1,5 @@
-import { ACTIVE_STATUSES, type RegistrationStatus } from '@turnout/domain/events/registration.ts';
+import type { RegistrationStatus } from '@turnout/domain/events/registration.ts';
+import { ACTIVE_STATUSES } from '@turnout/domain/events/spots.ts';
 import { subDays } from 'date-fns/subDays';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { canSeeEvent, isHostedBy } from '../../access/events.ts';

@@ -1,5 +1,5 @@
 import type { RegistrationStatus } from '@turnout/domain/events/registration.ts';
-import { getEventPath } from '@turnout/domain/notifications/notification.ts';
+import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
 import { secondsInHour } from 'date-fns/constants';
 import { ICalCalendar, ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { SystemContext } from '../../core/context.ts';

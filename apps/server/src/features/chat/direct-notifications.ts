@@ -1,5 +1,5 @@
 import type { MessageContent } from '@turnout/domain/chat/message.ts';
-import { getDirectChatPath } from '@turnout/domain/chat/thread.ts';
+import { getDirectChatPath } from '@turnout/domain/links/screen-paths.ts';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { SystemWriteContext, WriteContext } from '../../core/context.ts';
 import { signalUsers } from '../../realtime/signals.ts';

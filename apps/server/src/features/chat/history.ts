@@ -1,9 +1,6 @@
 import type { Page } from '@turnout/domain/api/page.ts';
-import {
-  MESSAGE_PAGE_SIZE,
-  type Message,
-  type MessageChanges,
-} from '@turnout/domain/chat/message.ts';
+import { MESSAGE_PAGE_SIZE } from '@turnout/domain/chat/limits.ts';
+import type { Message, MessageChanges } from '@turnout/domain/chat/message.ts';
 import { sql } from 'kysely';
 import { canReadThread, createThreadNotFoundError } from '../../access/threads.ts';
 import { isNotBlocked } from '../../access/users.ts';

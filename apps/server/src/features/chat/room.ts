@@ -1,4 +1,4 @@
-import { CLOSE_CODES } from '@turnout/domain/realtime/frames.ts';
+import { CLOSE_CODES } from '@turnout/domain/realtime/protocol.ts';
 import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 import { canReadThread } from '../../access/threads.ts';

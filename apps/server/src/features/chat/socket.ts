@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { getThreadSocketPath, type SendFrame } from '@turnout/domain/realtime/frames.ts';
+import type { SendFrame } from '@turnout/domain/realtime/frames.ts';
+import { getThreadSocketPath } from '@turnout/domain/realtime/protocol.ts';
 import { idParamsSchema } from '@turnout/domain/validation/id.ts';
 import { createSystemContext } from '../../core/context.ts';
 import type { Services } from '../../core/services.ts';

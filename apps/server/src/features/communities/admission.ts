@@ -1,5 +1,5 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { getCommunityPath } from '@turnout/domain/notifications/notification.ts';
+import { getCommunityPath } from '@turnout/domain/links/screen-paths.ts';
 import { createPersonNotFoundError, selectVisibleUsers } from '../../access/people.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { lockUpcomingEvents } from '../events/locks.ts';

@@ -1,4 +1,4 @@
-import { getCommunityPath } from '@turnout/domain/notifications/notification.ts';
+import { getCommunityPath } from '@turnout/domain/links/screen-paths.ts';
 import type { SystemWriteContext } from '../../core/context.ts';
 import { signalUserAccessChanged } from '../../realtime/signals.ts';
 import { deleteThreads } from '../chat/threads.ts';

@@ -1,6 +1,6 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { TeamRole } from '@turnout/domain/communities/team-endpoints.ts';
-import { getCommunityPath } from '@turnout/domain/notifications/notification.ts';
+import { getCommunityPath } from '@turnout/domain/links/screen-paths.ts';
 import type { WriteContext } from '../../core/context.ts';
 import type { MembershipRole } from '../../db/tables.ts';
 import { signalUserAccessChanged, signalUsers } from '../../realtime/signals.ts';

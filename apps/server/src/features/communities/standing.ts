@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
 import type { Standing } from '@turnout/domain/communities/community.ts';
-import { getCommunityPath } from '@turnout/domain/notifications/notification.ts';
+import { getCommunityPath } from '@turnout/domain/links/screen-paths.ts';
 import type { UserSummary } from '@turnout/domain/users/user.ts';
 import { assertCommunityHost, assertCommunityVisible } from '../../access/communities.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';

@@ -1,4 +1,4 @@
-import { ACTIVE_STATUSES } from '@turnout/domain/events/registration.ts';
+import { ACTIVE_STATUSES } from '@turnout/domain/events/spots.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { deleteDraft } from '../events/drafts.ts';
 import { cancelDates } from '../events/lifecycle.ts';

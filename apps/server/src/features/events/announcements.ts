@@ -1,6 +1,7 @@
-import { ACTIVE_STATUSES } from '@turnout/domain/events/registration.ts';
 import { formatSchedule, formatStart } from '@turnout/domain/events/schedule.ts';
-import { getEventPath, type NotificationKind } from '@turnout/domain/notifications/notification.ts';
+import { ACTIVE_STATUSES } from '@turnout/domain/events/spots.ts';
+import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
+import type { NotificationKind } from '@turnout/domain/notifications/notification.ts';
 import { isEqual, pick } from 'es-toolkit';
 import type { SystemWriteContext } from '../../core/context.ts';
 import { postSystemMessage } from '../chat/system-message.ts';

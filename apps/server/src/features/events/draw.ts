@@ -3,7 +3,7 @@ import { DRAW_REASONS, orderEntrants, type DrawnEntrant } from '@turnout/domain/
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import { formatStart } from '@turnout/domain/events/schedule.ts';
 import { getSignUpPhase } from '@turnout/domain/events/sign-up.ts';
-import { getEventPath } from '@turnout/domain/notifications/notification.ts';
+import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
 import { sql } from 'kysely';
 import type { SystemContext, SystemWriteContext } from '../../core/context.ts';
 import { runInTransaction } from '../../core/transaction.ts';

@@ -1,7 +1,7 @@
 import { createFieldError } from '@turnout/domain/api/errors.ts';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import { formatStart } from '@turnout/domain/events/schedule.ts';
-import { getEventPath } from '@turnout/domain/notifications/notification.ts';
+import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
 import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { selectConnectedIds } from '../../access/users.ts';

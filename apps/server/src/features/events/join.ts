@@ -1,10 +1,7 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { getClosedReason, REMOVED_MESSAGE } from '@turnout/domain/events/lifecycle.ts';
-import {
-  isActiveStatus,
-  type RegistrationState,
-  type RegistrationStatus,
-} from '@turnout/domain/events/registration.ts';
+import type { RegistrationState, RegistrationStatus } from '@turnout/domain/events/registration.ts';
+import { isActiveStatus } from '@turnout/domain/events/spots.ts';
 import { uniq } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import { isBannedFromEvent } from '../../access/communities.ts';

@@ -1,7 +1,7 @@
 import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
 import type { MyEventsList } from '@turnout/domain/events/endpoints.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
-import { ACTIVE_STATUSES } from '@turnout/domain/events/registration.ts';
+import { ACTIVE_STATUSES } from '@turnout/domain/events/spots.ts';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { isHostedBy, selectVisibleEvents } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';

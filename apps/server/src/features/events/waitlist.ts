@@ -1,5 +1,5 @@
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
-import { countSpotsLeft } from '@turnout/domain/events/registration.ts';
+import { countSpotsLeft } from '@turnout/domain/events/spots.ts';
 import { sql } from 'kysely';
 import type { SystemWriteContext } from '../../core/context.ts';
 import { signalThreadAccessChanged, signalUsers } from '../../realtime/signals.ts';

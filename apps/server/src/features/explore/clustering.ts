@@ -1,11 +1,6 @@
+import { toDegrees, toRadians, wrapLongitude } from '@turnout/domain/geo/angles.ts';
 import { getLongitudeSpan } from '@turnout/domain/geo/bounding-box.ts';
-import {
-  toDegrees,
-  toRadians,
-  wrapLongitude,
-  type BoundingBox,
-  type Coordinates,
-} from '@turnout/domain/geo/coordinates.ts';
+import type { BoundingBox, Coordinates } from '@turnout/domain/geo/coordinates.ts';
 
 /** About 50 points apart on a phone. At this spacing no box has room for more than 200 pins. */
 const PINS_PER_SIDE = 12;

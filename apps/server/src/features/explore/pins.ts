@@ -1,6 +1,6 @@
-import { getMainActivity } from '@turnout/domain/communities/community.ts';
 import type { Cluster, Pin } from '@turnout/domain/explore/pin.ts';
 import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
+import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import { sql } from 'kysely';
 import { selectVisibleCommunities } from '../../access/communities.ts';
 import { selectVisibleEvents } from '../../access/events.ts';

@@ -1,5 +1,6 @@
 import { MOVEMENT_LABELS, type MovementType } from '@turnout/domain/activities/movement-type.ts';
-import { splitSegments, type RoutePoint } from '@turnout/domain/activities/route.ts';
+import { splitSegments } from '@turnout/domain/activities/route-points.ts';
+import type { RoutePoint } from '@turnout/domain/activities/route.ts';
 import type { ReadContext } from '../../core/context.ts';
 import {
   exportedActivitySchema,

@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
 import type { FeedFilters, FeedItem, FeedPage } from '@turnout/domain/feed/feed.ts';
-import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import { instantSchema } from '@turnout/domain/time/instant.ts';
 import type { Origin } from '@turnout/domain/users/origin.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';

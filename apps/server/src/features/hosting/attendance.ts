@@ -1,6 +1,6 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { formatStart } from '@turnout/domain/events/schedule.ts';
-import { getEventPath } from '@turnout/domain/notifications/notification.ts';
+import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { assertEventOpen, lockHostedEvent, type LockedEvent } from '../events/locks.ts';

@@ -1,4 +1,4 @@
-import { getEventPath } from '@turnout/domain/notifications/notification.ts';
+import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
 import { without } from 'es-toolkit';
 import type { WriteContext } from '../../core/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';

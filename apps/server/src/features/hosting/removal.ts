@@ -1,8 +1,9 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
-import { isActiveStatus, type RegistrationStatus } from '@turnout/domain/events/registration.ts';
+import type { RegistrationStatus } from '@turnout/domain/events/registration.ts';
 import { formatStart } from '@turnout/domain/events/schedule.ts';
-import { getEventPath } from '@turnout/domain/notifications/notification.ts';
+import { isActiveStatus } from '@turnout/domain/events/spots.ts';
+import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
 import { isBannedFromEvent } from '../../access/communities.ts';
 import { isNotBlocked } from '../../access/users.ts';
 import type { WriteContext } from '../../core/context.ts';

@@ -3,7 +3,7 @@ import { MAX_CAPACITY } from '@turnout/domain/events/event-input.ts';
 import type { RegistrationStatus } from '@turnout/domain/events/registration.ts';
 import { formatStart } from '@turnout/domain/events/schedule.ts';
 import type { WalkIn } from '@turnout/domain/hosting/endpoints.ts';
-import { getEventPath } from '@turnout/domain/notifications/notification.ts';
+import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
 import { sql } from 'kysely';
 import { isBannedFromEvent } from '../../access/communities.ts';
 import { isNotBlocked } from '../../access/users.ts';

@@ -1,4 +1,4 @@
-import { API_PREFIX } from '@turnout/domain/api/endpoint.ts';
+import { API_PREFIX } from '@turnout/domain/api/protocol.ts';
 import {
   formatStartDate,
   formatTimeRange,
@@ -7,13 +7,13 @@ import {
 } from '@turnout/domain/events/event-time.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
-import { countSpotsLeft } from '@turnout/domain/events/registration.ts';
 import { formatStart } from '@turnout/domain/events/schedule.ts';
 import { getSignUpPhase } from '@turnout/domain/events/sign-up.ts';
+import { countSpotsLeft } from '@turnout/domain/events/spots.ts';
 import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
 import { LEVEL_LABELS } from '@turnout/domain/interests/skill.ts';
 import { getJoinPath, getSharePath, type ShareLink } from '@turnout/domain/links/link.ts';
-import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import { formatLocalDate } from '@turnout/domain/time/local-time.ts';
 import { getOffsetMinutes } from '@turnout/domain/time/time-zone.ts';
 import type { SystemContext } from '../../core/context.ts';

@@ -1,12 +1,12 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { getMainActivity } from '@turnout/domain/communities/community.ts';
 import { getEventPlace } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import { formatStart } from '@turnout/domain/events/schedule.ts';
 import { getSignUpPhase } from '@turnout/domain/events/sign-up.ts';
+import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import type { LinkTarget, PublicLink } from '@turnout/domain/links/link.ts';
 import { toPhotoId } from '@turnout/domain/photos/photo.ts';
-import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import type { SystemContext } from '../../core/context.ts';
 import type { EventRow } from '../events/columns.ts';
 import { getPhotoFileName } from '../photos/file-name.ts';

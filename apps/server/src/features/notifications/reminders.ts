@@ -1,5 +1,6 @@
 import { formatStart } from '@turnout/domain/events/schedule.ts';
-import { getEventPath, type Reminder } from '@turnout/domain/notifications/notification.ts';
+import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
+import type { Reminder } from '@turnout/domain/notifications/notification.ts';
 import { addHours } from 'date-fns/addHours';
 import { sql, type RawBuilder } from 'kysely';
 import type { ReadContext, SystemContext } from '../../core/context.ts';

@@ -1,6 +1,5 @@
 import { createFieldError } from '@turnout/domain/api/errors.ts';
-import { getDirectChatPath } from '@turnout/domain/chat/thread.ts';
-import { getPersonPath } from '@turnout/domain/people/person.ts';
+import { getDirectChatPath, getPersonPath } from '@turnout/domain/links/screen-paths.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { WriteContext } from '../../core/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';

@@ -1,5 +1,5 @@
 import { contract } from '@turnout/domain/api/contract.ts';
-import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { getGazetteer } from './gazetteer/load.ts';
 import { findNearestArea, findProminentPlaces } from './gazetteer/spatial.ts';

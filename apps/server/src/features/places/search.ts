@@ -1,11 +1,7 @@
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
-import {
-  splitPlaceLabel,
-  type Place,
-  type PlaceKind,
-  type PlaceResult,
-} from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
+import type { Place, PlaceKind, PlaceResult } from '@turnout/domain/places/place.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { getGazetteer } from './gazetteer/load.ts';
 import { searchGazetteer } from './gazetteer/search.ts';

@@ -1,5 +1,5 @@
 import { ApiError, createFieldError } from '@turnout/domain/api/errors.ts';
-import { ACTIVE_STATUSES } from '@turnout/domain/events/registration.ts';
+import { ACTIVE_STATUSES } from '@turnout/domain/events/spots.ts';
 import type { BlockedUser } from '@turnout/domain/safety/endpoints.ts';
 import { createPersonNotFoundError } from '../../access/people.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';

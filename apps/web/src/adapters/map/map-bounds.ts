@@ -1,9 +1,6 @@
+import { wrapLongitude } from '@turnout/domain/geo/angles.ts';
 import { createBounds, getLongitudeSpan } from '@turnout/domain/geo/bounding-box.ts';
-import {
-  wrapLongitude,
-  type BoundingBox,
-  type Coordinates,
-} from '@turnout/domain/geo/coordinates.ts';
+import type { BoundingBox, Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import type { LngLat, LngLatBounds, LngLatBoundsLike } from 'maplibre-gl';
 
 // MapLibre repeats the world sideways, so its longitudes continue past ±180°.

@@ -1,4 +1,4 @@
-import { toRadians } from '@turnout/domain/geo/coordinates.ts';
+import { toRadians } from '@turnout/domain/geo/angles.ts';
 import type { MapLabel } from '@turnout/domain/places/place.ts';
 import { Layer, Source } from '@vis.gl/react-maplibre';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { wrapLongitude } from '@turnout/domain/geo/coordinates.ts';
+import { wrapLongitude } from '@turnout/domain/geo/angles.ts';
 import type { Position } from 'geojson';
 
 /**

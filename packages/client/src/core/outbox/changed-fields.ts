@@ -1,5 +1,5 @@
-import { pickBy } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 /** An edit sends only these, so it cannot undo what another device changed meanwhile. */
 export function getChangedFields<Fields extends Record<string, unknown>>(

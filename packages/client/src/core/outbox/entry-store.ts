@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit/promise';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../../platform/storage.ts';
 import type { Command } from './command.ts';

@@ -1,5 +1,5 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { readJson, type KeyValueStorage } from '../../platform/storage.ts';
 import type { Command } from './command.ts';
 import { listPrerequisites, type OutboxEntry, type StoredEntry } from './entry.ts';

@@ -6,12 +6,8 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {
-  contract,
-  type EndpointName,
-  type InputOf,
-  type ResponseOf,
-} from '@turnout/domain/api/contract.ts';
+import type { EndpointName, InputOf, ResponseOf } from '@turnout/domain/api/contract.ts';
+import { operations } from '@turnout/domain/api/operations.ts';
 import { sendRequest, type UntypedInput } from '@turnout/domain/api/request.ts';
 import { useIsScreenFocused } from '../screen-focus.ts';
 import { useSession } from '../session/context.ts';
@@ -101,5 +97,5 @@ async function fetchEndpoint(
   { usesPosition }: ApiQueryOptions,
 ): Promise<unknown> {
   if (usesPosition) await session.position.waitForPosition();
-  return sendRequest(session.connection, contract[name], input, {});
+  return sendRequest(session.connection, operations[name], input, {});
 }

@@ -1,9 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
-import {
-  CLOSE_CODES,
-  type ClientFrame,
-  type ServerFrame,
-} from '@turnout/domain/realtime/frames.ts';
+import type { ClientFrame, ServerFrame } from '@turnout/domain/realtime/frames.ts';
+import { CLOSE_CODES } from '@turnout/domain/realtime/protocol.ts';
 import { computeBackoffMs } from '../backoff.ts';
 import type { SessionServices } from '../session/services.ts';
 import { startSocketAttempt, type SocketAttempt } from './socket-attempt.ts';

@@ -1,5 +1,5 @@
 import type { EndpointName } from '@turnout/domain/api/contract.ts';
-import { USER_SOCKET_PATH } from '@turnout/domain/realtime/frames.ts';
+import { USER_SOCKET_PATH } from '@turnout/domain/realtime/protocol.ts';
 import { USER_TOPICS, type UserTopic } from '@turnout/domain/realtime/topics.ts';
 import { coalesceCalls } from '../coalesce.ts';
 import { invalidateEndpoints } from '../query/cache.ts';

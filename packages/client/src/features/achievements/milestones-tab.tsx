@@ -1,8 +1,9 @@
-import { MILESTONES, type MilestoneView } from '@turnout/domain/achievements/milestones.ts';
+import type { MilestoneView } from '@turnout/domain/achievements/milestones.ts';
+import { MILESTONES } from '@turnout/domain/achievements/targets.ts';
 import { formatDistance } from '@turnout/domain/units/distance.ts';
 import type { Units } from '@turnout/domain/users/user.ts';
 import { format } from 'date-fns/format';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import { useMe } from '../../core/session/me.ts';

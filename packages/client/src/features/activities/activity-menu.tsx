@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ActivityDetail } from '@turnout/domain/activities/activity.ts';
-import { hasTime } from '@turnout/domain/activities/route.ts';
+import { hasTime } from '@turnout/domain/activities/route-points.ts';
 import { format } from 'date-fns/format';
 import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';

@@ -5,8 +5,9 @@ import type {
   ActivityView,
 } from '@turnout/domain/activities/activity.ts';
 import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
+import { trimRoute } from '@turnout/domain/activities/route-points.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';
-import { trimRoute, type TrimmedFigures, type TrimRange } from '@turnout/domain/activities/trim.ts';
+import type { TrimmedFigures, TrimRange } from '@turnout/domain/activities/trim.ts';
 import type { Command } from '../../core/outbox/command.ts';
 import { getListKey, getQueryKey, type ListData } from '../../core/query/cache.ts';
 import { getActivityTitle } from './labels.ts';

@@ -5,7 +5,7 @@ import { secondsInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { isFuture } from 'date-fns/isFuture';
 import { parseISO } from 'date-fns/parseISO';
-import { pickBy } from 'es-toolkit/object';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { z } from 'zod';
 
 const durationPartSchema = z.int('Use a whole number').min(0, 'Use 0 or more').nullable();

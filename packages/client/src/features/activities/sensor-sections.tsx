@@ -1,6 +1,6 @@
 import type { ActivityDetail } from '@turnout/domain/activities/activity.ts';
 import { formatElevation } from '@turnout/domain/activities/format.ts';
-import { downsamplePoints } from '@turnout/domain/activities/route.ts';
+import { downsamplePoints } from '@turnout/domain/activities/route-points.ts';
 import { buildProfile } from '@turnout/domain/activities/sensors.ts';
 import { formatDistance } from '@turnout/domain/units/distance.ts';
 import { useMemo, type ReactElement } from 'react';

@@ -1,7 +1,7 @@
 import type { ActivityDetail } from '@turnout/domain/activities/activity.ts';
 import { formatDuration } from '@turnout/domain/activities/format.ts';
-import { toRouteLines } from '@turnout/domain/activities/route.ts';
-import { computeTrimmedFigures, trimRoute } from '@turnout/domain/activities/trim.ts';
+import { toRouteLines, trimRoute } from '@turnout/domain/activities/route-points.ts';
+import { computeTrimmedFigures } from '@turnout/domain/activities/trim.ts';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { useMe } from '../../core/session/me.ts';

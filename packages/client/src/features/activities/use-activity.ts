@@ -1,7 +1,7 @@
 import type { ActivityDetail, ActivityView } from '@turnout/domain/activities/activity.ts';
 import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
+import { trimRoute } from '@turnout/domain/activities/route-points.ts';
 import type { RoutePoint } from '@turnout/domain/activities/route.ts';
-import { trimRoute } from '@turnout/domain/activities/trim.ts';
 import { useMemo } from 'react';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useApiList, useApiQuery } from '../../core/query/hooks.ts';

@@ -1,4 +1,4 @@
-import { SIGN_IN_FAILED_MESSAGE } from '@turnout/domain/auth/credentials.ts';
+import { SIGN_IN_FAILED_MESSAGE } from '@turnout/domain/auth/policy.ts';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useServerConfig } from '../../core/server-config.ts';
 import { useAuthState } from '../../core/session/context.ts';

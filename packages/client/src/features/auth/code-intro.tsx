@@ -1,8 +1,5 @@
-import {
-  CODE_LENGTH,
-  CODE_LIFETIME_MINUTES,
-  type AddressInput,
-} from '@turnout/domain/auth/credentials.ts';
+import type { AddressInput } from '@turnout/domain/auth/credentials.ts';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/policy.ts';
 import type { ReactElement } from 'react';
 import { Intro } from '../../ui/intro.tsx';
 import { Text } from '../../ui/text.tsx';

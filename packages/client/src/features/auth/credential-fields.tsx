@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH } from '@turnout/domain/auth/credentials.ts';
+import { MIN_PASSWORD_LENGTH } from '@turnout/domain/auth/policy.ts';
 import type { ComponentProps, ReactElement } from 'react';
 import { useFormContext } from '../../ui/form/contexts.ts';
 import { submitForm } from '../../ui/form/submit-form.ts';

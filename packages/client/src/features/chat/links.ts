@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 /** An `http(s)` address with no credentials in it. Punctuation at its end belongs to the sentence. */
 const LINK = /https?:\/\/((?:[a-z\d-]+\.)+[a-z\d-]+)(?:[/?#]\S*[^\s.,;:!?)'"])?/gi;

@@ -1,6 +1,7 @@
 import { hasErrorCode } from '@turnout/domain/api/errors.ts';
 import type { Message } from '@turnout/domain/chat/message.ts';
-import { delay, Mutex } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { coalesceCalls } from '../../core/coalesce.ts';
 import type { SessionServices } from '../../core/session/services.ts';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { getMainActivity } from '@turnout/domain/communities/community.ts';
 import { toBboxParameter } from '@turnout/domain/geo/bounding-box.ts';
 import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
+import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
 import { ChipRow } from '../../ui/chip-row.tsx';

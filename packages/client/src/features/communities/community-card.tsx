@@ -1,11 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  getMainActivity,
-  type CommunityFields,
-  type CommunityView,
-} from '@turnout/domain/communities/community.ts';
-import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
-import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
+import type { CommunityFields, CommunityView } from '@turnout/domain/communities/community.ts';
+import { ACTIVITY_LABELS, getMainActivity } from '@turnout/domain/interests/activity.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import type { ReactElement, ReactNode } from 'react';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';

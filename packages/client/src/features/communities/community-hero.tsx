@@ -1,5 +1,5 @@
-import { getMainActivity, type CommunityFields } from '@turnout/domain/communities/community.ts';
-import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
+import type { CommunityFields } from '@turnout/domain/communities/community.ts';
+import { ACTIVITY_LABELS, getMainActivity } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
 import { ACTIVITY_STYLES } from '../../ui/activity-style.ts';
 import { Hero } from '../../ui/hero.tsx';

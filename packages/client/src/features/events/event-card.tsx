@@ -4,7 +4,7 @@ import type { EventView } from '@turnout/domain/events/event.ts';
 import { canChangeRegistration } from '@turnout/domain/events/lifecycle.ts';
 import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
 import { LEVEL_LABELS } from '@turnout/domain/interests/skill.ts';
-import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';

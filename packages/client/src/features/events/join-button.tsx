@@ -1,6 +1,6 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
-import { countSpotsLeft, isActiveStatus } from '@turnout/domain/events/registration.ts';
 import type { SignUpPhase } from '@turnout/domain/events/sign-up.ts';
+import { countSpotsLeft, isActiveStatus } from '@turnout/domain/events/spots.ts';
 import type { ReactElement } from 'react';
 import { useIsOnline, useSession } from '../../core/session/context.ts';
 import { Button, type ButtonProps } from '../../ui/button.tsx';

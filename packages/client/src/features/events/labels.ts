@@ -1,8 +1,8 @@
 import { formatShortStart } from '@turnout/domain/events/event-time.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { hasEnded } from '@turnout/domain/events/lifecycle.ts';
-import { countSpotsLeft } from '@turnout/domain/events/registration.ts';
 import type { SignUpPhase } from '@turnout/domain/events/sign-up.ts';
+import { countSpotsLeft } from '@turnout/domain/events/spots.ts';
 import type { Tone } from '../../ui/tones.ts';
 
 export const RECURRENCE_LABELS = { 1: 'Weekly', 2: 'Every 2 weeks' };

@@ -1,5 +1,5 @@
 import type { EventFields } from '@turnout/domain/events/event-input.ts';
-import { dropWhile } from 'es-toolkit/array';
+import { dropWhile } from 'es-toolkit/array/dropWhile';
 import { isEntryOf, type OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import type { Outbox } from '../../core/outbox/outbox.ts';

@@ -1,5 +1,7 @@
-import { findEventId } from '@turnout/domain/notifications/notification.ts';
-import { compact, differenceBy, uniq } from 'es-toolkit/array';
+import { findEventId } from '@turnout/domain/links/screen-paths.ts';
+import { compact } from 'es-toolkit/array/compact';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useEffect, useRef } from 'react';
 import { useSession } from '../../core/session/context.ts';
 import { useNotifications } from '../notifications/queries.ts';

@@ -1,6 +1,7 @@
-import { getMainActivity, type CommunityView } from '@turnout/domain/communities/community.ts';
+import type { CommunityView } from '@turnout/domain/communities/community.ts';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
+import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';

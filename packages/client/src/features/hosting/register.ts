@@ -5,7 +5,7 @@ import {
   type Guest,
   type Registrant,
 } from '@turnout/domain/hosting/register.ts';
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 import type { StoredEntry } from '../../core/outbox/entry.ts';
 
 /** By status, and then by name. The waitlist stays in its own order. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
-import { isActiveStatus } from '@turnout/domain/events/registration.ts';
+import { isActiveStatus } from '@turnout/domain/events/spots.ts';
 import type { Registrant } from '@turnout/domain/hosting/register.ts';
 import MailX from 'lucide-react-native/icons/mail-x';
 import User from 'lucide-react-native/icons/user';

@@ -1,5 +1,5 @@
 import { contract } from '@turnout/domain/api/contract.ts';
-import { errorBodySchema } from '@turnout/domain/api/errors.ts';
+import { errorBodySchema } from '@turnout/domain/api/endpoint.ts';
 import { buildPath } from '@turnout/domain/api/request.ts';
 import { activityImportSchema, MAX_UPLOAD_BYTES } from '@turnout/domain/imports/activity-import.ts';
 import { z } from 'zod';

@@ -1,5 +1,5 @@
 import type { LinkTarget } from '@turnout/domain/links/link.ts';
-import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import { chooseDefaultUnits } from '@turnout/domain/users/default-units.ts';
 import { getLocales } from 'expo-localization';
 import { useState, type ReactElement } from 'react';

@@ -1,7 +1,9 @@
 import type { NotificationView, Reminder } from '@turnout/domain/notifications/notification.ts';
 import { isFuture } from 'date-fns/isFuture';
-import { difference, intersection, union } from 'es-toolkit/array';
-import { Mutex } from 'es-toolkit/promise';
+import { difference } from 'es-toolkit/array/difference';
+import { intersection } from 'es-toolkit/array/intersection';
+import { union } from 'es-toolkit/array/union';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import type { SessionServices } from '../../core/session/services.ts';
 import { readJson } from '../../platform/storage.ts';
 

@@ -1,6 +1,7 @@
 import { NavigationContainerRefContext, useLinkTo, type Route } from '@react-navigation/native';
-import { getDirectChatPath, type ThreadView } from '@turnout/domain/chat/thread.ts';
-import { findEventId, type NotificationView } from '@turnout/domain/notifications/notification.ts';
+import type { ThreadView } from '@turnout/domain/chat/thread.ts';
+import { findEventId, getDirectChatPath } from '@turnout/domain/links/screen-paths.ts';
+import type { NotificationView } from '@turnout/domain/notifications/notification.ts';
 import { use, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { getQueryKey } from '../../core/query/cache.ts';

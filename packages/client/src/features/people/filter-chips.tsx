@@ -1,6 +1,6 @@
 import { LEVEL_LABELS, SKILLS } from '@turnout/domain/interests/skill.ts';
 import { MAX_SEARCH_LENGTH, type PeopleFilters } from '@turnout/domain/people/person.ts';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';

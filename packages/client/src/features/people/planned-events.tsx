@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatStartDate } from '@turnout/domain/events/event-time.ts';
-import { splitPlaceLabel } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';

@@ -1,4 +1,5 @@
-import { splitPlaceLabel, type PlaceKind, type PlaceResult } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
+import type { PlaceKind, PlaceResult } from '@turnout/domain/places/place.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
 import House from 'lucide-react-native/icons/house';

@@ -1,10 +1,10 @@
 import type { FeedItem } from '@turnout/domain/feed/feed.ts';
-import { postFilterSchema, type PostFilter, type PostView } from '@turnout/domain/posts/post.ts';
+import type { PostFilter, PostView } from '@turnout/domain/posts/post.ts';
 import { useMemo } from 'react';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { createPostCommand, deletePostCommand } from './commands.ts';
 
-const FILTER_FIELDS = postFilterSchema.keyof().options;
+const FILTER_FIELDS: (keyof PostFilter)[] = ['authorId', 'communityId', 'eventId', 'kind'];
 
 interface PendingPosts {
   /** Newest first. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getMainActivity } from '@turnout/domain/communities/community.ts';
+import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import type { PostView } from '@turnout/domain/posts/post.ts';
 import { formatAge } from '@turnout/domain/time/age.ts';
 import Globe from 'lucide-react-native/icons/globe';

@@ -1,5 +1,5 @@
 import { goalSchema } from '@turnout/domain/users/user.ts';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';

@@ -2,7 +2,7 @@ import { interestListSchema, type Interest } from '@turnout/domain/interests/int
 import { placeSchema, type Place } from '@turnout/domain/places/place.ts';
 import { getHome } from '@turnout/domain/users/home.ts';
 import { profileFieldsSchema, type Me, type ProfileChanges } from '@turnout/domain/users/user.ts';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 export interface ProfileFormValues {

@@ -1,8 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { getDirectChatPath, type ThreadView } from '@turnout/domain/chat/thread.ts';
+import type { ThreadView } from '@turnout/domain/chat/thread.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
-import { isActiveStatus } from '@turnout/domain/events/registration.ts';
-import { getPersonPath } from '@turnout/domain/people/person.ts';
+import { isActiveStatus } from '@turnout/domain/events/spots.ts';
+import { getDirectChatPath, getPersonPath } from '@turnout/domain/links/screen-paths.ts';
 import { removeCachedItems, updateCachedEntities } from '../../core/query/update-entities.ts';
 
 /** The fields by which an item of any list can belong to a user. */

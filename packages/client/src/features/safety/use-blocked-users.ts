@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ResponseOf } from '@turnout/domain/api/contract.ts';
 import type { BlockedUser } from '@turnout/domain/safety/endpoints.ts';
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useMemo } from 'react';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useApiQuery } from '../../core/query/hooks.ts';

@@ -1,6 +1,7 @@
 import { buildActivityView } from '@turnout/domain/activities/activity.ts';
 import { getRecordedSec, type Recording } from '@turnout/domain/activities/recording.ts';
-import { downsamplePoints, MAX_ROUTE_POINT_COUNT } from '@turnout/domain/activities/route.ts';
+import { downsamplePoints } from '@turnout/domain/activities/route-points.ts';
+import { MAX_ROUTE_POINT_COUNT } from '@turnout/domain/activities/route.ts';
 import type { Outbox } from '../../core/outbox/outbox.ts';
 import { createActivityCommand } from '../activities/commands.ts';
 import type { Recorder } from './recorder.ts';

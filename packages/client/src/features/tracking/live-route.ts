@@ -1,11 +1,7 @@
 import { assignSegments, type Recording } from '@turnout/domain/activities/recording.ts';
 import { createRouteFilter } from '@turnout/domain/activities/route-filter.ts';
-import {
-  getSampleIndex,
-  toRouteLines,
-  type Fix,
-  type RouteLines,
-} from '@turnout/domain/activities/route.ts';
+import { getSampleIndex, toRouteLines } from '@turnout/domain/activities/route-points.ts';
+import type { Fix, RouteLines } from '@turnout/domain/activities/route.ts';
 
 const LIVE_POINT_COUNT = 1000;
 

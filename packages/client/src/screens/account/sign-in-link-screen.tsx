@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { hasErrorCode } from '@turnout/domain/api/errors.ts';
-import { CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/credentials.ts';
+import { CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/policy.ts';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
 import { useSignIn } from '../../features/auth/requests.ts';

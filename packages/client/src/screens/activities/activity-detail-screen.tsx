@@ -1,6 +1,6 @@
 import type { ActivityDetail } from '@turnout/domain/activities/activity.ts';
 import { formatDuration } from '@turnout/domain/activities/format.ts';
-import { toRouteLines } from '@turnout/domain/activities/route.ts';
+import { toRouteLines } from '@turnout/domain/activities/route-points.ts';
 import Lock from 'lucide-react-native/icons/lock';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useMemo, type ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useMemo, type ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';

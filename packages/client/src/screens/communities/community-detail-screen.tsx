@@ -1,4 +1,5 @@
-import { getMainActivity, type CommunityView } from '@turnout/domain/communities/community.ts';
+import type { CommunityView } from '@turnout/domain/communities/community.ts';
+import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';

@@ -1,5 +1,5 @@
 import type { CommunityFields, CommunityView } from '@turnout/domain/communities/community.ts';
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { getChangedFields } from '../../core/outbox/changed-fields.ts';

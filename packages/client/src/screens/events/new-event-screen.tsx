@@ -1,4 +1,4 @@
-import { getMainActivity } from '@turnout/domain/communities/community.ts';
+import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';

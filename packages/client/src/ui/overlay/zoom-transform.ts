@@ -1,4 +1,5 @@
-import { clamp, meanBy } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
 export const MAX_ZOOM_SCALE = 4;
 

@@ -1,11 +1,10 @@
 import { MAX_NOTES_LENGTH, toOutline } from '@turnout/domain/activities/activity.ts';
 import { computeBestTimes } from '@turnout/domain/activities/best-times.ts';
+import { downsamplePoints, splitSegments } from '@turnout/domain/activities/route-points.ts';
 import {
   chooseTotal,
-  downsamplePoints,
   MAX_ROUTE_POINT_COUNT,
   measureRoute,
-  splitSegments,
   type Measures,
   type RoutePoint,
 } from '@turnout/domain/activities/route.ts';

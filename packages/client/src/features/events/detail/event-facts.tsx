@@ -7,7 +7,8 @@ import {
 import { getEventPlace, type EventView } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
-import { splitPlaceLabel, type Place } from '@turnout/domain/places/place.ts';
+import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
+import type { Place } from '@turnout/domain/places/place.ts';
 import type { UserSummary } from '@turnout/domain/users/user.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';

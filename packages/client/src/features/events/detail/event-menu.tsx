@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
-import { isActiveStatus } from '@turnout/domain/events/registration.ts';
+import { isActiveStatus } from '@turnout/domain/events/spots.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Repeat from 'lucide-react-native/icons/repeat';

@@ -1,9 +1,9 @@
 import { formatStartDate, formatTimeRange } from '@turnout/domain/events/event-time.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { canChangeRegistration } from '@turnout/domain/events/lifecycle.ts';
-import { isActiveStatus } from '@turnout/domain/events/registration.ts';
 import { getSignUpPhase } from '@turnout/domain/events/sign-up.ts';
-import { xor } from 'es-toolkit/array';
+import { isActiveStatus } from '@turnout/domain/events/spots.ts';
+import { xor } from 'es-toolkit/array/xor';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
 import { useSession } from '../../../core/session/context.ts';

@@ -1,4 +1,4 @@
-import { getMainActivity } from '@turnout/domain/communities/community.ts';
+import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
 import { ChoiceField } from '../../../ui/form/choice-fields.tsx';
 import { useMyCommunities } from '../../users/use-my-communities.ts';

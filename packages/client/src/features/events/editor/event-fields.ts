@@ -2,7 +2,7 @@ import { eventFieldsSchema, type EventFields } from '@turnout/domain/events/even
 import { getEndTime, getStartTime } from '@turnout/domain/events/event-time.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { toLocalDateTime } from '@turnout/domain/time/local-time.ts';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 /** The editable fields of `event`, with its times as wall-clock times. */
 export function toEventFields(event: EventView): EventFields {

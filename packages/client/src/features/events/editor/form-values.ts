@@ -13,7 +13,7 @@ import { toLocalDateTime } from '@turnout/domain/time/local-time.ts';
 import type { Me } from '@turnout/domain/users/user.ts';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { z } from 'zod';
 
 /** `startAt` and `endAt` are wall-clock times, as `yyyy-MM-ddTHH:mm`. */

@@ -1,5 +1,5 @@
 import { NO_SHOW_PERIOD_DAYS } from '@turnout/domain/events/draw.ts';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import { withForm } from '../../../ui/form/use-app-form.ts';
 import type { Option } from '../../../ui/option.ts';
 import { SwitchRow } from '../../../ui/switch-row.tsx';

@@ -1,6 +1,6 @@
 import type { EventFields } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import { useState } from 'react';
 import { applyUnsentEdits, listBlockedEdits, useUnsentEdits } from '../unsent-edits.ts';
 import { toEventFields } from './event-fields.ts';

@@ -1,5 +1,5 @@
 import type { EventFields, SeriesScope } from '@turnout/domain/events/event-input.ts';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import { useRef, useState } from 'react';
 import { getChangedFields } from '../../../core/outbox/changed-fields.ts';
 import { useOutbox, useOutboxEntries } from '../../../core/outbox/hooks.ts';

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useApiList } from '../../../core/query/hooks.ts';

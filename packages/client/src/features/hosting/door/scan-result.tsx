@@ -1,5 +1,5 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
-import { countSpotsLeft } from '@turnout/domain/events/registration.ts';
+import { countSpotsLeft } from '@turnout/domain/events/spots.ts';
 import type { Registrant } from '@turnout/domain/hosting/register.ts';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';

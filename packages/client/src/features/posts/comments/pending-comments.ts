@@ -1,5 +1,5 @@
 import type { CommentView } from '@turnout/domain/posts/comment.ts';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useCallback } from 'react';
 import { useOutboxEntries } from '../../../core/outbox/hooks.ts';
 import { createCommentCommand, deleteCommentCommand } from '../commands.ts';

@@ -1,5 +1,5 @@
 import { useSelector } from '@tanstack/react-form';
-import { getMainActivity } from '@turnout/domain/communities/community.ts';
+import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import type { Audience } from '@turnout/domain/posts/post.ts';
 import { withForm } from '../../../ui/form/use-app-form.ts';
 import { Stack } from '../../../ui/stack.tsx';
