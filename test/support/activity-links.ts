@@ -10,7 +10,7 @@ export const CLUB_LOOP = [
   [1000, 0],
   [0, 0],
 ];
-export const DOOR_TO_DOOR = [[-1500, 0], ...CLUB_LOOP, [-1500, 0]];
+const DOOR_TO_DOOR = [[-1500, 0], ...CLUB_LOOP, [-1500, 0]];
 
 /** The first date of a weekly run from `TRAILHEAD`. Moves the server's clock past its end. */
 export async function createFinishedRun(server, fields) {

@@ -6,6 +6,7 @@ import {
   recordClubRun,
 } from '../../support/activity-links.ts';
 import { setCheckIn } from '../../support/hosting.ts';
+import { importFile } from '../../support/imports.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
 
@@ -39,6 +40,17 @@ test("a recording at a joined event's place and time is offered a link", async (
   expect(await listMatches(runner, { activityId })).toMatchObject([
     { activityId, event: { id: event.id }, isLinked: false },
   ]);
+});
+
+test('an imported file can be linked as a recording is', async () => {
+  const friend = await createUser(server);
+  await importFile(
+    runner,
+    await friend.api.exportActivity({ params: await recordClubRun(friend, event) }),
+  );
+  const [{ activityId }] = await listMatches(runner);
+  await linkActivity(runner, { id: activityId }, event);
+  expect(await getRegistrant()).toMatchObject({ isCheckInProposed: true });
 });
 
 test('a recording of only the way there matches', async () => {

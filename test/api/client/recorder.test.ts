@@ -110,6 +110,16 @@ test.each([600, -600])(
   },
 );
 
+test('a batch that is slow to store is not overtaken by the next one', async () => {
+  const { storage } = device.platform;
+  const slowRead = Promise.withResolvers();
+  vi.spyOn(storage, 'getItem').mockReturnValueOnce(slowRead.promise);
+  const deliveries = [moveTo(53.801, 60), moveTo(53.8, 120)];
+  setImmediate(() => slowRead.resolve(user.id));
+  await Promise.all(deliveries);
+  await expect.poll(() => recorder.store.getState().distanceM).toBeCloseTo(2 * STEP_M);
+});
+
 test('the saved distance is the one that was on screen', async () => {
   await moveTo(53.8, 120);
   await receiveFix(53.801, 60);

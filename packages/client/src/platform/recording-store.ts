@@ -33,10 +33,25 @@ export interface RecordingStore {
 export function createRecordingStore(storage: KeyValueStorage, fixTable: FixTable): RecordingStore {
   const listeners = new Set<(fixes: Fix[]) => void>();
   const fixClock = createFixClock(storage);
+  let batchQueue = Promise.resolve();
   const toKey = (userId: string): string => `recording:${userId}`;
 
   function readRecording(userId: string): Promise<Recording | null> {
     return readJson<Recording>(storage, toKey(userId));
+  }
+
+  async function storeBatch(fixes: Fix[]): Promise<void> {
+    let sortedFixes = [...fixes].sort((a, b) => a.t - b.t);
+    try {
+      const userId = await storage.getItem(ACTIVE_USER_KEY);
+      const recording = userId === null ? null : await readRecording(userId);
+      if (!recording) return;
+      sortedFixes = await fixClock.toDeviceTime(recording, sortedFixes);
+      await fixTable.insertFixes(recording.id, assignSegments(recording, sortedFixes));
+    } finally {
+      // With the disk full, the recording continues in memory.
+      for (const listener of listeners) listener(sortedFixes);
+    }
   }
 
   return {
@@ -55,18 +70,11 @@ export function createRecordingStore(storage: KeyValueStorage, fixTable: FixTabl
       await fixClock.deleteLead(recording);
       await storage.removeItem(toKey(userId));
     },
-    async receiveFixes(fixes) {
-      let sortedFixes = [...fixes].sort((a, b) => a.t - b.t);
-      try {
-        const userId = await storage.getItem(ACTIVE_USER_KEY);
-        const recording = userId === null ? null : await readRecording(userId);
-        if (!recording) return;
-        sortedFixes = await fixClock.toDeviceTime(recording, sortedFixes);
-        await fixTable.insertFixes(recording.id, assignSegments(recording, sortedFixes));
-      } finally {
-        // With the disk full, the recording continues in memory.
-        for (const listener of listeners) listener(sortedFixes);
-      }
+    receiveFixes(fixes) {
+      // Calls overlap, and the live filter ignores a batch that a later, smaller one overtakes.
+      const result = batchQueue.then(() => storeBatch(fixes));
+      batchQueue = result.catch(() => undefined);
+      return result;
     },
     subscribeToFixes(listener) {
       listeners.add(listener);

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HUES } from '../hues.ts';
 import { Medal, type MedalProps } from '../medal.tsx';
 import { useBurstProgress, useEntranceProgress } from '../motion.ts';
@@ -25,7 +24,6 @@ interface CelebrationProps {
 /** A card with a burst of confetti. It takes no touches or focus, so it interrupts nothing. */
 export function Celebration({ caption, title, medal, onDone }: CelebrationProps): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const scale = useEntranceProgress().interpolate({ inputRange: [0, 1], outputRange: [0.7, 1] });
   const notifyDone = useEffectEvent(onDone);
   useAnnouncement(`${caption}: ${title}`);
@@ -35,8 +33,7 @@ export function Celebration({ caption, title, medal, onDone }: CelebrationProps)
   }, []);
 
   return (
-    // Below the header, where a toast about the same action may be showing.
-    <View style={[styles.region, { top: insets.top + sizes.header + space.md }]}>
+    <View style={styles.region}>
       <Confetti />
       <Animated.View role="status" style={[styles.card, { transform: [{ scale }] }]}>
         <Medal {...medal} />
@@ -77,6 +74,8 @@ function Confetti(): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   region: {
     position: 'absolute',
+    // Below any toast, and below the figures of the activity that was just saved.
+    top: '42%',
     left: space.lg,
     right: space.lg,
     alignItems: 'center',
