@@ -22,6 +22,7 @@ import { Section } from '../../ui/section.tsx';
 import { RowsSkeleton } from '../../ui/skeleton.tsx';
 import { Row, Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/tokens.ts';
 import { useAction } from '../../ui/use-action.ts';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
@@ -54,7 +55,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
         query={query}
         variant="rows"
         header={
-          <Stack gap="xl">
+          <Stack gap="xl" style={{ paddingTop: space.sm }}>
             {failures.map(({ fileName, reason }, index) => (
               <Banner key={index} tone="danger" message={`${fileName}: ${reason}`} />
             ))}

@@ -1,0 +1,43 @@
+import { expect, test } from '@jest/globals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildFixes, createRecordedActivity } from '../../support/activities.ts';
+import { offerDocument } from '../native/documents.ts';
+import { launchSignedIn, pressButton } from '../support/app.tsx';
+import { createUser } from '../support/server.ts';
+
+const GPX = `<gpx><trk><trkseg>
+  <trkpt lat="53.90" lon="-1.7"><time>2026-06-06T08:00:00Z</time></trkpt>
+  <trkpt lat="53.91" lon="-1.7"><time>2026-06-06T08:06:00Z</time></trkpt>
+</trkseg></trk></gpx>`;
+
+test('a picked document is imported, and its copy is deleted', async () => {
+  const user = await createUser();
+  const copy = await offerDocument('run.gpx', GPX);
+  await launchSignedIn(user, '/imports');
+
+  await pressButton('Choose files');
+
+  await screen.findByText('Import finished', { includeHiddenElements: true });
+  expect((await user.api.listActivities()).items).toMatchObject([{ durationSec: 360 }]);
+  expect(copy.exists).toBe(false);
+});
+
+test('the native slider trims an activity', async () => {
+  const user = await createUser();
+  const activity = await createRecordedActivity(
+    user,
+    buildFixes([
+      [0, 0],
+      [0, 400],
+    ]),
+  );
+  await launchSignedIn(user, `/activities/${activity.id}/trim`);
+
+  await fireEvent(await screen.findByLabelText('End'), 'change', { nativeEvent: { value: 9.8 } });
+  await pressButton('Save');
+  await pressButton('Trim');
+
+  await waitFor(async () =>
+    expect(await user.api.getActivity({ params: activity })).toMatchObject({ durationSec: 50 }),
+  );
+});
