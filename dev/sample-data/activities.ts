@@ -33,7 +33,12 @@ function toNewActivity(sample: SampleActivity, now: Date): NewActivity {
   const stepCount = (durationSec * 1000) / FIX_INTERVAL_MS;
   const route = createLoopRoute(place, distanceM, stepCount).map((position, index) => {
     const variationMs = PACE_VARIATION_MS * Math.sin((3 * Math.PI * index) / stepCount);
-    return { ...position, t: Math.round(startMs + index * FIX_INTERVAL_MS + variationMs) };
+    const hillFraction = Math.sin((2 * Math.PI * index) / stepCount) ** 2;
+    return {
+      ...position,
+      t: Math.round(startMs + index * FIX_INTERVAL_MS + variationMs),
+      elevationM: 80 + 35 * hillFraction,
+    };
   });
   return { ...fields, route, manual: false };
 }

@@ -109,6 +109,10 @@ test.each([
     'semicolons',
     `${ENGLISH_HEADER.replaceAll(',', ';')}\n2;9 mai 2022, 15:53:35;Gym;Run;;1600;5,01;;1600;1500;5012,5`,
   ],
+  [
+    'another column order',
+    `${ENGLISH_HEADER}\n2,2022-05-09 15:53:35,Gym,Run,,1600,5012.5,,1600,1500,5.01`,
+  ],
 ])('a manual Strava entry is read from a table in %s', async (_description, table) => {
   const { activities } = await importArchive({ 'activities.csv': table });
 

@@ -84,9 +84,16 @@ export function getRowLabels({ sport, name, description }: StravaRow): Partial<T
 
 export function toManualTrack(row: StravaRow): Track {
   const durationSec = parseDecimal(row.movingSec) || parseDecimal(row.elapsedSec);
-  const distanceM = parseDecimal(row.distanceM) || parseDecimal(row.distanceKm) * 1000;
+  const distanceM = parseDistanceM(row);
   const startMs = parseStravaDate(row.date);
   return { ...getRowLabels(row), samples: [], isManual: true, startMs, durationSec, distanceM };
+}
+
+function parseDistanceM(row: StravaRow): number {
+  const distanceM = parseDecimal(row.distanceM);
+  if (distanceM === 0) return parseDecimal(row.distanceKm) * 1000;
+  // The two columns have one heading, so in a reordered table only size tells which is in metres.
+  return Math.max(distanceM, Number(row.distanceKm.replace(',', '.')) || 0);
 }
 
 /** An empty cell is 0. */
