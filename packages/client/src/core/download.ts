@@ -1,6 +1,6 @@
 import type { EndpointName, InputOf } from '@turnout/domain/api/contract.ts';
 import { operations } from '@turnout/domain/api/operations.ts';
-import { buildPath, type UntypedInput } from '@turnout/domain/api/request.ts';
+import { buildPath } from '@turnout/domain/api/request.ts';
 import type { SessionServices } from './session/services.ts';
 
 type FileEndpointName = {
@@ -19,7 +19,7 @@ export async function downloadFile<Name extends FileEndpointName>(
   const operation = operations[name];
   try {
     await platform.files.saveDownload({
-      url: platform.serverUrl + buildPath(operation, input as UntypedInput),
+      url: platform.serverUrl + buildPath(operation, input),
       headers: { authorization: `Bearer ${token}` },
       // `fileName` can hold users' text, and these characters are special in a path or a file URI.
       fileName: fileName.replace(/[\s"#%*/:<>?\\|]+/g, '-'),

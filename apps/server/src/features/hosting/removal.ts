@@ -77,7 +77,7 @@ async function assertNotExcluded(
     .innerJoin('events', (join) => join.on('events.id', '=', eventId))
     .select('users.id')
     .where('users.id', '=', userId)
-    .where(({ not }) => not(isBannedFromEvent(userId)))
+    .where((eb) => eb.not(isBannedFromEvent(userId)))
     .where(isNotBlocked(userId, 'events.hostId'))
     .where(isNotBlocked(ctx.userId, 'users.id'))
     .executeTakeFirstOrThrow(() => new ApiError('forbidden', "This person can't be readmitted"));

@@ -61,19 +61,16 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
 }
 
 function getLeaveQuestion({ registration }: EventView): { title: string; message: string } {
-  switch (registration.status) {
-    case 'entered':
-      return { title: 'Leave the draw?', message: 'You can enter again until it closes.' };
-    case 'waitlist':
-      return {
-        title: 'Leave the waitlist?',
-        message: registration.drawPriority
-          ? "You'll lose your place in line, and won't count as having missed out next time."
-          : "If you join again, you'll go to the back of the line.",
-      };
-    default:
-      return { title: 'Leave this event?', message: 'Your spot will be free for someone else.' };
+  if (registration.status === 'entered') {
+    return { title: 'Leave the draw?', message: 'You can enter again until it closes.' };
   }
+  if (registration.status === 'waitlist') {
+    const message = registration.drawPriority
+      ? "You'll lose your place in line, and won't count as having missed out next time."
+      : "If you join again, you'll go to the back of the line.";
+    return { title: 'Leave the waitlist?', message };
+  }
+  return { title: 'Leave this event?', message: 'Your spot will be free for someone else.' };
 }
 
 function getJoinLabel(event: EventView, phase: SignUpPhase): string {
