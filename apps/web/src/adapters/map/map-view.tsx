@@ -46,9 +46,11 @@ export function MapView({
   const [isLoaded, setIsLoaded] = useState(false);
   const [visibleBounds, setVisibleBounds] = useState<BoundingBox | null>(null);
 
+  // A live route moves its static map at every fix, and an animation would draw some 25 frames for each.
+  const duration = isInteractive ? CAMERA_ANIMATION_MS : 0;
   useMapLoadTimeout(isLoaded, onUnavailable);
   useCameraChange(cameraBounds, isLoaded, (bounds) =>
-    mapRef.current?.fitBounds(toLngLatBounds(bounds), { duration: CAMERA_ANIMATION_MS }),
+    mapRef.current?.fitBounds(toLngLatBounds(bounds), { duration }),
   );
 
   function reportBounds({ target }: Pick<MapEvent, 'target'>): void {

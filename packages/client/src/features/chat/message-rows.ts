@@ -1,11 +1,10 @@
 import type { Message } from '@turnout/domain/chat/message.ts';
 import type { UserSummary } from '@turnout/domain/users/user.ts';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { isSameDay } from 'date-fns/isSameDay';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { OutboxEntry } from '../../core/outbox/entry.ts';
 import type { OutgoingMessage } from './commands.ts';
 
-const MAX_GROUP_GAP_MINUTES = 5;
+const MAX_GROUP_GAP_MS = 5 * millisecondsInMinute;
 
 /** A stored message, or one that is still in the outbox. */
 export interface ShownMessage extends Omit<Message, 'threadId' | 'seq' | 'changedSeq'> {
@@ -64,7 +63,7 @@ export function groupMessages(messages: ShownMessage[]): MessageRow[] {
     const previousMessage = messages[index - 1];
     return {
       message,
-      startsDay: !previousMessage || !isSameDay(previousMessage.sentAt, message.sentAt),
+      startsDay: !previousMessage || !isSameDay(previousMessage, message),
       startsGroup: !isSameGroup(previousMessage, message),
       endsGroup: !isSameGroup(message, messages[index + 1]),
     };
@@ -76,7 +75,29 @@ function isSameGroup(earlier: ShownMessage | undefined, later: ShownMessage | un
     earlier?.kind === 'user' &&
     later?.kind === 'user' &&
     earlier.senderId === later.senderId &&
-    differenceInMinutes(later.sentAt, earlier.sentAt) < MAX_GROUP_GAP_MINUTES &&
-    isSameDay(earlier.sentAt, later.sentAt)
+    getSendTime(later).unixMs - getSendTime(earlier).unixMs < MAX_GROUP_GAP_MS &&
+    isSameDay(earlier, later)
   );
+}
+
+function isSameDay(earlier: ShownMessage, later: ShownMessage): boolean {
+  return getSendTime(earlier).localDate === getSendTime(later).localDate;
+}
+
+interface SendTime {
+  unixMs: number;
+  localDate: string;
+}
+
+/** Each new message regroups the whole loaded history, so each date is parsed only once. */
+const sendTimesByMessage = new WeakMap<ShownMessage, SendTime>();
+
+function getSendTime(message: ShownMessage): SendTime {
+  let sendTime = sendTimesByMessage.get(message);
+  if (!sendTime) {
+    const date = new Date(message.sentAt);
+    sendTime = { unixMs: date.getTime(), localDate: date.toDateString() };
+    sendTimesByMessage.set(message, sendTime);
+  }
+  return sendTime;
 }
