@@ -78,8 +78,10 @@ test('iOS declares the background modes of expo-task-manager, recording and poll
   ]);
 });
 
-test('without an HTTPS server, iOS needs no entitlement', () => {
-  expect(config.entitlements).toEqual({});
+test("iOS's only entitlement is to open the server's links", () => {
+  expect(config.entitlements).toEqual({
+    'com.apple.developer.associated-domains': ['applinks:api.turnout.example'],
+  });
 });
 
 test('both systems open turnout:// links', () => {
@@ -90,23 +92,17 @@ test('both systems open turnout:// links', () => {
   expect(config.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('turnout');
 });
 
-test("with an HTTPS server, both systems open the server's share links", async () => {
-  const { entitlements, manifest } = await introspectConfig({
-    EXPO_PUBLIC_SERVER_URL: 'https://turnout.example',
-  });
-  const verifiedFilter = manifest.application[0].activity[0]['intent-filter'].find(
+test("Android opens the server's share links", () => {
+  const verifiedFilter = config.manifest.application[0].activity[0]['intent-filter'].find(
     ({ $ }) => $?.['android:autoVerify'] === 'true',
   );
   expect(verifiedFilter.data).toContainEqual({
     $: {
       'android:scheme': 'https',
-      'android:host': 'turnout.example',
+      'android:host': 'api.turnout.example',
       'android:pathPrefix': '/share/',
     },
   });
-  expect(entitlements['com.apple.developer.associated-domains']).toEqual([
-    'applinks:turnout.example',
-  ]);
 });
 
 test('with no Google Maps key, the app is told that the manifest has none', () => {
