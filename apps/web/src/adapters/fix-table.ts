@@ -12,9 +12,12 @@ function toKeyRange(recordingId: string): IDBKeyRange {
 
 export const fixTable: FixTable = {
   async insertFixes(recordingId, fixes) {
-    for (const fix of fixes) {
-      await update<Fix>([recordingId, getSampleIndex(fix)], (storedFix) => storedFix ?? fix, store);
-    }
+    // IndexedDB runs these transactions in the order of their creation.
+    await Promise.all(
+      fixes.map((fix) =>
+        update<Fix>([recordingId, getSampleIndex(fix)], (storedFix) => storedFix ?? fix, store),
+      ),
+    );
   },
   readFixes: (recordingId) =>
     store('readonly', (fixes) => promisifyRequest<Fix[]>(fixes.getAll(toKeyRange(recordingId)))),

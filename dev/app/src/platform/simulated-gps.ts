@@ -40,22 +40,25 @@ function createSimulatedTracking(storage: KeyValueStorage, deviceName: string): 
   const recordings = createRecordingStore(storage, fixTable);
   let walk: { startMs: number; emittedCount: number } | null = null;
   let fixTimeMs = 0;
+  let isDelivering = false;
   let timer: number | undefined;
 
   window.addEventListener('storage', ({ key }) => {
     if (key === toStorageKey(deviceName)) walk ??= { startMs: Date.now(), emittedCount: 0 };
   });
 
-  /** Goes by elapsed time, so that the walk takes as long on a slow computer. */
-  function emitDueFixes(): void {
-    if (!walk) return;
+  /** Goes by elapsed time, one batch at a time, so a slow computer gets fewer and larger batches. */
+  async function emitDueFixes(): Promise<void> {
+    if (!walk || isDelivering) return;
     const dueCount = Math.ceil((Date.now() - walk.startMs) / TICK_INTERVAL_MS);
     const fixes = WALK_POSITIONS.slice(walk.emittedCount, dueCount).map((position) => {
       fixTimeMs = Math.max(Date.now(), fixTimeMs + FIX_INTERVAL_MS);
       return { ...position, t: fixTimeMs };
     });
     walk = dueCount < WALK_POSITIONS.length ? { ...walk, emittedCount: dueCount } : null;
-    recordings.receiveFixes(fixes).catch(console.warn);
+    isDelivering = true;
+    await recordings.receiveFixes(fixes).catch(console.warn);
+    isDelivering = false;
   }
 
   return {
@@ -71,7 +74,7 @@ function createSimulatedTracking(storage: KeyValueStorage, deviceName: string): 
       runsInBackground: false,
       isRunning: () => Promise.resolve(timer !== undefined),
       start() {
-        timer ??= window.setInterval(emitDueFixes, TICK_INTERVAL_MS);
+        timer ??= window.setInterval(() => void emitDueFixes(), TICK_INTERVAL_MS);
         return Promise.resolve();
       },
       stop() {
