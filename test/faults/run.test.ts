@@ -25,7 +25,7 @@ const SEED = Number(process.env.FAULT_SEED ?? 1);
 /** Five rounds have each fault, and twenty have each pair of a server fault and another. */
 const ROUND_COUNT = Number(process.env.FAULT_ROUNDS ?? 5);
 const MEMBER_COUNT = 16;
-const CHANGES_PER_MEMBER_AND_ROUND = 10;
+const CHANGES_PER_MEMBER_AND_ROUND = Number(process.env.FAULT_CHANGES ?? 10);
 /** Two in each process. */
 const JOB_SLOT_COUNT = 4;
 
@@ -78,6 +78,8 @@ function makeChanges(changeCount) {
 }
 
 async function runRound(faults) {
+  // In a long run, a member posts more than the hourly limit allows.
+  await cluster.queryRows('delete from rate_limit_counters');
   const leadingChangeCount = 3;
   await makeChanges(leadingChangeCount);
   await Promise.all([
