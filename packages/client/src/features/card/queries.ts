@@ -13,8 +13,9 @@ export function useOffers(): UseInfiniteQueryResult<ListData<'listOffers'>> {
 }
 
 /** Fetches all that the Card screen needs, so that its first opening can be offline. */
-export function usePrefetchCard(): void {
+export function CardPrefetcher(): null {
   const { data: card } = useMemberCard();
   useOffers();
   useQuery({ ...qrLibraryQuery, enabled: card !== undefined });
+  return null;
 }
