@@ -3,6 +3,7 @@ import { getPhotoFileName } from '@turnout/server/features/photos/file-name.ts';
 import { afterAll, expect, test } from 'vitest';
 import { buildFit, buildTcx } from '../../../dev/support/track-files.ts';
 import { createManualActivity, createRecordedActivity } from '../../support/activities.ts';
+import { createHostedEvent } from '../../support/hosting.ts';
 import {
   addSensorReadings,
   buildRun,
@@ -10,7 +11,7 @@ import {
   listActivityDetails,
   readZip,
 } from '../../support/imports.ts';
-import { addConnection, removeConnection } from '../../support/people.ts';
+import { addConnection, blockUser, removeConnection } from '../../support/people.ts';
 import { uploadPhoto } from '../../support/photos.ts';
 import { createPost } from '../../support/posts.ts';
 import { createWeightEntry } from '../../support/progress.ts';
@@ -81,6 +82,18 @@ test('my archive does not reveal that my request was declined', async () => {
   await removeConnection(recipient, sender);
 
   expect((await downloadArchive(sender))['connections.json']).toBe(filesBefore['connections.json']);
+});
+
+test('my archive keeps my registration for an event that I can no longer see', async () => {
+  const {
+    host,
+    users: [user],
+  } = await createHostedEvent(server, { userCount: 1 });
+  await blockUser(host, user);
+
+  const files = await downloadArchive(user);
+
+  expect(JSON.parse(files['registrations.json'])).toMatchObject([{ eventId: null, title: null }]);
 });
 
 test('a file that cannot be read fails the download', async () => {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { selectVisibleEvents } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 
@@ -55,26 +56,38 @@ function createEventQueries(ctx: ReadContext): RecordQueries {
       .selectFrom('events')
       .select(['id', 'title', 'description', 'activity', 'level', 'status', 'visibility'])
       .select(['startAt', 'endAt', 'timeZone', 'placeLabel', 'lat', 'lon', 'capacity'])
+      .select(['communityId', 'seriesId', 'photoUrl', 'signUpLeadHours', 'drawWindowHours'])
+      .select(['plannedDistanceM', 'fastPaceSecPerKm', 'slowPaceSecPerKm'])
       .where('hostId', '=', userId)
       .orderBy('startAt'),
-    registrations: selectVisibleEvents(ctx)
-      .innerJoin('registrations', 'registrations.eventId', 'events.id')
-      .select(['eventId', 'title', 'startAt', 'registrations.status', 'checkedIn', 'isNoShow'])
-      .where('registrations.userId', '=', userId)
-      .orderBy('startAt'),
+    // A registration outlives access to its event, whose columns are then null.
+    registrations: db
+      .selectFrom('registrations')
+      .leftJoinLateral(
+        selectVisibleEvents(ctx)
+          .select(['id', 'title', 'startAt'])
+          .where('events.id', '=', sql.ref<string>('registrations.eventId'))
+          .as('event'),
+        (join) => join.onTrue(),
+      )
+      .select(['event.id as eventId', 'title', 'startAt', 'status', 'createdAt'])
+      .select(['checkedIn', 'isNoShow', 'isWalkIn', 'drawPriority'])
+      .where('userId', '=', userId)
+      .where((eb) => eb('event.id', 'is not', null).or('status', '!=', 'invited'))
+      .orderBy('createdAt'),
     'linked-activities': db
       .selectFrom('activityLinks')
-      .select(['activityId', 'eventId'])
+      .select(['activityId', 'eventId', 'paceSecPerKm'])
       .where('userId', '=', userId),
     'owned-communities': db
       .selectFrom('communities')
       .select(['id', 'name', 'description', 'activities', 'areaLabel', 'lat', 'lon'])
+      .select(['photoUrl', 'requiresApproval'])
       .where('ownerId', '=', userId),
-    'membership-requests': db
+    'membership-requests-and-bans': db
       .selectFrom('nonMembers')
-      .select(['communityId', 'createdAt'])
-      .where('userId', '=', userId)
-      .where('standing', '=', 'requested'),
+      .select(['communityId', 'standing', 'createdAt'])
+      .where('userId', '=', userId),
     memberships: db
       .selectFrom('memberships')
       .innerJoin('communities', 'communities.id', 'memberships.communityId')
@@ -88,7 +101,7 @@ function createSocialQueries({ db, userId }: ReadContext): RecordQueries {
     posts: db
       .selectFrom('posts')
       .select(['id', 'kind', 'text', 'photoUrl', 'audience', 'createdAt'])
-      .select(['activityId', 'eventId', 'communityId'])
+      .select(['activityId', 'eventId', 'communityId', 'hasMap', 'isEventStretch'])
       .where('authorId', '=', userId)
       .orderBy('createdAt'),
     comments: db
@@ -101,6 +114,16 @@ function createSocialQueries({ db, userId }: ReadContext): RecordQueries {
       .select('postId')
       .where('userId', '=', userId)
       .where('isWithdrawn', '=', false),
+    'direct-chats': db
+      .selectFrom('directParticipants')
+      .select(['threadId', 'peerId', 'createdAt'])
+      .where('userId', '=', userId)
+      // The other person can open a chat and write nothing, which the user never learns.
+      .where(
+        'threadId',
+        'in',
+        db.selectFrom('messages').select('threadId').where('senderId', '=', userId),
+      ),
     'muted-chats': db.selectFrom('threadMutes').select('threadId').where('userId', '=', userId),
     messages: db
       .selectFrom('messages')
