@@ -1,4 +1,5 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { buildGpx } from '../../../dev/support/track-files.ts';
 import {
   createFinishedRun,
   createLinkedRun,
@@ -6,7 +7,7 @@ import {
   recordClubRun,
 } from '../../support/activity-links.ts';
 import { setCheckIn } from '../../support/hosting.ts';
-import { importFile } from '../../support/imports.ts';
+import { buildRun, importFile } from '../../support/imports.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
 
@@ -44,13 +45,19 @@ test("a recording at a joined event's place and time is offered a link", async (
 
 test('an imported file can be linked as a recording is', async () => {
   const friend = await createUser(server);
-  await importFile(
+  const job = await importFile(
     runner,
     await friend.api.exportActivity({ params: await recordClubRun(friend, event) }),
   );
-  const [{ activityId }] = await listMatches(runner);
+  const [{ activityId }] = await listMatches(runner, { importId: job.id });
   await linkActivity(runner, { id: activityId }, event);
   expect(await getRegistrant()).toMatchObject({ isCheckInProposed: true });
+});
+
+test('an import is not offered the link of another recording', async () => {
+  await recordClubRun(runner, event);
+  const job = await importFile(runner, buildGpx(buildRun(1000).route));
+  expect(await listMatches(runner, { importId: job.id })).toEqual([]);
 });
 
 test('a recording of only the way there matches', async () => {

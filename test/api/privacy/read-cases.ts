@@ -67,6 +67,7 @@ export function createReadCases(content) {
       ...noInput,
       ...toQueryInputs('activityId', content.activities),
       ...toQueryInputs('eventId', content.events),
+      ...toQueryInputs('importId', content.imports),
     ],
     listEventsInBounds: inLeeds,
     listFeed: [...noInput, { query: { distanceKm: 50 } }],

@@ -14,6 +14,6 @@ export type EventMatch = z.infer<typeof eventMatchSchema>;
 
 /** Selects the matches that have every given field. */
 export const eventMatchFilterSchema = z
-  .object({ activityId: idSchema, eventId: idSchema })
+  .object({ activityId: idSchema, eventId: idSchema, importId: idSchema })
   .partial();
 export type EventMatchFilter = z.infer<typeof eventMatchFilterSchema>;

@@ -24,7 +24,7 @@ const OVERLAPS_EVENT = sql<SqlBool>`(
 /** The user's recordings that are linked to an event or can be, newest first. */
 export async function listEventMatches(
   ctx: ReadContext,
-  { activityId, eventId }: EventMatchFilter,
+  { activityId, eventId, importId }: EventMatchFilter,
 ): Promise<EventMatch[]> {
   let query = ctx.db
     .selectFrom('registrations')
@@ -52,7 +52,11 @@ export async function listEventMatches(
     .limit(MAX_CANDIDATE_COUNT);
   if (activityId) query = query.where('activities.id', '=', activityId);
   if (eventId) query = query.where('events.id', '=', eventId);
-  if (!activityId && !eventId) {
+  if (importId) {
+    const results = ctx.db.selectFrom('importResults').where('importId', '=', importId);
+    query = query.where('activities.id', 'in', results.select('importResults.activityId'));
+  }
+  if (!activityId && !eventId && !importId) {
     const since = subDays(ctx.now, RECENT_DAY_COUNT);
     query = query.where('activities.startedAt', '>', since).where('events.endAt', '>', since);
   }

@@ -41,7 +41,7 @@ export function ImportDetailScreen({
           <>
             <SummaryCard job={job} />
             <ResultsSection outcome="failed" results={job.results} />
-            {job.status === 'done' && <EventMatches filter={{}} />}
+            {job.status === 'done' && <EventMatches filter={{ importId: job.id }} />}
             <ResultsSection outcome="skipped" results={job.results} />
             <ResultsSection outcome="saved" results={job.results} />
           </>
