@@ -29,6 +29,18 @@ test('each distance lists the run that was fastest over it', async () => {
   ]);
 });
 
+test('a race of 4,960 m that is corrected to 5 km gets a 5 km time', async () => {
+  const user = await createUser(server);
+  const activity = await createRecordedActivity(user, buildRun(4960).route);
+
+  await user.api.updateActivity({ params: activity, body: { distanceM: 5000 } });
+
+  expect((await user.api.listPersonalBests()).items.at(-1)).toMatchObject({
+    distanceM: 5000,
+    durationSec: 1240,
+  });
+});
+
 test('a run that is changed to a ride loses its personal best', async () => {
   const user = await createUser(server);
   const activity = await createRecordedActivity(user, buildRun(2000).route);

@@ -45,7 +45,7 @@ function deliverLocations(firstSec, lastSec, accuracy = 5) {
       { eastM: 0, northM: timeSec * SPEED_MPS },
     );
     return {
-      coords: { latitude: lat, longitude: lon, accuracy },
+      coords: { latitude: lat, longitude: lon, accuracy, altitude: 120, altitudeAccuracy: 3 },
       timestamp: START_MS + timeSec * 1000,
     };
   });
@@ -75,6 +75,12 @@ test('what the task stored with no screen mounted is in the distance when the ap
     recording: { status: 'recording' },
     distanceM: expect.closeTo(300 * SPEED_MPS),
   });
+});
+
+test('the altitude of a location is stored', async () => {
+  await startInBackground();
+  await deliverLocations(0, 0);
+  expect(await tracking.recordings.readFixes('recording')).toMatchObject([{ elevationM: 120 }]);
 });
 
 test('a cached location from before the start is not stored', async () => {

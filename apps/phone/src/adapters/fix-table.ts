@@ -12,11 +12,15 @@ const SCHEMA = `
     lat real not null,
     lon real not null,
     accuracy real,
+    elevation_m real,
     primary key (recording_id, sample_index)
   ) without rowid;
 `;
 
-type FixRow = Pick<Fix, 't' | 'lat' | 'lon'> & { accuracy: number | null };
+type FixRow = Pick<Fix, 't' | 'lat' | 'lon'> & {
+  accuracy: number | null;
+  elevationM: number | null;
+};
 
 let databasePromise: Promise<SQLiteDatabase> | undefined;
 
@@ -47,17 +51,23 @@ export const fixTable: FixTable = {
         fix.lat,
         fix.lon,
         fix.accuracy ?? null,
+        fix.elevationM ?? null,
       ];
-      await database.runAsync('insert or ignore into fixes values (?, ?, ?, ?, ?, ?)', values);
+      await database.runAsync('insert or ignore into fixes values (?, ?, ?, ?, ?, ?, ?)', values);
     }
   },
   async readFixes(recordingId) {
     const database = await getDatabase();
     const rows = await database.getAllAsync<FixRow>(
-      'select t, lat, lon, accuracy from fixes where recording_id = ? order by sample_index',
+      `select t, lat, lon, accuracy, elevation_m as elevationM
+       from fixes where recording_id = ? order by sample_index`,
       recordingId,
     );
-    return rows.map((row) => ({ ...row, accuracy: row.accuracy ?? undefined }));
+    return rows.map((row) => ({
+      ...row,
+      accuracy: row.accuracy ?? undefined,
+      elevationM: row.elevationM ?? undefined,
+    }));
   },
   async deleteFixes(recordingId) {
     const database = await getDatabase();

@@ -1,6 +1,7 @@
 import { createRecordingStore } from '@turnout/client/platform/recording-store.ts';
 import type { TrackingAdapter } from '@turnout/client/platform/tracking.ts';
 import { palettes } from '@turnout/client/ui/tokens.ts';
+import { toElevationM } from '@turnout/domain/activities/elevation.ts';
 import { FIX_INTERVAL_MS } from '@turnout/domain/activities/route-points.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';
 import * as Location from 'expo-location';
@@ -50,6 +51,7 @@ function toFix({ coords, timestamp }: Location.LocationObject): Fix {
     lon: coords.longitude,
     t: Math.round(timestamp),
     accuracy: coords.accuracy ?? undefined,
+    elevationM: toElevationM(coords),
   };
 }
 

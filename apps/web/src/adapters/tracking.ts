@@ -1,5 +1,6 @@
 import { createRecordingStore } from '@turnout/client/platform/recording-store.ts';
 import type { TrackingAdapter } from '@turnout/client/platform/tracking.ts';
+import { toElevationM } from '@turnout/domain/activities/elevation.ts';
 import { fixTable } from './fix-table.ts';
 import { storage } from './storage.ts';
 import { keepScreenAwake } from './wake-lock.ts';
@@ -12,7 +13,13 @@ let watchController: AbortController | null = null;
 function handlePosition({ coords, timestamp }: GeolocationPosition): void {
   // A watched position is current, yet its `timestamp` can be old: browsers repeat it while the device is still.
   const t = Math.max(timestamp, Date.now());
-  const fix = { lat: coords.latitude, lon: coords.longitude, t, accuracy: coords.accuracy };
+  const fix = {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    t,
+    accuracy: coords.accuracy,
+    elevationM: toElevationM(coords),
+  };
   recordings.receiveFixes([fix]).catch(console.warn);
 }
 

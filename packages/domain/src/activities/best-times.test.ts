@@ -29,6 +29,14 @@ test('a GPS jump sets no record', () => {
   expect(computeBestTimes(route)).toEqual([{ distanceM: 1000, durationSec: 300 }]);
 });
 
+test("a distance that only the device's total covers is timed at the average pace", () => {
+  const route = [createPoint(0, 0), createPoint(990, 303)];
+
+  expect(computeBestTimes(route, { distanceM: 1010, durationSec: 303 })).toEqual([
+    { distanceM: 1000, durationSec: 300 },
+  ]);
+});
+
 test('a route under a kilometre has no best time', () => {
   expect(computeBestTimes([createPoint(0, 0), createPoint(990, 300)])).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { SPEED_LIMITS_KMH } from './route-filter.ts';
-import { listSteps, type Measures, type RoutePoint } from './route.ts';
+import { chooseTotal, listSteps, measureRoute, type Measures, type RoutePoint } from './route.ts';
 
 export const BEST_TIME_LABELS_BY_DISTANCE_M = new Map([
   [1000, '1 km'],
@@ -19,11 +19,17 @@ export const personalBestSchema = z.object({
   startedAt: z.string(),
 });
 
-/** The fastest stretch of each standard distance that `route` covers. */
-export function computeBestTimes(route: RoutePoint[]): Measures[] {
+/** The fastest stretch of each standard distance that `route`, or the device's `totals`, covers. */
+export function computeBestTimes(route: RoutePoint[], totals?: Measures): Measures[] {
+  const routeM = measureRoute(route).distanceM;
   const steps = listSteps(route).map(discountJump);
   const reversedSteps = [...steps].reverse();
   return [...BEST_TIME_LABELS_BY_DISTANCE_M.keys()].flatMap((distanceM) => {
+    // A watch stopped at 5.00 km can have a route of 4.97 km. Its average pace then gives the time.
+    if (totals && routeM < distanceM && distanceM <= chooseTotal(totals.distanceM, routeM)) {
+      const durationSec = Math.round((totals.durationSec * distanceM) / totals.distanceM);
+      return { distanceM, durationSec };
+    }
     // The fastest stretch either ends on a point or starts on one.
     const durationSec = Math.min(
       findFastestSec(steps, distanceM),

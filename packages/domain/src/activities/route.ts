@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../geo/coordinates.ts';
 import { computeDistanceM } from '../geo/distance.ts';
+import { MAX_ELEVATION_M, MIN_ELEVATION_M } from './elevation.ts';
 import { hasTime } from './route-points.ts';
 
 export const MAX_ROUTE_POINT_COUNT = 50_000;
-export const MIN_ELEVATION_M = -450;
-export const MAX_ELEVATION_M = 9_000;
 export const MAX_HEART_RATE_BPM = 250;
 /** A device's total that differs from the route's by a larger fraction is taken for a fault. */
 const MAX_TOTAL_DEVIATION = 0.15;

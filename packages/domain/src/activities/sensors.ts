@@ -1,12 +1,9 @@
 import { z } from 'zod';
 import { computeDistanceM } from '../geo/distance.ts';
+import { computeElevationGainM } from './elevation.ts';
 import { splitSegments } from './route-points.ts';
 import { MAX_HEART_RATE_BPM, type RoutePoint } from './route.ts';
 
-/** A smaller change of elevation is taken for sensor noise. */
-const MIN_ELEVATION_CHANGE_M = 3;
-/** A phone's altitude wanders by tens of metres within a minute. */
-const SMOOTHING_TIME_MS = 30_000;
 /** A reading after a longer gap says nothing about the rest of that gap. */
 const MAX_READING_WEIGHT_MS = 30_000;
 const MIN_READING_WEIGHT_MS = 1000;
@@ -26,39 +23,8 @@ export function computeSensorFigures(
   route: RoutePoint[],
   readings: Reading[] = route,
 ): SensorFigures {
-  return { elevationGainM: computeElevationGainM(route), ...summarizeHeartRate(readings) };
-}
-
-/** Climbing during a pause does not count. */
-function computeElevationGainM(route: RoutePoint[]): number | null {
-  if (route.every(({ elevationM }) => elevationM === undefined)) return null;
-  let gainM = 0;
-  for (const segment of splitSegments(route)) {
-    const elevationsM = smoothElevations(segment);
-    let [referenceM = 0] = elevationsM;
-    for (const elevationM of elevationsM) {
-      if (Math.abs(elevationM - referenceM) < MIN_ELEVATION_CHANGE_M) continue;
-      gainM += Math.max(0, elevationM - referenceM);
-      referenceM = elevationM;
-    }
-  }
-  return sensorFiguresSchema.shape.elevationGainM.safeParse(Math.round(gainM)).data ?? null;
-}
-
-/** An exponential moving average over time. Untimed points are not smoothed. */
-function smoothElevations(segment: RoutePoint[]): number[] {
-  const elevationsM: number[] = [];
-  let previousMs: number | undefined;
-  for (const { t, elevationM } of segment) {
-    if (elevationM === undefined) continue;
-    const intervalMs = t && previousMs ? Math.abs(t - previousMs) : Infinity;
-    const previousM = elevationsM.at(-1) ?? elevationM;
-    elevationsM.push(
-      elevationM + (previousM - elevationM) * Math.exp(-intervalMs / SMOOTHING_TIME_MS),
-    );
-    previousMs = t;
-  }
-  return elevationsM;
+  const gain = sensorFiguresSchema.shape.elevationGainM.safeParse(computeElevationGainM(route));
+  return { elevationGainM: gain.data ?? null, ...summarizeHeartRate(readings) };
 }
 
 /** The average is weighted by time, because many watches record at uneven intervals. */

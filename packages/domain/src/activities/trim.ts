@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { toOutline, type ActivityView } from './activity.ts';
+import { computeElevationGainM } from './elevation.ts';
 import { hasTime } from './route-points.ts';
 import { chooseTotal, measureRoute, unixMsSchema, type RoutePoint } from './route.ts';
 import { computeSensorFigures } from './sensors.ts';
@@ -23,8 +24,10 @@ export function computeTrimmedFigures(
 ): TrimmedFigures {
   const [whole, kept] = [measureRoute(route), measureRoute(keptRoute)];
   // A device's total shrinks in proportion. Replacing it could make a trimmed activity longer.
-  const scaleTotal = (total: keyof typeof whole): number =>
-    chooseTotal((activity[total] * kept[total]) / whole[total], kept[total]);
+  const scaleTotal = (total: keyof typeof whole): number => {
+    const scaledTotal = (activity[total] * kept[total]) / whole[total];
+    return Math.min(activity[total], chooseTotal(scaledTotal, kept[total]));
+  };
   const removedMs = (keptRoute.find(hasTime)?.t ?? 0) - (route.find(hasTime)?.t ?? 0);
   return {
     startedAt: new Date(Date.parse(activity.startedAt) + removedMs).toISOString(),
@@ -32,5 +35,17 @@ export function computeTrimmedFigures(
     durationSec: Math.max(1, Math.round(scaleTotal('durationSec'))),
     outline: toOutline(keptRoute),
     ...computeSensorFigures(keptRoute),
+    elevationGainM: scaleElevationGainM(activity.elevationGainM, route, keptRoute),
   };
+}
+
+/** Keeps the fraction of `gainM` that `keptRoute` climbs, or all of it when `route` shows no climb. */
+function scaleElevationGainM(
+  gainM: number | null,
+  route: RoutePoint[],
+  keptRoute: RoutePoint[],
+): number | null {
+  const wholeGainM = computeElevationGainM(route);
+  if (gainM === null || !wholeGainM) return gainM;
+  return Math.round(gainM * Math.min(1, (computeElevationGainM(keptRoute) ?? 0) / wholeGainM));
 }

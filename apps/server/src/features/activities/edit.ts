@@ -12,7 +12,7 @@ import { isAfter } from 'date-fns/isAfter';
 import { claimClientId } from '../../core/client-id.ts';
 import type { SystemContext, WriteContext } from '../../core/context.ts';
 import { awardAchievements } from '../achievements/award.ts';
-import { insertRoute } from './stored-route.ts';
+import { insertRoute, loadRoute, toFilteredRoute } from './stored-route.ts';
 import { getOwnActivity } from './view.ts';
 
 export async function createActivity(
@@ -50,13 +50,16 @@ export async function updateActivity(
   id: string,
   changes: Partial<ActivityFields>,
 ): Promise<void> {
-  await getOwnActivity(ctx, id);
+  const activity = await getOwnActivity(ctx, id);
   if (Object.keys(changes).length === 0) return;
   const { startedAt } = changes;
   if (startedAt) assertNotInFuture(ctx, startedAt);
+  const hasNewTotals = changes.distanceM !== undefined || changes.durationSec !== undefined;
+  const route = hasNewTotals ? toFilteredRoute(await loadRoute(ctx, id)) : undefined;
+  const bestTimes = route && JSON.stringify(computeBestTimes(route, { ...activity, ...changes }));
   await ctx.db
     .updateTable('activities')
-    .set({ ...changes, startedAt: startedAt && new Date(startedAt) })
+    .set({ ...changes, bestTimes, startedAt: startedAt && new Date(startedAt) })
     .where('id', '=', id)
     .where('userId', '=', ctx.userId)
     .execute();

@@ -32,7 +32,7 @@ export async function trimActivity(ctx: WriteContext, id: string, range: TrimRan
       ...figures,
       outline: JSON.stringify(figures.outline),
       elapsedSec: measureElapsedSec(keptRoute),
-      bestTimes: JSON.stringify(computeBestTimes(keptRoute)),
+      bestTimes: JSON.stringify(computeBestTimes(keptRoute, figures)),
     })
     .where('id', '=', id)
     .execute();

@@ -17,16 +17,21 @@ import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 
 export function BestTimesSection({
-  activity: { id, type, route },
+  activity: { id, type, route, distanceM, durationSec },
 }: {
   activity: ActivityDetail;
 }): ReactElement | null {
-  const bestTimes = useMemo(() => (type === 'run' ? computeBestTimes(route) : []), [type, route]);
+  const bestTimes = useMemo(
+    () => (type === 'run' ? computeBestTimes(route, { distanceM, durationSec }) : []),
+    [type, route, distanceM, durationSec],
+  );
   const { data } = useApiQuery('listPersonalBests', {}, { enabled: bestTimes.length > 0 });
   if (bestTimes.length === 0) return null;
 
-  const isPersonalBest = ({ distanceM }: Measures): boolean =>
-    (data?.items ?? []).some((best) => best.activityId === id && best.distanceM === distanceM);
+  const isPersonalBest = (bestTime: Measures): boolean =>
+    (data?.items ?? []).some(
+      (best) => best.activityId === id && best.distanceM === bestTime.distanceM,
+    );
   return (
     <Section title="Best times">
       <RowGroup>

@@ -36,7 +36,7 @@ export function toImportedActivity(track: Track): ImportedActivity {
       ...fields,
       elapsedSec: ((timesMs.at(-1) ?? 0) - (timesMs[0] ?? 0)) / 1000,
       outline: JSON.stringify(toOutline(route)),
-      bestTimes: JSON.stringify(computeBestTimes(route)),
+      bestTimes: JSON.stringify(computeBestTimes(route, fields)),
     },
     pointsJson:
       route.length > 0 ? JSON.stringify(downsamplePoints(route, MAX_ROUTE_POINT_COUNT)) : null,
