@@ -1,9 +1,14 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { ReadContext } from '../core/context.ts';
 import type { DB } from '../db/tables.ts';
-import { selectVisiblePosts } from './posts.ts';
-import { isNotBlocked } from './users.ts';
+import { canModeratePost, selectVisiblePosts } from './posts.ts';
+import { canSeeAuthor, type UserIdOperand } from './users.ts';
+
+/** Reads the rows named `comments` and `posts`. The caller checks that the post is visible. */
+export function canSeeComment(userId: UserIdOperand): RawBuilder<SqlBool> {
+  return canSeeAuthor(userId, 'comments.authorId', canModeratePost(userId));
+}
 
 /** The start of every read of comments. Each is joined to its post. */
 export function selectVisibleComments(
@@ -11,18 +16,12 @@ export function selectVisibleComments(
 ): SelectQueryBuilder<DB, 'posts' | 'comments', object> {
   return selectVisiblePosts(ctx)
     .innerJoin('comments', 'comments.postId', 'posts.id')
-    .where(isNotBlocked(ctx.userId, 'comments.authorId'));
+    .where(canSeeComment(ctx.userId));
 }
 
 /** True for the comment's author, the post's author, and the hosts of the post's community. */
 export function canDeleteComment(userId: string): RawBuilder<boolean> {
-  return sql`(
-    ${userId} in (comments.author_id, posts.author_id)
-    or exists (
-      select from memberships as own
-      where own.community_id = posts.community_id and own.user_id = ${userId} and own.role = 'host'
-    )
-  )`;
+  return sql`(${userId} in (comments.author_id, posts.author_id) or ${canModeratePost(userId)})`;
 }
 
 /** The one response for a comment that is missing and for one that the user may not see. */

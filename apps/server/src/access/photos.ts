@@ -3,7 +3,7 @@ import type { DB } from '../db/tables.ts';
 import { canSeeCommunity } from './communities.ts';
 import { canSeeEvent } from './events.ts';
 import { canSeePost } from './posts.ts';
-import { canReadThread } from './threads.ts';
+import { canReadThread, canSeeMessage } from './threads.ts';
 import { isNotBlocked } from './users.ts';
 
 interface PhotoAttachment {
@@ -20,7 +20,7 @@ export const PHOTO_ATTACHMENTS: PhotoAttachment[] = [
     table: 'messages',
     canSeeRow: (userId) => sql`
       ${canReadThread(userId, sql.ref('messages.threadId'))}
-      and ${isNotBlocked(userId, 'messages.senderId')}
+      and ${canSeeMessage(userId, sql.ref('messages.threadId'))}
     `,
   },
   // A report keeps its photo from the sweep, and shows it to no user.

@@ -1,9 +1,9 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Operand } from '../db/expressions.ts';
 import { selectHostedCommunityIds } from './communities.ts';
 import { canManageEvent, canSeeEvent } from './events.ts';
-import { isNotBlocked, type UserIdOperand } from './users.ts';
+import { canSeeAuthor, isNotBlocked, selectBlockedIds, type UserIdOperand } from './users.ts';
 
 type ThreadIdOperand = string | Expression<string>;
 
@@ -75,12 +75,32 @@ export function canReadThread(
 }
 
 /** True for the hosts of the thread's event or community. */
-export function canModerateThread(userId: string, threadId: ThreadIdOperand): RawBuilder<boolean> {
+export function canModerateThread(
+  userId: UserIdOperand,
+  threadId: ThreadIdOperand,
+): RawBuilder<boolean> {
   return sql`exists (
     select from events where events.thread_id = ${threadId} and ${canManageEvent(userId)}
     union all
     select from communities
     where communities.thread_id = ${threadId} and communities.id in ${selectHostedCommunityIds(userId)}
+  )`;
+}
+
+/** Reads the row named `messages`. The caller checks that the user may read `threadId`. */
+export function canSeeMessage(userId: string, threadId: ThreadIdOperand): RawBuilder<SqlBool> {
+  return canSeeAuthor(userId, 'messages.senderId', canModerateThread(userId, threadId));
+}
+
+/** A sorted array of the users whose messages in the thread are hidden from `userId`. */
+export function selectHiddenSenderIds(
+  userId: UserIdOperand,
+  threadId: string,
+): RawBuilder<string[]> {
+  return sql`array(
+    select sender.id from ${selectBlockedIds(userId)} as sender (id)
+    where not ${canSeeAuthor(userId, 'sender.id', canModerateThread(userId, threadId))}
+    order by sender.id
   )`;
 }
 

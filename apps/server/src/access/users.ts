@@ -17,6 +17,23 @@ export function isNotBlocked(userId: UserIdOperand, column: string): RawBuilder<
   return sql`((${sql.ref(column)} in ${selectBlockedIds(userId)}) is not true)`;
 }
 
+/**
+ * `isNotBlocked` for content by the user in `column`. Where `isModerator` holds, only the blocks that
+ * `userId` made apply, so that blocking a host is no protection from moderation.
+ */
+export function canSeeAuthor(
+  userId: UserIdOperand,
+  column: string,
+  isModerator: Expression<SqlBool>,
+): RawBuilder<SqlBool> {
+  return sql`(
+    ${isNotBlocked(userId, column)}
+    or ${isModerator} and not exists (
+      select from blocks where blocker_id = ${userId} and blocked_id = ${sql.ref(column)}
+    )
+  )`;
+}
+
 /** A subquery of the users who have an accepted connection with `userId`. */
 export function selectConnectedIds(userId: UserIdOperand): RawBuilder<string> {
   return sql`(

@@ -2,8 +2,12 @@ import type { Page } from '@turnout/domain/api/page.ts';
 import { MESSAGE_PAGE_SIZE } from '@turnout/domain/chat/limits.ts';
 import type { Message, MessageChanges } from '@turnout/domain/chat/message.ts';
 import { sql } from 'kysely';
-import { canReadThread, createThreadNotFoundError } from '../../access/threads.ts';
-import { isNotBlocked } from '../../access/users.ts';
+import {
+  canReadThread,
+  canSeeMessage,
+  createThreadNotFoundError,
+  selectHiddenSenderIds,
+} from '../../access/threads.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { selectMessages, toMessage } from './message-view.ts';
 
@@ -49,11 +53,7 @@ export async function listMessageChanges(
  * them, so a cursor is valid only together with the hash of the blocks under which it was issued.
  */
 function loadSyncPosition(ctx: ReadContext, threadId: string): Promise<SyncPosition> {
-  const blocksHash = sql<string>`(
-    select md5(coalesce(string_agg(blocks::text, '' order by blocker_id, blocked_id), ''))
-    from blocks
-    where blocker_id = ${ctx.userId} or blocked_id = ${ctx.userId}
-  )`;
+  const blocksHash = sql<string>`md5(${selectHiddenSenderIds(ctx.userId, threadId)}::text)`;
   return ctx.db
     .selectFrom('threads')
     .select(['lastSeq as syncCursor', blocksHash.as('blocksHash')])
@@ -82,5 +82,5 @@ function selectVisibleMessages(
 ): ReturnType<typeof selectMessages> {
   return selectMessages(ctx)
     .where('threadId', '=', threadId)
-    .where(isNotBlocked(ctx.userId, 'messages.senderId'));
+    .where(canSeeMessage(ctx.userId, threadId));
 }

@@ -1,8 +1,7 @@
 import { CLOSE_CODES } from '@turnout/domain/realtime/protocol.ts';
 import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
-import { canReadThread } from '../../access/threads.ts';
-import { selectBlockedIds } from '../../access/users.ts';
+import { canReadThread, selectHiddenSenderIds } from '../../access/threads.ts';
 import type { SystemContext } from '../../core/context.ts';
 import {
   encodeFrame,
@@ -51,7 +50,7 @@ async function checkSockets(ctx: SystemContext, room: Room): Promise<void> {
 
   const readerId = sql.ref<string>('reader.id');
   const { rows } = await sql<{ id: string; lastSeq: number; blockedIds: string[] }>`
-    select reader.id, threads.last_seq, array(${selectBlockedIds(readerId)} order by 1) as blocked_ids
+    select reader.id, threads.last_seq, ${selectHiddenSenderIds(readerId, room.threadId)} as blocked_ids
     from threads, unnest(${sockets.map((socket) => socket.userId)}::uuid[]) as reader (id)
     where threads.id = ${room.threadId} and ${canReadThread(readerId, room.threadId)}
   `.execute(ctx.db);

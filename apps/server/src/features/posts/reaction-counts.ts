@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { canSeeComment } from '../../access/comments.ts';
 import { isNotBlocked, type UserIdOperand } from '../../access/users.ts';
 
 // Each expression here reads the row named `posts` in the enclosing query.
@@ -16,6 +17,6 @@ export function hasCheered(userId: UserIdOperand): RawBuilder<boolean> {
 export function countComments(userId: UserIdOperand): RawBuilder<number> {
   return sql`(
     select count(*) from comments
-    where comments.post_id = posts.id and ${isNotBlocked(userId, 'comments.authorId')}
+    where comments.post_id = posts.id and ${canSeeComment(userId)}
   )`;
 }

@@ -1,6 +1,8 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { PostView } from '@turnout/domain/posts/post.ts';
 import { sql } from 'kysely';
 import { canSeePost, createPostNotFoundError, selectVisiblePosts } from '../../access/posts.ts';
+import { isNotBlocked } from '../../access/users.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 import { loadMe } from '../users/view.ts';
@@ -10,12 +12,16 @@ const MAX_EXCERPT_LENGTH = 80;
 type LockedPost = Pick<PostView, 'id' | 'kind' | 'authorId' | 'text'>;
 
 /** The lock only prevents deletion, so concurrent reactions do not wait for each other. */
-export function lockVisiblePost(ctx: WriteContext, postId: string): Promise<LockedPost> {
-  return selectVisiblePosts(ctx)
+export async function lockVisiblePost(ctx: WriteContext, postId: string): Promise<LockedPost> {
+  const { canReact, ...post } = await selectVisiblePosts(ctx)
     .select(['id', 'kind', 'authorId', 'text'])
+    .select(isNotBlocked(ctx.userId, 'posts.authorId').as('canReact'))
     .where('id', '=', postId)
     .forKeyShare()
     .executeTakeFirstOrThrow(createPostNotFoundError);
+  // A host sees the post of an author who blocked them only in order to moderate it.
+  if (!canReact) throw new ApiError('forbidden', "You can't cheer or comment on this post");
+  return post;
 }
 
 export async function announceCheer(ctx: WriteContext, post: LockedPost): Promise<void> {
