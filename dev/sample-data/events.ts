@@ -62,6 +62,7 @@ function toEventFields(sample: SampleEvent, now: Date): EventFields {
   const startAt = parse(time, 'HH:mm', date);
   return {
     ...sample.pace,
+    ...sample.fairTurns,
     title,
     description,
     activity,
