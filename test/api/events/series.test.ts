@@ -147,3 +147,22 @@ test('moving several dates notifies a registrant once, about the first that they
     },
   ]);
 });
+
+test('raising the capacity of several dates notifies a promoted user once', async () => {
+  const dates = await listDates(
+    await createPublishedEvent(host, { ...THREE_TUESDAYS, capacity: 1 }),
+  );
+  await createRegistrant(dates);
+  const waitingUser = await createRegistrant(dates);
+
+  await host.api.updateEvent({
+    params: { id: dates[0].id },
+    body: { capacity: 2, scope: 'later' },
+  });
+
+  expect(await listNotificationsOfKind(waitingUser, 'waitlist-promoted')).toMatchObject([
+    {
+      body: "A spot opened up, so you're going on Tue 23 Mar at 18:30. This also affects 2 later dates you signed up for.",
+    },
+  ]);
+});

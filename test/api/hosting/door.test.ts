@@ -54,6 +54,36 @@ describe('a walk-in', () => {
     });
   });
 
+  test('who is removed leaves no extra spot for the waitlist', async () => {
+    const { host, event, unregistered, addWalkIn } = await createFullEvent();
+    await addWalkIn({ cardToken: await getCardToken(unregistered) });
+    await host.api.removeRegistrant(toUserInput(event, unregistered));
+    expect(await host.api.getEvent({ params: event })).toMatchObject({
+      capacity: 1,
+      waitlistCount: 1,
+    });
+  });
+
+  test('does not raise the capacity of dates that are added later', async () => {
+    const { owner, members, publishEvent } = await createClub(server, 2);
+    const params = await publishEvent({ capacity: 1, recurrence: { everyWeeks: 1, count: 2 } });
+    const lastDate = (await owner.api.listEventDates({ params })).items[1];
+    await joinInOrder(lastDate, members);
+    await owner.api.addWalkIn({ params: lastDate, body: { userId: members[1].id } });
+    await owner.api.extendSeries({ params, body: { count: 1 } });
+    const { items: dates } = await owner.api.listEventDates({ params });
+    expect(dates.map((date) => date.capacity)).toEqual([1, 2, 1]);
+  });
+
+  test('is refused at the maximum capacity', async () => {
+    const { host, event, unregistered, addWalkIn } = await createFullEvent();
+    await host.api.updateEvent({ params: event, body: { capacity: 500 } });
+    await seedRegistrants(server, event, createNumberedNames(498), 'going');
+    await expect(addWalkIn({ cardToken: await getCardToken(unregistered) })).rejects.toThrow(
+      'Add this person by name',
+    );
+  });
+
   test('without a card must be on the register', async () => {
     const { event, waitlisted, unregistered, addWalkIn } = await createFullEvent();
     await addWalkIn({ userId: waitlisted.id });
@@ -121,6 +151,20 @@ describe('a no-show', () => {
       checkedIn: true,
       isNoShow: false,
     });
+  });
+
+  test('cannot be avoided by leaving after the start', async () => {
+    const { event, attendee } = await createFullEvent();
+    await server.advanceClock({ minutes: 2 });
+    await expect(attendee.api.leaveEvent({ params: event })).rejects.toThrow('too late to leave');
+  });
+
+  test('cannot be avoided by leaving the community after the start', async () => {
+    const { host, community, event, attendee } = await createFullEvent();
+    await host.api.updateEvent({ params: event, body: { visibility: 'members' } });
+    await server.advanceClock({ minutes: 2 });
+    await attendee.api.leaveCommunity({ params: community });
+    expect(await getRegistration(attendee, event)).toMatchObject({ status: 'going' });
   });
 
   test('cannot be erased by leaving', async () => {

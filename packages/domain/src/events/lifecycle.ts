@@ -1,4 +1,5 @@
 import type { EventStatus, EventView } from './event.ts';
+import type { RegistrationStatus } from './registration.ts';
 
 export const END_BEFORE_START_MESSAGE = 'End time must be after the start time';
 export const START_IN_PAST_MESSAGE = 'Start time must be in the future';
@@ -23,6 +24,17 @@ export function getClosedReason(event: EventState, now: Date): string | null {
   if (event.status === 'cancelled') return 'This event was cancelled';
   if (hasEnded(event, now)) return 'This event has ended';
   return null;
+}
+
+/** Where a no-show counts in draws, it cannot be avoided by leaving after the start. */
+export function isSpotFinal(
+  event: Pick<EventView, 'communityId' | 'drawWindowHours' | 'status'> & { startAt: Date | string },
+  registrationStatus: RegistrationStatus,
+  now: Date,
+): boolean {
+  if (event.status === 'cancelled' || registrationStatus !== 'going') return false;
+  const canAffectDraws = event.communityId !== null || event.drawWindowHours !== null;
+  return canAffectDraws && new Date(event.startAt) <= now;
 }
 
 /** Whether the reader of `event` can join or leave it. */

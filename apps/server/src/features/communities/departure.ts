@@ -1,3 +1,4 @@
+import { isSpotFinal } from '@turnout/domain/events/lifecycle.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { signalUserAccessChanged } from '../../realtime/signals.ts';
@@ -53,10 +54,14 @@ export async function withdrawFromEvents(
     .where(isAnyOf('eventId', eventIds))
     .where('userId', '=', userId)
     .where('isNoShow', '=', false)
-    .returning('eventId')
+    .returning(['eventId', 'status'])
     .execute();
-  const registeredIds = new Set(registrations.map((registration) => registration.eventId));
+  const statusesByEventId = new Map(registrations.map((row) => [row.eventId, row.status]));
   for (const event of events) {
-    if (registeredIds.has(event.id)) await releaseSpot(ctx, event, userId, 'left');
+    const status = statusesByEventId.get(event.id);
+    if (!status) continue;
+    // A host can take a final spot away, but its holder cannot give it up.
+    if (userId === ctx.userId && isSpotFinal(event, status, ctx.now)) continue;
+    await releaseSpot(ctx, event, userId, 'left');
   }
 }

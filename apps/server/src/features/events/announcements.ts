@@ -8,17 +8,22 @@ import { postSystemMessage } from '../chat/system-message.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 import type { LockedEvent } from './locks.ts';
 
-export async function announcePromotion(
+export interface Promotion {
+  event: LockedEvent;
+  userIds: string[];
+}
+
+export function announcePromotions(
   ctx: SystemWriteContext,
-  event: LockedEvent,
-  userIds: string[],
+  promotions: Promotion[],
 ): Promise<void> {
-  await notifyUsers(ctx, userIds, {
-    kind: 'waitlist-promoted',
+  const notices = promotions.map(({ event, userIds }) => ({
+    event,
+    userIds,
     title: `You're in: ${event.title}`,
     body: `A spot opened up, so you're going on ${formatStart(event)}.`,
-    path: getEventPath(event.id),
-  });
+  }));
+  return notifyOncePerUser(ctx, 'waitlist-promoted', notices);
 }
 
 export function announceCancellations(
@@ -63,22 +68,38 @@ interface DateNotice {
   event: LockedEvent;
   title: string;
   body: string;
-  threadText: string;
 }
 
-/**
- * `notices` are for dates of one series, in start order. Each is posted to its date's thread, but
- * a user receives one notification: that of their first date, with a count of their later ones.
- */
+/** Posts each notice to its date's thread, and notifies that date's registrants. */
 async function sendNotices(
   ctx: SystemWriteContext,
   kind: NotificationKind,
-  notices: DateNotice[],
+  notices: (DateNotice & { threadText: string })[],
+): Promise<void> {
+  const addressedNotices: AddressedNotice[] = [];
+  for (const { threadText, ...notice } of notices) {
+    await postSystemMessage(ctx, notice.event.threadId, threadText);
+    addressedNotices.push({ ...notice, userIds: await listRegistrantIds(ctx, notice.event) });
+  }
+  await notifyOncePerUser(ctx, kind, addressedNotices);
+}
+
+interface AddressedNotice extends DateNotice {
+  userIds: string[];
+}
+
+/**
+ * `notices` are for dates of one series, in start order. A user receives one notification: that of
+ * their first date, with a count of their later ones.
+ */
+async function notifyOncePerUser(
+  ctx: SystemWriteContext,
+  kind: NotificationKind,
+  notices: AddressedNotice[],
 ): Promise<void> {
   const recipients = new Map<string, { userId: string; first: DateNotice; laterCount: number }>();
   for (const notice of notices) {
-    await postSystemMessage(ctx, notice.event.threadId, notice.threadText);
-    for (const userId of await listRegistrantIds(ctx, notice.event)) {
+    for (const userId of notice.userIds) {
       const recipient = recipients.get(userId);
       if (recipient) recipient.laterCount += 1;
       else recipients.set(userId, { userId, first: notice, laterCount: 0 });

@@ -43,8 +43,9 @@ export async function editEvent(
 
   const edits = [firstEdit, ...laterEdits];
   await announceEdits(ctx, edits);
+  const editedDates = edits.map(({ after }) => after);
+  await promoteFromWaitlist(ctx, editedDates);
   for (const { before, after } of edits) {
-    await promoteFromWaitlist(ctx, after);
     // The edit can have removed the window, or moved its end into the past.
     if (before.drawWindowHours) await settleDrawIfDue(ctx, after);
   }
@@ -58,8 +59,11 @@ async function saveDetails(
   assertEndAfterStart(details);
   assertOptionsCompatible(details);
   if (event.status !== 'draft') await assertPublishedEditAllowed(ctx, event, details);
-  await ctx.db.updateTable('events').set(details).where('id', '=', event.id).execute();
-  return { before: event, after: { ...event, ...details } };
+  // A capacity that the host chose includes no extra spots.
+  const extraSpotCount = details.capacity === event.capacity ? event.extraSpotCount : 0;
+  const columns = { ...details, extraSpotCount };
+  await ctx.db.updateTable('events').set(columns).where('id', '=', event.id).execute();
+  return { before: event, after: { ...event, ...columns } };
 }
 
 async function assertPublishedEditAllowed(

@@ -77,6 +77,7 @@ async function insertCopy(
       ...schedule,
       id,
       hostId,
+      capacity: template.capacity - template.extraSpotCount,
       threadId: await createThread(ctx, 'event'),
       status: 'published',
       createdAt: ctx.now,

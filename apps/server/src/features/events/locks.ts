@@ -16,6 +16,7 @@ import { EVENT_COLUMNS, type EventRow } from './columns.ts';
 export interface LockedEvent extends EventRow {
   communityHostIds: string[];
   drawnAt: Date | null;
+  extraSpotCount: number;
 }
 
 const COMMUNITY_HOST_IDS = sql<string[]>`array(
@@ -32,7 +33,7 @@ function selectForUpdate(ctx: SystemWriteContext): SelectQueryBuilder<DB, 'event
   return ctx.db
     .selectFrom('events')
     .select(EVENT_COLUMNS)
-    .select(['drawnAt', COMMUNITY_HOST_IDS.as('communityHostIds')])
+    .select(['drawnAt', 'extraSpotCount', COMMUNITY_HOST_IDS.as('communityHostIds')])
     .orderBy('id')
     .forNoKeyUpdate();
 }

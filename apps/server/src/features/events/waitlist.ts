@@ -3,7 +3,7 @@ import { countSpotsLeft } from '@turnout/domain/events/spots.ts';
 import { sql } from 'kysely';
 import type { SystemWriteContext } from '../../core/context.ts';
 import { signalThreadAccessChanged, signalUsers } from '../../realtime/signals.ts';
-import { announcePromotion } from './announcements.ts';
+import { announcePromotions, type Promotion } from './announcements.ts';
 import type { LockedEvent } from './locks.ts';
 import { signalRegisterChanged } from './register-signal.ts';
 
@@ -59,15 +59,38 @@ export async function releaseSpot(
     .execute();
   signalThreadAccessChanged(ctx, event.threadId, [userId]);
   signalRegisterChanged(ctx, event);
-  await promoteFromWaitlist(ctx, event);
+  // A spot that was added for a walk-in is not passed on, since the venue has no room for it.
+  const isExtraSpotFree = event.extraSpotCount > 0 && (await countFreeSpots(ctx, event)) > 0;
+  await promoteFromWaitlist(ctx, [isExtraSpotFree ? await addExtraSpots(ctx, event, -1) : event]);
 }
 
-/** Fills every free spot from the front of the waitlist, whatever freed it. */
-export async function promoteFromWaitlist(
+/** Changes the capacity by `count` spots that exist only for walk-ins. Returns the updated event. */
+export async function addExtraSpots(
   ctx: SystemWriteContext,
   event: LockedEvent,
+  count: number,
+): Promise<LockedEvent> {
+  const changes = {
+    capacity: event.capacity + count,
+    extraSpotCount: event.extraSpotCount + count,
+  };
+  await ctx.db.updateTable('events').set(changes).where('id', '=', event.id).execute();
+  return { ...event, ...changes };
+}
+
+/** Fills every free spot from the front of the waitlist. `dates` are of one series, in start order. */
+export async function promoteFromWaitlist(
+  ctx: SystemWriteContext,
+  dates: LockedEvent[],
 ): Promise<void> {
-  if (getClosedReason(event, ctx.now)) return;
+  const promotions: Promotion[] = [];
+  for (const event of dates) promotions.push({ event, userIds: await fillFreeSpots(ctx, event) });
+  await announcePromotions(ctx, promotions);
+}
+
+/** Returns the ids of the promoted users. */
+async function fillFreeSpots(ctx: SystemWriteContext, event: LockedEvent): Promise<string[]> {
+  if (getClosedReason(event, ctx.now)) return [];
   const firstInLine = ctx.db
     .selectFrom('registrations')
     .select('userId')
@@ -85,7 +108,7 @@ export async function promoteFromWaitlist(
   const promotedIds = promotedRows.map((row) => row.userId);
   signalUsers(ctx, 'threads', promotedIds);
   signalRegisterChanged(ctx, event);
-  await announcePromotion(ctx, event, promotedIds);
+  return promotedIds;
 }
 
 export async function countFreeSpots(ctx: SystemWriteContext, event: LockedEvent): Promise<number> {

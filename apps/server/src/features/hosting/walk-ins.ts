@@ -9,7 +9,7 @@ import { isBannedFromEvent } from '../../access/communities.ts';
 import { isNotBlocked } from '../../access/users.ts';
 import type { WriteContext } from '../../core/context.ts';
 import type { LockedEvent } from '../events/locks.ts';
-import { admitUsers, countFreeSpots } from '../events/waitlist.ts';
+import { addExtraSpots, admitUsers, countFreeSpots } from '../events/waitlist.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 import { lockRegister, updateCheckIn } from './attendance.ts';
 
@@ -49,15 +49,13 @@ async function admitWalkIn(ctx: WriteContext, event: LockedEvent, arrival: Arriv
 /** Raises a full event's capacity by one, so that those going never exceed it. */
 async function ensureFreeSpot(ctx: WriteContext, event: LockedEvent): Promise<LockedEvent> {
   if ((await countFreeSpots(ctx, event)) > 0) return event;
-  const capacity = event.capacity + 1;
-  if (capacity > MAX_CAPACITY) {
+  if (event.capacity >= MAX_CAPACITY) {
     throw new ApiError(
       'conflict',
       `An event has at most ${MAX_CAPACITY} spots. Add this person by name.`,
     );
   }
-  await ctx.db.updateTable('events').set({ capacity }).where('id', '=', event.id).execute();
-  return { ...event, capacity };
+  return addExtraSpots(ctx, event, 1);
 }
 
 /** A host can name only someone on the register. Anyone else consents by showing their card. */

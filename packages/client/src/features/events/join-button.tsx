@@ -1,4 +1,5 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
+import { isSpotFinal } from '@turnout/domain/events/lifecycle.ts';
 import type { SignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import { countSpotsLeft, isActiveStatus } from '@turnout/domain/events/spots.ts';
 import type { ReactElement } from 'react';
@@ -6,6 +7,7 @@ import { useIsOnline, useSession } from '../../core/session/context.ts';
 import { Button, type ButtonProps } from '../../ui/button.tsx';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useNow } from '../../ui/use-now.ts';
 import { requestNotificationPermissionOnce } from '../notifications/permission.ts';
 import { setRegistrationCommand } from './commands.ts';
 import { useRegistrationEntry } from './use-registration-entry.ts';
@@ -22,6 +24,7 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
   const isOnline = useIsOnline();
   const entry = useRegistrationEntry(event.id);
   const phase = useSignUpPhase(event);
+  const isFinal = isSpotFinal(event, event.registration.status, useNow());
   const isWaiting = entry?.refusal === null;
   const isSending = isWaiting && isOnline;
   // Offline, the button reverses the waiting change.
@@ -44,7 +47,8 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
     if (payload.isJoined) requestNotificationPermissionOnce(session).catch(console.warn);
   });
 
-  const label = isJoined ? 'Leave' : getJoinLabel(event, phase);
+  const leaveLabel = isFinal ? 'Started' : 'Leave';
+  const label = isJoined ? leaveLabel : getJoinLabel(event, phase);
   // Joining is not a host's main action.
   const joinVariant = event.isHost ? 'tinted' : 'filled';
   return (
@@ -54,7 +58,7 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
       accessibleName={`${label} ${event.title}`}
       variant={isJoined ? 'neutral' : joinVariant}
       isBusy={isSending}
-      isDisabled={!isJoined && phase.name === 'upcoming'}
+      isDisabled={isJoined ? isFinal : phase.name === 'upcoming'}
       onPress={onPress}
     />
   );
