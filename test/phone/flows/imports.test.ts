@@ -3,12 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildFixes, createRecordedActivity } from '../../support/activities.ts';
 import { offerDocument } from '../native/documents.ts';
 import { launchSignedIn, pressButton } from '../support/app.tsx';
+import { GPX } from '../support/gpx.ts';
 import { createUser } from '../support/server.ts';
-
-const GPX = `<gpx><trk><trkseg>
-  <trkpt lat="53.90" lon="-1.7"><time>2026-06-06T08:00:00Z</time></trkpt>
-  <trkpt lat="53.91" lon="-1.7"><time>2026-06-06T08:06:00Z</time></trkpt>
-</trkseg></trk></gpx>`;
 
 test('a picked document is imported, and its copy is deleted', async () => {
   const user = await createUser();

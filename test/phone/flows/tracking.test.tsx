@@ -1,9 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildFixes } from '../../support/activities.ts';
 import { deviceLocation } from '../native/location.ts';
-import { executeTask } from '../native/task-manager.ts';
 import { launchApp, launchSignedIn, pressButton } from '../support/app.tsx';
+import { deliverRunLocations } from '../support/recording.ts';
 import { createUser } from '../support/server.ts';
 
 test('a run that continues with no screen mounted is saved in full', async () => {
@@ -13,17 +12,7 @@ test('a run that continues with no screen mounted is saved in full', async () =>
   await screen.findByText('Finding GPS');
   await screen.unmount();
 
-  const locations = buildFixes(
-    [
-      [0, 0],
-      [0, 1000],
-    ],
-    { startMs: Date.now() },
-  ).map(({ lat, lon, t, accuracy }) => ({
-    coords: { latitude: lat, longitude: lon, accuracy },
-    timestamp: t,
-  }));
-  await executeTask('record-route', { data: { locations } });
+  await deliverRunLocations();
 
   await launchApp('/track');
   await pressButton('Stop');

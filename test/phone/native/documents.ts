@@ -16,12 +16,13 @@ async function startUpload(url, file, { httpMethod: method, headers }) {
 
 /** Makes the picker return this file, and returns the picker's copy of it. */
 export async function offerDocument(name, text) {
+  // jest-expo finds a package's mock only when the package itself makes the first lookup.
+  const { File, Paths } = jest.requireActual('expo-file-system');
   const { FileSystemUploadTask } = jest
     .requireMock('expo-modules-core')
     .requireNativeModule('FileSystem');
   FileSystemUploadTask.prototype.start = startUpload;
 
-  const { File, Paths } = jest.requireActual('expo-file-system');
   const copy = new File(Paths.cache, name);
   await copy.write(text);
   pickedAssets = [{ uri: copy.uri, name, size: text.length }];

@@ -1,14 +1,15 @@
 import { jest } from '@jest/globals';
+import { memoize } from 'es-toolkit/function/memoize';
 
 // jest-expo provides an `ExpoGo` module, which makes libraries behave as they do inside Expo Go.
 const standIns = new Map([['ExpoGo', null]]);
 
-// jest-expo has already replaced these two lookups, with ones that return empty modules.
+// jest-expo has already replaced these two lookups, with ones that create a new mock on each call.
 const expoModulesCore = jest.requireMock('expo-modules-core');
 for (const lookupName of ['requireNativeModule', 'requireOptionalNativeModule']) {
-  const findEmptyModule = expoModulesCore[lookupName];
+  const getMockModule = memoize(expoModulesCore[lookupName]);
   expoModulesCore[lookupName] = (name) =>
-    standIns.has(name) ? standIns.get(name) : findEmptyModule(name);
+    standIns.has(name) ? standIns.get(name) : getMockModule(name);
 }
 
 /**

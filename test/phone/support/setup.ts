@@ -18,7 +18,7 @@ const consoleError = jest.spyOn(console, 'error');
 beforeEach(() => {
   // Real HTTP responses arrive at any time, so state updates outside `act` are expected.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  consoleError.mockClear();
+  jest.clearAllMocks();
 });
 
 afterEach(async () => {
