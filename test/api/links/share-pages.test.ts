@@ -40,6 +40,19 @@ test("an event's page has link-preview tags", async () => {
   expect(getPreviewTag(markup, 'url')).toBe(`${server.url}/share/event/{id}`);
 });
 
+test("a members-only event's page asks the visitor to sign in", async () => {
+  const event = await createPublishedEvent(host, { communityId, visibility: 'members' });
+
+  expect((await fetchPage('event', event)).markup).toContain('Sign in to see this event');
+});
+
+test('during a draw the page gives the capacity, since nobody is going yet', async () => {
+  const fields = { capacity: 8, signUpLeadHours: 720, drawWindowHours: 719 };
+  const event = await createPublishedEvent(host, fields);
+
+  expect((await fetchPage('event', event)).markup).toContain('Room for 8');
+});
+
 test('the preview image needs no session', async () => {
   const event = await createPublishedEvent(host);
   await host.api.setEventCover({ params: event, body: { photoUrl: await uploadPhoto(host) } });

@@ -34,7 +34,8 @@ const PEOPLE_ICON = html`<svg viewBox="0 0 24 24">
 /** It still leads to the app, where a member or an invitee can open an event that is not public. */
 export function renderUnavailablePage(link: ShareLink | undefined): Page {
   return {
-    title: "This link isn't available",
+    // The title is the link's preview, and a members-only event must not look broken to members.
+    title: link?.kind === 'event' ? 'Sign in to see this event' : "This link isn't available",
     body: html`<p>It may be private or out of date. If you have access, sign in to see it.</p>
       <div class="action">
         <a class="button" href="${link ? getJoinPath(link) : '/'}">Open in Turnout</a>
@@ -49,7 +50,7 @@ export function renderEventPage(ctx: SystemContext, event: PublicEvent): Page {
   const timeText = `${formatTimeRange(times, ctx.now)} (${formatTimeZone(event.timeZone)})`;
   const closedReason = getClosedReason(event, ctx.now);
   const summary = closedReason ?? formatEventSummary(event);
-  const goingText = event.goingCount > 0 ? `${event.goingCount} going` : 'Be the first to join';
+  const goingText = formatGoingCount(event, ctx.now);
   const attendance = renderFact(PEOPLE_ICON, goingText, formatAvailability(event, ctx.now));
   return {
     title,
@@ -178,6 +179,12 @@ function renderAction(link: ShareLink, label: string): Html {
     <a class="button" href="${getJoinPath(link)}">${label}</a>
     <p class="muted">No download or password needed.</p>
   </div>`;
+}
+
+function formatGoingCount(event: PublicEvent, now: Date): string {
+  if (event.goingCount > 0) return `${event.goingCount} going`;
+  const isOpen = getSignUpPhase(event, now).name === 'open';
+  return isOpen ? 'Be the first to join' : `Room for ${event.capacity}`;
 }
 
 function formatAvailability(event: PublicEvent, now: Date): string {
