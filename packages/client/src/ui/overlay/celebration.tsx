@@ -74,8 +74,8 @@ function Confetti(): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   region: {
     position: 'absolute',
-    // Below any toast, and below the figures of the activity that was just saved.
-    top: '42%',
+    // Above a footer or the tab bar, and below a new activity's figures and its offer to link.
+    bottom: '16%',
     left: space.lg,
     right: space.lg,
     alignItems: 'center',
