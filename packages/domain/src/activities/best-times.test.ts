@@ -37,6 +37,12 @@ test("a distance that only the device's total covers is timed at the average pac
   ]);
 });
 
+test('a run that is displayed as 1.00 km has a 1 km time', () => {
+  expect(computeBestTimes([createPoint(0, 0), createPoint(997, 299)])).toEqual([
+    { distanceM: 1000, durationSec: 300 },
+  ]);
+});
+
 test('a route under a kilometre has no best time', () => {
   expect(computeBestTimes([createPoint(0, 0), createPoint(990, 300)])).toEqual([]);
 });

@@ -11,6 +11,8 @@ export const BEST_TIME_LABELS_BY_DISTANCE_M = new Map([
 
 /** A route of exactly 5 km can measure slightly less once its coordinates are rounded. */
 const DISTANCE_TOLERANCE_M = 0.5;
+/** A total of 9,995 m is displayed as 10.00 km. */
+const TOTAL_TOLERANCE_M = 5;
 
 export const personalBestSchema = z.object({
   distanceM: z.number(),
@@ -20,14 +22,15 @@ export const personalBestSchema = z.object({
 });
 
 /** The fastest stretch of each standard distance that `route`, or the device's `totals`, covers. */
-export function computeBestTimes(route: RoutePoint[], totals?: Measures): Measures[] {
+export function computeBestTimes(route: RoutePoint[], totals = measureRoute(route)): Measures[] {
   const routeM = measureRoute(route).distanceM;
+  const totalM = chooseTotal(totals.distanceM, routeM);
   const steps = listSteps(route).map(discountJump);
   const reversedSteps = [...steps].reverse();
   return [...BEST_TIME_LABELS_BY_DISTANCE_M.keys()].flatMap((distanceM) => {
     // A watch stopped at 5.00 km can have a route of 4.97 km. Its average pace then gives the time.
-    if (totals && routeM < distanceM && distanceM <= chooseTotal(totals.distanceM, routeM)) {
-      const durationSec = Math.round((totals.durationSec * distanceM) / totals.distanceM);
+    if (routeM < distanceM - DISTANCE_TOLERANCE_M && distanceM <= totalM + TOTAL_TOLERANCE_M) {
+      const durationSec = Math.round((totals.durationSec * distanceM) / totalM);
       return { distanceM, durationSec };
     }
     // The fastest stretch either ends on a point or starts on one.

@@ -34,7 +34,7 @@ export async function createActivity(
       startedAt: new Date(activity.startedAt),
       outline: JSON.stringify(activity.outline),
       elapsedSec: measureElapsedSec(route),
-      bestTimes: JSON.stringify(computeBestTimes(route)),
+      bestTimes: JSON.stringify(computeBestTimes(route, activity)),
       createdAt: ctx.now,
     })
     .execute();
