@@ -1,8 +1,15 @@
 import { subDays } from 'date-fns/subDays';
+import { buildGpx } from '../../dev/support/track-files.ts';
 import { createManualActivity } from '../support/activities.ts';
-import { createFinishedRun, createLinkedRun, recordClubRun } from '../support/activity-links.ts';
+import {
+  buildClubRunFixes,
+  createFinishedRun,
+  createLinkedRun,
+  recordClubRun,
+} from '../support/activity-links.ts';
 import { expect, test } from '../support/browser.ts';
 import { fillRequiredEventFields, pressButton } from '../support/event-screens.ts';
+import { importFile } from '../support/imports.ts';
 import { getFigure } from '../support/recording.ts';
 import { createUser } from '../support/users.ts';
 
@@ -61,6 +68,21 @@ test('a runner links a recording, and the host confirms every proposal with one 
       (await host.api.listRegistrants({ params })).items.map(({ checkedIn }) => checkedIn),
     )
     .toEqual([true, true, false]);
+});
+
+test("an import's result offers to link its run", async ({ server, openApp }) => {
+  const {
+    event,
+    users: [runner],
+  } = await createFinishedRun(server, { userCount: 1 });
+  const job = await importFile(runner, buildGpx(buildClubRunFixes(event)));
+  const page = await openApp({ user: runner, path: `/imports/${job.id}` });
+
+  await pressButton(page, 'Link to this event');
+
+  await expect
+    .poll(async () => (await runner.api.listEventMatches({ query: {} })).items)
+    .toMatchObject([{ isLinked: true }]);
 });
 
 test("a linked run is previewed and shared as only the event's part", async ({

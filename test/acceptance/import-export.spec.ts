@@ -34,6 +34,9 @@ test('an archive imported from Progress fills the history and names its failure'
   await expect(page.getByText('Import finished')).toBeVisible();
   await expect(page.getByText('empty.gpx')).toBeVisible();
   await expect(page.getByText('This file is empty')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /treadmill.*Morning run · 4\.00 km/ }),
+  ).toBeVisible();
   await pressButton(page, 'See your history');
   await expect(page.getByRole('button', { name: /4\.00 km.*5:00 \/km/ })).toBeVisible();
 });

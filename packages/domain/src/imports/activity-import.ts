@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { activityViewSchema } from '../activities/activity.ts';
 
 export const MAX_UPLOAD_BYTES = 2 * 1024 ** 3;
 export const MAX_FILE_NAME_LENGTH = 255;
@@ -25,6 +26,10 @@ const importResultSchema = z.object({
   reason: z.string().nullable(),
   /** The saved activity, or the one that a skipped item duplicates. Null once that is deleted. */
   activityId: z.string().nullable(),
+  /** A summary of that activity. */
+  activity: activityViewSchema
+    .pick({ type: true, startedAt: true, distanceM: true, durationSec: true })
+    .nullable(),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 

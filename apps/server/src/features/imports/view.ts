@@ -1,6 +1,10 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
-import type { ActivityImport, ImportDetail } from '@turnout/domain/imports/activity-import.ts';
+import type {
+  ActivityImport,
+  ImportDetail,
+  ImportResult,
+} from '@turnout/domain/imports/activity-import.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
@@ -46,13 +50,26 @@ export async function getImportDetail(ctx: ReadContext, importId: string): Promi
   const row = await selectOwnImports(ctx)
     .where('id', '=', importId)
     .executeTakeFirstOrThrow(() => new ApiError('not-found', "This import isn't available"));
-  if (row.status === 'running') return { ...toImportView(row), results: [] };
+  const results = row.status === 'running' ? [] : await listResults(ctx, importId);
+  return { ...toImportView(row), results };
+}
 
-  const results = await ctx.db
+async function listResults(ctx: ReadContext, importId: string): Promise<ImportResult[]> {
+  const rows = await ctx.db
     .selectFrom('importResults')
+    .leftJoin('activities', 'activities.id', 'importResults.activityId')
     .select(['name', 'outcome', 'reason', 'activityId'])
+    .select(['type', 'startedAt', 'distanceM', 'durationSec'])
     .where('importId', '=', importId)
     .orderBy('seq')
     .execute();
-  return { ...toImportView(row), results };
+  return rows.map(({ type, startedAt, distanceM, durationSec, ...result }) => {
+    if (!type || !startedAt || distanceM === null || durationSec === null) {
+      return { ...result, activity: null };
+    }
+    return {
+      ...result,
+      activity: { type, startedAt: startedAt.toISOString(), distanceM, durationSec },
+    };
+  });
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ImportResult } from '@turnout/domain/imports/activity-import.ts';
 import { useState, type ReactElement } from 'react';
+import { useMe } from '../../core/session/me.ts';
 import { Button } from '../../ui/button.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
 import { Section } from '../../ui/section.tsx';
-import { OUTCOME_LABELS } from './labels.ts';
+import { describeResult, OUTCOME_LABELS } from './labels.ts';
 
 const INITIAL_ROW_COUNT = 10;
 const ADDED_ROW_COUNT = 100;
@@ -17,22 +18,14 @@ interface ResultsSectionProps {
 
 /** Lists those of `results` that have this `outcome`. */
 export function ResultsSection({ outcome, results }: ResultsSectionProps): ReactElement | null {
-  const navigation = useNavigation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const matchingResults = results.filter((result) => result.outcome === outcome);
   if (matchingResults.length === 0) return null;
   return (
     <Section title={OUTCOME_LABELS[outcome]}>
       <RowGroup>
-        {matchingResults.slice(0, rowCount).map(({ name, reason, activityId }, index) => (
-          <ListRow
-            key={index}
-            title={name}
-            subtitle={reason ?? undefined}
-            onPress={
-              activityId ? () => navigation.navigate('ActivityDetail', { activityId }) : undefined
-            }
-          />
+        {matchingResults.slice(0, rowCount).map((result, index) => (
+          <ResultRow key={index} result={result} />
         ))}
       </RowGroup>
       {rowCount < matchingResults.length && (
@@ -43,5 +36,18 @@ export function ResultsSection({ outcome, results }: ResultsSectionProps): React
         />
       )}
     </Section>
+  );
+}
+
+function ResultRow({ result }: { result: ImportResult }): ReactElement {
+  const navigation = useNavigation();
+  const { units } = useMe();
+  const { name, activityId } = result;
+  return (
+    <ListRow
+      title={name}
+      subtitle={describeResult(result, units)}
+      onPress={activityId ? () => navigation.navigate('ActivityDetail', { activityId }) : undefined}
+    />
   );
 }
