@@ -14,10 +14,16 @@ import { createPhotoDirectory } from '../../dev/support/photo-directory.ts';
 
 /**
  * Starts the real server in this process, with its own database, SMTP mailbox and port.
- * `now` sets its clock, `extraEnvironment` adds settings, and other options go to `createServer`.
+ * `now` sets its clock, `extraEnvironment` adds settings, `templateDatabase` names the database
+ * to clone, and other options go to `createServer`.
  */
-export async function startTestServer({ now, extraEnvironment, ...serverOptions } = {}) {
-  const database = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
+export async function startTestServer({
+  now,
+  extraEnvironment,
+  templateDatabase = process.env.TEST_TEMPLATE_DATABASE,
+  ...serverOptions
+} = {}) {
+  const database = await createTemporaryDatabase(templateDatabase);
   const mailbox = await startMailbox();
   const photoDirectory = await createPhotoDirectory();
   const environment = {

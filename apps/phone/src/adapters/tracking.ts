@@ -5,9 +5,10 @@ import { toElevationM } from '@turnout/domain/activities/elevation.ts';
 import { FIX_INTERVAL_MS } from '@turnout/domain/activities/route-points.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';
 import * as Location from 'expo-location';
+import { openDatabaseAsync } from 'expo-sqlite';
 import * as TaskManager from 'expo-task-manager';
 import { Linking } from 'react-native';
-import { fixTable } from './fix-table.ts';
+import { createFixTable } from './fix-table.ts';
 import { storage } from './storage.ts';
 
 const TASK_NAME = 'record-route';
@@ -28,7 +29,7 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
-const recordings = createRecordingStore(storage, fixTable);
+const recordings = createRecordingStore(storage, createFixTable(openDatabaseAsync));
 
 // This must run while the entry point loads: an event for an undefined task unregisters the task.
 TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
