@@ -46,12 +46,15 @@ export async function startCluster() {
     killProcess: () => processes.shift().stop('SIGKILL'),
     startProcess: async () => processes.push(await startServerProcess(environment)),
     /** `applicationName` is a LIKE pattern. Only this cluster's database is affected. */
-    cutConnections: (applicationName = '%') =>
-      runMaintenanceQuery(
+    cutConnections: async (applicationName = '%') => {
+      const { rowCount } = await runMaintenanceQuery(
         `select pg_terminate_backend(pid) from pg_stat_activity
          where datname = $1 and backend_type = 'client backend' and application_name like $2`,
         [database.name, applicationName],
-      ),
+      );
+      if (rowCount === 0)
+        throw new Error(`No connection matches applicationName ${applicationName}`);
+    },
     setConnectionsAllowed: (isAllowed) =>
       runMaintenanceQuery(`alter database ${database.name} allow_connections ${isAllowed}`),
     setSmtpAvailable: smtpRelay.setAvailable,

@@ -57,6 +57,31 @@ test.each(matrix)('$name admits only $roles', async (row) => {
   expect(outcomes).toEqual(EVERYONE.map((role) => `${role}: ${getExpectedOutcome(row, role)}`));
 });
 
+describe('a write that names an unknown id', () => {
+  const cases = matrix
+    .filter(({ name, roles }) => contract[name].method !== 'GET' && roles.length > 0)
+    .flatMap(({ name, roles: [role], getInput }) => {
+      const input = getInput(users[role]);
+      return ['params', 'body'].flatMap((part) =>
+        Object.keys(contract[name][part]?.shape ?? {})
+          .filter((field) => field === 'id' || field.endsWith('Id'))
+          .map((field) => ({ name, role, input, part, field })),
+      );
+    });
+
+  // A device treats `gone` as success, and removes the change from its outbox.
+  test.each(uniqBy(cases, ({ name, field }) => `${name} ${field}`))(
+    'does not get `gone` from $name for $field',
+    async ({ name, role, input, part, field }) => {
+      const changedInput = { ...input, [part]: { ...input[part], [field]: randomUUID() } };
+
+      const [{ reason }] = await Promise.allSettled([users[role].api[name](changedInput)]);
+
+      expect(reason?.code).toBeOneOf([undefined, 'invalid-input', ...REFUSAL_CODES]);
+    },
+  );
+});
+
 describe('a body field that is named after a column, and is not in the contract', async () => {
   const tables = await server.db.introspection.getTables();
   const columnNames = tables.flatMap(({ columns }) => columns.map(({ name }) => camelCase(name)));

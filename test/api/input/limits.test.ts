@@ -2,30 +2,50 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { gzipSync } from 'node:zlib';
+import { createApiClient } from '@turnout/domain/api/client.ts';
+import { contract } from '@turnout/domain/api/contract.ts';
 import { MAX_ROUTE_POINT_COUNT } from '@turnout/domain/activities/route.ts';
 import { range } from 'es-toolkit';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { createTemporaryDatabase } from '../../../dev/support/databases.ts';
+import { createLocalEnvironment } from '../../../dev/support/local-environment.ts';
+import { startMailbox } from '../../../dev/support/mailbox.ts';
+import { createPhotoDirectory } from '../../../dev/support/photo-directory.ts';
 import { startServerProcess } from '../../../dev/support/server-process.ts';
+import { buildZip } from '../../../dev/support/track-files.ts';
 import { buildFixes } from '../../support/activities.ts';
+import { importFile } from '../../support/imports.ts';
 import { createImage } from '../../support/photos.ts';
+import { createEmailAddress, signInByCode } from '../../support/sign-in.ts';
 import { openSocket } from '../../support/sockets.ts';
-import { startTestServer } from '../../support/test-server.ts';
-import { createUser } from '../../support/users.ts';
 
 const MB = 1024 * 1024;
 const HEAP_LIMIT_MB = 192;
 const CONCURRENT_REQUEST_COUNT = 4;
 
-const server = await startTestServer();
+// No other server shares the database, so the capped process also runs every import.
+const database = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
+const mailbox = await startMailbox();
+const photoDirectory = await createPhotoDirectory();
 const cappedProcess = await startServerProcess({
-  ...server.environment,
+  ...createLocalEnvironment({
+    databaseUrl: database.url,
+    smtpUrl: mailbox.smtpUrl,
+    photoDirectory: photoDirectory.path,
+    port: 0,
+  }),
   NODE_OPTIONS: `--max-old-space-size=${HEAP_LIMIT_MB}`,
 });
 afterAll(async () => {
   await cappedProcess.stop('SIGKILL');
-  await server.close();
+  await Promise.all([mailbox.close(), photoDirectory.remove(), database.drop()]);
 });
-const user = await createUser(server);
+const anonymousApi = createApiClient({ serverUrl: cappedProcess.url, fetch });
+const user = await signInByCode(
+  { url: cappedProcess.url, anonymousApi, mailbox },
+  createEmailAddress(),
+);
 const headers = { authorization: `Bearer ${user.token}`, 'content-type': 'application/json' };
 
 function createUrl(collection) {
@@ -46,24 +66,34 @@ function createActivityJson(pointCount) {
 }
 
 test.each([
-  ['posts', 1],
-  ['activities', 8],
-  ['photos', 15],
-])('a body for /%s over %d MB is refused before it is sent', async (collection, limitMb) => {
-  const upload = request(createUrl(collection), {
-    method: 'PUT',
-    headers: { ...headers, 'content-length': limitMb * MB + 1 },
-  });
-  onTestFinished(() => void upload.destroy());
+  ['a post', '1 MB', MB, 'PUT', createUrl('posts')],
+  ['an activity', '8 MB', 8 * MB, 'PUT', createUrl('activities')],
+  ['a photo', '15 MB', 15 * MB, 'PUT', createUrl('photos')],
+  [
+    'an import',
+    '2048 MB',
+    2048 * MB,
+    'POST',
+    `${cappedProcess.url}/api${contract.createActivityImport.path}`,
+  ],
+])(
+  '%s over %s is refused before it is sent',
+  async (_description, limitText, maxBytes, method, url) => {
+    const upload = request(url, {
+      method,
+      headers: { ...headers, 'content-length': maxBytes + 1 },
+    });
+    onTestFinished(() => void upload.destroy());
 
-  upload.flushHeaders();
-  const [response] = await once(upload, 'response');
+    upload.flushHeaders();
+    const [response] = await once(upload, 'response');
 
-  expect(await json(response)).toEqual({
-    code: 'too-large',
-    message: expect.stringContaining(`${limitMb} MB`),
-  });
-});
+    expect(await json(response)).toEqual({
+      code: 'too-large',
+      message: expect.stringContaining(limitText),
+    });
+  },
+);
 
 test.each([
   ['2.6 million empty objects', `{"route":[${'{},'.repeat(2_600_000)}{}]}`],
@@ -109,6 +139,25 @@ test('a photo of 51 megapixels is refused from its header alone', async () => {
   jpeg.writeUInt16BE(10_000, startOfFrameIndex + 7);
 
   expect((await putBody('photos', jpeg)).message).toContain('50 megapixels');
+});
+
+test('a file that unpacks to 4 GB is refused within the heap limit', async () => {
+  // Concatenated gzip members unpack as one file.
+  const gzip = Buffer.concat(new Array(4096).fill(gzipSync(Buffer.alloc(MB))));
+
+  const { results } = await importFile(user, gzip);
+
+  expect(results).toMatchObject([{ reason: expect.stringContaining('50 MB unpacked') }]);
+});
+
+test('an archive of 20,001 files is refused within the heap limit', async () => {
+  const zip = await buildZip(
+    Object.fromEntries(range(20_001).map((index) => [`${index}.gpx.gz`, ''])),
+  );
+
+  const { results } = await importFile(user, zip);
+
+  expect(results).toMatchObject([{ reason: expect.stringContaining('limit is 20,000') }]);
 });
 
 test('a frame of 8 MB closes its socket as too large', async () => {

@@ -27,6 +27,12 @@ const textFields = uniqBy(createMatrix(scenario), ({ name }) => name).flatMap((r
     .map(([field]) => ({ ...row, field }));
 });
 
+test('the derived text fields include names, titles and messages', () => {
+  expect(textFields.map(({ field }) => field)).toEqual(
+    expect.arrayContaining(['displayName', 'name', 'title', 'text']),
+  );
+});
+
 test.each(textFields)('$name returns $field as typed', async ({ name, roles, getInput, field }) => {
   const user = users[roles[0]];
   const input = getInput(user);
