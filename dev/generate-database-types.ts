@@ -14,7 +14,7 @@ try {
     // These match the type parsers in `connectDatabase`.
     typeMapping: { int8: 'number', date: 'string' },
     customImports: {
-      AchievementCode: '@turnout/domain/achievements/milestones.ts',
+      AchievementCode: '@turnout/domain/achievements/targets.ts',
       Activity: '@turnout/domain/interests/activity.ts',
       NotificationKind: '@turnout/domain/notifications/notification.ts',
     },

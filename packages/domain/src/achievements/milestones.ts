@@ -1,17 +1,9 @@
 import { z } from 'zod';
-import { MILESTONES, type MilestoneMetric } from './targets.ts';
+import { MILESTONES, type AchievementCode, type MilestoneMetric } from './targets.ts';
 
-export const achievementCodeSchema = z.enum([
-  'first-activity',
-  'activities-10',
-  'activities-50',
-  'distance-100km',
-  'first-hosted-event',
-  'communities-5',
-]);
-export type AchievementCode = z.infer<typeof achievementCodeSchema>;
+export const ACHIEVEMENT_CODES = Object.keys(MILESTONES) as AchievementCode[];
 
-export const ACHIEVEMENT_CODES = achievementCodeSchema.options;
+export const achievementCodeSchema = z.enum(ACHIEVEMENT_CODES);
 
 export function listReachedCodes(metrics: Record<MilestoneMetric, number>): AchievementCode[] {
   return ACHIEVEMENT_CODES.filter(

@@ -1,8 +1,7 @@
+import { MAX_ELEVATION_M, MIN_ELEVATION_M } from './elevation-range.ts';
 import { splitSegments } from './route-points.ts';
 import type { RoutePoint } from './route.ts';
 
-export const MIN_ELEVATION_M = -450;
-export const MAX_ELEVATION_M = 9_000;
 /** Noise is measured between readings this far apart, whatever the device's recording rate. */
 const NOISE_INTERVAL_MS = 10_000;
 

@@ -1,5 +1,4 @@
 import type { Fix, RouteLines, RoutePoint } from './route.ts';
-import type { TrimRange } from './trim.ts';
 
 export const FIX_INTERVAL_MS = 5_000;
 
@@ -50,7 +49,10 @@ function roundDegrees(degrees: number): number {
 }
 
 /** An untimed point goes with the timed point before it, or else with the first. */
-export function trimRoute(route: RoutePoint[], { startMs, endMs }: TrimRange): RoutePoint[] {
+export function trimRoute(
+  route: RoutePoint[],
+  { startMs, endMs }: { startMs: number; endMs: number },
+): RoutePoint[] {
   let latestMs = route.find(hasTime)?.t ?? startMs;
   return route.filter(({ t }) => {
     latestMs = t ?? latestMs;

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../geo/coordinates.ts';
 import { computeDistanceM } from '../geo/distance.ts';
-import { MAX_ELEVATION_M, MIN_ELEVATION_M } from './elevation.ts';
-import { hasTime } from './route-points.ts';
+import { MAX_ELEVATION_M, MIN_ELEVATION_M } from './elevation-range.ts';
 
 export const MAX_ROUTE_POINT_COUNT = 50_000;
 export const MAX_HEART_RATE_BPM = 250;
@@ -44,7 +43,7 @@ export function listSteps(route: RoutePoint[]): Measures[] {
   return route.flatMap((to, index) => {
     const from = route[index - 1];
     if (!from || from.segment !== to.segment) return [];
-    const durationSec = hasTime(from) && hasTime(to) ? (to.t - from.t) / 1000 : 0;
+    const durationSec = from.t === undefined || to.t === undefined ? 0 : (to.t - from.t) / 1000;
     return { distanceM: computeDistanceM(from, to), durationSec };
   });
 }
@@ -61,8 +60,8 @@ export function measureRoute(route: RoutePoint[]): Measures {
 
 /** From the first timed point to the last, with the pauses. */
 export function measureElapsedSec(route: RoutePoint[]): number {
-  const fixes = route.filter(hasTime);
-  return ((fixes.at(-1)?.t ?? 0) - (fixes[0]?.t ?? 0)) / 1000;
+  const timesMs = route.flatMap((point) => point.t ?? []);
+  return ((timesMs.at(-1) ?? 0) - (timesMs[0] ?? 0)) / 1000;
 }
 
 /** The total that a device stated where the route confirms it, and otherwise the route's. */

@@ -1,7 +1,5 @@
-import {
-  listReachedCodes,
-  type AchievementCode,
-} from '@turnout/domain/achievements/milestones.ts';
+import { listReachedCodes } from '@turnout/domain/achievements/milestones.ts';
+import type { AchievementCode } from '@turnout/domain/achievements/targets.ts';
 import type { ReadContext, SystemWriteContext } from '../../core/context.ts';
 import { acquireAdvisoryLock } from '../../core/transaction.ts';
 import { signalUsers } from '../../realtime/signals.ts';

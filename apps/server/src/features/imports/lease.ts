@@ -19,10 +19,11 @@ export function leaseNextImport(ctx: SystemContext): Promise<ImportRow | undefin
     .select('id')
     .where('status', '=', 'running')
     .where((eb) => eb('leaseEndsAt', 'is', null).or('leaseEndsAt', '<=', ctx.now))
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('activityImports as earlier')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('activityImports as earlier')
             .whereRef('earlier.userId', '=', 'candidate.userId')
             .whereRef('earlier.createdAt', '<', 'candidate.createdAt')
             .where('earlier.status', '=', 'running'),

@@ -39,7 +39,7 @@ export function useApiQuery<Name extends EndpointName>(
   const session = useSession();
   const query = useQuery({
     queryKey: getQueryKey(name, input),
-    queryFn: () => fetchEndpoint(session, name, input as UntypedInput, options),
+    queryFn: () => fetchEndpoint(session, name, input, options),
     ...useObserverOptions(options),
   });
   return query as UseQueryResult<ResponseOf<Name>>;

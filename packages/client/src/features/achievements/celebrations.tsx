@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import type { AchievementCode } from '@turnout/domain/achievements/milestones.ts';
+import type { AchievementCode } from '@turnout/domain/achievements/targets.ts';
 import { useEffect, useState, type ReactElement } from 'react';
 import { invalidateEndpoints } from '../../core/query/cache.ts';
 import { useApiQuery } from '../../core/query/hooks.ts';

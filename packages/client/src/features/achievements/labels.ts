@@ -1,5 +1,4 @@
-import type { AchievementCode } from '@turnout/domain/achievements/milestones.ts';
-import { MILESTONES } from '@turnout/domain/achievements/targets.ts';
+import { MILESTONES, type AchievementCode } from '@turnout/domain/achievements/targets.ts';
 import { formatDistance } from '@turnout/domain/units/distance.ts';
 import type { Units } from '@turnout/domain/users/user.ts';
 import type { LucideIcon } from 'lucide-react-native';

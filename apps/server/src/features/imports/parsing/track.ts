@@ -1,4 +1,4 @@
-import { MAX_ELEVATION_M, MIN_ELEVATION_M } from '@turnout/domain/activities/elevation.ts';
+import { MAX_ELEVATION_M, MIN_ELEVATION_M } from '@turnout/domain/activities/elevation-range.ts';
 import { MAX_HEART_RATE_BPM, type RoutePoint } from '@turnout/domain/activities/route.ts';
 import type { ExportedActivity } from '../../activities/gpx-extension.ts';
 import { FileError } from './file-error.ts';

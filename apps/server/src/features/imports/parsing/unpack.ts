@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { PassThrough } from 'node:stream';
+import type { Duplex } from 'node:stream';
 import { createGunzip, createInflateRaw } from 'node:zlib';
 import { FileError } from './file-error.ts';
 
@@ -27,7 +27,7 @@ export async function readRange(
 ): Promise<Buffer<ArrayBuffer>> {
   if (length === 0) return Buffer.alloc(0);
   const source = createReadStream(filePath, { start, end: start + length - 1 });
-  return collectChunks(source.compose(isDeflated ? createInflateRaw() : new PassThrough()));
+  return collectChunks(isDeflated ? source.compose<Duplex>(createInflateRaw()) : source);
 }
 
 /** Removes at most one layer of gzip. Each further layer would multiply the unpacked size. */
