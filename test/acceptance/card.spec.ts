@@ -1,3 +1,4 @@
+import { contract } from '@turnout/domain/api/contract.ts';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { expect, test } from '../support/browser.ts';
@@ -64,12 +65,28 @@ test('the code arrives after the response to Redeem is lost', async ({ server, o
   await expect(page.getByRole('dialog')).toContainText(offer.code);
 });
 
+function waitForCardPrefetch(page) {
+  const isQrLibrary = async (response) =>
+    response.url().endsWith('.js') && (await response.text()).includes('quietZone');
+  return Promise.all(
+    [`**${contract.getMemberCard.path}`, `**${contract.listOffers.path}`, isQrLibrary].map(
+      async (matcher) => (await page.waitForResponse(matcher)).finished(),
+    ),
+  );
+}
+
 test('the card opens offline for the first time', async ({ server, openApp }) => {
   const user = await createUser(server);
   await createOffer(server);
-  const page = await openApp({ user, path: '/profile' });
-  await page.getByRole('button', { name: 'Card and offers' }).waitFor();
-  await page.waitForLoadState('networkidle');
+  let prefetch;
+  const page = await openApp({
+    user,
+    path: '/profile',
+    beforeLoad: (newPage) => {
+      prefetch = waitForCardPrefetch(newPage);
+    },
+  });
+  await prefetch;
 
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Card and offers' }).click();

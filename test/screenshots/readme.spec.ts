@@ -12,20 +12,21 @@ test("the README's picture, from the sample data", async ({ server, openApp }) =
   const [thread] = (await maya.api.listThreads()).items;
   const activity = (await maya.api.listActivities()).items.find(({ manual }) => !manual);
   const screens = [
-    { path: '/', colorScheme: 'light' },
-    { path: `/events/${event.id}`, colorScheme: 'light' },
-    { path: `/chats/${thread.id}`, colorScheme: 'dark' },
-    { path: `/activities/${activity.id}`, colorScheme: 'light' },
-    { path: '/card', colorScheme: 'dark' },
+    { path: '/', colorScheme: 'light', lastText: /spots left/ },
+    { path: `/events/${event.id}`, colorScheme: 'light', lastText: /GeoNames/ },
+    { path: `/chats/${thread.id}`, colorScheme: 'dark', lastText: 'Today' },
+    { path: `/activities/${activity.id}`, colorScheme: 'light', lastText: /GeoNames/ },
+    { path: '/card', colorScheme: 'dark', lastText: 'Redeem' },
   ];
 
-  const images = [];
-  for (const screen of screens) {
+  const pages = [];
+  for (const { lastText, ...screen } of screens) {
     const page = await openApp({ user: maya, ...screen });
-    await expect(page.getByRole('heading').first()).toBeVisible();
-    await page.waitForLoadState('networkidle');
-    images.push(await page.screenshot());
+    await expect(page.getByText(lastText).filter({ visible: true }).first()).toBeVisible();
+    pages.push(page);
   }
+  await expect(pages.at(-1).getByRole('img', { name: 'Your member QR code' })).toBeVisible();
+  const images = await Promise.all(pages.map((page) => page.screenshot()));
 
   const join = { across: images.length, shim: GAP_PX, background: 'transparent' };
   const transparentImages = await Promise.all(

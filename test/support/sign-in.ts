@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient } from '@turnout/domain/api/client.ts';
+import { createTestApiClient } from './api-client.ts';
 
 export const STRONG_PASSWORD = 'canal towpath at dawn';
 
@@ -28,7 +28,7 @@ export async function requestSecrets(server, email) {
 export async function signInByCode(server, email, password) {
   const { code } = await requestSecrets(server, email);
   const { token, user } = await server.anonymousApi.signIn({ body: { email, code, password } });
-  return { ...user, token, api: createApiClient({ serverUrl: server.url, fetch, token }) };
+  return { ...user, token, api: createTestApiClient(server, token) };
 }
 
 export function toWrongCode(code) {

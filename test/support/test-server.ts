@@ -1,4 +1,3 @@
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { createDiskPhotoStore } from '@turnout/server/adapters/disk-photo-store.ts';
 import { createSmtpMailer } from '@turnout/server/adapters/smtp-mailer.ts';
 import { parseSettings } from '@turnout/server/core/settings.ts';
@@ -11,6 +10,7 @@ import { createTemporaryDatabase } from '../../dev/support/databases.ts';
 import { createLocalEnvironment } from '../../dev/support/local-environment.ts';
 import { startMailbox } from '../../dev/support/mailbox.ts';
 import { createPhotoDirectory } from '../../dev/support/photo-directory.ts';
+import { createTestApiClient } from './api-client.ts';
 
 /**
  * Starts the real server in this process, with its own database, SMTP mailbox and port.
@@ -63,7 +63,7 @@ export async function startTestServer({
     /** Pass to `startServerProcess` for a second process on the same database. */
     environment,
     services: server.services,
-    anonymousApi: createApiClient({ serverUrl: url, fetch }),
+    anonymousApi: createTestApiClient({ url }),
     /** Moves the clock by a date-fns duration, such as `{ hours: 2 }`, and runs the work now due. */
     advanceClock: async (duration) => {
       clock.advanceBy(milliseconds(duration));

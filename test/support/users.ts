@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { createSystemContext } from '@turnout/server/core/context.ts';
 import { startSession } from '@turnout/server/core/sessions.ts';
+import { createTestApiClient } from './api-client.ts';
 
 export const DEFAULT_PROFILE = {
   displayName: 'Test User',
@@ -25,7 +25,7 @@ export async function createAccount(server) {
 /** The same user with a new session. */
 export async function addSession(server, user) {
   const token = await startSession(createSystemContext(server.services), user.id);
-  return { ...user, token, api: createApiClient({ serverUrl: server.url, fetch, token }) };
+  return { ...user, token, api: createTestApiClient(server, token) };
 }
 
 /** A signed-in, onboarded user: by default an intermediate runner in Leeds. */
