@@ -17,7 +17,6 @@ import {
   type MapRef,
 } from '@vis.gl/react-maplibre';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { preinit } from 'react-dom';
 import { AccessibleMarker } from './accessible-marker.tsx';
 import { createBaseStyle } from './base-style.ts';
 import { toBoundingBox, toCoordinates, toLngLatBounds } from './map-bounds.ts';
@@ -37,8 +36,6 @@ export function MapView({
   onPress,
   onUnavailable,
 }: MapViewProps): ReactElement {
-  // An imported stylesheet would be part of every page's first load.
-  preinit(STYLESHEET_PATH, { as: 'style' });
   const { colors, scheme } = useTheme();
   const mapStyleUrl = useServerConfig().data?.mapStyleUrl;
   const baseStyle = useMemo(() => createBaseStyle(scheme), [scheme]);
@@ -77,30 +74,34 @@ export function MapView({
   }
 
   return (
-    <MapLibreMap
-      ref={mapRef}
-      workerUrl={WORKER_PATH}
-      mapStyle={mapStyleUrl ?? baseStyle}
-      initialViewState={{ bounds: toLngLatBounds(cameraBounds) }}
-      interactive={isInteractive}
-      dragRotate={false}
-      maxPitch={0}
-      maxZoom={MAX_ZOOM}
-      locale={{ 'Map.Title': label }}
-      attributionControl={{ compact: false }}
-      style={{ position: 'absolute', color: colors.muted, fontFamily: fontFamilies.regular }}
-      onLoad={handleLoad}
-      onMoveEnd={reportBounds}
-      onError={handleError}
-      onClick={handleClick}
-    >
-      {!mapStyleUrl && visibleBounds && <PlaceLabels bounds={visibleBounds} markers={markers} />}
-      {polylines && <Polylines polylines={polylines} />}
-      {markers.map((marker) => (
-        <AccessibleMarker key={marker.key} marker={marker} />
-      ))}
-      {isInteractive && <NavigationControl showCompass={false} />}
-      <ScaleControl />
-    </MapLibreMap>
+    <>
+      {/* An imported stylesheet would be part of every page's first load. */}
+      <link rel="stylesheet" href={STYLESHEET_PATH} />
+      <MapLibreMap
+        ref={mapRef}
+        workerUrl={WORKER_PATH}
+        mapStyle={mapStyleUrl ?? baseStyle}
+        initialViewState={{ bounds: toLngLatBounds(cameraBounds) }}
+        interactive={isInteractive}
+        dragRotate={false}
+        maxPitch={0}
+        maxZoom={MAX_ZOOM}
+        locale={{ 'Map.Title': label }}
+        attributionControl={{ compact: false }}
+        style={{ position: 'absolute', color: colors.muted, fontFamily: fontFamilies.regular }}
+        onLoad={handleLoad}
+        onMoveEnd={reportBounds}
+        onError={handleError}
+        onClick={handleClick}
+      >
+        {!mapStyleUrl && visibleBounds && <PlaceLabels bounds={visibleBounds} markers={markers} />}
+        {polylines && <Polylines polylines={polylines} />}
+        {markers.map((marker) => (
+          <AccessibleMarker key={marker.key} marker={marker} />
+        ))}
+        {isInteractive && <NavigationControl showCompass={false} />}
+        <ScaleControl />
+      </MapLibreMap>
+    </>
   );
 }
