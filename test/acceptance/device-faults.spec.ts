@@ -39,3 +39,29 @@ test('an event can be joined on a device whose clock is a year fast', async ({
 
   await expect(getVisibleText(page, "You're going")).toBeVisible();
 });
+
+test('Retry all sends every refused change', async ({ server, openApp }) => {
+  const [host, user] = [await createUser(server), await createUser(server)];
+  const events = [await createPublishedEvent(host), await createPublishedEvent(host)];
+  const page = await openApp({ user });
+  const refusal = { code: 'rate-limited', message: 'Too many requests' };
+  await page.route('**/api/events/**', (route) =>
+    route.request().method() === 'GET'
+      ? route.fallback()
+      : route.fulfill({ status: 429, json: refusal }),
+  );
+  for (const { id } of events) {
+    await page.goto(`${server.url}/events/${id}`);
+    await pressButton(page, 'Join Park run');
+    await page.getByText(refusal.message).first().waitFor();
+  }
+  await page.unroute('**/api/events/**');
+  await page.goto(`${server.url}/unsent`);
+
+  await pressButton(page, 'Retry all');
+
+  await expect(getVisibleText(page, 'Nothing is waiting to send')).toBeVisible();
+  for (const params of events) {
+    expect(await user.api.getRegistration({ params })).toMatchObject({ status: 'going' });
+  }
+});
