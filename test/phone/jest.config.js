@@ -70,6 +70,8 @@ export default {
   maxWorkers: 3,
   // The first test of a run also compiles the modules that React Native loads lazily.
   testTimeout: 120_000,
+  // A worker with a large heap needs more than the default 500 ms on a busy machine.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     createPlatformProject('ios', iosPreset),
     createPlatformProject('android', androidPreset),

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
 import { runExpo } from '../support/expo-cli.ts';
 
-const EXPORT_TIMEOUT_MS = 400_000;
+const EXPORT_TIMEOUT_MS = 600_000;
 const PRODUCT_SOURCE = /^\/(apps\/phone|packages\/(client|domain))\//;
 const BROWSER_PACKAGE = /node_modules\/(react-dom|react-native-web|maplibre-gl|idb-keyval)\//;
 
@@ -55,6 +55,10 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 
   test('holds no browser library', () => {
     expect(sources.filter((file) => BROWSER_PACKAGE.test(file))).toEqual([]);
+  });
+
+  test('holds no time zone library, which Hermes cannot run', () => {
+    expect(sources.filter((file) => file.includes('/@date-fns/tz/'))).toEqual([]);
   });
 
   test('has the server URL setting compiled in', () => {

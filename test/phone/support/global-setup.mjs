@@ -11,5 +11,8 @@ export default async function startServer() {
   process.env.TEST_FIXTURE_URL = fixtureUrl;
   // The zone that expo-localization's own mock reports. UTC would hide a mix-up with local time.
   process.env.TZ = 'America/New_York';
+  // For Jest's workers and Metro. Syntax trees and React elements are short-lived, so a larger young
+  // generation saves garbage collections.
+  process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=128`;
   globalThis.serverProcess = child;
 }

@@ -41,8 +41,8 @@ export function getMail(recipient) {
 }
 
 /** An onboarded user whose home is at `area`. */
-function createResident(area) {
-  return createUser({ homeLat: area.lat, homeLon: area.lon });
+export function createResident(area, profile) {
+  return createUser({ homeLat: area.lat, homeLon: area.lon, ...profile });
 }
 
 /** A user, and another user's published "Park run", which is the only event near them. */

@@ -43,7 +43,7 @@ export function QrCode({ value, label }: QrCodeProps): ReactElement {
           The QR code will appear when you’re back online
         </Text>
       ) : (
-        <ActivityIndicator aria-label="Loading" color={colors.accent} />
+        <ActivityIndicator accessibilityLabel="Loading" color={colors.accent} />
       )}
     </View>
   );

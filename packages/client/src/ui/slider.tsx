@@ -38,7 +38,9 @@ export function Slider({ label, value, max, valueText, onChange }: SliderProps):
           onPress={() => onChange(value - 1)}
         />
         <NativeSlider
-          aria-label={label}
+          // The native slider ignores `aria-*`, and a browser ignores `accessibilityValue`.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: valueText }}
           aria-valuemin={0}
           aria-valuemax={max}
           aria-valuenow={value}

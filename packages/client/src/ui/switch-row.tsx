@@ -33,7 +33,8 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
       </Pressable>
       <Switch
         {...THUMB_COLORS}
-        aria-label={label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.fieldBorder, true: colors.accent }}
