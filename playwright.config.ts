@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/support/chromium.ts';
 
 export default defineConfig({
   globalSetup: './test/support/template-database.ts',
   fullyParallel: true,
-  workers: 2,
+  // Each worker's server holds up to 12 of PostgreSQL's 100 connections.
+  workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
