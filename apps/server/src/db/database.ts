@@ -7,6 +7,8 @@ import type { DB } from './tables.ts';
 
 const POOL_SIZE = 8;
 const CONNECTION_TIMEOUT_MS = 20_000;
+/** A new connection plans every statement again, so the default of 10 s slows a quiet server. */
+const IDLE_TIMEOUT_MS = 180_000;
 
 export type Database = Kysely<DB>;
 
@@ -21,6 +23,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // JIT compilation takes longer than any of our queries runs, and the default page cost
     // assumes a spinning disk.
     options: '-c jit=off -c random_page_cost=1.1',
