@@ -6,6 +6,7 @@ import { milliseconds } from 'date-fns/milliseconds';
 import { countBy } from 'es-toolkit';
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
+import { defineStatement, type Placeholders } from '../db/statement.ts';
 import type { SystemContext } from './context.ts';
 
 const IPV6_SUBSCRIBER_PREFIX_LENGTH = 64;
@@ -49,28 +50,52 @@ export async function consumeRateLimits(
   return new Map(refusedKeys.map((key) => [key, createRateLimitError(limit)]));
 }
 
-/** Returns the keys that stayed within the limit. Rows are locked in key order, against deadlock. */
+interface CounterInput {
+  limitName: string;
+  maxCount: number;
+  /** `costs[i]` is added to the counter of `keys[i]`. */
+  keys: string[];
+  costs: number[];
+  now: Date;
+  windowEndsAt: Date;
+}
+
+/** Rows are locked in key order, against deadlock. */
+const upsertCounters = defineStatement(
+  (_db, { limitName, maxCount, keys, costs, now, windowEndsAt }: Placeholders<CounterInput>) => {
+    const isWindowOpen = sql`counter.window_ends_at > ${now}`;
+    const newCount = sql`excluded.used_count + case when ${isWindowOpen} then counter.used_count else 0 end`;
+    return sql<{ key: string }>`
+      with request (key, cost) as (select unnest(${keys}::text[]), unnest(${costs}::bigint[]))
+      insert into rate_limit_counters as counter (limit_name, key, used_count, window_ends_at)
+      select ${limitName}, key, cost, ${windowEndsAt}
+      from request
+      where cost <= ${maxCount}
+      order by key
+      on conflict (limit_name, key) do update set
+        used_count = ${newCount},
+        window_ends_at =
+          case when ${isWindowOpen} then counter.window_ends_at else excluded.window_ends_at end
+      where ${newCount} <= ${maxCount}
+      returning key
+    `;
+  },
+);
+
+/** Returns the keys that stayed within the limit. */
 async function addToCounters(
-  ctx: SystemContext,
+  { db, now }: SystemContext,
   limit: RateLimit,
   costsByKey: Record<string, number>,
 ): Promise<Set<string>> {
-  const windowEndsAt = addMilliseconds(ctx.now, milliseconds(limit.window));
-  const isWindowOpen = sql`counter.window_ends_at > ${ctx.now}`;
-  const newCount = sql`excluded.used_count + case when ${isWindowOpen} then counter.used_count else 0 end`;
-  const { rows } = await sql<{ key: string }>`
-    insert into rate_limit_counters as counter (limit_name, key, used_count, window_ends_at)
-    select ${limit.name}, key, cost, ${windowEndsAt}
-    from unnest(${Object.keys(costsByKey)}::text[], ${Object.values(costsByKey)}::bigint[]) as request (key, cost)
-    where cost <= ${limit.maxCount}
-    order by key
-    on conflict (limit_name, key) do update set
-      used_count = ${newCount},
-      window_ends_at =
-        case when ${isWindowOpen} then counter.window_ends_at else excluded.window_ends_at end
-    where ${newCount} <= ${limit.maxCount}
-    returning key
-  `.execute(ctx.db);
+  const rows = await upsertCounters(db, {
+    limitName: limit.name,
+    maxCount: limit.maxCount,
+    keys: Object.keys(costsByKey),
+    costs: Object.values(costsByKey),
+    now,
+    windowEndsAt: addMilliseconds(now, milliseconds(limit.window)),
+  });
   return new Set(rows.map((row) => row.key));
 }
 

@@ -9,8 +9,10 @@ import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
 type MessageRow = Omit<Message, 'sentAt'> & { sentAt: Date | string };
 
 /** The start of every read of messages. The caller checks access to the thread, and blocks. */
-export function selectMessages(ctx: SystemContext): SelectQueryBuilder<DB, 'messages', MessageRow> {
-  return ctx.db
+export function selectMessages({
+  db,
+}: Pick<SystemContext, 'db'>): SelectQueryBuilder<DB, 'messages', MessageRow> {
+  return db
     .selectFrom('messages')
     .select(['id', 'threadId', 'seq', 'changedSeq', 'kind', 'senderId'])
     .select(['text', 'photoUrl', 'isDeleted', 'sentAt'])

@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 import { canReadThread, selectHiddenSenderIds } from '../../access/threads.ts';
 import type { SystemContext } from '../../core/context.ts';
+import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import {
   encodeFrame,
   sendEncodedFrames,
@@ -65,15 +66,19 @@ async function checkSockets(ctx: SystemContext, room: Room): Promise<void> {
   }
 }
 
+const selectChanges = defineStatement(
+  (db, { threadId, cursor }: Placeholders<{ threadId: string; cursor: number }>) =>
+    selectMessages({ db })
+      .where('threadId', '=', threadId)
+      .where('changedSeq', '>', cursor)
+      .orderBy('changedSeq')
+      .limit(sql.lit(DELIVERY_BATCH_SIZE)),
+);
+
 /** Sends the next changes after the room's cursor. Returns whether more may be waiting. */
 async function deliverChanges(ctx: SystemContext, room: Room): Promise<boolean> {
   if (room.cursor === undefined) return false;
-  const rows = await selectMessages(ctx)
-    .where('threadId', '=', room.threadId)
-    .where('changedSeq', '>', room.cursor)
-    .orderBy('changedSeq')
-    .limit(sql.lit(DELIVERY_BATCH_SIZE))
-    .execute();
+  const rows = await selectChanges(ctx.db, { threadId: room.threadId, cursor: room.cursor });
   if (rows.length === 0) return false;
   // A right may have been lost while the query ran.
   await checkSockets(ctx, room);

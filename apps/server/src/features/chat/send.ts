@@ -86,6 +86,14 @@ async function sendMessages(
   });
 }
 
+const selectStoredMessages = defineStatement(
+  (db, { messageIds }: Placeholders<{ messageIds: string[] }>) =>
+    db
+      .selectFrom('messages')
+      .select(['id', 'threadId', 'senderId'])
+      .where(isAnyOf('id', messageIds)),
+);
+
 /** The senders of those requested ids that the thread already holds. */
 async function loadSenderIds(
   ctx: SystemWriteContext,
@@ -93,11 +101,7 @@ async function loadSenderIds(
   requests: SendRequest[],
 ): Promise<Map<string, string | null>> {
   const messageIds = requests.map((request) => request.id);
-  const rows = await ctx.db
-    .selectFrom('messages')
-    .select(['id', 'threadId', 'senderId'])
-    .where(isAnyOf('id', messageIds))
-    .execute();
+  const rows = await selectStoredMessages(ctx.db, { messageIds });
   const threadRows = rows.filter((row) => row.threadId === threadId);
   return new Map(threadRows.map((row) => [row.id, row.senderId]));
 }
