@@ -32,12 +32,13 @@ export function canSeeEvent(userId: UserIdOperand): RawBuilder<SqlBool> {
     or (events.visibility = 'members' and (events.community_id in ${selectOwnCommunityIds(userId)}) is true)
     or ${isInvited}
   )`;
+  // PostgreSQL evaluates the operands in order, and the first holds for most rows.
   return sql`(
-    ${canManageEvent(userId)}
-    or (
+    (
       events.status <> 'draft'
       and ((${isInAudience} and ${isNotBlocked(userId, 'events.hostId')}) or ${isRegistered})
     )
+    or ${canManageEvent(userId)}
   )`;
 }
 

@@ -1,5 +1,4 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
-import { getOffsetMinutes } from '@turnout/domain/time/time-zone.ts';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import {
@@ -13,6 +12,7 @@ import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
 import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
 import { EVENT_COLUMNS } from './columns.ts';
+import { getCachedOffsetMinutes } from './offset-cache.ts';
 import { countRegistrations, NO_REGISTRATION, selectRegistrations } from './registration-view.ts';
 
 const ATTENDEE_PREVIEW_COUNT = 5;
@@ -91,8 +91,8 @@ export async function loadEventViews(ctx: ReadContext, eventIds: string[]): Prom
     ...row,
     startAt: row.startAt.toISOString(),
     endAt: row.endAt.toISOString(),
-    startOffsetMinutes: getOffsetMinutes(row.startAt, row.timeZone),
-    endOffsetMinutes: getOffsetMinutes(row.endAt, row.timeZone),
+    startOffsetMinutes: getCachedOffsetMinutes(row.startAt, row.timeZone),
+    endOffsetMinutes: getCachedOffsetMinutes(row.endAt, row.timeZone),
     registration: row.ownRegistrations?.[0] ?? NO_REGISTRATION,
   }));
   const viewsById = new Map(views.map((view) => [view.id, view]));
