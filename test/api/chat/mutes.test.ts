@@ -38,3 +38,12 @@ test('unmuting makes the thread unread again', async () => {
 
   expect((await member.api.listUnreadThreads()).items).toMatchObject([params]);
 });
+
+test('an unmute that arrives after the mute that replaced it changes nothing', async () => {
+  const { member, params } = await createMutedThread();
+  const setMuted = (isMuted, idempotencyKey) =>
+    member.api.setThreadMuted({ params, body: { isMuted } }, { idempotencyKey });
+  await setMuted(true, 'mute-key,unmute-key');
+
+  expect(await setMuted(false, 'unmute-key')).toMatchObject({ isMuted: true });
+});

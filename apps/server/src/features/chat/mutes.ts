@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { canReadThread } from '../../access/threads.ts';
+import { canReadThread, createThreadNotFoundError } from '../../access/threads.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { signalUsers } from '../../realtime/signals.ts';
 
@@ -10,18 +10,22 @@ export function isThreadMuted(userId: string): RawBuilder<boolean> {
   )`;
 }
 
-/** Muting does nothing for a thread that the user may not read. */
 export async function setThreadMuted(
   ctx: WriteContext,
   threadId: string,
   isMuted: boolean,
 ): Promise<void> {
+  const { canRead } = await ctx.db
+    .selectNoFrom(canReadThread(ctx.userId, threadId).as('canRead'))
+    .executeTakeFirstOrThrow();
+  if (!canRead) throw createThreadNotFoundError();
+
   if (isMuted) {
-    await sql`
-      insert into thread_mutes (user_id, thread_id)
-      select ${ctx.userId}, ${threadId} where ${canReadThread(ctx.userId, threadId)}
-      on conflict do nothing
-    `.execute(ctx.db);
+    await ctx.db
+      .insertInto('threadMutes')
+      .values({ userId: ctx.userId, threadId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   } else {
     await ctx.db
       .deleteFrom('threadMutes')

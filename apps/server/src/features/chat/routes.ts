@@ -1,7 +1,7 @@
 import { contract } from '@turnout/domain/api/contract.ts';
 import type { Services } from '../../core/services.ts';
 import { runInTransaction } from '../../core/transaction.ts';
-import { defineRoute, type Route } from '../../http/route.ts';
+import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
 import { deleteMessageAsUser } from './change.ts';
 import { openDirectThread } from './direct.ts';
 import { listMessageChanges, listMessages } from './history.ts';
@@ -35,9 +35,9 @@ export function createChatRoutes(services: Services): Route[] {
       );
       return {};
     }),
-    defineRoute(contract.setThreadMuted, async (ctx, { params, body }) => {
-      await runInTransaction(ctx, (writeCtx) => setThreadMuted(writeCtx, params.id, body.isMuted));
-      return loadThreadView(ctx, params.id);
+    defineWriteRoute(contract.setThreadMuted, {
+      apply: (ctx, { params, body }) => setThreadMuted(ctx, params.id, body.isMuted),
+      respond: (ctx, { params }) => loadThreadView(ctx, params.id),
     }),
     defineRoute(contract.listMessages, (ctx, { params, query }) =>
       listMessages(ctx, params.id, query.cursor),
