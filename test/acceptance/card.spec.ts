@@ -3,6 +3,7 @@ import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { expect, test } from '../support/browser.ts';
 import { createOffer } from '../support/offers.ts';
+import { goOffline } from '../support/offline.ts';
 import { createUser } from '../support/users.ts';
 
 /** Decodes the pixels on screen, as a camera would. */
@@ -88,7 +89,7 @@ test('the card opens offline for the first time', async ({ server, openApp }) =>
   });
   await prefetch;
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('button', { name: 'Card and offers' }).click();
 
   await expect(page.getByRole('heading', { name: 'Free coffee' })).toBeVisible();

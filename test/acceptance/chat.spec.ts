@@ -6,6 +6,7 @@ import {
   seedMessages,
   sendMessage,
 } from '../support/chat.ts';
+import { goOffline } from '../support/offline.ts';
 import { createUser } from '../support/users.ts';
 
 function getComposer(page) {
@@ -34,7 +35,7 @@ function createAirplaneMode() {
     hasThreadSocket: () => sockets.some((socket) => socket.url().includes('/ws/threads/')),
     async turnOn(page) {
       isOn = true;
-      await page.context().setOffline(true);
+      await goOffline(page);
       await Promise.all(sockets.splice(0).map((socket) => socket.close()));
     },
     async turnOff(page) {
@@ -165,7 +166,7 @@ test('someone who has not joined asks the host while offline, and sees the answe
   const { host, event } = await createEventChat(server);
   const page = await openApp({ user: await createUser(server), path: `/events/${event.id}` });
   await page.getByRole('button', { name: 'Ask the host' }).waitFor();
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   await page.getByRole('button', { name: 'Ask the host' }).click();
   await expect(page.getByRole('heading', { name: 'Hana' })).toBeVisible();

@@ -6,6 +6,7 @@ import {
   getVisibleText,
   pressButton,
 } from '../support/event-screens.ts';
+import { goOffline } from '../support/offline.ts';
 import { choosePlace } from '../support/places.ts';
 import { createUser } from '../support/users.ts';
 
@@ -65,7 +66,7 @@ test('a member opens a community from its pin and leaves while offline', async (
   await pressButton(page, 'Moor Runners, community');
   await expect(getVisibleText(page, '2 members')).toBeVisible();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, 'Leave Moor Runners');
   await answerDialog(page, 'Leave this community?', 'Leave');
   await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();

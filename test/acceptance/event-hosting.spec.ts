@@ -8,6 +8,7 @@ import {
   pressButton,
 } from '../support/event-screens.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../support/events.ts';
+import { goOffline } from '../support/offline.ts';
 import { createUser, createUsers } from '../support/users.ts';
 
 const PAST_DATE = '2020-05-02';
@@ -199,7 +200,7 @@ test('an event published offline waits to send, and is published on reconnect', 
   const page = await openApp({ user: await createUser(server), path: '/events/new' });
   await fillRequiredEventFields(page, 'Lakeside 5K');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, 'Publish');
   await expect(getVisibleText(page, /^Saved on this device/)).toBeVisible();
   await page.context().setOffline(false);
@@ -218,7 +219,7 @@ test('an offline edit that is refused later reopens in the editor with its input
   await page.getByRole('textbox', { name: 'Title' }).fill('Hill repeats');
   await page.getByRole('textbox', { name: 'Capacity' }).fill('1');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, 'Save changes');
   await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();
   await page.context().setOffline(false);

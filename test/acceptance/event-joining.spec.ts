@@ -1,12 +1,13 @@
 import { expect, test } from '../support/browser.ts';
 import { answerDialog, getVisibleText, pressButton } from '../support/event-screens.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
+import { goOffline } from '../support/offline.ts';
 import { createUsers } from '../support/users.ts';
 
 async function openEventOffline(openApp, user, event) {
   const page = await openApp({ user, path: `/events/${event.id}` });
   await page.getByRole('heading', { name: event.title }).waitFor();
-  await page.context().setOffline(true);
+  await goOffline(page);
   return page;
 }
 

@@ -6,6 +6,7 @@ import { createClub, getRegistration } from '../support/clubs.ts';
 import { installCamera, showCard, showCode } from '../support/door.ts';
 import { answerDialog, getVisibleText, pressButton } from '../support/event-screens.ts';
 import { joinInOrder } from '../support/events.ts';
+import { goOffline } from '../support/offline.ts';
 import { createUser } from '../support/users.ts';
 
 async function chooseOption(page, menuLabel, optionName) {
@@ -96,7 +97,7 @@ test("the pickleball organiser's month", async ({ server, openApp }) => {
     await pressButton(page, 'Scan cards');
     await showCode(page, 'A bus ticket');
     await expect(getResult('Not a member card')).toBeVisible();
-    await page.context().setOffline(true);
+    await goOffline(page);
     for (const attendee of attendees) {
       await showCard(page, attendee);
       await expect(getResult(attendee.displayName)).toContainText('Checked in');

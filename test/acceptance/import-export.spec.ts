@@ -4,6 +4,7 @@ import { createRecordedActivity } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
 import { answerDialog, getVisibleText, pressButton } from '../support/event-screens.ts';
 import { addSensorReadings, buildRun, importFile, readZip } from '../support/imports.ts';
+import { goOffline } from '../support/offline.ts';
 import { createUser } from '../support/users.ts';
 
 async function chooseFile(page, name, content) {
@@ -44,7 +45,7 @@ test('an archive imported from Progress fills the history and names its failure'
 test('importing offline says that it needs a connection', async ({ server, openApp }) => {
   const page = await openApp({ user: await createUser(server), path: '/imports' });
   await expect(page.getByText('Bring your history')).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   await chooseFile(page, 'run.gpx', buildGpx(buildRun(1000).route));
 

@@ -8,6 +8,7 @@ import {
   pressButton,
 } from '../support/event-screens.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
+import { goOffline } from '../support/offline.ts';
 import { connectUsers } from '../support/people.ts';
 import { choosePhoto, createImage } from '../support/photos.ts';
 import { createPost } from '../support/posts.ts';
@@ -30,7 +31,7 @@ test('a photo posted offline waits in the feed, then reaches a connection', asyn
   await choosePhoto(page, 'Add a photo', await createImage().jpeg().toBuffer());
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, 'Post');
   await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();
   await page.context().setOffline(false);

@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browser.ts';
 import { createEventChat, sendMessage } from '../support/chat.ts';
 import { getVisibleText } from '../support/event-screens.ts';
+import { waitForStorageWrites } from '../support/offline.ts';
 
 test('screens that were seen open with the banner on a cold start while the server is unreachable', async ({
   server,
@@ -18,6 +19,7 @@ test('screens that were seen open with the banner on a cold start while the serv
   for (const { path, text } of screens) {
     await page.goto(path);
     await getVisibleText(page, text).waitFor();
+    await waitForStorageWrites(page);
   }
 
   await page.route('**/api/**', (route) => route.abort());
@@ -37,6 +39,7 @@ test('a request slower than 8 s leaves the cached data on screen with Retry', as
   const { host, ada, event } = await createEventChat(server);
   const page = await openApp({ user: ada, path: `/events/${event.id}` });
   await getVisibleText(page, event.description).waitFor();
+  await waitForStorageWrites(page);
   await host.api.updateEvent({ params: { id: event.id }, body: { description: 'Two loops.' } });
   let isSlow = true;
   await page.route(`**/api/events/${event.id}`, (route) => isSlow || route.continue());

@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browser.ts';
 import { answerDialog, getVisibleText, pressButton } from '../support/event-screens.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
+import { goOffline } from '../support/offline.ts';
 import { addConnection, connectUsers, getPerson } from '../support/people.ts';
 import { createUser, createUsers } from '../support/users.ts';
 
@@ -48,7 +49,7 @@ test('a user declines one request, and accepts another while offline', async ({
   await pressButton(page, 'Decline User 3');
   await answerDialog(page, 'Decline this request?', 'Decline');
   await expect(getVisibleText(page, 'User 3')).toBeHidden();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, 'Accept User 2');
   await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();
   await page.context().setOffline(false);

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser.ts';
+import { goOffline } from '../support/offline.ts';
 import { readSecrets, STRONG_PASSWORD } from '../support/sign-in.ts';
 import { createUser } from '../support/users.ts';
 
@@ -43,7 +44,7 @@ test('signing out warns of unsent changes', async ({ server, openApp }) => {
   const page = await openApp({ user: await createUser(server), path: '/settings' });
   const imperialOption = page.getByRole('radio', { name: 'Imperial' });
   await expect(imperialOption).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await imperialOption.click();
   await expect(imperialOption).toBeChecked();
 

@@ -1,6 +1,7 @@
 import { createManualActivity } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
 import { answerDialog, pressButton } from '../support/event-screens.ts';
+import { goOffline } from '../support/offline.ts';
 import { createWeightEntry } from '../support/progress.ts';
 import { getFigure } from '../support/recording.ts';
 import { createUser } from '../support/users.ts';
@@ -56,7 +57,7 @@ test('a correction and a deletion made offline are sent on reconnecting', async 
   await createWeightEntry(user, 3, 94);
   const page = await openApp({ user, path: '/progress' });
   await page.getByRole('button', { name: '39.5 kg' }).click();
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   await saveWeight(page, '93,5');
   await page.getByRole('button', { name: '94.0 kg' }).click();

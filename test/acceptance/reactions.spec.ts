@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browser.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
 import { answerDialog, getVisibleText, pressButton } from '../support/event-screens.ts';
+import { goOffline } from '../support/offline.ts';
 import { createPost } from '../support/posts.ts';
 import { createUsers } from '../support/users.ts';
 
@@ -15,7 +16,7 @@ test('a cheer and a comment made offline reach the author, who can delete the co
   const page = await openApp({ user: reader });
   await expect(page.getByText('What a morning')).toBeVisible();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, 'Cheer');
   await pressButton(page, 'Comment');
   await page.getByRole('textbox', { name: 'Add a comment' }).fill('Great pace');

@@ -8,6 +8,7 @@ import {
   pressButton,
 } from '../support/event-screens.ts';
 import { createPublishedEvent } from '../support/events.ts';
+import { goOffline } from '../support/offline.ts';
 import { blockUser } from '../support/people.ts';
 import { createPost } from '../support/posts.ts';
 import { createUsers } from '../support/users.ts';
@@ -58,7 +59,7 @@ test("a block made offline clears the host's event from the cached feed, and is 
   const page = await openApp({ user });
   await getVisibleText(page, 'Park run').click();
   await page.getByRole('button', { name: 'Event options' }).waitFor();
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   await chooseEventOption(page, 'Block User 2');
   await answerDialog(page, 'Block User 2?', 'Block');

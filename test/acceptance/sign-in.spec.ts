@@ -1,5 +1,6 @@
 import { submitEmail } from '../support/account-screens.ts';
 import { expect, test } from '../support/browser.ts';
+import { goOffline } from '../support/offline.ts';
 import {
   createFakeSmsSender,
   parseSecrets,
@@ -62,7 +63,7 @@ test('an expired session returns to sign-in with the failure message', async ({
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 
   await server.advanceClock({ days: 61 });
-  await page.getByRole('radio', { name: 'Imperial' }).click();
+  await page.reload();
 
   await expect(page.getByRole('alert')).toHaveText('Sign-in failed, try again');
 });
@@ -71,7 +72,7 @@ test('asking for a code while offline says that it needs a connection', async ({
   const page = await openApp();
   await page.getByRole('textbox', { name: 'E-mail' }).fill('asha@example.com');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('button', { name: 'Send me a code' }).click();
 
   await expect(page.getByRole('alert')).toContainText('You need a connection');

@@ -1,5 +1,6 @@
 import { buildFixes, createManualActivity, createRecordedActivity } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
+import { goOffline } from '../support/offline.ts';
 import {
   advanceTime,
   getFigure,
@@ -63,7 +64,7 @@ test('a walk recorded offline waits on the device, and is sent on reconnecting',
   const user = await createUser(server);
   const page = await openTrack(openApp, user);
   await expect(page.getByRole('button', { name: 'Start' })).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await recordWalk(page);
   await page.getByRole('textbox', { name: 'Notes' }).fill('No signal on the moor');
   await pressButton(page, 'Save');

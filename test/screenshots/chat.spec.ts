@@ -9,6 +9,7 @@ import {
 import { createCommunity, joinCommunity } from '../support/communities.ts';
 import { deleteAccount } from '../support/deletion.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
+import { goOffline } from '../support/offline.ts';
 import { connectUsers } from '../support/people.ts';
 import { createUser } from '../support/users.ts';
 import { captureScreen } from './capture.ts';
@@ -77,7 +78,7 @@ test('thread', async ({ server, openApp }) => {
   await expect(page.getByText('Message deleted')).toBeVisible();
   await captureScreen(page, 'thread');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('textbox', { name: 'Message' }).fill('On my way');
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(page.getByText('sending')).toBeVisible();

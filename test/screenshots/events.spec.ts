@@ -1,6 +1,7 @@
 import { test } from '../support/browser.ts';
 import { fillRequiredEventFields, getVisibleText, pressButton } from '../support/event-screens.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../support/events.ts';
+import { goOffline } from '../support/offline.ts';
 import { createUser } from '../support/users.ts';
 import { captureScreen } from './capture.ts';
 
@@ -105,7 +106,7 @@ test('the Event Editor', async ({ server, openApp }) => {
   await captureWithText(page, 'End time must be after the start time', 'event-editor-error');
 
   await page.getByLabel('End time').fill('19:30');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, 'Publish');
   await captureWithText(page, /^Saved on this device/, 'event-unsent');
   await pressButton(page, 'Back');

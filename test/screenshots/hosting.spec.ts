@@ -7,6 +7,7 @@ import {
   seedRegistrants,
   setCheckIn,
 } from '../support/hosting.ts';
+import { goOffline } from '../support/offline.ts';
 import { captureScreen } from './capture.ts';
 
 const NAMES = [
@@ -40,7 +41,7 @@ test('the Host Dashboard, Attendance for 500, and inviting', async ({ server, op
   await captureScreen(page, 'event-detail-host-actions');
   await pressButton(page, 'Manage');
   await expect(page.getByRole('checkbox', { name: 'Ben' })).toBeChecked();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('checkbox', { name: 'Idris' }).click();
   await expect(page.getByText('Waiting to send', { exact: true })).toBeVisible();
   await captureScreen(page, 'attendance');
