@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { expect, test } from '../support/browser.ts';
 import { createPublishedEvent } from '../support/events.ts';
+import { restartApp } from '../support/offline.ts';
 import { createUser } from '../support/users.ts';
 
 const YORK = { lat: 53.959, lon: -1.082 };
@@ -82,7 +83,7 @@ test('the cached feed opens on a later day while the API is unreachable', async 
 
   await page.route('**/api/**', (route) => route.abort());
   await page.clock.setSystemTime(addDays(new Date(), 1));
-  await page.reload();
+  await restartApp(page);
 
   await expect(getJoinButton(page, 'Park run')).toBeVisible();
   await expect(page.getByText(/offline/i)).toBeVisible();

@@ -7,6 +7,7 @@ import {
   seedRegistrants,
 } from '../support/hosting.ts';
 import { listNotificationsOfKind } from '../support/notifications.ts';
+import { restartApp } from '../support/offline.ts';
 import { getFigure } from '../support/recording.ts';
 import { createUser } from '../support/users.ts';
 
@@ -58,12 +59,12 @@ test('a register of 500 works offline after a cold start', async ({ server, open
   await page.route('**/api/**', (route) => route.abort());
   await pressButton(page, 'Attendance for Park run');
   await expect(page.getByText('0 of 500 checked in')).toBeVisible();
-  await page.reload();
+  await restartApp(page);
 
   await page.getByRole('searchbox').fill("o'neill zoe");
   await page.getByRole('checkbox', { name: 'Zoë' }).click();
   await expect(page.getByText('1 of 500 checked in')).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByText('1 of 500 checked in')).toBeVisible();
   expect(await countCheckedIn(host)).toBe(0);
 

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser.ts';
 import { createEventChat, sendMessage } from '../support/chat.ts';
 import { getVisibleText } from '../support/event-screens.ts';
-import { waitForStorageWrites } from '../support/offline.ts';
+import { restartApp, waitForStorageWrites } from '../support/offline.ts';
 
 test('screens that were seen open with the banner on a cold start while the server is unreachable', async ({
   server,
@@ -39,12 +39,11 @@ test('a request slower than 8 s leaves the cached data on screen with Retry', as
   const { host, ada, event } = await createEventChat(server);
   const page = await openApp({ user: ada, path: `/events/${event.id}` });
   await getVisibleText(page, event.description).waitFor();
-  await waitForStorageWrites(page);
   await host.api.updateEvent({ params: { id: event.id }, body: { description: 'Two loops.' } });
   let isSlow = true;
   await page.route(`**/api/events/${event.id}`, (route) => isSlow || route.continue());
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(getVisibleText(page, 'The server is slow to answer')).toBeVisible();
   await expect(getVisibleText(page, event.description)).toBeVisible();

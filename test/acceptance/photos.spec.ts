@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser.ts';
 import { createEventChat, listAllMessages } from '../support/chat.ts';
+import { restartApp } from '../support/offline.ts';
 import { choosePhoto, createImage, createRotatedJpegWithGps } from '../support/photos.ts';
 
 async function sendPhoto(page, bytes) {
@@ -31,7 +32,7 @@ test('a photo queued offline is still shown after a reload, and is then sent', a
   await sendPhoto(page, await createImage({ width: 3000, height: 1000 }).png().toBuffer());
   await page.getByText('sending', { exact: true }).waitFor();
 
-  await page.reload();
+  await restartApp(page);
   const image = page.getByRole('button', { name: 'Your photo' }).locator('img');
   await expect(image).toHaveJSProperty('naturalWidth', 2048);
   await page.unrouteAll();

@@ -1,6 +1,6 @@
 import { submitEmail } from '../support/account-screens.ts';
 import { expect, test } from '../support/browser.ts';
-import { goOffline } from '../support/offline.ts';
+import { goOffline, waitForStorageWrites } from '../support/offline.ts';
 import {
   createFakeSmsSender,
   parseSecrets,
@@ -61,9 +61,11 @@ test('an expired session returns to sign-in with the failure message', async ({
 }) => {
   const page = await openApp({ user: await createUser(server), path: '/settings' });
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await waitForStorageWrites(page);
+  await page.goto('about:blank');
 
   await server.advanceClock({ days: 61 });
-  await page.reload();
+  await page.goto('/');
 
   await expect(page.getByRole('alert')).toHaveText('Sign-in failed, try again');
 });

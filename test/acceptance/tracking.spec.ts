@@ -1,6 +1,6 @@
 import { buildFixes, createManualActivity, createRecordedActivity } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
-import { goOffline } from '../support/offline.ts';
+import { goOffline, restartApp } from '../support/offline.ts';
 import {
   advanceTime,
   getFigure,
@@ -86,7 +86,7 @@ test('a recording survives a reload, and resumes without the time in between', a
   const page = await openTrack(openApp, await createUser(server));
   await startWalk(page);
   await walkToPoint(page, 1);
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByText('Turnout closed while recording')).toBeVisible();
 
   await advanceTime(page, 600_000);

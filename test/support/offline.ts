@@ -20,3 +20,8 @@ export function waitForStorageWrites(page) {
     }
   });
 }
+
+export async function restartApp(page) {
+  await waitForStorageWrites(page);
+  await page.reload();
+}
