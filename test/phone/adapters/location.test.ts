@@ -13,6 +13,11 @@ test.each(['undetermined', 'denied', 'approximate', 'precise'])(
   },
 );
 
+test('reports an expired one-time grant as undetermined, so that the app prompts again', async () => {
+  deviceLocation.permission = 'expired';
+  expect(await location.getPermission()).toBe('undetermined');
+});
+
 test.each(['denied', 'approximate', 'precise'])('returns the prompt answer %s', async (answer) => {
   deviceLocation.promptAnswer = answer;
   expect(await location.requestPermission()).toBe(answer);

@@ -16,6 +16,8 @@ beforeAll(async () => {
     'export',
     '--no-bytecode',
     '--no-minify',
+    // Each further worker would load and warm up Babel again.
+    '--max-workers=1',
     '--source-maps',
     '--output-dir',
     outputDirectory,

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { installExpoModule } from '../support/expo-modules.ts';
 
 const INITIAL_STATE = {
-  /** `undetermined`, `denied`, `approximate` or `precise`. */
+  /** `undetermined`, `denied`, `approximate`, `precise`, or `expired` after a one-time grant. */
   permission: 'undetermined',
   /** The permission that the user chooses when the system asks. */
   promptAnswer: 'precise',
@@ -22,6 +22,16 @@ function isGranted() {
   return ['approximate', 'precise'].includes(deviceLocation.permission);
 }
 
+function canPrompt() {
+  return ['undetermined', 'expired'].includes(deviceLocation.permission);
+}
+
+function getStatus() {
+  if (isGranted()) return 'granted';
+  if (deviceLocation.permission !== 'expired') return deviceLocation.permission;
+  return Platform.select({ ios: 'undetermined', android: 'denied' });
+}
+
 function getPermissionResponse() {
   const { permission } = deviceLocation;
   const details = Platform.select({
@@ -29,8 +39,9 @@ function getPermissionResponse() {
     android: { accuracy: { approximate: 'coarse', precise: 'fine' }[permission] ?? 'none' },
   });
   return {
-    status: isGranted() ? 'granted' : permission,
+    status: getStatus(),
     granted: isGranted(),
+    canAskAgain: permission !== 'denied',
     [Platform.OS]: details,
   };
 }
@@ -46,7 +57,7 @@ function toLocationObject({ lat, lon, ageMs = 0 }) {
 installExpoModule('ExpoLocation', {
   getForegroundPermissionsAsync: async () => getPermissionResponse(),
   async requestForegroundPermissionsAsync() {
-    if (deviceLocation.permission === 'undetermined') {
+    if (canPrompt()) {
       deviceLocation.promptCount++;
       deviceLocation.permission = deviceLocation.promptAnswer;
     }

@@ -15,6 +15,12 @@ function toPermission(response: Location.LocationPermissionResponse): LocationPe
   return isApproximate ? 'approximate' : 'precise';
 }
 
+async function getPermission(): Promise<LocationPermission> {
+  const response = await Location.getForegroundPermissionsAsync();
+  // Android reports an expired "Only this time" grant as `denied`, although it would prompt again.
+  return !response.granted && response.canAskAgain ? 'undetermined' : toPermission(response);
+}
+
 async function getPosition(): Promise<Coordinates | null> {
   try {
     const { coords } =
@@ -31,7 +37,7 @@ async function getPosition(): Promise<Coordinates | null> {
 }
 
 export const location: LocationAdapter = {
-  getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+  getPermission,
   requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
   getPosition,
 };
