@@ -17,7 +17,7 @@ const PHOTO_FRACTION = 0.15;
 export async function createMember({ cluster, network, user, threadId, eventIds, random }) {
   const device = createDevice(cluster, COMMANDS, { network });
   const getSync = () => getThreadSync(device.session, threadId);
-  const enqueue = (command, payload) => device.session.outbox.enqueue(command, payload);
+  const enqueueCommand = (command, payload) => device.session.outbox.enqueue(command, payload);
   const chooseItem = (items) => items[Math.floor(random() * items.length)];
   /** What the user has done, in order. */
   const intent = { messages: [], posts: [], joinedEventIds: new Set() };
@@ -34,13 +34,13 @@ export async function createMember({ cluster, network, user, threadId, eventIds,
   async function sendMessage() {
     const content = await createContent();
     intent.messages.push(content);
-    await enqueue(sendMessageCommand, { ...content, threadId, messageId: randomUUID() });
+    await enqueueCommand(sendMessageCommand, { ...content, threadId, messageId: randomUUID() });
   }
 
   async function publishPost() {
     const content = await createContent();
     intent.posts.push(content);
-    await enqueue(createPostCommand, {
+    await enqueueCommand(createPostCommand, {
       ...content,
       audience: 'public',
       preview: { id: randomUUID() },
@@ -52,7 +52,7 @@ export async function createMember({ cluster, network, user, threadId, eventIds,
     const isJoined = !intent.joinedEventIds.has(eventId);
     if (isJoined) intent.joinedEventIds.add(eventId);
     else intent.joinedEventIds.delete(eventId);
-    await enqueue(setRegistrationCommand, { eventId, isJoined });
+    await enqueueCommand(setRegistrationCommand, { eventId, isJoined });
   }
 
   const weightedActions = [

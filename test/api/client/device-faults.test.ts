@@ -22,11 +22,11 @@ beforeEach(async () => {
 
 afterEach(() => device.auth.close());
 
-const enqueue = (command, payload) => device.session.outbox.enqueue(command, payload);
+const enqueueCommand = (command, payload) => device.session.outbox.enqueue(command, payload);
 const enqueueMessage = (text) =>
-  enqueue(sendMessageCommand, { threadId: event.threadId, messageId: randomUUID(), text });
+  enqueueCommand(sendMessageCommand, { threadId: event.threadId, messageId: randomUUID(), text });
 const enqueuePost = (id = randomUUID()) =>
-  enqueue(createPostCommand, { text: 'Hello', audience: 'public', preview: { id } });
+  enqueueCommand(createPostCommand, { text: 'Hello', audience: 'public', preview: { id } });
 const listSentTexts = () => listAllTexts(host, event.threadId);
 const listPosts = async () => (await host.api.listPosts({ query: { authorId: ada.id } })).items;
 
@@ -124,8 +124,8 @@ test('a Leave that arrives after the Join that replaced it changes nothing', asy
     return Promise.reject(new TypeError('Network request failed'));
   };
   await device.restart();
-  await enqueue(setRegistrationCommand, { eventId: event.id, isJoined: false });
-  await enqueue(setRegistrationCommand, { eventId: event.id, isJoined: true });
+  await enqueueCommand(setRegistrationCommand, { eventId: event.id, isJoined: false });
+  await enqueueCommand(setRegistrationCommand, { eventId: event.id, isJoined: true });
   await expect.poll(() => device.entries).toEqual([]);
 
   const response = await fetch(...delayedRequests[0]);

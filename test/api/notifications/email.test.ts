@@ -29,7 +29,7 @@ async function createUserWithUnsubscribeUrl() {
 }
 
 /** Leaves `user` owed one e-mail, whose first attempt failed because the mailer was down. */
-async function oweEmail(user) {
+async function queueEmail(user) {
   const { mailer } = server.services;
   server.services.mailer = { sendMail: () => Promise.reject(new Error('connect ECONNREFUSED')) };
   await cancelJoinedEvent(user);
@@ -108,7 +108,7 @@ test('an unsubscribe token and a session token cannot replace each other', async
 
 test('a failed e-mail is retried, and arrives once', async () => {
   const user = await createUser(server);
-  await oweEmail(user);
+  await queueEmail(user);
 
   await server.advanceClock({ minutes: 1 });
   await server.advanceClock({ minutes: 10 });

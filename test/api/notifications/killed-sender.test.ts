@@ -16,9 +16,9 @@ async function startStalledProcess() {
   onTestFinished(() => void smtpServer.close());
   const SMTP_URL = `smtp://127.0.0.1:${smtpServer.address().port}`;
   const serverProcess = await startServerProcess({ ...server.environment, SMTP_URL });
-  const kill = () => serverProcess.stop('SIGKILL');
-  onTestFinished(kill);
-  return { kill, startedSending: once(smtpServer, 'connection') };
+  const killServer = () => serverProcess.stop('SIGKILL');
+  onTestFinished(killServer);
+  return { kill: killServer, startedSending: once(smtpServer, 'connection') };
 }
 
 test('e-mails arrive although the process that was sending them is killed', async () => {

@@ -20,12 +20,12 @@ export function detectOutages(pool: PostgresPool): PostgresPool {
       const client = await pool.connect().catch((error: Error) => {
         throw new DatabaseOutageError(error);
       });
-      const query = (text: string, values: unknown[]): Promise<unknown> =>
+      const runQuery = (text: string, values: unknown[]): Promise<unknown> =>
         client.query(text, values).catch((error: Error) => {
           throw isOutage(error) ? new DatabaseOutageError(error) : error;
         });
       // The cast omits Kysely's cursor overload, which only `stream()` uses.
-      return { ...client, query: query as unknown as PostgresPoolClient['query'] };
+      return { ...client, query: runQuery as unknown as PostgresPoolClient['query'] };
     },
   };
 }

@@ -27,11 +27,11 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     connect: async () => {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+      const runQuery = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
         client.query({ name: getStatementName(text), text, values });
       return {
         // The cast omits Kysely's cursor overload, which only `stream()` uses.
-        query: query as unknown as PostgresPoolClient['query'],
+        query: runQuery as unknown as PostgresPoolClient['query'],
         release: (shouldDestroy?: boolean) => client.release(shouldDestroy),
       };
     },

@@ -46,12 +46,12 @@ export async function connectBus(databaseUrl: string, logger: Logger): Promise<B
       onDisconnect: (error) => {
         logFailure(error);
         connection = undefined;
-        reconnection = reconnect();
+        reconnection = reopenConnection();
       },
     });
   }
 
-  async function reconnect(): Promise<void> {
+  async function reopenConnection(): Promise<void> {
     while (!connection) {
       await sleep(RECONNECT_DELAY_MS);
       if (isClosed) return;

@@ -34,14 +34,14 @@ export async function registerSockets(
   const watchSession = createSessionWatcher(services, controller.signal);
 
   function acceptSocket(route: SocketRoute, socket: Socket, params: unknown): void {
-    async function authenticate(token: string): Promise<SocketHandlers | undefined> {
+    async function authenticateSocket(token: string): Promise<SocketHandlers | undefined> {
       const { userId, sessionId } = await authenticateToken(createSystemContext(services), token);
       if (socket.webSocket.readyState !== socket.webSocket.OPEN) return undefined;
       const authenticatedSocket = { ...socket, userId, sessionId };
       watchSession(authenticatedSocket);
       return route.onOpen(authenticatedSocket, params);
     }
-    readFrames(socket, authenticate, services.logger);
+    readFrames(socket, authenticateSocket, services.logger);
   }
 
   for (const route of createRoutes(services, controller.signal)) {

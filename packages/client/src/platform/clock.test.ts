@@ -1,7 +1,7 @@
 import { SERVER_TIME_HEADER } from '@turnout/domain/api/protocol.ts';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { afterEach, expect, test, vi } from 'vitest';
-import { clockOffsetStore, getNow, withClockSync } from './clock.ts';
+import { clockOffsetStore, getNow, addClockSync } from './clock.ts';
 
 const SERVER_TIME_MS = Date.parse('2027-01-09T10:00:00Z');
 
@@ -16,7 +16,7 @@ function exchangeRequest({
   headers = { [SERVER_TIME_HEADER]: SERVER_TIME_MS },
 }) {
   vi.setSystemTime(deviceTimeMs);
-  return withClockSync(async () => {
+  return addClockSync(async () => {
     vi.setSystemTime(deviceTimeMs + latencyMs);
     return new Response('{}', { headers });
   })();

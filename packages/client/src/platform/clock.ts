@@ -14,7 +14,7 @@ export function getNow(): Date {
 }
 
 /** Makes `fetch` update the clock offset from each response that states the server's time. */
-export function withClockSync(fetch: Connection['fetch']): Connection['fetch'] {
+export function addClockSync(fetch: Connection['fetch']): Connection['fetch'] {
   return async (url, init) => {
     const sentAtMs = Date.now();
     const response = await fetch(url, init);

@@ -91,7 +91,7 @@ export function createRouteFilter(type: MovementType): RouteFilter {
     heldFixes = [];
   }
 
-  function flush(): void {
+  function flushFixes(): void {
     releaseHeldFixes();
     closeSegment();
   }
@@ -99,7 +99,7 @@ export function createRouteFilter(type: MovementType): RouteFilter {
   function addFix(fix: Fix): void {
     if (!isAccurateFix(fix) || (previousFix && fix.t <= previousFix.t)) return;
     if (!previousFix || (previousFix.segment ?? 0) !== (fix.segment ?? 0)) {
-      flush();
+      flushFixes();
       acceptFix(fix);
     } else if (!isWithinSpeedLimit(previousFix, fix, type)) {
       heldFixes = [fix];
@@ -112,7 +112,7 @@ export function createRouteFilter(type: MovementType): RouteFilter {
     previousFix = fix;
   }
 
-  return { addFix, flush, getDistanceM: () => distanceM, route };
+  return { addFix, flush: flushFixes, getDistanceM: () => distanceM, route };
 }
 
 /** Filters a finished recording. `fixes` can be in any order. */

@@ -46,7 +46,7 @@ export function createSender({
     if (signal.aborted) return;
     if (outcome === 'retry') {
       entryInFlight = undefined;
-      retryTimer = setTimeout(resume, computeBackoffMs(failureCount));
+      retryTimer = setTimeout(sendNextEntry, computeBackoffMs(failureCount));
       failureCount += 1;
       return;
     }
@@ -54,15 +54,15 @@ export function createSender({
     unexpectedFailureCount = 0;
     await settleEntry(entry, outcome);
     entryInFlight = undefined;
-    resume();
+    sendNextEntry();
   }
 
-  function resume(): void {
+  function sendNextEntry(): void {
     if (entryInFlight || signal.aborted) return;
     clearTimeout(retryTimer);
     entryInFlight = findNextEntry();
     if (entryInFlight) void attemptEntry(entryInFlight);
   }
 
-  return { resume };
+  return { resume: sendNextEntry };
 }

@@ -27,7 +27,7 @@ export function startSocketAttempt(
     webSocket.send(JSON.stringify(frame));
   }
 
-  function close(): void {
+  function closeSocket(): void {
     clearTimeout(timer);
     webSocket.onopen = null;
     webSocket.onmessage = null;
@@ -36,7 +36,7 @@ export function startSocketAttempt(
   }
 
   function endAttempt(code?: number): void {
-    close();
+    closeSocket();
     onEnd(code);
   }
 
@@ -53,5 +53,5 @@ export function startSocketAttempt(
     timer = setTimeout(sendPing, IDLE_INTERVAL_MS);
     onFrame(JSON.parse(String(data)) as ServerFrame);
   };
-  return { sendFrame, close };
+  return { sendFrame, close: closeSocket };
 }

@@ -31,22 +31,22 @@ export function openSocket(
   let failureCount = 0;
   let isReady = false;
 
-  function connect(): void {
+  function startAttempt(): void {
     if (signal.aborted) return;
     const listeners = { onFrame: handleFrame, onEnd: handleEnd };
     attempt = startSocketAttempt(platform.network.openSocket(url), token, listeners);
   }
 
-  function disconnect(): void {
+  function endAttempt(): void {
     clearTimeout(retryTimer);
     attempt?.close();
     attempt = undefined;
     isReady = false;
   }
 
-  function reconnect(): void {
-    disconnect();
-    connect();
+  function restartAttempt(): void {
+    endAttempt();
+    startAttempt();
     onDisconnect?.();
   }
 
@@ -59,39 +59,39 @@ export function openSocket(
   }
 
   function handleEnd(code?: number): void {
-    disconnect();
-    retryTimer = setTimeout(connect, computeBackoffMs(failureCount));
+    endAttempt();
+    retryTimer = setTimeout(startAttempt, computeBackoffMs(failureCount));
     failureCount += 1;
     // Only an HTTP refusal ends the session, since a late `auth` frame gets this code too.
     if (code === CLOSE_CODES.unauthenticated) api.getMe().catch(() => undefined);
     onDisconnect?.();
   }
 
-  function close(): void {
-    disconnect();
-    signal.removeEventListener('abort', close);
+  function closeSocket(): void {
+    endAttempt();
+    signal.removeEventListener('abort', closeSocket);
     for (const unsubscribe of unsubscribers) unsubscribe();
   }
 
   // A socket that looks open may not have survived the background or a change of network.
   const unsubscribers = [
-    platform.network.subscribeToChanges(reconnect),
+    platform.network.subscribeToChanges(restartAttempt),
     focusManager.subscribe((isFocused) => {
-      if (isFocused) reconnect();
+      if (isFocused) restartAttempt();
     }),
     connectivity.subscribeToReconnect(() => {
-      if (!attempt) reconnect();
+      if (!attempt) restartAttempt();
     }),
   ];
-  signal.addEventListener('abort', close);
-  connect();
+  signal.addEventListener('abort', closeSocket);
+  startAttempt();
 
   return {
     sendFrame: (frame) => {
       if (isReady) attempt?.sendFrame(frame);
       return isReady;
     },
-    reconnect,
-    close,
+    reconnect: restartAttempt,
+    close: closeSocket,
   };
 }

@@ -4,7 +4,7 @@ import { hasErrorCode } from '@turnout/domain/api/errors.ts';
 import type { Connection } from '@turnout/domain/api/request.ts';
 import type { Me } from '@turnout/domain/users/user.ts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { withClockSync } from '../../platform/clock.ts';
+import { addClockSync } from '../../platform/clock.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { KeyValueStorage } from '../../platform/storage.ts';
 import { createConnectivity, type Connectivity } from '../connectivity.ts';
@@ -53,7 +53,7 @@ export function createSessionServices(
   const connectivity = createConnectivity(() => probeServer(api), signal);
   const connection: Connection = {
     serverUrl: platform.serverUrl,
-    fetch: withClockSync(platform.network.fetch),
+    fetch: addClockSync(platform.network.fetch),
     token,
     getPosition: () => position.store.getState().position,
     onSettled: (error) => {

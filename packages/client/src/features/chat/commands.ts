@@ -6,7 +6,7 @@ import type { Command } from '../../core/outbox/command.ts';
 import { getQueryKey, setCachedResponse } from '../../core/query/cache.ts';
 import { updateCachedEntities } from '../../core/query/update-entities.ts';
 import type { SessionServices } from '../../core/session/services.ts';
-import { withPhotoUpload } from '../photos/upload.ts';
+import { addPhotoUpload } from '../photos/upload.ts';
 import type { ChatReference } from './chat-reference.ts';
 import { mergeMessages } from './thread-log.ts';
 import { getThreadSync } from './thread-sync.ts';
@@ -17,7 +17,7 @@ type MessageReference = ChatReference & { messageId: string };
 
 export type OutgoingMessage = MessageReference & MessageContent;
 
-export const sendMessageCommand = withPhotoUpload<OutgoingMessage>({
+export const sendMessageCommand = addPhotoUpload<OutgoingMessage>({
   type: 'chat.send-message',
   describe: ({ text }) =>
     text === '' || text.length > MAX_DESCRIBED_TEXT_LENGTH ? 'Send a message' : `Send “${text}”`,

@@ -26,17 +26,17 @@ function createThreadSync(session: SessionServices, threadId: string): ThreadSyn
   const threadStore = createThreadStore(session, threadId);
   let connection: ThreadConnection | undefined;
   let openCount = 0;
-  session.signal.addEventListener('abort', disconnect);
+  session.signal.addEventListener('abort', closeConnection);
 
-  function disconnect(): void {
+  function closeConnection(): void {
     connection?.close();
     connection = undefined;
   }
 
-  function release(): void {
+  function releaseThread(): void {
     openCount -= 1;
     if (openCount > 0) return;
-    disconnect();
+    closeConnection();
     threadStore.updateLog(trimLog);
   }
 
@@ -45,10 +45,10 @@ function createThreadSync(session: SessionServices, threadId: string): ThreadSyn
     open: () => {
       openCount += 1;
       // A failure from an earlier visit no longer holds: the user may have just joined again.
-      disconnect();
+      closeConnection();
       threadStore.store.setState({ error: null });
       connection = connectThread(session, threadId, threadStore);
-      return release;
+      return releaseThread;
     },
     sendMessage: async (messageId, content) => {
       const message =

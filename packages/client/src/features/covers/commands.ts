@@ -1,13 +1,13 @@
 import { storeCommunity } from '../communities/commands.ts';
 import { storeEvent } from '../events/cache.ts';
-import { withPhotoUpload } from '../photos/upload.ts';
+import { addPhotoUpload } from '../photos/upload.ts';
 
 export interface CoverSubject {
   kind: 'event' | 'community';
   id: string;
 }
 
-export const setCoverCommand = withPhotoUpload<CoverSubject & { photoUrl: string | null }>({
+export const setCoverCommand = addPhotoUpload<CoverSubject & { photoUrl: string | null }>({
   type: 'covers.set',
   describe: ({ kind, photoUrl }) => `${photoUrl ? 'Set' : 'Remove'} the ${kind}'s cover photo`,
   // A subject of its own, so that a slow upload holds up no edit.

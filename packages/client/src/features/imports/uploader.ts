@@ -32,14 +32,16 @@ function createUploader(session: SessionServices): Uploader {
     const importIds: string[] = [];
     const failures: UploaderState['failures'] = [];
     for (const file of files) {
-      const onProgress = (fraction: number): void =>
+      const reportProgress = (fraction: number): void =>
         store.setState({
           upload: { fileName: file.name, percent: Math.floor(fraction * 100) },
           failures: [],
         });
       try {
-        onProgress(0);
-        importIds.push(await uploadActivityFile(session, file, { onProgress, signal }));
+        reportProgress(0);
+        importIds.push(
+          await uploadActivityFile(session, file, { onProgress: reportProgress, signal }),
+        );
       } catch (error) {
         if (signal.aborted) break;
         failures.push({ fileName: file.name, reason: error instanceof Error ? error.message : '' });

@@ -8,7 +8,7 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 
 /**
  * Copies a picked photo to durable storage, and returns the `photoUrl` that it will have. Pass that
- * straight to a `withPhotoUpload` command, whose entry then owns the copy.
+ * straight to a `addPhotoUpload` command, whose entry then owns the copy.
  */
 export async function saveUnsentPhoto(
   { platform, createId }: SessionServices,
@@ -30,7 +30,7 @@ export async function saveUnsentPhoto(
  * keeps the file until the change itself is accepted, so it does not matter whether an earlier
  * upload failed, succeeded without a response, or was swept while the device was offline.
  */
-export function withPhotoUpload<Payload extends { photoUrl?: string | null }>(
+export function addPhotoUpload<Payload extends { photoUrl?: string | null }>(
   command: Command<Payload>,
 ): Command<Payload> {
   return {

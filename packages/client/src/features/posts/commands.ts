@@ -4,14 +4,14 @@ import type { Command } from '../../core/outbox/command.ts';
 import { invalidateEndpoints } from '../../core/query/cache.ts';
 import { removeCachedItems, updateCachedEntities } from '../../core/query/update-entities.ts';
 import { getActivitySubject } from '../activities/commands.ts';
-import { withPhotoUpload } from '../photos/upload.ts';
+import { addPhotoUpload } from '../photos/upload.ts';
 
 function getPostSubject(postId: string): string {
   return `post:${postId}`;
 }
 
 /** `preview` is drawn in lists until the post is sent. */
-export const createPostCommand = withPhotoUpload<PostFields & { preview: PostView }>({
+export const createPostCommand = addPhotoUpload<PostFields & { preview: PostView }>({
   type: 'posts.create',
   describe: ({ kind }) => `Post your ${kind}`,
   getSubject: ({ preview }) => getPostSubject(preview.id),

@@ -43,7 +43,7 @@ export function useCardScanning(
     return { kind: 'card', cardToken, cardDigest, wasCheckedIn: holder?.checkedIn ?? false };
   }
 
-  function onScan(text: string): void {
+  function handleScan(text: string): void {
     const lastSeenMs = lastSeenMsByTextRef.current.get(text) ?? 0;
     lastSeenMsByTextRef.current.set(text, Date.now());
     if (Date.now() - lastSeenMs < RESCAN_DELAY_MS) return;
@@ -53,5 +53,5 @@ export function useCardScanning(
     });
   }
 
-  return { scan, onScan };
+  return { scan, onScan: handleScan };
 }
