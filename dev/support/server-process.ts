@@ -4,6 +4,8 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 const SERVER_ENTRY = path.resolve(import.meta.dirname, '../../apps/server/src/main.ts');
+/** The same as in `npm start`. */
+const NODE_FLAGS = ['--max-semi-space-size=16'];
 const LISTENING_LOG_LINE = /Server listening at (http:[^"]+)/;
 const ERROR_LOG_LINE = /^\{"level":[56]0,/;
 
@@ -19,7 +21,7 @@ export interface ServerProcess {
 export async function startServerProcess(
   environment: Record<string, string>,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [SERVER_ENTRY], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, SERVER_ENTRY], {
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
