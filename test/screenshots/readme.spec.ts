@@ -2,12 +2,14 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { loadSampleData } from '../../dev/sample-data/load.ts';
 import { expect, test } from '../support/browser.ts';
+import { createOffer } from '../support/offers.ts';
 
 const OUTPUT_PATH = path.resolve(import.meta.dirname, '../../docs/overview.png');
 const GAP_PX = 24;
 
 test("the README's picture, from the sample data", async ({ server, openApp }) => {
   const { maya } = await loadSampleData({ serverUrl: server.url, mailbox: server.mailbox });
+  await createOffer(server);
   const [event] = (await maya.api.listMyEvents({ query: { list: 'going' } })).items;
   const [thread] = (await maya.api.listThreads()).items;
   const activity = (await maya.api.listActivities()).items.find(({ manual }) => !manual);
