@@ -19,7 +19,11 @@ test('activities are totalled by type between the given boundaries', async () =>
     ['run', '07-01T00:00'],
     ['run', '08-01T00:00'],
   ]) {
-    await createManualActivity(user, { type, startedAt: `2026-${localTime}:00-07:00`, distanceM: 5000 });
+    await createManualActivity(user, {
+      type,
+      startedAt: `2026-${localTime}:00-07:00`,
+      distanceM: 5000,
+    });
   }
 
   expect((await user.api.listActivityTotals({ query: { boundaries } })).items).toEqual([

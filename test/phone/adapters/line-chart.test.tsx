@@ -10,7 +10,9 @@ test('the chart draws its axis with react-native-svg', async () => {
     [endMs, 177],
   ];
 
-  await render(<LineChart width={320} height={168} points={points} startMs={startMs} endMs={endMs} />);
+  await render(
+    <LineChart width={320} height={168} points={points} startMs={startMs} endMs={endMs} />,
+  );
 
   await waitFor(() => {
     const spans = screen.container.queryAll((element) => element.type === 'RNSVGTSpan');

@@ -34,7 +34,12 @@ export function MessageAllButton({ event }: { event: EventView }): ReactElement 
 
   return (
     <form.AppForm>
-      <Button label="Message all" icon={Megaphone} variant="tinted" onPress={() => setIsOpen(true)} />
+      <Button
+        label="Message all"
+        icon={Megaphone}
+        variant="tinted"
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet
         title="Message all"
         isOpen={isOpen}

@@ -16,24 +16,24 @@ export function HistoryTab(): ReactElement {
   const hasActivities = applyPending(query.data?.pages[0]?.items ?? []).length > 0;
 
   return (
-      <QueryList
-        query={query}
-        variant="rows"
-        header={hasActivities && <TotalsCard />}
-        getKey={(activity) => activity.id}
-        transformItems={applyPending}
-        renderItem={(activity) => <ActivityRow activity={activity} />}
-        skeleton={<RowsSkeleton />}
-        empty={
-          <EmptyState
-            icon={Footprints}
-            message="Your activities will appear here"
-            action={{
-              label: 'Track an activity',
-              onPress: () => navigation.navigate('Tabs', { screen: 'Track' }, { pop: true }),
-            }}
-          />
-        }
-      />
+    <QueryList
+      query={query}
+      variant="rows"
+      header={hasActivities && <TotalsCard />}
+      getKey={(activity) => activity.id}
+      transformItems={applyPending}
+      renderItem={(activity) => <ActivityRow activity={activity} />}
+      skeleton={<RowsSkeleton />}
+      empty={
+        <EmptyState
+          icon={Footprints}
+          message="Your activities will appear here"
+          action={{
+            label: 'Track an activity',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Track' }, { pop: true }),
+          }}
+        />
+      }
+    />
   );
 }

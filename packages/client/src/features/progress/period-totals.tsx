@@ -25,7 +25,9 @@ export function PeriodTotals({ totals, periodWindow }: PeriodTotalsProps): React
   const { boundaries, selectedIndex } = periodWindow;
   const getTotalsAt = (index: number): ActivityTotal[] =>
     totals.filter((total) => total.periodIndex === index);
-  const durations = boundaries.slice(1).map((_end, index) => sumTotals(getTotalsAt(index)).durationSec);
+  const durations = boundaries
+    .slice(1)
+    .map((_end, index) => sumTotals(getTotalsAt(index)).durationSec);
   const selectedTotals = getTotalsAt(selectedIndex);
   const { activityCount, durationSec, distanceM } = sumTotals(selectedTotals);
 

@@ -36,7 +36,8 @@ export function getPeriodWindow(
   { unit, periodsAgo }: PeriodSelection,
   calendar: DeviceCalendar,
 ): PeriodWindow {
-  if (unit === 'all') return { boundaries: ALL_TIME_BOUNDARIES, selectedIndex: 0, label: 'All time' };
+  if (unit === 'all')
+    return { boundaries: ALL_TIME_BOUNDARIES, selectedIndex: 0, label: 'All time' };
   const selectedIndex = WINDOW_LENGTH - 1 - (periodsAgo % WINDOW_LENGTH);
   const getStart = unit === 'week' ? getWeekStart : getMonthStart;
   return {

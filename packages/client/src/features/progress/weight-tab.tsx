@@ -34,7 +34,7 @@ export function WeightTab(): ReactElement {
   }
 
   return (
-<>
+    <>
       <QueryList
         query={query}
         variant="rows"
@@ -46,7 +46,9 @@ export function WeightTab(): ReactElement {
         }
         getKey={(entry) => entry.date}
         transformItems={() => entries}
-        renderItem={(entry) => <WeightRow entry={entry} now={now} onPress={() => openForm(entry)} />}
+        renderItem={(entry) => (
+          <WeightRow entry={entry} now={now} onPress={() => openForm(entry)} />
+        )}
         skeleton={<DetailSkeleton />}
         empty={
           <EmptyState
@@ -56,13 +58,15 @@ export function WeightTab(): ReactElement {
           />
         }
       />
-{editedEntry && <Sheet
-        title={formatWeightDate(editedEntry.date, now)}
-        isOpen={isFormOpen}
-        onClose={closeForm}
-      >
-        <WeightForm entries={entries} entry={editedEntry} onDone={closeForm} />
-      </Sheet>}
+      {editedEntry && (
+        <Sheet
+          title={formatWeightDate(editedEntry.date, now)}
+          isOpen={isFormOpen}
+          onClose={closeForm}
+        >
+          <WeightForm entries={entries} entry={editedEntry} onDone={closeForm} />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -30,7 +30,12 @@ export function HostDashboardScreen({ navigation }: ScreenProps<'HostDashboard'>
       layout="fixed"
       header={
         <ScreenHeader title="Host Dashboard" actions={<IconButton {...createAction} icon={Plus} />}>
-          <SegmentedControl label="Show" options={EVENT_LIST_OPTIONS} value={list} onChange={setList} />
+          <SegmentedControl
+            label="Show"
+            options={EVENT_LIST_OPTIONS}
+            value={list}
+            onChange={setList}
+          />
         </ScreenHeader>
       }
     >

@@ -21,7 +21,13 @@ export function createLineChart({
 }: ChartBackend): ComponentType<LineChartProps> {
   registerExtensions(SVGRenderer);
 
-  return function LineChart({ width, height, points, startMs, endMs }: LineChartProps): ReactElement {
+  return function LineChart({
+    width,
+    height,
+    points,
+    startMs,
+    endMs,
+  }: LineChartProps): ReactElement {
     const { colors } = useTheme();
     const elementRef = useRef<ChartElement>(null);
     useEffect(() => {
