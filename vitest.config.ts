@@ -7,6 +7,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           isolate: false,
+          setupFiles: 'test/support/restore-globals.ts',
           include: ['{apps,packages,dev,bench}/**/*.test.ts'],
           testTimeout: 30_000,
         },
@@ -20,6 +21,7 @@ export default defineConfig({
           maxWorkers: 3,
           // Each file has its own server and database. Importing the server takes longer than most files run.
           isolate: false,
+          setupFiles: 'test/support/restore-globals.ts',
           sequence: { groupOrder: 1 },
           testTimeout: 60_000,
           hookTimeout: 60_000,
