@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
+import { trackDeferredChunk } from './offline.ts';
 import { startTestServer } from './test-server.ts';
 
 const WEB_ROOT = path.resolve(import.meta.dirname, '../../apps/web/dist');
@@ -50,7 +51,8 @@ export const test = baseTest.extend({
         hasBeenOffline ||= request.failure().errorText === 'net::ERR_INTERNET_DISCONNECTED';
       });
       const page = await context.newPage();
-      page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+      trackDeferredChunk(page);
+      page.on('pageerror', (error) => errorMessages.push(error.stack || error.message));
       page.on('console', (message) => {
         const isAppError =
           message.type() === 'error' && !BROWSER_NETWORK_MESSAGE.test(message.text());

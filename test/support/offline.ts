@@ -1,8 +1,17 @@
+import { expect } from '@playwright/test';
+
+const pagesWithDeferredChunk = new WeakSet();
+
+export function trackDeferredChunk(page) {
+  page.on('requestfinished', (request) => {
+    if (request.isNavigationRequest()) pagesWithDeferredChunk.delete(page);
+    if (request.url().includes('/deferred-chunk-')) pagesWithDeferredChunk.add(page);
+  });
+}
+
 /** Waits for the deferred screens to download first, since a browser cannot open them offline before that. */
 export async function goOffline(page) {
-  await page.waitForFunction(() =>
-    performance.getEntriesByType('resource').some(({ name }) => name.includes('/deferred-chunk-')),
-  );
+  await expect.poll(() => pagesWithDeferredChunk.has(page)).toBe(true);
   await page.context().setOffline(true);
 }
 
