@@ -1,11 +1,11 @@
 import { buildFixes, createManualActivity, createRecordedActivity } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
+import { pressButton } from '../support/event-screens.ts';
 import { goOffline, restartApp } from '../support/offline.ts';
 import {
   advanceTime,
   getFigure,
   openTrack,
-  pressButton,
   recordWalk,
   startWalk,
   walkToPoint,

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { addOffset } from '@turnout/domain/geo/offset.ts';
 import { TRAILHEAD } from './activities.ts';
+import { pressButton } from './event-screens.ts';
 
 const STEP_M = 250;
 const STEP_DURATION_MS = 180_000;
@@ -35,10 +36,6 @@ export async function advanceTime(page, durationMs) {
 
 export function getFigure(page, name) {
   return page.getByRole('group', { name });
-}
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function startWalk(page) {
