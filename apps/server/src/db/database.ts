@@ -1,8 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { detectOutages } from './outages.ts';
-import { enablePreparedStatements } from './prepared-statements.ts';
+import { adaptPool } from './pool.ts';
 import type { DB } from './tables.ts';
 
 const POOL_SIZE = 8;
@@ -38,7 +37,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: detectOutages(enablePreparedStatements(pool)) }),
+    dialect: new PostgresDialect({ pool: adaptPool(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }
