@@ -11,8 +11,8 @@ import { downloadFile } from '../../core/download.ts';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { MenuButton } from '../../ui/overlay/action-menu.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useGoBack } from '../../ui/use-go-back.ts';
 import { deleteActivityCommand } from './commands.ts';
 import { useActivityEntries } from './pending.ts';
@@ -25,23 +25,23 @@ export function ActivityMenu({
   const navigation = useNavigation();
   const session = useSession();
   const outbox = useOutbox();
-  const confirm = useConfirm();
   const goBack = useGoBack();
   const entries = useActivityEntries(activity.id);
 
-  const deleteAction = useAction(async () => {
-    const isConfirmed = await confirm({
+  const deleteAction = useConfirmedAction(
+    {
       title: 'Delete this activity?',
       message: "It leaves your history and totals. This can't be undone.",
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await outbox.enqueue(deleteActivityCommand, { activity });
-    // A refused change to the same activity would block the deletion.
-    await Promise.all(entries.filter(({ refusal }) => refusal !== null).map(outbox.discardEntry));
-    goBack();
-  });
+    },
+    async () => {
+      await outbox.enqueue(deleteActivityCommand, { activity });
+      // A refused change to the same activity would block the deletion.
+      await Promise.all(entries.filter(({ refusal }) => refusal !== null).map(outbox.discardEntry));
+      goBack();
+    },
+  );
 
   const exportAction = useAction(async () => {
     if (entries.length > 0) throw new Error('You can export this once its changes have been sent');
@@ -68,7 +68,7 @@ export function ActivityMenu({
           onPress: () => navigation.navigate('EditActivity', { activityId: activity.id }),
         },
         ...(route.some(hasTime) ? routeActions : []),
-        { label: 'Delete', icon: Trash2, isDestructive: true, onPress: deleteAction.onPress },
+        { ...deleteAction, icon: Trash2 },
       ]}
     />
   );

@@ -7,13 +7,12 @@ import { useOutbox } from '../../core/outbox/hooks.ts';
 import { useMe } from '../../core/session/me.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { RouteSketch } from '../../ui/route-sketch.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Slider } from '../../ui/slider.tsx';
 import { Row, Stack } from '../../ui/stack.tsx';
 import { Stat } from '../../ui/stat.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useGoBack } from '../../ui/use-go-back.ts';
 import { trimActivityCommand } from './commands.ts';
 import { listCompactFigures } from './figures.ts';
@@ -31,7 +30,6 @@ interface TrimEditorProps {
 /** The sliders move by point, so hours of standing still in a recording are a single step. */
 export function TrimEditor({ header, activity, timesMs }: TrimEditorProps): ReactElement {
   const outbox = useOutbox();
-  const confirm = useConfirm();
   const goBack = useGoBack();
   const lastIndex = timesMs.length - 1;
   const [startIndex, setStartIndex] = useState(0);
@@ -51,25 +49,26 @@ export function TrimEditor({ header, activity, timesMs }: TrimEditorProps): Reac
     setStartIndex((oldIndex) => Math.min(oldIndex, newIndex - 1));
   }
 
-  const saveAction = useAction(async () => {
-    const isConfirmed = await confirm({
+  const saveAction = useConfirmedAction(
+    {
       title: 'Trim this activity?',
       message: "The parts you cut are deleted. This can't be undone.",
       confirmLabel: 'Trim',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const { route, ...view } = activity;
-    const changes = computeTrimmedFigures(view, route, trimRoute(route, range));
-    await outbox.submit(trimActivityCommand, { activity: view, range, changes });
-    goBack();
-  });
+    },
+    async () => {
+      const { route, ...view } = activity;
+      const changes = computeTrimmedFigures(view, route, trimRoute(route, range));
+      await outbox.submit(trimActivityCommand, { activity: view, range, changes });
+      goBack();
+    },
+  );
 
   const isUnchanged = startIndex === 0 && endIndex === lastIndex;
   return (
     <Screen
       header={header}
-      footer={<Button label="Save" isDisabled={isUnchanged} {...saveAction} />}
+      footer={<Button {...saveAction} label="Save" isDisabled={isUnchanged} />}
     >
       <TrimPreview activity={activity} {...range} />
       <Stack gap="md">

@@ -3,29 +3,28 @@ import type { ReactElement } from 'react';
 import { setCachedResponse } from '../../core/query/cache.ts';
 import { useSession } from '../../core/session/context.ts';
 import { MenuButton } from '../../ui/overlay/action-menu.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { requireConnection } from '../auth/require-connection.ts';
 
 export function CardMenu(): ReactElement {
   const { api, queryClient } = useSession();
-  const confirm = useConfirm();
   const showToast = useToast();
 
-  const { onPress } = useAction(async () => {
-    const isConfirmed = await confirm({
+  const { onPress } = useConfirmedAction(
+    {
       title: 'Replace your QR code?',
       message:
         'Do this if someone else has a copy. The old one stops working, and your offers stay as they are.',
       confirmLabel: 'Replace',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const card = await requireConnection('replace your QR code', api.replaceMemberCard());
-    await setCachedResponse(queryClient, 'getMemberCard', {}, card);
-    showToast('Your card has a new QR code');
-  });
+    },
+    async () => {
+      const card = await requireConnection('replace your QR code', api.replaceMemberCard());
+      await setCachedResponse(queryClient, 'getMemberCard', {}, card);
+      showToast('Your card has a new QR code');
+    },
+  );
 
   return (
     <MenuButton

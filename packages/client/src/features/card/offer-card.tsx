@@ -7,11 +7,10 @@ import { useSession } from '../../core/session/context.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { Row, Stack } from '../../ui/stack.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { OfferExpiry } from './offer-expiry.tsx';
 import { redeemOffer } from './redeem.ts';
 
@@ -71,22 +70,20 @@ export function OfferCard({ offer, onShowCode }: OfferCardProps): ReactElement {
 
 function RedeemButton({ offer, onShowCode }: OfferCardProps): ReactElement {
   const session = useSession();
-  const confirm = useConfirm();
   // Every attempt has the same key, so a retry after a lost response gets the code, not a refusal.
   const [idempotencyKey] = useState(session.createId);
 
-  const action = useAction(async () => {
-    const isConfirmed = await confirm({
+  const action = useConfirmedAction(
+    {
       title: 'Redeem this offer?',
       message: `You get one code for “${offer.title}” to show at ${offer.partnerName}. It stays here until the offer ends.`,
       confirmLabel: 'Redeem',
-    });
-    if (!isConfirmed) return;
-    await redeemOffer(session, offer.id, idempotencyKey);
-    onShowCode();
-  });
-
-  return (
-    <Button {...action} label="Redeem" accessibleName={`Redeem ${offer.title}`} size="compact" />
+    },
+    async () => {
+      await redeemOffer(session, offer.id, idempotencyKey);
+      onShowCode();
+    },
   );
+
+  return <Button {...action} accessibleName={`Redeem ${offer.title}`} size="compact" />;
 }

@@ -8,9 +8,8 @@ import { Linking } from 'react-native';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { ActionMenu, type MenuAction } from '../../ui/overlay/action-menu.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useCopyText } from '../../ui/use-copy-text.ts';
 import { useSafetyActions } from '../safety/use-safety-actions.ts';
 import type { ChatReference } from './chat-reference.ts';
@@ -74,18 +73,18 @@ function useDeleteAction(
   { id: messageId, sendEntry }: ShownMessage,
 ): MenuAction {
   const { outbox } = useSession();
-  const confirm = useConfirm();
-  const { onPress } = useAction(async () => {
-    const isConfirmed = await confirm({
+  const { onPress } = useConfirmedAction(
+    {
       title: 'Delete this message?',
       message: 'It will be removed for everyone in this chat.',
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    // An unsent message may have reached the server already, so it is deleted there too.
-    await outbox.enqueue(deleteMessageCommand, { ...chat, messageId });
-    if (sendEntry) await outbox.discardEntry(sendEntry);
-  });
+    },
+    async () => {
+      // An unsent message may have reached the server already, so it is deleted there too.
+      await outbox.enqueue(deleteMessageCommand, { ...chat, messageId });
+      if (sendEntry) await outbox.discardEntry(sendEntry);
+    },
+  );
   return { label: 'Delete message', icon: Trash, isDestructive: true, onPress };
 }

@@ -5,8 +5,7 @@ import type { OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import type { MenuAction } from '../../ui/overlay/action-menu.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { saveUnsentPhoto } from '../photos/upload.ts';
 import { usePhotoPicker } from '../photos/use-photo-picker.tsx';
 import { setCoverCommand, type CoverSubject } from './commands.ts';
@@ -23,7 +22,6 @@ interface Cover {
 
 export function useCover(subject: CoverSubject, savedPhotoUrl: string | null = null): Cover {
   const session = useSession();
-  const confirm = useConfirm();
   const unsentEntries = useOutboxEntries(setCoverCommand, ({ id }) => id === subject.id);
   const latestEntry = unsentEntries.at(-1);
   const photoUrl = latestEntry ? latestEntry.payload.photoUrl : savedPhotoUrl;
@@ -38,15 +36,15 @@ export function useCover(subject: CoverSubject, savedPhotoUrl: string | null = n
   const { openPicker, sourceMenu } = usePhotoPicker(async (pickedUri) =>
     enqueueChange(await saveUnsentPhoto(session, pickedUri)),
   );
-  const { onPress: removeCover } = useAction(async () => {
-    const isConfirmed = await confirm({
+  const { onPress: removeCover } = useConfirmedAction(
+    {
       title: 'Remove the cover photo?',
       message: 'You can add another at any time.',
       confirmLabel: 'Remove',
       isDestructive: true,
-    });
-    if (isConfirmed) await enqueueChange(null);
-  });
+    },
+    () => enqueueChange(null),
+  );
 
   const actions = photoUrl
     ? [

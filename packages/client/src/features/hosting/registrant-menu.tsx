@@ -11,7 +11,6 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { MenuButton, type MenuAction } from '../../ui/overlay/action-menu.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useNow } from '../../ui/use-now.ts';
@@ -104,16 +103,15 @@ function useRemoveAction({
   payload,
 }: RegistrantMenuProps): MenuAction | null {
   const outbox = useOutbox();
-  const confirm = useConfirm();
-  const { onPress } = useAction(async () => {
-    const isConfirmed = await confirm({
+  const { onPress } = useConfirmedAction(
+    {
       title: `Remove ${payload.displayName}?`,
       message: "They lose their place and the chat, and can't rejoin until you readmit them.",
       confirmLabel: 'Remove',
       isDestructive: true,
-    });
-    if (isConfirmed) await outbox.enqueue(setRemovalCommand, { ...payload, isRemoved: true });
-  });
+    },
+    () => outbox.enqueue(setRemovalCommand, { ...payload, isRemoved: true }),
+  );
   if (!isActiveStatus(status) || payload.userId === event.hostId) return null;
   return { label: 'Remove from event', icon: UserX, isDestructive: true, onPress };
 }

@@ -5,18 +5,17 @@ import { setCachedResponse } from '../../core/query/cache.ts';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { Button } from '../../ui/button.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
 import { RowsSkeleton } from '../../ui/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { requireConnection } from '../auth/require-connection.ts';
 import { LinkPanel } from './link-panel.tsx';
 
 /** For the host of an invite-only event. Neither change is queued: each needs the server's answer. */
 export function InviteLinkPanel({ event }: { event: EventView }): ReactElement {
   const { api, queryClient } = useSession();
-  const confirm = useConfirm();
   const input = { params: { id: event.id } };
   const query = useApiQuery('getInviteLink', input);
   const explanation = `Anyone who opens the invite link is invited${event.seriesId ? ' to every date' : ''}, until you turn it off.`;
@@ -25,17 +24,18 @@ export function InviteLinkPanel({ event }: { event: EventView }): ReactElement {
     const link = await requireConnection('create a link', api.createInviteLink(input));
     await setCachedResponse(queryClient, 'getInviteLink', input, link);
   });
-  const revokeAction = useAction(async () => {
-    const isConfirmed = await confirm({
+  const revokeAction = useConfirmedAction(
+    {
       title: 'Turn off this link?',
       message: 'It stops working for good. People who have already opened it stay invited.',
       confirmLabel: 'Turn off',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const link = await requireConnection('turn off the link', api.revokeInviteLink(input));
-    await setCachedResponse(queryClient, 'getInviteLink', input, link);
-  });
+    },
+    async () => {
+      const link = await requireConnection('turn off the link', api.revokeInviteLink(input));
+      await setCachedResponse(queryClient, 'getInviteLink', input, link);
+    },
+  );
 
   return (
     <QueryView query={query} skeleton={<RowsSkeleton count={2} />}>

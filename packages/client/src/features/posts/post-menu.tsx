@@ -6,8 +6,7 @@ import type { ReactElement } from 'react';
 import { useOutbox, useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useMe } from '../../core/session/me.ts';
 import { MenuButton, type MenuAction } from '../../ui/overlay/action-menu.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useSafetyActions } from '../safety/use-safety-actions.ts';
 import { useIsCommunityHost } from '../users/use-my-communities.ts';
 import { createPostCommand, deletePostCommand } from './commands.ts';
@@ -37,21 +36,21 @@ function useDeleteAction({ id, kind, authorId, communityId }: PostView): MenuAct
   const me = useMe();
   const isCommunityHost = useIsCommunityHost(communityId);
   const outbox = useOutbox();
-  const confirm = useConfirm();
   const [creationEntry] = useOutboxEntries(createPostCommand, ({ preview }) => preview.id === id);
-  const { onPress } = useAction(async () => {
-    const isConfirmed = await confirm({
+  const action = useConfirmedAction(
+    {
       title: `Delete this ${kind}?`,
       message: "It will be gone for everyone. You can't undo this.",
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    // An unsent post is deleted on the server too, since only the response may have been lost.
-    await outbox.enqueue(deletePostCommand, { id, kind });
-    if (creationEntry) await outbox.discardEntry(creationEntry);
-  });
+    },
+    async () => {
+      // An unsent post is deleted on the server too, since only the response may have been lost.
+      await outbox.enqueue(deletePostCommand, { id, kind });
+      if (creationEntry) await outbox.discardEntry(creationEntry);
+    },
+  );
 
   if (authorId !== me.id && !isCommunityHost) return null;
-  return { label: 'Delete', icon: Trash2, isDestructive: true, onPress };
+  return { ...action, icon: Trash2 };
 }

@@ -4,9 +4,8 @@ import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { useMe } from '../../core/session/me.ts';
 import { Button } from '../../ui/button.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { Row, Stack } from '../../ui/stack.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { saveUnsentPhoto } from '../photos/upload.ts';
 import { usePhotoPicker } from '../photos/use-photo-picker.tsx';
 import { EntryStatus } from '../sync/entry-status.tsx';
@@ -17,7 +16,6 @@ import { setProfilePhotoCommand } from './commands.ts';
 export function ProfilePhotoEditor(): ReactElement {
   const session = useSession();
   const me = useMe();
-  const confirm = useConfirm();
   const entries = useOutboxEntries(setProfilePhotoCommand);
   const refusedEntries = entries.filter((entry) => entry.refusal !== null);
   const statusEntry = refusedEntries[0] ?? entries[0];
@@ -32,15 +30,15 @@ export function ProfilePhotoEditor(): ReactElement {
   const { openPicker, sourceMenu } = usePhotoPicker(async (pickedUri) =>
     enqueueChange(await saveUnsentPhoto(session, pickedUri)),
   );
-  const removeAction = useAction(async () => {
-    const isConfirmed = await confirm({
+  const removeAction = useConfirmedAction(
+    {
       title: 'Remove your photo?',
       message: 'Others will see your initials instead.',
       confirmLabel: 'Remove',
       isDestructive: true,
-    });
-    if (isConfirmed) await enqueueChange(null);
-  });
+    },
+    () => enqueueChange(null),
+  );
 
   return (
     <Stack align="center" gap="sm">

@@ -13,9 +13,8 @@ import { Button } from '../../ui/button.tsx';
 import { submitForm } from '../../ui/form/submit-form.ts';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
 import { validateWith } from '../../ui/form/validation.ts';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { Row } from '../../ui/stack.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { changeWeightCommand } from './commands.ts';
 import { computeLoggedAt, toWeightDate } from './weights.ts';
 
@@ -33,7 +32,6 @@ interface WeightFormProps {
 
 export function WeightForm({ entries, entry, onDone }: WeightFormProps): ReactElement {
   const outbox = useOutbox();
-  const confirm = useConfirm();
   const { units } = useMe();
   const weightSchema = createWeightSchema(units);
   const [defaultValues] = useState(() => ({
@@ -57,10 +55,10 @@ export function WeightForm({ entries, entry, onDone }: WeightFormProps): ReactEl
       else await saveChange(date, weightSchema.parse(amount));
     },
   });
-  const deleteAction = useAction(async () => {
-    const question = { title: 'Delete this entry?', confirmLabel: 'Delete', isDestructive: true };
-    if (await confirm(question)) await saveChange(defaultValues.date, null);
-  });
+  const deleteAction = useConfirmedAction(
+    { title: 'Delete this entry?', confirmLabel: 'Delete', isDestructive: true },
+    () => saveChange(defaultValues.date, null),
+  );
 
   return (
     <form.AppForm>
@@ -85,7 +83,7 @@ export function WeightForm({ entries, entry, onDone }: WeightFormProps): ReactEl
       )}
       <form.FormError />
       <Row>
-        {entry && <Button {...deleteAction} label="Delete" variant="danger" flex />}
+        {entry && <Button {...deleteAction} variant="danger" flex />}
         <form.SubmitButton label="Save" flex />
       </Row>
     </form.AppForm>

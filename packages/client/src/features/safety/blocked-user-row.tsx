@@ -4,25 +4,23 @@ import { useOutbox, useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Button } from '../../ui/button.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { space } from '../../ui/tokens.ts';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { setBlockCommand } from './commands.ts';
 
 export function BlockedUserRow({ user }: { user: BlockedUser }): ReactElement {
   const outbox = useOutbox();
-  const confirm = useConfirm();
   const entry = useOutboxEntries(setBlockCommand, (payload) => payload.user.id === user.id).at(-1);
-  const { onPress } = useAction(async () => {
-    const isConfirmed = await confirm({
+  const { onPress } = useConfirmedAction(
+    {
       title: `Unblock ${user.displayName}?`,
       message: "You'll see each other again, and they can join your events.",
       confirmLabel: 'Unblock',
-    });
-    if (isConfirmed) await outbox.enqueue(setBlockCommand, { user, isBlocked: false });
-  });
+    },
+    () => outbox.enqueue(setBlockCommand, { user, isBlocked: false }),
+  );
 
   return (
     <Stack style={entry && { paddingBottom: space.md }}>

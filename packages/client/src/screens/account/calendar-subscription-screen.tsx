@@ -10,7 +10,6 @@ import { Button } from '../../ui/button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Intro } from '../../ui/intro.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
@@ -20,6 +19,7 @@ import { Section } from '../../ui/section.tsx';
 import { RowsSkeleton } from '../../ui/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useCopyText } from '../../ui/use-copy-text.ts';
 
 const GOOGLE_SUBSCRIPTION_URL = 'https://calendar.google.com/calendar/render?cid=';
@@ -73,20 +73,20 @@ function CalendarAppRow({ name, url }: { name: string; url: string }): ReactElem
 
 function ReplaceAddressSection(): ReactElement {
   const { api, queryClient } = useSession();
-  const confirm = useConfirm();
   const showToast = useToast();
-  const replaceAction = useAction(async () => {
-    const isConfirmed = await confirm({
+  const replaceAction = useConfirmedAction(
+    {
       title: 'Replace your calendar address?',
       message: "The old one stops working, so you'll need to subscribe again.",
       confirmLabel: 'Replace',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const address = await requireConnection('replace the address', api.replaceCalendarAddress());
-    await setCachedResponse(queryClient, 'getCalendarAddress', {}, address);
-    showToast('Your calendar has a new address');
-  });
+    },
+    async () => {
+      const address = await requireConnection('replace the address', api.replaceCalendarAddress());
+      await setCachedResponse(queryClient, 'getCalendarAddress', {}, address);
+      showToast('Your calendar has a new address');
+    },
+  );
   return (
     <Section title="Keep it private">
       <Text color="muted">

@@ -10,8 +10,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useOutbox } from '../../../core/outbox/hooks.ts';
 import { MenuButton, type MenuAction } from '../../../ui/overlay/action-menu.tsx';
-import { useConfirm } from '../../../ui/overlay/confirm.tsx';
 import { useAction } from '../../../ui/use-action.ts';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { useNow } from '../../../ui/use-now.ts';
 import { useSafetyActions } from '../../safety/use-safety-actions.ts';
@@ -69,20 +69,20 @@ function getExtendAction(event: EventView, onPress: () => void): MenuAction | nu
 
 function useCancelAction(event: EventView, scope: SeriesScope): MenuAction | null {
   const outbox = useOutbox();
-  const confirm = useConfirm();
   const now = useNow();
   const label = event.seriesId ? SERIES_CANCEL_LABELS[scope] : 'Cancel this event';
-  const { onPress } = useAction(async () => {
-    const isConfirmed = await confirm({
+  const { onPress } = useConfirmedAction(
+    {
       title: `${label}?`,
       message: "Everyone who signed up will be told. You can't undo this.",
       confirmLabel: label,
       cancelLabel: 'Keep it',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await outbox.enqueue(cancelEventCommand, { eventId: event.id, title: event.title, scope });
-  });
+    },
+    async () => {
+      await outbox.enqueue(cancelEventCommand, { eventId: event.id, title: event.title, scope });
+    },
+  );
 
   if (!event.isHost || getClosedReason(event, now)) return null;
   if (scope === 'later' && !event.seriesId) return null;
@@ -91,21 +91,21 @@ function useCancelAction(event: EventView, scope: SeriesScope): MenuAction | nul
 
 function useDeleteDraftAction(event: EventView): MenuAction | null {
   const outbox = useOutbox();
-  const confirm = useConfirm();
   const goBack = useGoBack();
   const unsentEdits = useUnsentEdits(event.id);
-  const { onPress } = useAction(async () => {
-    const isConfirmed = await confirm({
+  const { onPress } = useConfirmedAction(
+    {
       title: event.seriesId ? 'Delete this draft and all its dates?' : 'Delete this draft?',
       message: "You can't undo this.",
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await discardEdits(outbox, unsentEdits);
-    await outbox.submit(deleteDraftCommand, { eventId: event.id, title: event.title });
-    goBack();
-  });
+    },
+    async () => {
+      await discardEdits(outbox, unsentEdits);
+      await outbox.submit(deleteDraftCommand, { eventId: event.id, title: event.title });
+      goBack();
+    },
+  );
 
   if (event.status !== 'draft') return null;
   return { label: 'Delete draft', icon: Trash, isDestructive: true, onPress };

@@ -7,12 +7,11 @@ import type { ReactElement } from 'react';
 import { useOutbox } from '../../../core/outbox/hooks.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
-import { useConfirm } from '../../../ui/overlay/confirm.tsx';
 import { RowGroup } from '../../../ui/row-group.tsx';
 import { ScreenHeader } from '../../../ui/screen-header.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Row, Stack } from '../../../ui/stack.tsx';
-import { useAction } from '../../../ui/use-action.ts';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { useNow } from '../../../ui/use-now.ts';
 import { discardEdits, useUnsentEdits } from '../unsent-edits.ts';
@@ -64,19 +63,19 @@ export function UnsentEvent({ eventId, fields }: UnsentEventProps): ReactElement
 
 function DeleteButton({ eventId }: { eventId: string }): ReactElement {
   const outbox = useOutbox();
-  const confirm = useConfirm();
   const goBack = useGoBack();
   const unsentEdits = useUnsentEdits(eventId);
-  const { onPress } = useAction(async () => {
-    const isConfirmed = await confirm({
+  const { onPress } = useConfirmedAction(
+    {
       title: 'Delete this event?',
       message: "It hasn't been sent, so what you entered will be lost.",
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    goBack();
-    await discardEdits(outbox, unsentEdits);
-  });
+    },
+    async () => {
+      goBack();
+      await discardEdits(outbox, unsentEdits);
+    },
+  );
   return <Button label="Delete" variant="neutral" flex onPress={onPress} />;
 }

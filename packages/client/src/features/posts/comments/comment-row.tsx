@@ -4,11 +4,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useOutbox, useOutboxEntries } from '../../../core/outbox/hooks.ts';
 import { MenuButton } from '../../../ui/overlay/action-menu.tsx';
-import { useConfirm } from '../../../ui/overlay/confirm.tsx';
 import { Row, Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { space } from '../../../ui/tokens.ts';
-import { useAction } from '../../../ui/use-action.ts';
+import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useNow } from '../../../ui/use-now.ts';
 import { useSafetyActions } from '../../safety/use-safety-actions.ts';
 import { EntryStatus } from '../../sync/entry-status.tsx';
@@ -19,7 +18,6 @@ export function CommentRow({ comment }: { comment: CommentView }): ReactElement 
   const { id, author, text, createdAt, canDelete } = comment;
   const now = useNow();
   const outbox = useOutbox();
-  const confirm = useConfirm();
   const safetyActions = useSafetyActions({ kind: 'comment', id, author });
   const [creationEntry] = useOutboxEntries(
     createCommentCommand,
@@ -28,19 +26,19 @@ export function CommentRow({ comment }: { comment: CommentView }): ReactElement 
   const [deletionEntry] = useOutboxEntries(deleteCommentCommand, (payload) => payload.id === id);
   const entry = creationEntry ?? deletionEntry;
 
-  const { onPress } = useAction(async () => {
-    const isConfirmed = await confirm({
+  const deleteAction = useConfirmedAction(
+    {
       title: 'Delete this comment?',
       message: "It will be gone for everyone. You can't undo this.",
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    // An unsent comment is deleted on the server too, since only the response may have been lost.
-    await outbox.enqueue(deleteCommentCommand, { id });
-    if (creationEntry) await outbox.discardEntry(creationEntry);
-  });
-  const deleteAction = { label: 'Delete', icon: Trash2, isDestructive: true, onPress };
+    },
+    async () => {
+      // An unsent comment is deleted on the server too, since only the response may have been lost.
+      await outbox.enqueue(deleteCommentCommand, { id });
+      if (creationEntry) await outbox.discardEntry(creationEntry);
+    },
+  );
 
   return (
     <Row gap="md" align="flex-start" style={{ paddingVertical: space.md }}>
@@ -59,7 +57,7 @@ export function CommentRow({ comment }: { comment: CommentView }): ReactElement 
       </Stack>
       <MenuButton
         label="Comment options"
-        actions={canDelete ? [deleteAction, ...safetyActions] : safetyActions}
+        actions={canDelete ? [{ ...deleteAction, icon: Trash2 }, ...safetyActions] : safetyActions}
       />
     </Row>
   );
