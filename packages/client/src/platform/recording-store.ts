@@ -1,5 +1,6 @@
 import { assignSegments, type Recording } from '@turnout/domain/activities/recording.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { createFixClock } from './fix-clock.ts';
 import { readJson, type KeyValueStorage } from './storage.ts';
 
@@ -33,7 +34,6 @@ export interface RecordingStore {
 export function createRecordingStore(storage: KeyValueStorage, fixTable: FixTable): RecordingStore {
   const listeners = new Set<(fixes: Fix[]) => void>();
   const fixClock = createFixClock(storage);
-  let batchQueue = Promise.resolve();
   const toKey = (userId: string): string => `recording:${userId}`;
 
   function readRecording(userId: string): Promise<Recording | null> {
@@ -70,12 +70,8 @@ export function createRecordingStore(storage: KeyValueStorage, fixTable: FixTabl
       await fixClock.deleteLead(recording);
       await storage.removeItem(toKey(userId));
     },
-    receiveFixes(fixes) {
-      // Calls overlap, and the live filter ignores a batch that a later, smaller one overtakes.
-      const result = batchQueue.then(() => storeBatch(fixes));
-      batchQueue = result.catch(() => undefined);
-      return result;
-    },
+    // Calls overlap, and the live filter ignores a batch that a later, smaller one overtakes.
+    receiveFixes: limitAsync(storeBatch, 1),
     subscribeToFixes(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

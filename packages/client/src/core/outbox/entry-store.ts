@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit/promise/mutex';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../../platform/storage.ts';
 import type { Command } from './command.ts';
@@ -22,17 +22,11 @@ export async function loadEntryStore(
   const initialEntries = await readEntries(storage, commands);
   const store = createStore(() => ({ entries: initialEntries }));
   const getEntries = (): OutboxEntry[] => store.getState().entries;
-  const mutex = new Mutex();
 
   /** Serialises changes, so that the disk receives them in the order in which they were made. */
-  async function changeEntries(computeEntries: () => Promise<OutboxEntry[]>): Promise<void> {
-    await mutex.acquire();
-    try {
-      store.setState({ entries: await computeEntries() });
-    } finally {
-      mutex.release();
-    }
-  }
+  const changeEntries = limitAsync(async (computeEntries: () => Promise<OutboxEntry[]>) => {
+    store.setState({ entries: await computeEntries() });
+  }, 1);
 
   function writeEntry({ command, ...storedEntry }: OutboxEntry): Promise<void> {
     return storage.setItem(storedEntry.id, JSON.stringify(storedEntry));

@@ -17,6 +17,7 @@ export function createQueryClient(): QueryClient {
         // `persistQueries` bounds the cache by count, so nothing expires with age.
         gcTime: Infinity,
       },
+      mutations: { networkMode: 'always' },
       hydrate: { queries: { gcTime: Infinity } },
     },
   });

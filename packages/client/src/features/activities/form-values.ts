@@ -5,8 +5,8 @@ import { secondsInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { isFuture } from 'date-fns/isFuture';
 import { parseISO } from 'date-fns/parseISO';
-import { pickBy } from 'es-toolkit/object/pickBy';
 import { z } from 'zod';
+import { getChangedFields } from '../../core/outbox/changed-fields.ts';
 
 const durationPartSchema = z.int('Use a whole number').min(0, 'Use 0 or more').nullable();
 
@@ -71,5 +71,5 @@ export function getActivityChanges(
   units: Units,
 ): Partial<ActivityFields> {
   const untouched = toActivityFields(toActivityFormValues(saved, units), units);
-  return pickBy(edited, (value, name) => value !== untouched[name]);
+  return getChangedFields(untouched, edited);
 }

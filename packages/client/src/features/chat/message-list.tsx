@@ -39,7 +39,6 @@ export function MessageList({
     mutationFn: async () => {
       if (chat.threadId !== null) await getThreadSync(session, chat.threadId).fetchOlderMessages();
     },
-    networkMode: 'always',
   });
 
   function loadOlderMessages(): void {

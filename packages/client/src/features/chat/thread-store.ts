@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@turnout/domain/api/errors.ts';
 import type { Message } from '@turnout/domain/chat/message.ts';
 import { delay } from 'es-toolkit/promise/delay';
-import { Mutex } from 'es-toolkit/promise/mutex';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { coalesceCalls } from '../../core/coalesce.ts';
 import type { SessionServices } from '../../core/session/services.ts';
@@ -48,7 +48,6 @@ export function createThreadStore(
   }));
   const getLog = (): ThreadLog => store.getState().log;
   const frameMessages: Message[] = [];
-  const mutex = new Mutex();
 
   function setLog(log: ThreadLog): void {
     store.setState({ log });
@@ -56,14 +55,7 @@ export function createThreadStore(
   }
 
   /** A frame that overtook a response could report a change to a message which is not held yet. */
-  async function runExclusively(task: () => void | Promise<void>): Promise<void> {
-    await mutex.acquire();
-    try {
-      await task();
-    } finally {
-      mutex.release();
-    }
-  }
+  const runExclusively = limitAsync(async (task: () => void | Promise<void>) => task(), 1);
 
   async function loadChanges(): Promise<void> {
     const { syncCursor: after, blocksHash } = getLog();

@@ -27,7 +27,6 @@ export function InviteButton({ event, registrants }: InviteButtonProps): ReactEl
   const [scope, setScope] = useState<SeriesScope>('this');
   const isDraft = event.status === 'draft';
   const invitation = useMutation({
-    networkMode: 'always',
     mutationFn: () =>
       outbox.submit(inviteCommand, { eventId: event.id, title: event.title, userIds, scope }),
     onSuccess: (outcome) => {

@@ -3,7 +3,7 @@ import { isFuture } from 'date-fns/isFuture';
 import { difference } from 'es-toolkit/array/difference';
 import { intersection } from 'es-toolkit/array/intersection';
 import { union } from 'es-toolkit/array/union';
-import { Mutex } from 'es-toolkit/promise/mutex';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import type { SessionServices } from '../../core/session/services.ts';
 import { readJson } from '../../platform/storage.ts';
 
@@ -24,7 +24,7 @@ interface DeliveryRecord {
 const EMPTY_RECORD: DeliveryRecord = { shownIds: [], scheduledReminders: [], hasSeenInbox: false };
 
 /** A background poll can run in the same JavaScript context as the open app. */
-const recordMutex = new Mutex();
+const updateRecordExclusively = limitAsync(updateRecord, 1);
 
 /**
  * Calls `showNotification`, oldest first, for each unread notification that this device has not
@@ -35,7 +35,7 @@ export function deliverNotifications(
   notifications: NotificationView[],
   showNotification: (notification: NotificationView) => Promise<void>,
 ): Promise<void> {
-  return updateRecord(device, async (record, pendingIds) => {
+  return updateRecordExclusively(device, async (record, pendingIds) => {
     const ids = notifications.map(({ id }) => id);
     // The server's copy of a reminder replaces one that the system is late in showing.
     await cancelReminders(device, intersection(pendingIds, ids));
@@ -52,7 +52,7 @@ export async function scheduleReminders(device: Device, reminders: Reminder[]): 
   const adapter = device.platform.notifications;
   if (!adapter || (await adapter.getPermission()) !== 'granted') return;
 
-  await updateRecord(device, async (record, pendingIds) => {
+  await updateRecordExclusively(device, async (record, pendingIds) => {
     const upcomingReminders = reminders.filter(
       ({ id, remindAt }) => isFuture(remindAt) && !record.shownIds.includes(id),
     );
@@ -73,16 +73,11 @@ async function updateRecord(
   { platform, storage }: Device,
   computeRecord: (record: DeliveryRecord, pendingIds: string[]) => Promise<DeliveryRecord>,
 ): Promise<void> {
-  await recordMutex.acquire();
-  try {
-    const storedRecord = (await readJson<DeliveryRecord>(storage, RECORD_KEY)) ?? EMPTY_RECORD;
-    const pendingIds = (await platform.notifications?.listPendingIds()) ?? [];
-    const record = await computeRecord(addFiredReminders(storedRecord, pendingIds), pendingIds);
-    const shownIds = record.shownIds.slice(0, MAX_SHOWN_ID_COUNT);
-    await storage.setItem(RECORD_KEY, JSON.stringify({ ...record, shownIds }));
-  } finally {
-    recordMutex.release();
-  }
+  const storedRecord = (await readJson<DeliveryRecord>(storage, RECORD_KEY)) ?? EMPTY_RECORD;
+  const pendingIds = (await platform.notifications?.listPendingIds()) ?? [];
+  const record = await computeRecord(addFiredReminders(storedRecord, pendingIds), pendingIds);
+  const shownIds = record.shownIds.slice(0, MAX_SHOWN_ID_COUNT);
+  await storage.setItem(RECORD_KEY, JSON.stringify({ ...record, shownIds }));
 }
 
 function addFiredReminders(record: DeliveryRecord, pendingIds: string[]): DeliveryRecord {

@@ -6,6 +6,7 @@ import {
   type Recording,
 } from '@turnout/domain/activities/recording.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TrackingAdapter } from '../../platform/tracking.ts';
 import { createLiveRoute, type LiveRoute, type RouteSnapshot } from './live-route.ts';
@@ -35,6 +36,8 @@ export interface Recorder {
   discard: () => Promise<void>;
 }
 
+type RecorderAction = (recording: Recording | null) => Promise<void> | void;
+
 const IDLE_STATE = { recording: null, latestFix: null, distanceM: 0, lines: [] };
 
 export function createRecorder(
@@ -45,18 +48,14 @@ export function createRecorder(
   const store = createStore<RecorderState>(() => ({ ...IDLE_STATE, isRestored: false }));
   let liveRoute: LiveRoute | null = null;
   let clockOffsetMs = 0;
-  let queue = Promise.resolve();
 
   const getNowMs = (): number => Date.now() + clockOffsetMs;
   const listFixes = (): Fix[] => liveRoute?.listFixes() ?? [];
 
-  function enqueueAction(
-    runAction: (recording: Recording | null) => Promise<void> | void,
-  ): Promise<void> {
-    const result = queue.then(restoreOnce).then(() => runAction(store.getState().recording));
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueAction = limitAsync(async (runAction: RecorderAction) => {
+    await restoreOnce();
+    await runAction(store.getState().recording);
+  }, 1);
 
   async function restoreOnce(): Promise<void> {
     if (store.getState().isRestored) return;

@@ -20,7 +20,6 @@ export function useLocationPermission(): LocationPermissionState {
   const { data: permission } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: location.getPermission,
-    networkMode: 'always',
     subscribed: useIsScreenFocused(),
     meta: { isTransient: true },
   });

@@ -13,7 +13,7 @@ import { useAnnouncement } from '../../ui/use-announcement.ts';
 /** It waits for a press, because a mail scanner that opens the link would otherwise use it up. */
 export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'>): ReactElement {
   const linkToken = route.params.token;
-  const signIn = useMutation({ mutationFn: useSignIn(), networkMode: 'always' });
+  const signIn = useMutation({ mutationFn: useSignIn() });
   // Opening a newer link changes the parameters of this same screen.
   const error = signIn.variables?.linkToken === linkToken ? signIn.error : null;
   useAnnouncement(error?.message);

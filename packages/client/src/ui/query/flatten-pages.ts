@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
 export interface ItemPage<Item> {
   items: readonly Item[];
 }
@@ -7,10 +9,8 @@ export function flattenPages<Item>(
   pages: readonly ItemPage<Item>[],
   getKey: (item: Item) => string,
 ): Item[] {
-  const itemsByKey = new Map<string, Item>();
-  for (const item of pages.flatMap((page) => page.items)) {
-    const key = getKey(item);
-    if (!itemsByKey.has(key)) itemsByKey.set(key, item);
-  }
-  return [...itemsByKey.values()];
+  return uniqBy(
+    pages.flatMap((page) => page.items),
+    getKey,
+  );
 }
