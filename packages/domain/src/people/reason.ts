@@ -1,4 +1,5 @@
 import { ACTIVITIES, ACTIVITY_LABELS, type Activity } from '../interests/activity.ts';
+import { formatQuantity } from '../units/count.ts';
 
 const MAX_NAMED_ACTIVITY_COUNT = 2;
 const MAX_PART_COUNT = 2;
@@ -50,6 +51,5 @@ function formatActivities(activities: Activity[]): string {
 }
 
 function formatSharedCount(count: number, noun: string): string | null {
-  if (count === 0) return null;
-  return `${count} shared ${noun}${count === 1 ? '' : 's'}`;
+  return count > 0 ? formatQuantity(count, `shared ${noun}`) : null;
 }

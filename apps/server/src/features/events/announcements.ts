@@ -2,6 +2,7 @@ import { formatSchedule, formatStart } from '@turnout/domain/events/schedule.ts'
 import { ACTIVE_STATUSES } from '@turnout/domain/events/spots.ts';
 import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
 import type { NotificationKind } from '@turnout/domain/notifications/notification.ts';
+import { formatQuantity } from '@turnout/domain/units/count.ts';
 import { isEqual, pick } from 'es-toolkit';
 import type { SystemWriteContext } from '../../core/context.ts';
 import { postSystemMessage } from '../chat/system-message.ts';
@@ -121,7 +122,7 @@ async function notifyOncePerUser(
 
 function appendLaterDateCount(body: string, count: number): string {
   if (count === 0) return body;
-  return `${body} This also affects ${count} later ${count === 1 ? 'date' : 'dates'} you signed up for.`;
+  return `${body} This also affects ${formatQuantity(count, 'later date')} you signed up for.`;
 }
 
 /** Those going and those on the waitlist. */

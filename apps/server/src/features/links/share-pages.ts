@@ -16,6 +16,7 @@ import { getJoinPath, getSharePath, type ShareLink } from '@turnout/domain/links
 import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import { formatLocalDate } from '@turnout/domain/time/local-time.ts';
 import { getOffsetMinutes } from '@turnout/domain/time/time-zone.ts';
+import { formatQuantity } from '@turnout/domain/units/count.ts';
 import type { SystemContext } from '../../core/context.ts';
 import { html, joinHtml, type Html } from '../pages/html.ts';
 import type { Page } from '../pages/layout.ts';
@@ -77,7 +78,7 @@ export function renderCommunityPage(
   const link: ShareLink = { kind: 'community', id: community.id };
   const { name: title, photoUrl, memberCount, areaLabel } = community;
   const activityText = community.activities.map((name) => ACTIVITY_LABELS[name]).join(' · ');
-  const memberText = `${memberCount.toLocaleString('en')} ${memberCount === 1 ? 'member' : 'members'}`;
+  const memberText = formatQuantity(memberCount, 'member');
   const summary = `${activityText} in ${splitPlaceLabel(areaLabel).name} · ${memberText}`;
   return {
     title,
@@ -195,7 +196,7 @@ function formatAvailability(event: PublicEvent, now: Date): string {
   }
   const spotCount = countSpotsLeft(event);
   if (spotCount <= 0) return 'Full, with a waitlist';
-  return `${spotCount} ${spotCount === 1 ? 'spot' : 'spots'} left`;
+  return `${formatQuantity(spotCount, 'spot')} left`;
 }
 
 function toEventTimes({

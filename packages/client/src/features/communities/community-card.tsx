@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { CommunityFields, CommunityView } from '@turnout/domain/communities/community.ts';
 import { ACTIVITY_LABELS, getMainActivity } from '@turnout/domain/interests/activity.ts';
 import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
+import { formatQuantity } from '@turnout/domain/units/count.ts';
 import type { ReactElement, ReactNode } from 'react';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
@@ -15,10 +16,10 @@ import { CoverPhoto } from '../photos/cover-photo.tsx';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { UserAvatarStack } from '../users/user-avatar.tsx';
 import { createCommunityCommand } from './commands.ts';
-import { formatMemberCount, ROLE_LABELS } from './labels.ts';
 import { MembershipButton, MembershipStatus } from './membership-button.tsx';
 
 const AVATAR_COUNT = 3;
+const ROLE_LABELS = { member: 'Member', host: 'Host' };
 
 export function CommunityCard({ community }: { community: CommunityView }): ReactElement {
   const { id, members, memberCount, role } = community;
@@ -28,7 +29,7 @@ export function CommunityCard({ community }: { community: CommunityView }): Reac
         <Row flex wrap>
           <UserAvatarStack label="Members" users={members.slice(0, AVATAR_COUNT)} />
           <Text variant="detail" color="muted">
-            {formatMemberCount(memberCount)}
+            {formatQuantity(memberCount, 'member')}
           </Text>
         </Row>
         {role ? (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getCommunityPlace, type CommunityView } from '@turnout/domain/communities/community.ts';
+import { formatPeopleCount, formatQuantity } from '@turnout/domain/units/count.ts';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -7,8 +8,6 @@ import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
 import { PlaceRow } from '../events/detail/event-facts.tsx';
-import { formatPeopleCount } from '../events/labels.ts';
-import { formatMemberCount } from './labels.ts';
 
 /** Where the community meets, and who is in it. */
 export function CommunityFacts({ community }: { community: CommunityView }): ReactElement {
@@ -22,7 +21,7 @@ export function CommunityFacts({ community }: { community: CommunityView }): Rea
       <PlaceRow place={getCommunityPlace(community)} />
       <ListRow
         leading={<IconTile icon={Users} />}
-        title={formatMemberCount(community.memberCount)}
+        title={formatQuantity(community.memberCount, 'member')}
         subtitle={hostNames.length > 0 ? `Hosted by ${hostNames.join(', ')}` : undefined}
         onPress={() => navigation.navigate('CommunityMembers', { communityId: community.id })}
       />

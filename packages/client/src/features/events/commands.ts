@@ -1,10 +1,10 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { EventFields, SeriesScope } from '@turnout/domain/events/event-input.ts';
+import { formatPeopleCount, formatQuantity } from '@turnout/domain/units/count.ts';
 import type { Command } from '../../core/outbox/command.ts';
 import { invalidateEndpoints } from '../../core/query/cache.ts';
 import { applyRegistrationState } from './apply-registration.ts';
 import { refreshEvents, storeEvent, updateCachedEvent } from './cache.ts';
-import { formatDateCount, formatPeopleCount } from './labels.ts';
 
 interface EventPayload {
   eventId: string;
@@ -94,7 +94,7 @@ export const cancelEventCommand: Command<EventPayload & { scope: SeriesScope }> 
 
 export const extendSeriesCommand: Command<EventPayload & { count: number }> = {
   type: 'events.extend-series',
-  describe: ({ title, count }) => `Add ${formatDateCount(count)} to ${title}`,
+  describe: ({ title, count }) => `Add ${formatQuantity(count, 'date')} to ${title}`,
   getSubject: ({ eventId }) => `extension:${eventId}`,
   // The new dates copy the last one, which an earlier edit may change.
   getDependencies: (payload) => [getEventSubject(payload)],

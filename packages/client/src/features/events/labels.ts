@@ -3,6 +3,7 @@ import type { EventView } from '@turnout/domain/events/event.ts';
 import { hasEnded } from '@turnout/domain/events/lifecycle.ts';
 import type { SignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import { countSpotsLeft } from '@turnout/domain/events/spots.ts';
+import { formatQuantity } from '@turnout/domain/units/count.ts';
 import type { Tone } from '../../ui/tones.ts';
 
 export const RECURRENCE_LABELS = { 1: 'Weekly', 2: 'Every 2 weeks' };
@@ -23,14 +24,9 @@ export const EVENT_LIST_OPTIONS = [
   { value: 'drafts', label: 'Drafts' },
 ] as const;
 
-export function formatPeopleCount(count: number): string {
-  return count === 1 ? '1 person' : `${count} people`;
-}
-
 export function formatSpotsLeft(event: Pick<EventView, 'capacity' | 'goingCount'>): string {
   const spotCount = countSpotsLeft(event);
-  if (spotCount <= 0) return 'Full';
-  return spotCount === 1 ? '1 spot left' : `${spotCount} spots left`;
+  return spotCount > 0 ? `${formatQuantity(spotCount, 'spot')} left` : 'Full';
 }
 
 /** In the device's time zone, since it says when the reader must act. */
@@ -58,8 +54,4 @@ export function getStatusTag(event: EventView, now: Date): { label: string; tone
   if (status === 'invited') return { label: 'Invited', tone: 'accent' };
   if (event.isHost) return { label: 'Hosting', tone: 'accent' };
   return null;
-}
-
-export function formatDateCount(count: number): string {
-  return count === 1 ? '1 date' : `${count} dates`;
 }

@@ -2,6 +2,7 @@ import type { CommunityView } from '@turnout/domain/communities/community.ts';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { getMainActivity } from '@turnout/domain/interests/activity.ts';
+import { formatQuantity } from '@turnout/domain/units/count.ts';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
@@ -9,7 +10,6 @@ import { Button } from '../../ui/button.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
-import { formatMemberCount } from '../communities/labels.ts';
 import { useMyCommunities } from '../users/use-my-communities.ts';
 import { inviteCommunityCommand } from './commands.ts';
 
@@ -56,7 +56,7 @@ function CommunityRow({
     <ListRow
       leading={<ActivityIcon activity={getMainActivity(community)} size="small" />}
       title={community.name}
-      subtitle={formatMemberCount(community.memberCount)}
+      subtitle={formatQuantity(community.memberCount, 'member')}
       actions={
         <Button
           {...action}

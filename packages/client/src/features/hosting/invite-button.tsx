@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { REGISTER_STATUS_LABELS, type Registrant } from '@turnout/domain/hosting/register.ts';
+import { formatPeopleCount } from '@turnout/domain/units/count.ts';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
@@ -11,7 +12,7 @@ import { useToast } from '../../ui/overlay/toast.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { inviteCommand } from '../events/commands.ts';
 import { ConnectionPicker } from '../events/invitations/connection-picker.tsx';
-import { formatPeopleCount, SCOPE_OPTIONS } from '../events/labels.ts';
+import { SCOPE_OPTIONS } from '../events/labels.ts';
 import { CommunityInvitations } from './community-invitations.tsx';
 
 interface InviteButtonProps {

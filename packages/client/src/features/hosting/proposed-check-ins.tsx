@@ -1,5 +1,6 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
 import type { Registrant } from '@turnout/domain/hosting/register.ts';
+import { formatPeopleCount } from '@turnout/domain/units/count.ts';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
@@ -33,11 +34,10 @@ export function ProposedCheckIns({
   });
   if (proposals.length === 0 || event.status === 'cancelled') return null;
 
-  const peopleText = proposals.length === 1 ? '1 person' : `${proposals.length} people`;
   return (
     <Banner
       icon={Route}
-      message={`${peopleText} linked a recording`}
+      message={`${formatPeopleCount(proposals.length)} linked a recording`}
       action={{ ...confirmAction, label: 'Check them in' }}
     />
   );

@@ -1,4 +1,5 @@
 import type { ActivityImport, ImportResult } from '@turnout/domain/imports/activity-import.ts';
+import { formatCount } from '@turnout/domain/units/count.ts';
 import type { Units } from '@turnout/domain/users/user.ts';
 import { listCompactFigures } from '../activities/figures.ts';
 import { formatStartTime, getActivityTitle } from '../activities/labels.ts';
@@ -33,8 +34,4 @@ export function describeResult({ outcome, reason, activity }: ImportResult, unit
   const [mainFigure] = listCompactFigures(activity, units);
   const subject = outcome === 'skipped' ? `Same time as your ${title.toLowerCase()}` : title;
   return `${[subject, mainFigure?.value].join(' · ')}\n${formatStartTime(activity.startedAt)}`;
-}
-
-export function formatCount(count: number): string {
-  return count.toLocaleString('en');
 }

@@ -5,6 +5,7 @@ import {
   sumTotals,
   type ActivityTotal,
 } from '@turnout/domain/progress/totals.ts';
+import { formatQuantity } from '@turnout/domain/units/count.ts';
 import type { ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
@@ -49,7 +50,7 @@ export function PeriodTotals({ totals, periodWindow }: PeriodTotalsProps): React
 
 function TypeTotal({ type, ...total }: Omit<ActivityTotal, 'periodIndex'>): ReactElement {
   const { units } = useMe();
-  const countText = total.activityCount === 1 ? '1 activity' : `${total.activityCount} activities`;
+  const countText = formatQuantity(total.activityCount, 'activity', 'activities');
   return (
     <Row gap="md" accessible>
       <ActivityIcon activity={toInterestCategory(type)} size="small" />

@@ -1,3 +1,5 @@
+import { formatQuantity } from '@turnout/domain/units/count.ts';
+
 export interface SyncState {
   isOnline: boolean;
   /** Entries that have been waiting long enough to mention. */
@@ -13,11 +15,7 @@ export function describeSyncState({
 }: SyncState): string | null {
   const parts: string[] = [];
   if (!isOnline) parts.push("You're offline");
-  if (refusedCount > 0) parts.push(`${formatChangeCount(refusedCount)} not sent`);
-  else if (waitingCount > 0) parts.push(`${formatChangeCount(waitingCount)} waiting`);
+  if (refusedCount > 0) parts.push(`${formatQuantity(refusedCount, 'change')} not sent`);
+  else if (waitingCount > 0) parts.push(`${formatQuantity(waitingCount, 'change')} waiting`);
   return parts.length > 0 ? parts.join(' · ') : null;
-}
-
-function formatChangeCount(count: number): string {
-  return count === 1 ? '1 change' : `${count} changes`;
 }

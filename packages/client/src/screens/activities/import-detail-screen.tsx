@@ -1,9 +1,10 @@
 import type { ImportDetail } from '@turnout/domain/imports/activity-import.ts';
+import { formatCount } from '@turnout/domain/units/count.ts';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { EventMatches } from '../../features/activity-links/event-matches.tsx';
-import { describeProgress, formatCount, listOutcomeCounts } from '../../features/imports/labels.ts';
+import { describeProgress, listOutcomeCounts } from '../../features/imports/labels.ts';
 import { ResultsSection } from '../../features/imports/results-section.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';

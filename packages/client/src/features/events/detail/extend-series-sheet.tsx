@@ -1,5 +1,6 @@
 import { seriesExtensionSchema } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
+import { formatQuantity } from '@turnout/domain/units/count.ts';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../../core/outbox/hooks.ts';
 import { useAppForm } from '../../../ui/form/use-app-form.ts';
@@ -8,7 +9,6 @@ import { Sheet } from '../../../ui/overlay/sheet.tsx';
 import { useToast } from '../../../ui/overlay/toast.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { extendSeriesCommand } from '../commands.ts';
-import { formatDateCount } from '../labels.ts';
 
 const DEFAULT_VALUES: { count: number | null } = { count: 4 };
 
@@ -36,7 +36,7 @@ function ExtensionForm({ event, onClose }: Omit<ExtendSeriesSheetProps, 'isOpen'
       const { count } = seriesExtensionSchema.parse(value);
       const payload = { eventId: event.id, title: event.title, count };
       const outcome = await outbox.submit(extendSeriesCommand, payload);
-      if (outcome !== 'queued') showToast(`Added ${formatDateCount(count)}`);
+      if (outcome !== 'queued') showToast(`Added ${formatQuantity(count, 'date')}`);
       onClose();
     },
   });

@@ -3,6 +3,7 @@ import type { EventView } from '@turnout/domain/events/event.ts';
 import { canChangeRegistration } from '@turnout/domain/events/lifecycle.ts';
 import { getSignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import { isActiveStatus } from '@turnout/domain/events/spots.ts';
+import { formatQuantity } from '@turnout/domain/units/count.ts';
 import { xor } from 'es-toolkit/array/xor';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
@@ -16,7 +17,7 @@ import { useAction } from '../../../ui/use-action.ts';
 import { useNow } from '../../../ui/use-now.ts';
 import { requestNotificationPermissionOnce } from '../../notifications/permission.ts';
 import { setRegistrationCommand } from '../commands.ts';
-import { formatAvailability, formatDateCount } from '../labels.ts';
+import { formatAvailability } from '../labels.ts';
 
 /** Queues one Join for each chosen date, so a full or refused date affects no other. */
 export function JoinDatesButton({ dates }: { dates: EventView[] }): ReactElement {
@@ -47,7 +48,7 @@ export function JoinDatesButton({ dates }: { dates: EventView[] }): ReactElement
   const footer = (
     <Button
       {...joinAction}
-      label={chosenDates.length > 0 ? `Join ${formatDateCount(chosenDates.length)}` : 'Join'}
+      label={chosenDates.length > 0 ? `Join ${formatQuantity(chosenDates.length, 'date')}` : 'Join'}
       isDisabled={chosenDates.length === 0}
     />
   );

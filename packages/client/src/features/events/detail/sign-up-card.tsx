@@ -1,6 +1,7 @@
 import { DRAW_REASONS } from '@turnout/domain/events/draw.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { getDrawTime, type SignUpPhase } from '@turnout/domain/events/sign-up.ts';
+import { formatPeopleCount } from '@turnout/domain/units/count.ts';
 import Clock from 'lucide-react-native/icons/clock';
 import Dices from 'lucide-react-native/icons/dices';
 import type { ReactElement } from 'react';
@@ -9,7 +10,7 @@ import { IconTile } from '../../../ui/icon-tile.tsx';
 import { Row, Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { useNow } from '../../../ui/use-now.ts';
-import { formatDeadline, formatPeopleCount } from '../labels.ts';
+import { formatDeadline } from '../labels.ts';
 import { useSignUpPhase } from '../use-sign-up-phase.ts';
 
 const DRAW_RULES =

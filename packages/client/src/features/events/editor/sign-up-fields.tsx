@@ -1,4 +1,5 @@
 import { NO_SHOW_PERIOD_DAYS } from '@turnout/domain/events/draw.ts';
+import { formatQuantity } from '@turnout/domain/units/count.ts';
 import { union } from 'es-toolkit/array/union';
 import { withForm } from '../../../ui/form/use-app-form.ts';
 import type { Option } from '../../../ui/option.ts';
@@ -72,7 +73,7 @@ function toOptions(
 }
 
 function formatHours(hours: number): string {
-  const [count, unit] =
-    hours % HOURS_PER_DAY === 0 ? [hours / HOURS_PER_DAY, 'day'] : [hours, 'hour'];
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
+  return hours % HOURS_PER_DAY === 0
+    ? formatQuantity(hours / HOURS_PER_DAY, 'day')
+    : formatQuantity(hours, 'hour');
 }

@@ -1,9 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { WalkIn } from '@turnout/domain/hosting/endpoints.ts';
 import type { Guest } from '@turnout/domain/hosting/register.ts';
+import { formatPeopleCount } from '@turnout/domain/units/count.ts';
 import type { Command } from '../../../core/outbox/command.ts';
 import { invalidateEndpoints } from '../../../core/query/cache.ts';
-import { formatPeopleCount } from '../../events/labels.ts';
 
 export const addWalkInCommand: Command<{
   eventId: string;
