@@ -1,6 +1,7 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { isRefusedEntry } from '../core/outbox/entry.ts';
 import { useOutbox } from '../core/outbox/hooks.ts';
 import { EntryStatus } from '../features/sync/entry-status.tsx';
 import { Button } from '../ui/button.tsx';
@@ -15,7 +16,7 @@ import { useGoBack } from '../ui/use-go-back.ts';
 export function UnsentChangesScreen(): ReactElement {
   const outbox = useOutbox();
   const entries = useStore(outbox.store, (state) => state.entries);
-  const refusedEntries = entries.filter((entry) => entry.refusal !== null);
+  const refusedEntries = entries.filter(isRefusedEntry);
   const goBack = useGoBack();
   return (
     <Screen header={<ScreenHeader title="Unsent changes" />}>

@@ -28,6 +28,16 @@ export function isEntryOf<Payload>(
   return entry.type === command.type;
 }
 
+export function isWaitingEntry<Entry extends StoredEntry>(
+  entry: Entry | undefined,
+): entry is Entry & { refusal: null } {
+  return entry?.refusal === null;
+}
+
+export function isRefusedEntry(entry: StoredEntry): boolean {
+  return entry.refusal !== null;
+}
+
 function getSubject({ command, payload }: OutboxEntry): string {
   return command.getSubject(payload);
 }
@@ -47,7 +57,7 @@ export function findNextEntry(entries: OutboxEntry[], lane: Lane): OutboxEntry |
   const earlierSubjects = new Set<string>();
   for (const entry of entries) {
     const isBlocked = listPrerequisites(entry).some((subject) => earlierSubjects.has(subject));
-    if (getLane(entry) === lane && entry.refusal === null && !isBlocked) return entry;
+    if (getLane(entry) === lane && isWaitingEntry(entry) && !isBlocked) return entry;
     earlierSubjects.add(getSubject(entry));
   }
   return undefined;

@@ -1,8 +1,9 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '../session/context.ts';
 import type { Command } from './command.ts';
-import { isEntryOf, type OutboxEntry } from './entry.ts';
+import { isEntryOf, isWaitingEntry, type OutboxEntry } from './entry.ts';
 import type { Outbox } from './outbox.ts';
 
 export function useOutbox(): Outbox {
@@ -22,4 +23,13 @@ export function useOutboxEntries<Payload>(
         .filter((entry) => isMatch(entry.payload)),
     ),
   );
+}
+
+/** The payloads of the entries of `command` that the server has not refused, oldest first. */
+export function useWaitingPayloads<Payload>(
+  command: Command<Payload>,
+  isMatch?: (payload: Payload) => boolean,
+): Payload[] {
+  const entries = useOutboxEntries(command, isMatch);
+  return useMemo(() => entries.filter(isWaitingEntry).map((entry) => entry.payload), [entries]);
 }

@@ -3,7 +3,7 @@ import type { Me, ProfileChanges } from '@turnout/domain/users/user.ts';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Command } from '../outbox/command.ts';
-import { useOutboxEntries } from '../outbox/hooks.ts';
+import { useWaitingPayloads } from '../outbox/hooks.ts';
 import { useSession } from './context.ts';
 
 export const updateMeCommand: Command<ProfileChanges> = {
@@ -20,11 +20,11 @@ export const updateMeCommand: Command<ProfileChanges> = {
 /** The user's own record, with their waiting changes applied. */
 export function useMe(): Me {
   const savedMe = useStore(useSession().meStore);
-  const entries = useOutboxEntries(updateMeCommand);
-  return useMemo(() => {
-    const waitingEntries = entries.filter((entry) => entry.refusal === null);
-    return waitingEntries.reduce((me, entry) => ({ ...me, ...entry.payload }), savedMe);
-  }, [savedMe, entries]);
+  const waitingChanges = useWaitingPayloads(updateMeCommand);
+  return useMemo(
+    () => waitingChanges.reduce<Me>((me, changes) => ({ ...me, ...changes }), savedMe),
+    [savedMe, waitingChanges],
+  );
 }
 
 /** The point from which distances are shown. Null only before onboarding. */

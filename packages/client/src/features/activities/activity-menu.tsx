@@ -8,6 +8,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { downloadFile } from '../../core/download.ts';
+import { isRefusedEntry } from '../../core/outbox/entry.ts';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { MenuButton } from '../../ui/overlay/action-menu.tsx';
@@ -38,7 +39,7 @@ export function ActivityMenu({
     async () => {
       await outbox.enqueue(deleteActivityCommand, { activity });
       // A refused change to the same activity would block the deletion.
-      await Promise.all(entries.filter(({ refusal }) => refusal !== null).map(outbox.discardEntry));
+      await Promise.all(entries.filter(isRefusedEntry).map(outbox.discardEntry));
       goBack();
     },
   );

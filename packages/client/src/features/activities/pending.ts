@@ -1,7 +1,7 @@
 import type { ActivityView } from '@turnout/domain/activities/activity.ts';
 import { useCallback } from 'react';
 import type { OutboxEntry } from '../../core/outbox/entry.ts';
-import { useOutboxEntries } from '../../core/outbox/hooks.ts';
+import { useOutboxEntries, useWaitingPayloads } from '../../core/outbox/hooks.ts';
 import {
   createActivityCommand,
   deleteActivityCommand,
@@ -14,7 +14,7 @@ export function useApplyPendingActivities(): (savedActivities: ActivityView[]) =
   const creations = useOutboxEntries(createActivityCommand);
   const updates = useOutboxEntries(updateActivityCommand);
   const trims = useOutboxEntries(trimActivityCommand);
-  const deletions = useOutboxEntries(deleteActivityCommand);
+  const deletions = useWaitingPayloads(deleteActivityCommand);
 
   return useCallback(
     (savedActivities) => {
@@ -24,9 +24,7 @@ export function useApplyPendingActivities(): (savedActivities: ActivityView[]) =
         const activity = activitiesById.get(payload.activity.id);
         if (activity) activitiesById.set(activity.id, { ...activity, ...payload.changes });
       }
-      for (const { payload, refusal } of deletions) {
-        if (refusal === null) activitiesById.delete(payload.activity.id);
-      }
+      for (const { activity } of deletions) activitiesById.delete(activity.id);
       return [...activitiesById.values()].sort(
         (a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt),
       );

@@ -4,6 +4,7 @@ import { getStartTime } from '@turnout/domain/events/event-time.ts';
 import { formatLocalDate } from '@turnout/domain/time/local-time.ts';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
+import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useOutbox, useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
@@ -35,7 +36,7 @@ function EventMatchCard({ match }: { match: EventMatch }): ReactElement {
     setActivityLinkCommand,
     (payload) => payload.activityId === activityId && payload.eventId === event.id,
   ).at(-1);
-  const isLinked = entry?.refusal === null ? entry.payload.isLinked : match.isLinked;
+  const isLinked = isWaitingEntry(entry) ? entry.payload.isLinked : match.isLinked;
   const ids = { activityId, eventId: event.id };
   const toggleAction = useAction(() =>
     outbox.enqueue(setActivityLinkCommand, { ...ids, title: event.title, isLinked: !isLinked }),

@@ -4,6 +4,7 @@ import { formatAge } from '@turnout/domain/time/age.ts';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
@@ -79,7 +80,7 @@ function useUnsentPreview(chat: ChatReference): string | null {
   const entry = useOutboxEntries(sendMessageCommand, (payload) => isSameChat(payload, chat)).at(-1);
   if (draft.trim() !== '') return `Draft: ${formatContent(draft)}`;
   if (!entry) return null;
-  return `${entry.refusal === null ? 'Sending' : 'Not sent'}: ${formatContent(entry.payload.text)}`;
+  return `${isWaitingEntry(entry) ? 'Sending' : 'Not sent'}: ${formatContent(entry.payload.text)}`;
 }
 
 function ThreadIcon({ thread }: { thread: ThreadView }): ReactElement {

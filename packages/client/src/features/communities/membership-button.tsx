@@ -1,5 +1,6 @@
 import type { CommunityView } from '@turnout/domain/communities/community.ts';
 import type { ReactElement } from 'react';
+import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { useIsOnline } from '../../core/session/context.ts';
 import { useMe } from '../../core/session/me.ts';
@@ -23,9 +24,7 @@ export function MembershipButton({
   const outbox = useOutbox();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
-  const waitingEntry = useCommunityEntries(setMembershipCommand, id).find(
-    (entry) => entry.refusal === null,
-  );
+  const waitingEntry = useCommunityEntries(setMembershipCommand, id).find(isWaitingEntry);
   const needsApproval = requiresApproval && role === null;
   const hasJoinedOrAsked = role !== null || (needsApproval && standing === 'requested');
   // Offline, the button reverses the waiting change.

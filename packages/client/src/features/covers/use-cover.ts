@@ -1,7 +1,7 @@
 import ImageMinus from 'lucide-react-native/icons/image-minus';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement } from 'react';
-import type { OutboxEntry } from '../../core/outbox/entry.ts';
+import { isRefusedEntry, type OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import type { MenuAction } from '../../ui/overlay/action-menu.tsx';
@@ -28,7 +28,7 @@ export function useCover(subject: CoverSubject, savedPhotoUrl: string | null = n
 
   async function enqueueChange(newPhotoUrl: string | null): Promise<void> {
     // A refused photo would hold up its replacement.
-    const refusedEntries = unsentEntries.filter((entry) => entry.refusal !== null);
+    const refusedEntries = unsentEntries.filter(isRefusedEntry);
     await Promise.all(refusedEntries.map(session.outbox.discardEntry));
     await session.outbox.enqueue(setCoverCommand, { ...subject, photoUrl: newPhotoUrl });
   }

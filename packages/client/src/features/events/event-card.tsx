@@ -7,6 +7,7 @@ import { LEVEL_LABELS } from '@turnout/domain/interests/skill.ts';
 import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
+import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
 import { useActivityStyle } from '../../ui/activity-style.ts';
 import { Card } from '../../ui/card.tsx';
@@ -93,7 +94,7 @@ function EventCardFooter({ event, isOpen }: { event: EventView; isOpen: boolean 
             users={event.attendees}
             totalCount={event.goingCount}
           />
-          {entry?.refusal === null ? (
+          {isWaitingEntry(entry) ? (
             <EntryStatus entry={entry} />
           ) : (
             <Text variant="detail" color="muted">

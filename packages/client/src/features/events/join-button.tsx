@@ -3,6 +3,7 @@ import { isSpotFinal } from '@turnout/domain/events/lifecycle.ts';
 import type { SignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import { countSpotsLeft, isActiveStatus } from '@turnout/domain/events/spots.ts';
 import type { ReactElement } from 'react';
+import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useIsOnline, useSession } from '../../core/session/context.ts';
 import { Button, type ButtonProps } from '../../ui/button.tsx';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
@@ -25,7 +26,7 @@ export function JoinButton({ event, ...props }: JoinButtonProps): ReactElement {
   const entry = useRegistrationEntry(event.id);
   const phase = useSignUpPhase(event);
   const isFinal = isSpotFinal(event, event.registration.status, useNow());
-  const isWaiting = entry?.refusal === null;
+  const isWaiting = isWaitingEntry(entry);
   const isSending = isWaiting && isOnline;
   // Offline, the button reverses the waiting change.
   const isJoined =

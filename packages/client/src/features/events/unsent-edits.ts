@@ -1,6 +1,6 @@
 import type { EventFields } from '@turnout/domain/events/event-input.ts';
 import { dropWhile } from 'es-toolkit/array/dropWhile';
-import { isEntryOf, type OutboxEntry } from '../../core/outbox/entry.ts';
+import { isEntryOf, isWaitingEntry, type OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import type { Outbox } from '../../core/outbox/outbox.ts';
 import {
@@ -36,7 +36,7 @@ export function applyUnsentEdits(
 
 /** The first refused entry, and the later ones that it holds up. */
 export function listBlockedEdits<Entry extends OutboxEntry>(entries: Entry[]): Entry[] {
-  return dropWhile(entries, (entry) => entry.refusal === null);
+  return dropWhile(entries, isWaitingEntry);
 }
 
 export async function discardEdits(outbox: Outbox, entries: OutboxEntry[]): Promise<void> {

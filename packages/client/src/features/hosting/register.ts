@@ -6,7 +6,6 @@ import {
   type Registrant,
 } from '@turnout/domain/hosting/register.ts';
 import { deburr } from 'es-toolkit/string/deburr';
-import type { StoredEntry } from '../../core/outbox/entry.ts';
 
 /** By status, and then by name. The waitlist stays in its own order. */
 export function sortRegistrants(registrants: Registrant[]): Registrant[] {
@@ -21,12 +20,9 @@ export function sortRegistrants(registrants: Registrant[]): Registrant[] {
 
 export function applyPendingCheckIns(
   registrants: Registrant[],
-  entries: StoredEntry<{ userId: string; checkedIn: boolean }>[],
+  checkIns: { userId: string; checkedIn: boolean }[],
 ): Registrant[] {
-  const waitingEntries = entries.filter((entry) => entry.refusal === null);
-  const valuesByUserId = new Map(
-    waitingEntries.map(({ payload }) => [payload.userId, payload.checkedIn]),
-  );
+  const valuesByUserId = new Map(checkIns.map(({ userId, checkedIn }) => [userId, checkedIn]));
   return registrants.map((registrant) => {
     const checkedIn = valuesByUserId.get(registrant.id);
     return checkedIn === undefined
@@ -37,12 +33,12 @@ export function applyPendingCheckIns(
 
 export function applyPendingGuests(
   guests: Guest[],
-  entries: StoredEntry<{ guest: Guest; isPresent: boolean }>[],
+  changes: { guest: Guest; isPresent: boolean }[],
 ): Guest[] {
   const guestsById = new Map(guests.map((guest) => [guest.id, guest]));
-  for (const { payload } of entries.filter((entry) => entry.refusal === null)) {
-    if (payload.isPresent) guestsById.set(payload.guest.id, payload.guest);
-    else guestsById.delete(payload.guest.id);
+  for (const { guest, isPresent } of changes) {
+    if (isPresent) guestsById.set(guest.id, guest);
+    else guestsById.delete(guest.id);
   }
   return [...guestsById.values()];
 }

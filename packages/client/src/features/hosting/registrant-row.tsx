@@ -1,7 +1,7 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
 import type { Registrant } from '@turnout/domain/hosting/register.ts';
 import type { ReactElement } from 'react';
-import { isEntryOf, type OutboxEntry } from '../../core/outbox/entry.ts';
+import { isEntryOf, isRefusedEntry, type OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { useIsOnline } from '../../core/session/context.ts';
 import { CheckboxRow } from '../../ui/checkbox-row.tsx';
@@ -27,7 +27,9 @@ export function RegistrantRow({ event, registrant }: RegistrantRowProps): ReactE
   const payload = { eventId: event.id, userId, displayName };
   const isOnline = useIsOnline();
   // Online, a line that came and went would move the rows under the host's thumb.
-  const entries = useRegistrantEntries(payload).filter(({ refusal }) => refusal ?? !isOnline);
+  const entries = useRegistrantEntries(payload).filter(
+    (entry) => isRefusedEntry(entry) || !isOnline,
+  );
   const checkInAction = useAction(() =>
     outbox.enqueue(setCheckInCommand, { ...payload, checkedIn: !checkedIn }),
   );

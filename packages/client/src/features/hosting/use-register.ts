@@ -3,7 +3,7 @@ import type { EventView } from '@turnout/domain/events/event.ts';
 import type { Guest, Registrant } from '@turnout/domain/hosting/register.ts';
 import { useEffect, useMemo } from 'react';
 import type { OutboxEntry } from '../../core/outbox/entry.ts';
-import { useOutboxEntries } from '../../core/outbox/hooks.ts';
+import { useOutboxEntries, useWaitingPayloads } from '../../core/outbox/hooks.ts';
 import type { ListData } from '../../core/query/cache.ts';
 import { useApiList } from '../../core/query/hooks.ts';
 import { flattenPages } from '../../ui/query/flatten-pages.ts';
@@ -30,10 +30,10 @@ export interface Register {
 /** Loads an event's whole register, which the query cache then keeps on the device. */
 export function useRegister(eventId: string, { enabled = true } = {}): Register {
   const isOfEvent = (payload: { eventId: string }): boolean => payload.eventId === eventId;
-  const checkIns = useOutboxEntries(setCheckInCommand, isOfEvent);
-  const guestChanges = useOutboxEntries(setGuestCommand, isOfEvent);
+  const checkIns = useWaitingPayloads(setCheckInCommand, isOfEvent);
+  const guestChanges = useWaitingPayloads(setGuestCommand, isOfEvent);
   // A queue of check-ins is followed by one download of the register, instead of one for each.
-  const isSending = checkIns.some((entry) => entry.refusal === null);
+  const isSending = checkIns.length > 0;
   const query = useApiList(
     'listRegistrants',
     { params: { id: eventId } },

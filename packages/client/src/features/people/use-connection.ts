@@ -1,5 +1,5 @@
 import type { ConnectionStatus, Person } from '@turnout/domain/people/person.ts';
-import type { OutboxEntry } from '../../core/outbox/entry.ts';
+import { isWaitingEntry, type OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutbox, useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useIsOnline } from '../../core/session/context.ts';
 import type { ButtonProps } from '../../ui/button.tsx';
@@ -40,7 +40,7 @@ export function useConnection({ id: userId, displayName, connectionStatus }: Per
   const entry = useOutboxEntries(setConnectionCommand, (payload) => payload.userId === userId).at(
     -1,
   );
-  const waitingPayload = entry?.refusal === null ? entry.payload : undefined;
+  const waitingPayload = isWaitingEntry(entry) ? entry.payload : undefined;
 
   const connect = useAction(() =>
     outbox.enqueue(setConnectionCommand, { userId, displayName, shouldConnect: true }),

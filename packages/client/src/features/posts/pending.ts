@@ -1,7 +1,7 @@
 import type { FeedItem } from '@turnout/domain/feed/feed.ts';
 import type { PostFilter, PostView } from '@turnout/domain/posts/post.ts';
 import { useMemo } from 'react';
-import { useOutboxEntries } from '../../core/outbox/hooks.ts';
+import { useOutboxEntries, useWaitingPayloads } from '../../core/outbox/hooks.ts';
 import { createPostCommand, deletePostCommand } from './commands.ts';
 
 const FILTER_FIELDS: (keyof PostFilter)[] = ['authorId', 'communityId', 'eventId', 'kind'];
@@ -18,12 +18,10 @@ export function usePendingPosts(filter: PostFilter = {}): PendingPosts {
   const creations = useOutboxEntries(createPostCommand, ({ preview }) =>
     FILTER_FIELDS.every((name) => filter[name] === undefined || filter[name] === preview[name]),
   );
-  const deletions = useOutboxEntries(deletePostCommand);
+  const deletions = useWaitingPayloads(deletePostCommand);
 
   return useMemo(() => {
-    const deletedIds = deletions
-      .filter((entry) => entry.refusal === null)
-      .map((entry) => entry.payload.id);
+    const deletedIds = deletions.map(({ id }) => id);
     const previews = creations.map((entry) => entry.payload.preview).reverse();
     return {
       unsentPosts: previews.filter((post) => !deletedIds.includes(post.id)),

@@ -3,6 +3,7 @@ import type { PostView } from '@turnout/domain/posts/post.ts';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactElement } from 'react';
+import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { getQueryKey } from '../../core/query/cache.ts';
 import { useSession } from '../../core/session/context.ts';
@@ -21,7 +22,7 @@ export function PostReactions({ post, showsCommentButton }: PostReactionsProps):
   const navigation = useNavigation();
   const { outbox, queryClient } = useSession();
   const entry = useOutboxEntries(setCheerCommand, ({ postId }) => postId === post.id).at(-1);
-  const hasCheered = entry?.refusal === null ? entry.payload.hasCheered : post.hasCheered;
+  const hasCheered = isWaitingEntry(entry) ? entry.payload.hasCheered : post.hasCheered;
   const cheerCount = post.cheerCount - Number(post.hasCheered) + Number(hasCheered);
   const { onPress: toggleCheer } = useAction(() =>
     outbox.enqueue(setCheerCommand, { postId: post.id, hasCheered: !hasCheered }),

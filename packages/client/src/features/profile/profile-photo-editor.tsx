@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
+import { isRefusedEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { useMe } from '../../core/session/me.ts';
@@ -17,7 +18,7 @@ export function ProfilePhotoEditor(): ReactElement {
   const session = useSession();
   const me = useMe();
   const entries = useOutboxEntries(setProfilePhotoCommand);
-  const refusedEntries = entries.filter((entry) => entry.refusal !== null);
+  const refusedEntries = entries.filter(isRefusedEntry);
   const statusEntry = refusedEntries[0] ?? entries[0];
   const user = { ...me, ...entries.at(-1)?.payload };
 

@@ -3,7 +3,7 @@ import type { ResponseOf } from '@turnout/domain/api/contract.ts';
 import type { BlockedUser } from '@turnout/domain/safety/endpoints.ts';
 import { unionBy } from 'es-toolkit/array/unionBy';
 import { useMemo } from 'react';
-import { useOutboxEntries } from '../../core/outbox/hooks.ts';
+import { useWaitingPayloads } from '../../core/outbox/hooks.ts';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import { setBlockCommand } from './commands.ts';
 
@@ -15,10 +15,9 @@ export function useBlocksQuery(): UseQueryResult<ResponseOf<'listBlocks'>> {
 /** The users whom the reader has blocked, including those whose block is waiting to be sent. */
 export function useBlockedUsers(): BlockedUser[] {
   const savedUsers = useBlocksQuery().data?.items;
-  const entries = useOutboxEntries(setBlockCommand, (payload) => payload.isBlocked);
+  const waitingBlocks = useWaitingPayloads(setBlockCommand, (payload) => payload.isBlocked);
   return useMemo(() => {
-    const waitingEntries = entries.filter((entry) => entry.refusal === null);
-    const waitingUsers = waitingEntries.map((entry) => entry.payload.user);
+    const waitingUsers = waitingBlocks.map((block) => block.user);
     return unionBy(waitingUsers, savedUsers ?? [], (user) => user.id);
-  }, [savedUsers, entries]);
+  }, [savedUsers, waitingBlocks]);
 }

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useIsOnline, useSession } from '../../core/session/context.ts';
 import { probeServer } from '../../core/session/services.ts';
 import { Banner } from '../../ui/banner.tsx';
@@ -43,7 +44,7 @@ function useSyncBanner(): ReactElement | null {
 function useSyncState(): SyncState {
   const isOnline = useIsOnline();
   const entries = useStore(useSession().outbox.store, (state) => state.entries);
-  const waitingEntries = entries.filter((entry) => entry.refusal === null);
+  const waitingEntries = entries.filter(isWaitingEntry);
   const isStalled = useIsStalled(waitingEntries[0]?.id);
   return {
     isOnline,

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { isRefusedEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { useIsScreenFocused } from '../../core/screen-focus.ts';
@@ -49,7 +50,7 @@ export function DoorScreen({ route }: ScreenProps<'Door'>): ReactElement {
           <Stack gap="md">
             {isFocused && <Scanner onScan={onScan} />}
             {event && <ScanResult event={event} registrants={registrants} scan={scan} />}
-            <UnsentEntriesCard entries={checkIns.filter((entry) => entry.refusal !== null)} />
+            <UnsentEntriesCard entries={checkIns.filter(isRefusedEntry)} />
             <UnsentDoorChanges eventId={eventId} />
           </Stack>
         )}

@@ -8,6 +8,7 @@ import type { EventView } from '@turnout/domain/events/event.ts';
 import { hasEnded } from '@turnout/domain/events/lifecycle.ts';
 import { getSignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import { useState, type ReactElement } from 'react';
+import { isWaitingEntry } from '../../../core/outbox/entry.ts';
 import { useApiQuery } from '../../../core/query/hooks.ts';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { QueryView } from '../../../ui/query/query-view.tsx';
@@ -55,7 +56,7 @@ export function OtherDatesSection({ eventId }: { eventId: string }): ReactElemen
 function DateRow({ date, now }: { date: EventView; now: Date }): ReactElement {
   const navigation = useNavigation();
   const entry = useRegistrationEntry(date.id);
-  const unsentTag = entry && { label: entry.refusal === null ? 'Waiting to send' : 'Not sent' };
+  const unsentTag = entry && { label: isWaitingEntry(entry) ? 'Waiting to send' : 'Not sent' };
   const title = formatStartDate(date, now);
   const subtitle = appendTimeZone(formatTimeRange(date, now), date);
   // A draft series is edited as a whole, from its first date.

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { isRefusedEntry } from '../../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../../core/outbox/hooks.ts';
 import { useIsOnline } from '../../../core/session/context.ts';
 import { UnsentEntriesCard } from '../../sync/unsent-entries-card.tsx';
@@ -14,6 +15,6 @@ export function UnsentDoorChanges({ eventId }: { eventId: string }): ReactElemen
     ...useOutboxEntries(setNoShowsCommand, isOfEvent),
   ];
   return (
-    <UnsentEntriesCard entries={entries.filter(({ refusal }) => refusal !== null || !isOnline)} />
+    <UnsentEntriesCard entries={entries.filter((entry) => isRefusedEntry(entry) || !isOnline)} />
   );
 }
