@@ -12,8 +12,8 @@ import { FilterChips } from '../features/feed/filter-chips.tsx';
 import { hasFilters, NO_FILTERS, toFeedFilters } from '../features/feed/filter-choices.ts';
 import { NextEventCard, useNextEvent } from '../features/feed/next-event.tsx';
 import { NotificationBell } from '../features/notifications/notification-bell.tsx';
-import { applyToFeed, usePendingPosts } from '../features/posts/pending.ts';
 import { PostCard } from '../features/posts/post-card.tsx';
+import { applyChangesToFeed, useUnsentPostChanges } from '../features/posts/unsent-posts.ts';
 import { Banner } from '../ui/banner.tsx';
 import { EmptyState } from '../ui/empty-state.tsx';
 import { QueryList } from '../ui/query/query-list.tsx';
@@ -35,10 +35,10 @@ export function FeedScreen(): ReactElement {
   const isOnboardingUnfinished = useMe().interests.length === 0;
   const centerName = useCenterName();
   const nextEvent = useNextEvent(now);
-  const pendingPosts = usePendingPosts();
-  const applyPendingPosts = useCallback(
-    (items: FeedItem[]) => applyToFeed(pendingPosts, items),
-    [pendingPosts],
+  const postChanges = useUnsentPostChanges();
+  const applyUnsentPosts = useCallback(
+    (items: FeedItem[]) => applyChangesToFeed(postChanges, items),
+    [postChanges],
   );
   const noEventsNotice = {
     icon: CalendarPlus,
@@ -99,7 +99,7 @@ export function FeedScreen(): ReactElement {
         query={feed}
         getKey={getItemKey}
         renderItem={renderItem}
-        transformItems={hasFilters(choices) ? undefined : applyPendingPosts}
+        transformItems={hasFilters(choices) ? undefined : applyUnsentPosts}
         header={listHeader}
         skeleton={<CardsSkeleton />}
         empty={emptyState}

@@ -6,7 +6,7 @@ import { IconText } from './icon-text.tsx';
 import { Row, Stack } from './stack.tsx';
 
 /** Marks an item whose change is still in the outbox. */
-export function PendingLine({ label = 'Waiting to send' }: { label?: string }): ReactElement {
+export function WaitingLine({ label = 'Waiting to send' }: { label?: string }): ReactElement {
   return (
     <Stack role="status">
       <IconText icon={Clock}>{label}</IconText>

@@ -16,7 +16,7 @@ import { useAction } from '../../ui/use-action.ts';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useGoBack } from '../../ui/use-go-back.ts';
 import { deleteActivityCommand } from './commands.ts';
-import { useActivityEntries } from './pending.ts';
+import { useActivityEntries } from './unsent-activities.ts';
 
 export function ActivityMenu({
   activity: { route, ...activity },

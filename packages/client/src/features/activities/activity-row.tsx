@@ -10,7 +10,7 @@ import { sizes, space } from '../../ui/tokens.ts';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { listCompactFigures } from './figures.ts';
 import { formatStartTime, getActivityTitle, toInterestCategory } from './labels.ts';
-import { useActivityEntries } from './pending.ts';
+import { useActivityEntries } from './unsent-activities.ts';
 
 interface ActivityRowProps {
   activity: ActivityView;

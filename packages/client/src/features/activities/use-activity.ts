@@ -7,7 +7,7 @@ import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useApiList, useApiQuery } from '../../core/query/hooks.ts';
 import type { QueryState } from '../../ui/query/query-state.ts';
 import { createActivityCommand, trimActivityCommand } from './commands.ts';
-import { useApplyPendingActivities } from './pending.ts';
+import { useApplyUnsentActivities } from './unsent-activities.ts';
 
 /**
  * An activity with its unsent changes applied. Routes are too large to keep on the device, so
@@ -23,10 +23,10 @@ export function useActivity(id: string): QueryState<ActivityDetail> {
     refetch,
   } = useApiQuery('getActivity', { params: { id } }, { enabled: !creation, isTransient: true });
   const { data: list } = useApiList('listActivities', {}, { enabled: false });
-  const applyPending = useApplyPendingActivities();
+  const applyUnsentActivities = useApplyUnsentActivities();
 
   const savedActivities = detail ? [detail] : (list?.pages.flatMap((page) => page.items) ?? []);
-  const activity = applyPending(savedActivities).find((candidate) => candidate.id === id);
+  const activity = applyUnsentActivities(savedActivities).find((candidate) => candidate.id === id);
   const outline = activity?.outline;
   const savedRoute = detail?.route;
   const untrimmedRoute = useMemo(() => {

@@ -87,8 +87,8 @@ function MessageStatus({
   message: ShownMessage;
   showsTime: boolean;
 }): ReactElement | null {
-  if (sendEntry) return <EntryStatus entry={sendEntry} pendingLabel="sending" />;
-  if (deleteEntry) return <EntryStatus entry={deleteEntry} pendingLabel="deleting" />;
+  if (sendEntry) return <EntryStatus entry={sendEntry} waitingLabel="sending" />;
+  if (deleteEntry) return <EntryStatus entry={deleteEntry} waitingLabel="deleting" />;
   if (!showsTime) return null;
   return (
     <Text variant="caption" color="muted">

@@ -67,5 +67,5 @@ export function UnsentHostMessage({ eventId }: { eventId: string }): ReactElemen
     messageRegistrantsCommand,
     (payload) => payload.eventId === eventId,
   );
-  return entry && <EntryStatus entry={entry} pendingLabel="Your message is waiting to send" />;
+  return entry && <EntryStatus entry={entry} waitingLabel="Your message is waiting to send" />;
 }

@@ -18,7 +18,7 @@ export function sortRegistrants(registrants: Registrant[]): Registrant[] {
   );
 }
 
-export function applyPendingCheckIns(
+export function applyUnsentCheckIns(
   registrants: Registrant[],
   checkIns: { userId: string; checkedIn: boolean }[],
 ): Registrant[] {
@@ -31,7 +31,7 @@ export function applyPendingCheckIns(
   });
 }
 
-export function applyPendingGuests(
+export function applyUnsentGuests(
   guests: Guest[],
   changes: { guest: Guest; isPresent: boolean }[],
 ): Guest[] {

@@ -59,7 +59,7 @@ export function RegistrantRow({ event, registrant }: RegistrantRowProps): ReactE
       </Row>
       {entries.map((entry) => (
         <Stack key={entry.id} style={{ paddingBottom: space.md }}>
-          <EntryStatus entry={entry} pendingLabel={getPendingLabel(entry)} />
+          <EntryStatus entry={entry} waitingLabel={getWaitingLabel(entry)} />
         </Stack>
       ))}
     </Stack>
@@ -79,7 +79,7 @@ function getAttendanceNote({
 }
 
 /** The checkbox shows what an unsent check-in does. Other changes need naming. */
-function getPendingLabel(entry: OutboxEntry): string | undefined {
+function getWaitingLabel(entry: OutboxEntry): string | undefined {
   const description = entry.command.describe(entry.payload);
   return isEntryOf(entry, setCheckInCommand) ? undefined : `Waiting to send: ${description}`;
 }

@@ -16,7 +16,7 @@ import {
   type RegistrantPayload,
 } from './commands.ts';
 import { setGuestCommand } from './door/commands.ts';
-import { applyPendingCheckIns, applyPendingGuests, sortRegistrants } from './register.ts';
+import { applyUnsentCheckIns, applyUnsentGuests, sortRegistrants } from './register.ts';
 
 export interface Register {
   query: UseInfiniteQueryResult<ListData<'listRegistrants'>>;
@@ -57,8 +57,8 @@ export function useRegister(eventId: string, { enabled = true } = {}): Register 
   return {
     query,
     event: pages?.[0]?.event,
-    registrants: applyPendingCheckIns(savedRegistrants, checkIns),
-    guests: applyPendingGuests(pages?.[0]?.guests ?? [], guestChanges),
+    registrants: applyUnsentCheckIns(savedRegistrants, checkIns),
+    guests: applyUnsentGuests(pages?.[0]?.guests ?? [], guestChanges),
   };
 }
 

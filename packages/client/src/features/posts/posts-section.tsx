@@ -6,8 +6,8 @@ import { QueryPreview } from '../../ui/query/query-preview.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { Section } from '../../ui/section.tsx';
 import { POST_KIND_LABELS } from './labels.ts';
-import { applyToPosts, usePendingPosts } from './pending.ts';
 import { PostCard } from './post-card.tsx';
+import { applyChangesToPosts, useUnsentPostChanges } from './unsent-posts.ts';
 
 interface PostsSectionProps {
   filter: PostFilter;
@@ -19,7 +19,10 @@ interface PostsSectionProps {
 export function PostsSection({ filter, canPost = false }: PostsSectionProps): ReactElement | null {
   const navigation = useNavigation();
   const query = useApiList('listPosts', { query: filter });
-  const posts = applyToPosts(usePendingPosts(filter), getVisibleData(query)?.pages[0]?.items ?? []);
+  const posts = applyChangesToPosts(
+    useUnsentPostChanges(filter),
+    getVisibleData(query)?.pages[0]?.items ?? [],
+  );
   if (posts.length === 0 && !canPost) return null;
 
   const { authorId, ...composerParams } = filter;

@@ -6,14 +6,14 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
 import { RowsSkeleton } from '../../ui/skeleton.tsx';
 import { ActivityRow } from '../activities/activity-row.tsx';
-import { useApplyPendingActivities } from '../activities/pending.ts';
+import { useApplyUnsentActivities } from '../activities/unsent-activities.ts';
 import { TotalsCard } from './totals-card.tsx';
 
 export function HistoryTab(): ReactElement {
   const navigation = useNavigation();
   const query = useApiList('listActivities', {});
-  const applyPending = useApplyPendingActivities();
-  const hasActivities = applyPending(query.data?.pages[0]?.items ?? []).length > 0;
+  const applyUnsentActivities = useApplyUnsentActivities();
+  const hasActivities = applyUnsentActivities(query.data?.pages[0]?.items ?? []).length > 0;
 
   return (
     <QueryList
@@ -21,7 +21,7 @@ export function HistoryTab(): ReactElement {
       variant="rows"
       header={hasActivities && <TotalsCard />}
       getKey={(activity) => activity.id}
-      transformItems={applyPending}
+      transformItems={applyUnsentActivities}
       renderItem={(activity) => <ActivityRow activity={activity} />}
       skeleton={<RowsSkeleton />}
       empty={

@@ -12,7 +12,7 @@ import { RowsSkeleton } from '../../ui/skeleton.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useNow } from '../../ui/use-now.ts';
-import { useApplyPendingActivities } from '../activities/pending.ts';
+import { useApplyUnsentActivities } from '../activities/unsent-activities.ts';
 import { PeriodTotals } from './period-totals.tsx';
 import {
   getPeriodWindow,
@@ -36,8 +36,10 @@ export function TotalsCard(): ReactElement {
   const query = useApiQuery('listActivityTotals', {
     query: { boundaries: boundaries.map((boundary) => boundary.toISOString()).join() },
   });
-  const applyPending = useApplyPendingActivities();
-  const unsentTotals = applyPending([]).map((activity) => toActivityTotal(activity, boundaries));
+  const applyUnsentActivities = useApplyUnsentActivities();
+  const unsentTotals = applyUnsentActivities([]).map((activity) =>
+    toActivityTotal(activity, boundaries),
+  );
   const placeholder = query.error ? (
     <Banner
       tone="warning"

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import type { OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutbox } from '../../core/outbox/hooks.ts';
-import { PendingLine, RefusedLine } from '../../ui/change-status.tsx';
+import { WaitingLine, RefusedLine } from '../../ui/change-status.tsx';
 
 /** The one way to draw an unsent change: a clock, or the refusal with Retry and Discard. */
 export function EntryStatus({
   entry,
-  pendingLabel,
+  waitingLabel,
 }: {
   entry: OutboxEntry;
-  pendingLabel?: string;
+  waitingLabel?: string;
 }): ReactElement {
   const outbox = useOutbox();
-  if (entry.refusal === null) return <PendingLine label={pendingLabel} />;
+  if (entry.refusal === null) return <WaitingLine label={waitingLabel} />;
   return (
     <RefusedLine
       reason={entry.refusal}

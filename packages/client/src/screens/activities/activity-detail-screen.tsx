@@ -13,10 +13,10 @@ import {
   getActivityTitle,
   toInterestCategory,
 } from '../../features/activities/labels.ts';
-import { useActivityEntries } from '../../features/activities/pending.ts';
 import { RouteMapCard } from '../../features/activities/route-map.tsx';
 import { SensorSections } from '../../features/activities/sensor-sections.tsx';
 import { SplitsSection } from '../../features/activities/splits-section.tsx';
+import { useActivityEntries } from '../../features/activities/unsent-activities.ts';
 import { useActivity } from '../../features/activities/use-activity.ts';
 import { EventMatches } from '../../features/activity-links/event-matches.tsx';
 import { EntryStatus } from '../../features/sync/entry-status.tsx';

@@ -4,7 +4,7 @@ import { useApiList, useApiQuery } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { CommentComposer } from '../../features/posts/comments/comment-composer.tsx';
 import { CommentRow } from '../../features/posts/comments/comment-row.tsx';
-import { useApplyPendingComments } from '../../features/posts/comments/pending-comments.ts';
+import { useApplyUnsentComments } from '../../features/posts/comments/unsent-comments.ts';
 import { PostCard } from '../../features/posts/post-card.tsx';
 import { QueryFailure } from '../../ui/query/query-failure.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
@@ -22,7 +22,7 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
   const listRef = useRef<LegendListRef>(null);
   const postQuery = useApiQuery('getPost', { params: { id: postId } });
   const commentsQuery = useApiList('listComments', { params: { id: postId } });
-  const applyPendingComments = useApplyPendingComments(postId);
+  const applyUnsentComments = useApplyUnsentComments(postId);
   const { data: post, error } = postQuery;
 
   if (error && isAccessError(error)) {
@@ -47,7 +47,7 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
         header={post && <PostCard post={post} showsCommentButton={false} />}
         getKey={(comment) => comment.id}
         renderItem={(comment) => <CommentRow comment={comment} />}
-        transformItems={applyPendingComments}
+        transformItems={applyUnsentComments}
         skeleton={<RowsSkeleton count={3} />}
         empty={
           <Stack padding="lg">

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { POST_KIND_LABELS } from '../../features/posts/labels.ts';
-import { applyToPosts, usePendingPosts } from '../../features/posts/pending.ts';
 import { PostCard } from '../../features/posts/post-card.tsx';
+import { applyChangesToPosts, useUnsentPostChanges } from '../../features/posts/unsent-posts.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
@@ -15,7 +15,7 @@ import { CardsSkeleton } from '../../ui/skeleton.tsx';
 export function PostsScreen({ route }: ScreenProps<'Posts'>): ReactElement {
   const filter = route.params ?? {};
   const query = useApiList('listPosts', { query: filter });
-  const pendingPosts = usePendingPosts(filter);
+  const postChanges = useUnsentPostChanges(filter);
   const labels = POST_KIND_LABELS[filter.kind === 'update' ? 'update' : 'moment'];
 
   return (
@@ -23,7 +23,7 @@ export function PostsScreen({ route }: ScreenProps<'Posts'>): ReactElement {
       <QueryList
         query={query}
         getKey={(post) => post.id}
-        transformItems={(posts) => applyToPosts(pendingPosts, posts)}
+        transformItems={(posts) => applyChangesToPosts(postChanges, posts)}
         renderItem={(post) => <PostCard post={post} showsEvent={!filter.eventId} />}
         skeleton={<CardsSkeleton />}
         empty={<EmptyState icon={Images} message={labels.emptyMessage} />}

@@ -10,8 +10,8 @@ import { Row, Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { space } from '../../../ui/tokens.ts';
 import { ActivityRow } from '../../activities/activity-row.tsx';
-import { useApplyPendingActivities } from '../../activities/pending.ts';
 import { SharedActivity } from '../../activities/shared-activity.tsx';
+import { useApplyUnsentActivities } from '../../activities/unsent-activities.ts';
 import { AttachmentRow, RemoveButton } from './attachment-row.tsx';
 import type { ActivityPreview } from './use-activity-preview.ts';
 
@@ -80,13 +80,13 @@ export function ActivityField({
 
 function ActivityPicker({ onSelect }: { onSelect: (activityId: string) => void }): ReactElement {
   const query = useApiList('listActivities', {});
-  const applyPendingActivities = useApplyPendingActivities();
+  const applyUnsentActivities = useApplyUnsentActivities();
   return (
     <QueryList
       query={query}
       variant="rows"
       getKey={(activity) => activity.id}
-      transformItems={applyPendingActivities}
+      transformItems={applyUnsentActivities}
       renderItem={(activity) => (
         <ActivityRow activity={activity} onPress={() => onSelect(activity.id)} />
       )}

@@ -3,7 +3,10 @@ import { selectSharedView, type ShareOptions } from '@turnout/domain/activities/
 import { useOutboxEntries } from '../../../core/outbox/hooks.ts';
 import { useApiList, useApiQuery } from '../../../core/query/hooks.ts';
 import { flattenPages } from '../../../ui/query/flatten-pages.ts';
-import { useActivityEntries, useApplyPendingActivities } from '../../activities/pending.ts';
+import {
+  useActivityEntries,
+  useApplyUnsentActivities,
+} from '../../activities/unsent-activities.ts';
 import { setActivityLinkCommand } from '../../activity-links/commands.ts';
 
 export interface ActivityPreview {
@@ -32,9 +35,9 @@ export function useActivityPreview(
   );
   // An unsent change reaches the server before the post does, so it outdates a cached preview.
   const views = isSaved ? data : undefined;
-  const applyPendingActivities = useApplyPendingActivities();
+  const applyUnsentActivities = useApplyUnsentActivities();
   const pages = useApiList('listActivities', {}, { enabled: isLinked }).data?.pages ?? [];
-  const ownActivity = applyPendingActivities(flattenPages(pages, (item) => item.id)).find(
+  const ownActivity = applyUnsentActivities(flattenPages(pages, (item) => item.id)).find(
     (item) => item.id === id,
   );
   const hasRoute = Boolean(ownActivity?.outline.length);

@@ -10,7 +10,7 @@ import {
 } from './commands.ts';
 
 /** Returns a function that applies the unsent changes to saved activities, and sorts them newest first. */
-export function useApplyPendingActivities(): (savedActivities: ActivityView[]) => ActivityView[] {
+export function useApplyUnsentActivities(): (savedActivities: ActivityView[]) => ActivityView[] {
   const creations = useOutboxEntries(createActivityCommand);
   const updates = useOutboxEntries(updateActivityCommand);
   const trims = useOutboxEntries(trimActivityCommand);

@@ -6,7 +6,7 @@ import { createPostCommand, deletePostCommand } from './commands.ts';
 
 const FILTER_FIELDS: (keyof PostFilter)[] = ['authorId', 'communityId', 'eventId', 'kind'];
 
-interface PendingPosts {
+interface UnsentPostChanges {
   /** Newest first. */
   unsentPosts: PostView[];
   /** The saved posts to omit: those being deleted, and those already among `unsentPosts`. */
@@ -14,7 +14,7 @@ interface PendingPosts {
 }
 
 /** The outbox's changes to the list of posts that `filter` selects. */
-export function usePendingPosts(filter: PostFilter = {}): PendingPosts {
+export function useUnsentPostChanges(filter: PostFilter = {}): UnsentPostChanges {
   const creations = useOutboxEntries(createPostCommand, ({ preview }) =>
     FILTER_FIELDS.every((name) => filter[name] === undefined || filter[name] === preview[name]),
   );
@@ -30,15 +30,15 @@ export function usePendingPosts(filter: PostFilter = {}): PendingPosts {
   }, [creations, deletions]);
 }
 
-export function applyToPosts(
-  { unsentPosts, hiddenIds }: PendingPosts,
+export function applyChangesToPosts(
+  { unsentPosts, hiddenIds }: UnsentPostChanges,
   posts: PostView[],
 ): PostView[] {
   return [...unsentPosts, ...posts.filter((post) => !hiddenIds.has(post.id))];
 }
 
-export function applyToFeed(
-  { unsentPosts, hiddenIds }: PendingPosts,
+export function applyChangesToFeed(
+  { unsentPosts, hiddenIds }: UnsentPostChanges,
   items: FeedItem[],
 ): FeedItem[] {
   return [

@@ -5,9 +5,7 @@ import { useOutboxEntries, useWaitingPayloads } from '../../../core/outbox/hooks
 import { createCommentCommand, deleteCommentCommand } from '../commands.ts';
 
 /** Returns a function that applies the outbox's changes to a post's saved comments. */
-export function useApplyPendingComments(
-  postId: string,
-): (comments: CommentView[]) => CommentView[] {
+export function useApplyUnsentComments(postId: string): (comments: CommentView[]) => CommentView[] {
   const creations = useOutboxEntries(createCommentCommand, (payload) => payload.postId === postId);
   const deletions = useWaitingPayloads(deleteCommentCommand);
   return useCallback(
