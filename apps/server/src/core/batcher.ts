@@ -1,7 +1,10 @@
 const MAX_BATCH_SIZE = 1000;
 
 /** Returns one result for each item, in order. An `Error` result rejects that item alone. */
-type BatchHandler<Item, Result> = (key: string, items: Item[]) => Promise<(Result | Error)[]>;
+export type BatchHandler<Item, Result> = (
+  key: string,
+  items: Item[],
+) => Promise<(Result | Error)[]>;
 
 interface QueuedItem<Item, Result> extends PromiseWithResolvers<Result> {
   item: Item;

@@ -17,8 +17,10 @@ export async function claimClientId<Table extends keyof DB>(
     select ${sql.ref(ownerColumn)} as owner_id from ${sql.table(table)} where id = ${id}
   `.execute(ctx.db);
   const [existingRow] = rows;
-  if (existingRow && existingRow.ownerId !== ctx.userId) {
-    throw new ApiError('id-taken', `The id ${id} is already in use`);
-  }
+  if (existingRow && existingRow.ownerId !== ctx.userId) throw createIdTakenError(id);
   return !existingRow;
+}
+
+export function createIdTakenError(id: string): ApiError {
+  return new ApiError('id-taken', `The id ${id} is already in use`);
 }

@@ -3,9 +3,8 @@ import type { Duration } from 'date-fns';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { formatDuration } from 'date-fns/formatDuration';
 import { milliseconds } from 'date-fns/milliseconds';
-import { countBy } from 'es-toolkit';
 import ipaddr from 'ipaddr.js';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { defineStatement, type Placeholders } from '../db/statement.ts';
 import type { SystemContext } from './context.ts';
 
@@ -34,69 +33,53 @@ export async function consumeRateLimit(
   key: string,
   cost = 1,
 ): Promise<void> {
-  const acceptedKeys = await addToCounters(ctx, limit, { [key]: cost });
-  if (!acceptedKeys.has(key)) throw createRateLimitError(limit);
+  const rows = await upsertCounter(ctx.db, { window: toCounterWindow(limit, ctx.now), key, cost });
+  if (rows.length === 0) throw createRateLimitError(limit);
 }
 
-/** Counts one use for each occurrence of a key in `keys`. Returns the refusals, by key. */
-export async function consumeRateLimits(
-  ctx: SystemContext,
-  limit: RateLimit,
-  keys: string[],
-): Promise<Map<string, ApiError>> {
-  const costsByKey = countBy(keys, (key) => key);
-  const acceptedKeys = await addToCounters(ctx, limit, costsByKey);
-  const refusedKeys = keys.filter((key) => !acceptedKeys.has(key));
-  return new Map(refusedKeys.map((key) => [key, createRateLimitError(limit)]));
-}
-
-interface CounterInput {
-  limitName: string;
-  maxCount: number;
-  /** `costs[i]` is added to the counter of `keys[i]`. */
-  keys: string[];
-  costs: number[];
-  now: Date;
-  windowEndsAt: Date;
-}
-
-/** Rows are locked in key order, against deadlock. */
-const upsertCounters = defineStatement(
-  (_db, { limitName, maxCount, keys, costs, now, windowEndsAt }: Placeholders<CounterInput>) => {
-    const isWindowOpen = sql`counter.window_ends_at > ${now}`;
-    const newCount = sql`excluded.used_count + case when ${isWindowOpen} then counter.used_count else 0 end`;
-    return sql<{ key: string }>`
-      with request (key, cost) as (select unnest(${keys}::text[]), unnest(${costs}::bigint[]))
-      insert into rate_limit_counters as counter (limit_name, key, used_count, window_ends_at)
-      select ${limitName}, key, cost, ${windowEndsAt}
-      from request
-      where cost <= ${maxCount}
-      order by key
-      on conflict (limit_name, key) do update set
-        used_count = ${newCount},
-        window_ends_at =
-          case when ${isWindowOpen} then counter.window_ends_at else excluded.window_ends_at end
-      where ${newCount} <= ${maxCount}
-      returning key
-    `;
-  },
+const upsertCounter = defineStatement(
+  (
+    _db,
+    { window, key, cost }: Placeholders<{ window: CounterWindow; key: string; cost: number }>,
+  ) =>
+    sql`with costs as (select ${key}::text, ${cost}::bigint) ${buildCounterUpsert(window, sql`costs`)}`,
 );
 
-/** Returns the keys that stayed within the limit. */
-async function addToCounters(
-  { db, now }: SystemContext,
-  limit: RateLimit,
-  costsByKey: Record<string, number>,
-): Promise<Set<string>> {
-  const rows = await upsertCounters(db, {
-    limitName: limit.name,
-    maxCount: limit.maxCount,
-    keys: Object.keys(costsByKey),
-    costs: Object.values(costsByKey),
-    now,
-    windowEndsAt: addMilliseconds(now, milliseconds(limit.window)),
-  });
-  return new Set(rows.map((row) => row.key));
+/** A limit's parameters at one instant. */
+export interface CounterWindow {
+  limitName: string;
+  maxCount: number;
+  now: Date;
+  endsAt: Date;
+}
+
+export function toCounterWindow({ name, maxCount, window }: RateLimit, now: Date): CounterWindow {
+  return { limitName: name, maxCount, now, endsAt: addMilliseconds(now, milliseconds(window)) };
+}
+
+/**
+ * Adds each `(key, cost)` row of `costs` to its counter, and returns the keys that stayed within
+ * the limit. Rows are locked in key order, against deadlock.
+ */
+export function buildCounterUpsert(
+  { limitName, maxCount, now, endsAt }: Placeholders<CounterWindow>,
+  costs: RawBuilder<unknown>,
+): RawBuilder<{ key: string }> {
+  const isWindowOpen = sql`counter.window_ends_at > ${now}`;
+  const newCount = sql`excluded.used_count + case when ${isWindowOpen} then counter.used_count else 0 end`;
+  return sql`
+    insert into rate_limit_counters as counter (limit_name, key, used_count, window_ends_at)
+    select ${limitName}, key, cost, ${endsAt}
+    from ${costs} as request (key, cost)
+    where cost <= ${maxCount}
+    order by key
+    on conflict (limit_name, key) do update set
+      used_count = ${newCount},
+      window_ends_at =
+        case when ${isWindowOpen} then counter.window_ends_at else excluded.window_ends_at end
+    where ${newCount} <= ${maxCount}
+    returning key
+  `;
 }
 
 /** Takes back one use, for an attempt that was counted before its outcome was known. */
@@ -139,7 +122,7 @@ export function toNetworkKey(ipAddress: string): string {
   return ipaddr.IPv6.networkAddressFromCIDR(cidr).toString();
 }
 
-function createRateLimitError({
+export function createRateLimitError({
   label,
   maxCount,
   window,

@@ -16,7 +16,7 @@ export async function notifyOfDirectMessage(
   threadId: string,
   { senderId, text }: MessageContent & { senderId: string },
 ): Promise<void> {
-  const { recipientId, senderName, isMuted } = await ctx.db
+  const recipient = await ctx.db
     .selectFrom('directParticipants')
     .innerJoin('users', 'users.id', 'directParticipants.peerId')
     .select((eb) => [
@@ -34,7 +34,10 @@ export async function notifyOfDirectMessage(
     ])
     .where('threadId', '=', threadId)
     .where('peerId', '=', senderId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  // The recipient's account can be deleted while the message waits for the lock.
+  if (!recipient) return;
+  const { recipientId, senderName, isMuted } = recipient;
   await deleteNotifications(ctx, sql`user_id = ${recipientId} and actor_id = ${senderId}`);
   if (isMuted) return;
   await notifyUsers(ctx, [recipientId], {

@@ -1,6 +1,6 @@
 import type { SystemWriteContext } from '../../core/context.ts';
-import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
-import { defineStatement, type Placeholders } from '../../db/statement.ts';
+import type { Database } from '../../db/database.ts';
+import { isAnyOf } from '../../db/expressions.ts';
 import type { ThreadKind } from '../../db/tables.ts';
 
 /** Returns the new thread's id. */
@@ -17,20 +17,25 @@ export async function deleteThreads(ctx: SystemWriteContext, threadIds: string[]
   await ctx.db.deleteFrom('threads').where(isAnyOf('id', threadIds)).execute();
 }
 
-const selectForUpdate = defineStatement(
-  (db, { threadIds }: Placeholders<{ threadIds: string[] }>) =>
-    db
-      .selectFrom('threads')
-      .select('kind')
-      .where(isAnyOf('id', hideFromPlanner(threadIds, 'uuid[]')))
-      .orderBy('id')
-      .forNoKeyUpdate(),
-);
-
 /** Takes the row locks that serialise changes to these threads' messages. */
-export function lockThreads(
-  ctx: SystemWriteContext,
-  threadIds: string[],
-): Promise<{ kind: ThreadKind }[]> {
-  return selectForUpdate(ctx.db, { threadIds });
+export async function lockThreads(ctx: SystemWriteContext, threadIds: string[]): Promise<void> {
+  await ctx.db
+    .selectFrom('threads')
+    .select('id')
+    .where(isAnyOf('id', threadIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export async function findThreadKind(
+  db: Database,
+  threadId: string,
+): Promise<ThreadKind | undefined> {
+  const thread = await db
+    .selectFrom('threads')
+    .select('kind')
+    .where('id', '=', threadId)
+    .executeTakeFirst();
+  return thread?.kind;
 }

@@ -1,18 +1,20 @@
 import { contract } from '@turnout/domain/api/contract.ts';
 import type { RegistrationState } from '@turnout/domain/events/registration.ts';
 import { assertEventVisible } from '../../access/events.ts';
+import { createSystemContext } from '../../core/context.ts';
 import type { IdempotentRequest } from '../../core/idempotency.ts';
 import type { Services } from '../../core/services.ts';
-import { createTransactionBatcher } from '../../core/transaction-batcher.ts';
+import { runInTransaction } from '../../core/transaction.ts';
+import { createWriteBatcher } from '../../core/write-batcher.ts';
 import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
 import { joinEvent } from './join.ts';
 import { leaveEvent, loadStateAfterLeaving } from './leave.ts';
 import { loadOwnRegistrationState } from './registration-view.ts';
 
 export function createRegistrationRoutes(services: Services): Route[] {
-  const joinInBatch = createTransactionBatcher<IdempotentRequest, RegistrationState>(
-    services,
-    joinEvent,
+  const joinInBatch = createWriteBatcher<IdempotentRequest, RegistrationState>(
+    (eventId, requests) =>
+      runInTransaction(createSystemContext(services), (ctx) => joinEvent(ctx, eventId, requests)),
   );
 
   return [
