@@ -1,7 +1,7 @@
 import type { InputOf } from '@turnout/domain/api/contract.ts';
 import type { AddressInput, SignInInput } from '@turnout/domain/auth/credentials.ts';
+import { requireConnection } from '../../core/require-connection.ts';
 import { useAuth, useSession } from '../../core/session/context.ts';
-import { requireConnection } from './require-connection.ts';
 
 // These requests bypass the outbox, which would write their secrets to disk.
 

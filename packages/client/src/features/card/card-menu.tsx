@@ -1,11 +1,11 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { setCachedResponse } from '../../core/query/cache.ts';
+import { requireConnection } from '../../core/require-connection.ts';
 import { useSession } from '../../core/session/context.ts';
 import { MenuButton } from '../../ui/overlay/action-menu.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
-import { requireConnection } from '../auth/require-connection.ts';
 
 export function CardMenu(): ReactElement {
   const { api, queryClient } = useSession();

@@ -1,8 +1,8 @@
 import type { Offer } from '@turnout/domain/card/card.ts';
 import { invalidateEndpoints } from '../../core/query/cache.ts';
 import { updateCachedEntities } from '../../core/query/update-entities.ts';
+import { requireConnection } from '../../core/require-connection.ts';
 import type { SessionServices } from '../../core/session/services.ts';
-import { requireConnection } from '../auth/require-connection.ts';
 
 /** Redeems the offer and caches its code. It bypasses the outbox: only the server issues a code. */
 export async function redeemOffer(

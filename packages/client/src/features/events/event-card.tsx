@@ -16,11 +16,11 @@ import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { CoverPhoto } from '../photos/cover-photo.tsx';
+import { useDistanceText } from '../places/use-distance-text.ts';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { UserAvatarStack } from '../users/user-avatar.tsx';
 import { JoinButton } from './join-button.tsx';
 import { formatAvailability, getStatusTag, VISIBILITY_LABELS } from './labels.ts';
-import { useDistanceText } from './use-distance-text.ts';
 import { useRegistrationEntry } from './use-registration-entry.ts';
 import { useSignUpPhase } from './use-sign-up-phase.ts';
 

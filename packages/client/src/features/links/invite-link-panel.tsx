@@ -3,6 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { setCachedResponse } from '../../core/query/cache.ts';
 import { useApiQuery } from '../../core/query/hooks.ts';
+import { requireConnection } from '../../core/require-connection.ts';
 import { useSession } from '../../core/session/context.ts';
 import { Button } from '../../ui/button.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
@@ -10,7 +11,6 @@ import { RowsSkeleton } from '../../ui/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
-import { requireConnection } from '../auth/require-connection.ts';
 import { LinkPanel } from './link-panel.tsx';
 
 /** For the host of an invite-only event. Neither change is queued: each needs the server's answer. */

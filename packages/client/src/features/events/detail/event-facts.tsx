@@ -23,8 +23,8 @@ import { RowGroup } from '../../../ui/row-group.tsx';
 import { useAction } from '../../../ui/use-action.ts';
 import { useNow } from '../../../ui/use-now.ts';
 import { AddToCalendarButton } from '../../calendars/add-to-calendar-button.tsx';
+import { useDistanceText } from '../../places/use-distance-text.ts';
 import { UserAvatar } from '../../users/user-avatar.tsx';
-import { useDistanceText } from '../use-distance-text.ts';
 
 /** When and where the event is, and who hosts it. */
 export function EventFacts({ event }: { event: EventView }): ReactElement {
