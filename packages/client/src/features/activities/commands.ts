@@ -1,15 +1,10 @@
-import type { QueryClient } from '@tanstack/react-query';
-import type {
-  ActivityDetail,
-  ActivityFields,
-  ActivityView,
-} from '@turnout/domain/activities/activity.ts';
+import type { ActivityFields, ActivityView } from '@turnout/domain/activities/activity.ts';
 import { filterRoute } from '@turnout/domain/activities/route-filter.ts';
 import { trimRoute } from '@turnout/domain/activities/route-points.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';
 import type { TrimmedFigures, TrimRange } from '@turnout/domain/activities/trim.ts';
 import type { Command } from '../../core/outbox/command.ts';
-import { getListKey, getQueryKey, type ListData } from '../../core/query/cache.ts';
+import { storeActivity, updateCachedDetail } from './cache.ts';
 import { getActivityTitle } from './labels.ts';
 
 interface ActivityPayload {
@@ -84,35 +79,3 @@ export const activityCommands: Command[] = [
   trimActivityCommand,
   deleteActivityCommand,
 ];
-
-/** Creates no query, since a new one would be stored on the device with its route. */
-function updateCachedDetail(
-  queryClient: QueryClient,
-  id: string,
-  updateDetail: (detail?: ActivityDetail) => ActivityDetail | undefined,
-): void {
-  queryClient.setQueriesData(
-    { queryKey: getQueryKey('getActivity', { params: { id } }) },
-    updateDetail,
-  );
-}
-
-/** Puts `activity` in the cached list. Null removes it. */
-async function storeActivity(
-  queryClient: QueryClient,
-  id: string,
-  activity: ActivityView | null,
-): Promise<void> {
-  const queryKey = getListKey('listActivities', {});
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<ListData<'listActivities'>>(queryKey, (list) => {
-    if (!list) return list;
-    const pages = list.pages.map((page, index) => {
-      const otherItems = page.items.filter((item) => item.id !== id);
-      return { ...page, items: activity && index === 0 ? [activity, ...otherItems] : otherItems };
-    });
-    return { ...list, pages };
-  });
-  // Totals, milestones, profile counters and shared moments all derive from activities.
-  void queryClient.invalidateQueries();
-}

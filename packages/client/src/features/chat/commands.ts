@@ -17,12 +17,16 @@ type MessageReference = ChatReference & { messageId: string };
 
 export type OutgoingMessage = MessageReference & MessageContent;
 
+function getMessageSubject({ messageId }: MessageReference): string {
+  return `message:${messageId}`;
+}
+
 export const sendMessageCommand = addPhotoUpload<OutgoingMessage>({
   type: 'chat.send-message',
   describe: ({ text }) =>
     text === '' || text.length > MAX_DESCRIBED_TEXT_LENGTH ? 'Send a message' : `Send “${text}”`,
   // The outbox already keeps the order. A subject for the thread would let one refusal hold up the rest.
-  getSubject: ({ messageId }) => `message:${messageId}`,
+  getSubject: getMessageSubject,
   async send({ session }, message) {
     const { messageId, text, photoUrl } = message;
     const threadId = await resolveThreadId(session, message);
@@ -33,7 +37,7 @@ export const sendMessageCommand = addPhotoUpload<OutgoingMessage>({
 export const deleteMessageCommand: Command<MessageReference> = {
   type: 'chat.delete-message',
   describe: () => 'Delete a message',
-  getSubject: ({ messageId }) => `message:${messageId}`,
+  getSubject: getMessageSubject,
   async send({ api, session }, { messageId, ...chat }) {
     try {
       const threadId = await resolveThreadId(session, chat);

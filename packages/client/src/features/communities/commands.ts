@@ -1,8 +1,6 @@
-import type { QueryClient } from '@tanstack/react-query';
-import type { CommunityFields, CommunityView } from '@turnout/domain/communities/community.ts';
+import type { CommunityFields } from '@turnout/domain/communities/community.ts';
 import type { Command } from '../../core/outbox/command.ts';
-import { setCachedResponse } from '../../core/query/cache.ts';
-import { updateCachedEntities } from '../../core/query/update-entities.ts';
+import { storeCommunity } from './cache.ts';
 import { decideMemberCommand, setRoleCommand } from './team/commands.ts';
 
 interface CommunityPayload {
@@ -11,7 +9,7 @@ interface CommunityPayload {
   name: string;
 }
 
-function getCommunitySubject({ communityId }: { communityId: string }): string {
+export function getCommunitySubject({ communityId }: { communityId: string }): string {
   return `community:${communityId}`;
 }
 
@@ -57,23 +55,3 @@ export const communityCommands: Command[] = [
   setRoleCommand,
   decideMemberCommand,
 ];
-
-/** `community` is null when the change has hidden it from the user. */
-export async function storeCommunity(
-  queryClient: QueryClient,
-  community: CommunityView | null,
-): Promise<void> {
-  if (community) {
-    const isMatch = (value: object): value is CommunityView =>
-      'id' in value && value.id === community.id && 'memberCount' in value;
-    updateCachedEntities(queryClient, isMatch, () => community);
-    await setCachedResponse(
-      queryClient,
-      'getCommunity',
-      { params: { id: community.id } },
-      community,
-    );
-  }
-  // A community's name and membership reach the feed, chats, posts, events and counters.
-  void queryClient.invalidateQueries();
-}

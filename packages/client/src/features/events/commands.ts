@@ -13,7 +13,7 @@ interface EventPayload {
 }
 
 /** The outbox subject of the changes that build one event, which must stay in order. */
-function getEventSubject({ eventId }: { eventId: string }): string {
+export function getEventSubject({ eventId }: { eventId: string }): string {
   return `event:${eventId}`;
 }
 

@@ -1,9 +1,7 @@
-import type { QueryClient } from '@tanstack/react-query';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
-import type { RegistrationState } from '@turnout/domain/events/registration.ts';
-import type { Registrant } from '@turnout/domain/hosting/register.ts';
 import type { Command } from '../../core/outbox/command.ts';
-import { getListKey, invalidateEndpoints, type ListData } from '../../core/query/cache.ts';
+import { invalidateEndpoints } from '../../core/query/cache.ts';
+import { storeRegistrant } from './cache.ts';
 import { doorCommands } from './door/commands.ts';
 
 export interface RegistrantPayload {
@@ -86,27 +84,3 @@ export const hostingCommands: Command[] = [
   withdrawInvitationCommand,
   messageRegistrantsCommand,
 ];
-
-function storeRegistrant(
-  queryClient: QueryClient,
-  { id, userId }: { id: string; userId: string },
-  { status, checkedIn, isNoShow, waitlistPosition }: RegistrationState,
-): void {
-  function updateRegistrant(registrant: Registrant): Registrant[] {
-    if (registrant.id !== userId) return [registrant];
-    if (status === 'none' || status === 'left') return [];
-    return [
-      { ...registrant, status, checkedIn, isNoShow, waitlistPosition, isCheckInProposed: false },
-    ];
-  }
-
-  queryClient.setQueryData<ListData<'listRegistrants'>>(
-    getListKey('listRegistrants', { params: { id } }),
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({ ...page, items: page.items.flatMap(updateRegistrant) })),
-      },
-  );
-  void invalidateEndpoints(queryClient, ['listRegistrants', 'listHostedEvents', 'getEvent']);
-}

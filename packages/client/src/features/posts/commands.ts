@@ -10,6 +10,10 @@ function getPostSubject(postId: string): string {
   return `post:${postId}`;
 }
 
+function getCommentSubject(commentId: string): string {
+  return `comment:${commentId}`;
+}
+
 /** `preview` is drawn in lists until the post is sent. */
 export const createPostCommand = addPhotoUpload<PostFields & { preview: PostView }>({
   type: 'posts.create',
@@ -53,7 +57,7 @@ export const setCheerCommand: Command<{ postId: string; hasCheered: boolean }> =
 export const createCommentCommand: Command<{ postId: string; preview: CommentView }> = {
   type: 'posts.create-comment',
   describe: () => 'Send your comment',
-  getSubject: ({ preview }) => `comment:${preview.id}`,
+  getSubject: ({ preview }) => getCommentSubject(preview.id),
   async send({ api, queryClient }, { postId, preview }) {
     await api.createComment({ params: { id: preview.id }, body: { postId, text: preview.text } });
     await invalidateEndpoints(queryClient, ['listComments', 'listFeed', 'listPosts']);
@@ -63,7 +67,7 @@ export const createCommentCommand: Command<{ postId: string; preview: CommentVie
 export const deleteCommentCommand: Command<{ id: string }> = {
   type: 'posts.delete-comment',
   describe: () => 'Delete a comment',
-  getSubject: ({ id }) => `comment:${id}`,
+  getSubject: ({ id }) => getCommentSubject(id),
   async send({ api, queryClient }, { id }) {
     await api.deleteComment({ params: { id } });
     removeCachedItems(queryClient, (item: { id?: string }) => item.id === id);

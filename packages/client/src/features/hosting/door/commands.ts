@@ -1,9 +1,8 @@
-import type { QueryClient } from '@tanstack/react-query';
 import type { WalkIn } from '@turnout/domain/hosting/endpoints.ts';
 import type { Guest } from '@turnout/domain/hosting/register.ts';
 import { formatPeopleCount } from '@turnout/domain/units/count.ts';
 import type { Command } from '../../../core/outbox/command.ts';
-import { invalidateEndpoints } from '../../../core/query/cache.ts';
+import { refreshRegister } from '../cache.ts';
 
 export const addWalkInCommand: Command<{
   eventId: string;
@@ -51,7 +50,3 @@ export const setNoShowsCommand: Command<{ eventId: string; userIds: string[]; is
   };
 
 export const doorCommands: Command[] = [addWalkInCommand, setGuestCommand, setNoShowsCommand];
-
-function refreshRegister(queryClient: QueryClient): Promise<void> {
-  return invalidateEndpoints(queryClient, ['listRegistrants', 'listHostedEvents', 'getEvent']);
-}
