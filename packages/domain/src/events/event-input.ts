@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates.ts';
 import { statedPaceSchema } from '../pace/pace.ts';
+import { MAX_PLACE_LABEL_LENGTH } from '../places/place.ts';
 import { supportedYearCheck } from '../time/instant.ts';
 import { activitySchema, levelSchema } from '../validation/choices.ts';
 import { idSchema } from '../validation/id.ts';
@@ -43,7 +44,7 @@ export const eventFieldsSchema = z.object({
   timeZone: createTextSchema({ label: 'Time zone', minLength: 1, maxLength: 64 }).nullish(),
   lat: latitudeSchema,
   lon: longitudeSchema,
-  placeLabel: createTextSchema({ label: 'Place', minLength: 1, maxLength: 200 }),
+  placeLabel: createTextSchema({ label: 'Place', minLength: 1, maxLength: MAX_PLACE_LABEL_LENGTH }),
   capacity: z
     .int(`Capacity must be a whole number from 1 to ${MAX_CAPACITY}`)
     .min(1)

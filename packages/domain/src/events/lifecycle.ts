@@ -13,6 +13,10 @@ interface EventState {
   endAt: Date | string;
 }
 
+export function hasStarted(event: { startAt: Date | string }, now: Date): boolean {
+  return new Date(event.startAt) <= now;
+}
+
 /** An event is past once it has ended, so a latecomer can still join. */
 export function hasEnded(event: EventState, now: Date): boolean {
   return event.status === 'completed' || new Date(event.endAt) <= now;
@@ -34,7 +38,7 @@ export function isSpotFinal(
 ): boolean {
   if (event.status === 'cancelled' || registrationStatus !== 'going') return false;
   const canAffectDraws = event.communityId !== null || event.drawWindowHours !== null;
-  return canAffectDraws && new Date(event.startAt) <= now;
+  return canAffectDraws && hasStarted(event, now);
 }
 
 /** Whether the reader of `event` can join or leave it. */

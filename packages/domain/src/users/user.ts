@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates.ts';
 import { interestListSchema, interestSchema } from '../interests/interest.ts';
+import { MAX_PLACE_LABEL_LENGTH } from '../places/place.ts';
 import { photoUrlSchema } from '../validation/photo-url.ts';
 import { createTextSchema } from '../validation/text.ts';
 
@@ -44,7 +45,11 @@ export const profileFieldsSchema = z.object({
   photoUrl: photoUrlSchema.nullable(),
   homeLat: latitudeSchema,
   homeLon: longitudeSchema,
-  homeLabel: createTextSchema({ label: 'Home area', minLength: 1, maxLength: 200 }),
+  homeLabel: createTextSchema({
+    label: 'Home area',
+    minLength: 1,
+    maxLength: MAX_PLACE_LABEL_LENGTH,
+  }),
   goals: z
     .array(goalSchema)
     .max(MAX_GOAL_COUNT, `Choose at most ${MAX_GOAL_COUNT} goals`)

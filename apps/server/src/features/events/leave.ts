@@ -1,5 +1,5 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { isSpotFinal } from '@turnout/domain/events/lifecycle.ts';
+import { hasStarted, isSpotFinal } from '@turnout/domain/events/lifecycle.ts';
 import type { RegistrationState } from '@turnout/domain/events/registration.ts';
 import { assertEventVisible, isEventVisible } from '../../access/events.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
@@ -12,7 +12,7 @@ export async function leaveEvent(ctx: WriteContext, eventId: string): Promise<vo
   const event = await lockEvent(ctx, eventId);
   // Leaving a cancelled event takes it off the user's lists. A past event's register is final.
   if (event.status !== 'cancelled') assertEventOpen(event, ctx.now);
-  if (event.status !== 'cancelled' && event.startAt <= ctx.now)
+  if (event.status !== 'cancelled' && hasStarted(event, ctx.now))
     await assertCanLeaveLate(ctx, event);
   await releaseSpot(ctx, event, ctx.userId, 'left');
 }

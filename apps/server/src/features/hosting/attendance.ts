@@ -1,4 +1,5 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
+import { hasStarted } from '@turnout/domain/events/lifecycle.ts';
 import { formatStart } from '@turnout/domain/events/schedule.ts';
 import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
 import type { WriteContext } from '../../core/context.ts';
@@ -60,7 +61,7 @@ export async function setNoShows(
   if (event.communityId && !event.communityHostIds.includes(ctx.userId)) {
     throw new ApiError('forbidden', "Only this community's hosts can change its no-shows");
   }
-  if (isNoShow && ctx.now < event.startAt) {
+  if (isNoShow && !hasStarted(event, ctx.now)) {
     throw new ApiError('conflict', 'You can mark no-shows once the event has started');
   }
   const changedRows = await ctx.db

@@ -1,4 +1,5 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
+import { hasStarted } from '@turnout/domain/events/lifecycle.ts';
 import {
   REGISTER_STATUS_LABELS,
   REGISTER_STATUSES,
@@ -53,7 +54,7 @@ export function canTakeAttendance({ status }: EventView): boolean {
 }
 
 export function canMarkNoShows(event: EventView, now: Date): boolean {
-  return canTakeAttendance(event) && new Date(event.startAt) <= now;
+  return canTakeAttendance(event) && hasStarted(event, now);
 }
 
 /** Whether the person signed up for a spot, and is neither checked in nor marked as a no-show. */

@@ -1,5 +1,5 @@
 import { getEventPlace, type EventView } from '@turnout/domain/events/event.ts';
-import { canChangeRegistration } from '@turnout/domain/events/lifecycle.ts';
+import { canChangeRegistration, hasStarted } from '@turnout/domain/events/lifecycle.ts';
 import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
@@ -82,14 +82,14 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
 }
 
 function EventBody({ event }: { event: EventView }): ReactElement {
-  const hasStarted = new Date(event.startAt) <= useNow();
+  const now = useNow();
   return (
     <>
       <Stack gap="md">
         <EventNotice event={event} />
         <UnsentChanges eventId={event.id} />
         {event.isHost && <HostActions event={event} />}
-        {hasStarted && event.registration.status === 'going' && (
+        {hasStarted(event, now) && event.registration.status === 'going' && (
           <EventMatches filter={{ eventId: event.id }} />
         )}
         <EventFacts event={event} />
