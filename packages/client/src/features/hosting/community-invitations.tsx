@@ -10,7 +10,7 @@ import { Button } from '../../ui/button.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
-import { useMyCommunities } from '../users/use-my-communities.ts';
+import { useHostedCommunities } from '../users/my-communities.ts';
 import { inviteCommunityCommand } from './commands.ts';
 
 interface CommunityInvitationsProps {
@@ -21,9 +21,9 @@ interface CommunityInvitationsProps {
 
 /** A row for each community that the user hosts. */
 export function CommunityInvitations(props: CommunityInvitationsProps): ReactElement[] {
-  return useMyCommunities()
-    .filter((community) => community.role === 'host')
-    .map((community) => <CommunityRow key={community.id} {...props} community={community} />);
+  return useHostedCommunities().map((community) => (
+    <CommunityRow key={community.id} {...props} community={community} />
+  ));
 }
 
 function CommunityRow({

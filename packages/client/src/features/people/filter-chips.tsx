@@ -1,19 +1,16 @@
-import { LEVEL_LABELS, SKILLS } from '@turnout/domain/interests/skill.ts';
 import { MAX_SEARCH_LENGTH, type PeopleFilters } from '@turnout/domain/people/person.ts';
 import { union } from 'es-toolkit/array/union';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
-import { ACTIVITY_OPTIONS } from '../../ui/activity-style.ts';
 import { Button } from '../../ui/button.tsx';
 import { ChipRow } from '../../ui/chip-row.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { FilterChip } from '../../ui/filter-chip.tsx';
 import { Sheet } from '../../ui/overlay/sheet.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
-import { SUGGESTED_GOALS } from '../profile/goals-field.tsx';
-
-const SKILL_OPTIONS = SKILLS.map((skill) => ({ value: skill, label: LEVEL_LABELS[skill] }));
+import { ActivityChip } from '../filters/chips.tsx';
+import { SKILL_OPTIONS, SUGGESTED_GOALS } from '../profile/options.ts';
 
 interface PeopleFilterChipsProps {
   filters: PeopleFilters;
@@ -25,9 +22,7 @@ export function PeopleFilterChips({ filters, onChange }: PeopleFilterChipsProps)
   const goalOptions = goals.map((goal) => ({ value: goal, label: goal }));
   return (
     <ChipRow label="Filters" layout="scroll">
-      <FilterChip
-        label="Activity"
-        options={[{ value: null, label: 'Any activity' }, ...ACTIVITY_OPTIONS]}
+      <ActivityChip
         value={filters.activity ?? null}
         onChange={(activity) => onChange({ ...filters, activity: activity ?? undefined })}
       />

@@ -8,6 +8,7 @@ import type { Action } from '../../ui/action.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
 import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { useConnectionSearch } from '../users/use-connection-search.ts';
 import { PersonRow } from './person-row.tsx';
 
 interface SuggestionListProps {
@@ -55,10 +56,7 @@ interface ConnectionListProps {
 
 export function ConnectionList({ searchText, findAction }: ConnectionListProps): ReactElement {
   const q = searchText.trim();
-  const query = useApiList('listConnections', q ? { query: { q } } : {}, {
-    isTransient: q !== '',
-    keepsPreviousData: true,
-  });
+  const query = useConnectionSearch(q);
   return (
     <QueryList
       query={query}

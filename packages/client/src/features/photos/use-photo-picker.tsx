@@ -11,7 +11,7 @@ const MENU_ITEMS: Record<PhotoSource, Omit<MenuAction, 'onPress'>> = {
   library: { label: 'Choose from library', icon: Images },
 };
 
-interface PhotoPicker {
+export interface PhotoPicker {
   openPicker: () => void;
   /** The choice between camera and library. Render it anywhere in the component. */
   sourceMenu: ReactElement;

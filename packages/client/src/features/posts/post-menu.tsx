@@ -8,7 +8,7 @@ import { useMe } from '../../core/session/me.ts';
 import { MenuButton, type MenuAction } from '../../ui/overlay/action-menu.tsx';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useSafetyActions } from '../safety/use-safety-actions.ts';
-import { useIsCommunityHost } from '../users/use-my-communities.ts';
+import { useIsCommunityHost } from '../users/my-communities.ts';
 import { createPostCommand, deletePostCommand } from './commands.ts';
 
 export function PostMenu({ post }: { post: PostView }): ReactElement {

@@ -12,18 +12,7 @@ import { useFormField } from '../../ui/form/use-form-field.ts';
 import { validateWith } from '../../ui/form/validation.ts';
 import { Sheet } from '../../ui/overlay/sheet.tsx';
 import { Row } from '../../ui/stack.tsx';
-
-/** People are matched by equal goals, which a shared list makes likely. */
-export const SUGGESTED_GOALS = [
-  'Meet new people',
-  'Get fitter',
-  'Build a routine',
-  'Train for a race',
-  'Try a new sport',
-  'Get outdoors',
-  'Manage my weight',
-  'Unwind',
-];
+import { SUGGESTED_GOALS } from './options.ts';
 
 const goalFormSchema = z.object({ goal: goalSchema });
 

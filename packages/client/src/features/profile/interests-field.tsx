@@ -1,6 +1,6 @@
 import { ACTIVITY_LABELS, type Activity } from '@turnout/domain/interests/activity.ts';
 import type { Interest } from '@turnout/domain/interests/interest.ts';
-import { LEVEL_LABELS, SKILLS, type Skill } from '@turnout/domain/interests/skill.ts';
+import type { Skill } from '@turnout/domain/interests/skill.ts';
 import type { ReactElement } from 'react';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
 import { ACTIVITY_OPTIONS } from '../../ui/activity-style.ts';
@@ -11,8 +11,7 @@ import { useFormField } from '../../ui/form/use-form-field.ts';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Row, Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-
-const SKILL_OPTIONS = SKILLS.map((skill) => ({ value: skill, label: LEVEL_LABELS[skill] }));
+import { SKILL_OPTIONS } from './options.ts';
 
 /** For an `Interest[]` value. */
 export function InterestsField(): ReactElement {

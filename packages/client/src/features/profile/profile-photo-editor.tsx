@@ -1,45 +1,31 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { isRefusedEntry } from '../../core/outbox/entry.ts';
-import { useOutboxEntries } from '../../core/outbox/hooks.ts';
-import { useSession } from '../../core/session/context.ts';
+import { useOutbox, useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useMe } from '../../core/session/me.ts';
 import { Button } from '../../ui/button.tsx';
 import { Row, Stack } from '../../ui/stack.tsx';
-import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
-import { saveUnsentPhoto } from '../photos/upload.ts';
-import { usePhotoPicker } from '../photos/use-photo-picker.tsx';
+import { usePhotoEditor } from '../photos/use-photo-editor.ts';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { UserAvatar } from '../users/user-avatar.tsx';
 import { setProfilePhotoCommand } from './commands.ts';
 
 /** Queues a change as soon as it is made, independently of the form around it. */
 export function ProfilePhotoEditor(): ReactElement {
-  const session = useSession();
+  const outbox = useOutbox();
   const me = useMe();
   const entries = useOutboxEntries(setProfilePhotoCommand);
-  const refusedEntries = entries.filter(isRefusedEntry);
-  const statusEntry = refusedEntries[0] ?? entries[0];
+  const statusEntry = entries.find(isRefusedEntry) ?? entries[0];
   const user = { ...me, ...entries.at(-1)?.payload };
 
-  async function enqueueChange(photoUrl: string | null): Promise<void> {
-    // A refused photo would hold up its replacement.
-    await Promise.all(refusedEntries.map(session.outbox.discardEntry));
-    await session.outbox.enqueue(setProfilePhotoCommand, { photoUrl });
-  }
-
-  const { openPicker, sourceMenu } = usePhotoPicker(async (pickedUri) =>
-    enqueueChange(await saveUnsentPhoto(session, pickedUri)),
-  );
-  const removeAction = useConfirmedAction(
-    {
+  const { openPicker, removePhoto, sourceMenu } = usePhotoEditor({
+    unsentEntries: entries,
+    removalQuestion: {
       title: 'Remove your photo?',
       message: 'Others will see your initials instead.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
     },
-    () => enqueueChange(null),
-  );
+    enqueueChange: (photoUrl) => outbox.enqueue(setProfilePhotoCommand, { photoUrl }),
+  });
 
   return (
     <Stack align="center" gap="sm">
@@ -58,7 +44,7 @@ export function ProfilePhotoEditor(): ReactElement {
             accessibleName="Remove photo"
             variant="neutral"
             size="compact"
-            onPress={removeAction.onPress}
+            onPress={removePhoto}
           />
         )}
       </Row>

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { CommunityCard } from '../../features/communities/community-card.tsx';
-import { ActivityChip, DistanceChip } from '../../features/feed/filter-chips.tsx';
+import { ActivityChip, DistanceChip } from '../../features/filters/chips.tsx';
 import { ChipRow } from '../../ui/chip-row.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';

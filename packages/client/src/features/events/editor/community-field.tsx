@@ -1,17 +1,10 @@
-import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
 import { ChoiceField } from '../../../ui/form/choice-fields.tsx';
-import { useMyCommunities } from '../../users/use-my-communities.ts';
+import { toCommunityOption, useHostedCommunities } from '../../users/my-communities.ts';
 
 /** For a community's id, or null. It draws nothing for a user who hosts no community. */
 export function CommunityField(): ReactElement | null {
-  const options = useMyCommunities()
-    .filter((community) => community.role === 'host')
-    .map((community) => ({
-      value: community.id,
-      label: community.name,
-      activity: getMainActivity(community),
-    }));
+  const options = useHostedCommunities().map(toCommunityOption);
   if (options.length === 0) return null;
 
   return (

@@ -1,7 +1,6 @@
 import { xor } from 'es-toolkit/array/xor';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useApiList } from '../../../core/query/hooks.ts';
 import { CheckboxRow } from '../../../ui/checkbox-row.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Sheet } from '../../../ui/overlay/sheet.tsx';
@@ -10,6 +9,7 @@ import { SearchField } from '../../../ui/search-field.tsx';
 import { RowsSkeleton } from '../../../ui/skeleton.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { space } from '../../../ui/tokens.ts';
+import { useConnectionSearch } from '../../users/use-connection-search.ts';
 import { UserAvatar } from '../../users/user-avatar.tsx';
 
 interface ConnectionListProps {
@@ -54,10 +54,7 @@ function ConnectionList({
 }: ConnectionListProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const q = searchText.trim();
-  const query = useApiList('listConnections', q ? { query: { q } } : {}, {
-    isTransient: q !== '',
-    keepsPreviousData: true,
-  });
+  const query = useConnectionSearch(q);
 
   return (
     <>

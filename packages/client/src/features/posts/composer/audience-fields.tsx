@@ -1,10 +1,9 @@
 import { useSelector } from '@tanstack/react-form';
-import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import type { Audience } from '@turnout/domain/posts/post.ts';
 import { withForm } from '../../../ui/form/use-app-form.ts';
 import { Stack } from '../../../ui/stack.tsx';
 import { SwitchRow } from '../../../ui/switch-row.tsx';
-import { useMyCommunities } from '../../users/use-my-communities.ts';
+import { toCommunityOption, useMyCommunities } from '../../users/my-communities.ts';
 import { AUDIENCE_LABELS } from '../labels.ts';
 import { postFormOptions } from './form-options.ts';
 
@@ -30,11 +29,7 @@ export const AudienceFields = withForm({
     const audienceOptions = AUDIENCE_OPTIONS.filter(
       ({ value }) => value !== 'community' || hasCommunities || communityId !== null,
     );
-    const communityOptions = communities.map((option) => ({
-      value: option.id,
-      label: option.name,
-      activity: getMainActivity(option),
-    }));
+    const communityOptions = communities.map(toCommunityOption);
 
     function handleAudienceChange({ value }: { value: Audience }): void {
       if (value === 'connections') {

@@ -7,7 +7,7 @@ import { useSession } from '../../../core/session/context.ts';
 import { useMe } from '../../../core/session/me.ts';
 import { getNow } from '../../../platform/clock.ts';
 import { saveUnsentPhoto } from '../../photos/upload.ts';
-import { useMyCommunities } from '../../users/use-my-communities.ts';
+import { useMyCommunities } from '../../users/my-communities.ts';
 import { createPostCommand } from '../commands.ts';
 import type { PostFormValues } from './form-options.ts';
 
