@@ -1,6 +1,8 @@
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { findKeyboardFaults } from './keyboard.ts';
+import { findHorizontalOverflow } from './overflow.ts';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -10,26 +12,31 @@ const VARIANTS = [
   { suffix: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT },
   { suffix: '320', colorScheme: 'light', viewport: { width: 320, height: 640 } },
   { suffix: '1280', colorScheme: 'light', viewport: { width: 1280, height: 844 } },
+  { suffix: 'large-text', colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 2 },
   { suffix: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT },
 ];
 
-/** Saves `screenshots/{name}-{variant}.png`, and checks accessibility and horizontal overflow. */
+/** Saves `screenshots/{name}-{variant}.png`, and checks accessibility, overflow and keyboard use. */
 export async function captureScreen(page, name) {
-  for (const { suffix, colorScheme, viewport } of VARIANTS) {
+  for (const { suffix, colorScheme, viewport, fontScale = 1 } of VARIANTS) {
     const fileName = `${name}-${suffix}.png`;
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
+    await page.evaluate(setFontScale, fontScale);
     await page.evaluate(waitForStableLayout);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
 
-    const scrollWidth = await page.evaluate(() => document.documentElement.scrollWidth);
-    expect
-      .soft(scrollWidth, `${fileName}: horizontal overflow`)
-      .toBeLessThanOrEqual(viewport.width);
+    expect.soft(await page.evaluate(findHorizontalOverflow), `${fileName}: overflow`).toEqual([]);
     if (viewport === PHONE_VIEWPORT) {
       expect.soft(await findSeriousViolations(page), `${fileName}: axe`).toEqual([]);
     }
   }
+  expect.soft(await findKeyboardFaults(page), `${name}: keyboard`).toEqual([]);
+}
+
+/** Runs in the page. The app scales its text with the root font size, as with a phone's setting. */
+function setFontScale(fontScale) {
+  document.documentElement.style.fontSize = `${fontScale * 100}%`;
 }
 
 /** Runs in the page. Lists and maps lay themselves out over several frames. */

@@ -1,10 +1,12 @@
 import { hash } from 'node:crypto';
-import { cpSync, readFileSync } from 'node:fs';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fontFamilies } from '@turnout/client/ui/font-families.ts';
 
 const STYLESHEET_URL = new URL(import.meta.resolve('@fontsource-variable/figtree/index.css'));
 const LATIN_FONT_FILE = './files/figtree-latin-wght-normal.woff2';
+/** The server's own pages link to this path. */
+const PAGE_STYLESHEET_PATH = '/fonts/figtree.css';
 const WEIGHTS_BY_FAMILY = {
   [fontFamilies.regular]: 400,
   [fontFamilies.semibold]: 600,
@@ -25,6 +27,7 @@ export function writeWebFonts(outputDirectory: string): string {
   }
 
   const template = readFileSync(STYLESHEET_URL, 'utf8').replaceAll(/(?<=url\()[^)]+/g, copyFont);
+  writeFileSync(path.join(outputDirectory, PAGE_STYLESHEET_PATH), template);
   const fontFaces = Object.entries(WEIGHTS_BY_FAMILY).map(([family, weight]) =>
     template
       .replaceAll(/font-family: .+;/g, `font-family: '${family}';`)

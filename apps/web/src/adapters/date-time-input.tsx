@@ -1,4 +1,5 @@
 import type { DateTimeInputProps } from '@turnout/client/platform/date-time-input.ts';
+import { getScaledFont } from '@turnout/client/ui/font-scale.ts';
 import { useTheme } from '@turnout/client/ui/theme.ts';
 import { radius, sizes, space, typography } from '@turnout/client/ui/tokens.ts';
 import { useState, type ChangeEvent, type ReactElement } from 'react';
@@ -13,7 +14,7 @@ export function DateTimeInput({
   onChange,
   isInvalid = false,
 }: DateTimeInputProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors, scheme, fontScale } = useTheme();
   // Without this, React would restore `value` after each keystroke that leaves the input incomplete.
   const [incompleteValue, setIncompleteValue] = useState<string | null>(null);
 
@@ -46,7 +47,7 @@ export function DateTimeInput({
         color: colors.text,
         colorScheme: scheme,
         fontFamily: typography.body.fontFamily,
-        fontSize: typography.body.fontSize,
+        fontSize: getScaledFont('body', fontScale).fontSize,
       }}
     />
   );

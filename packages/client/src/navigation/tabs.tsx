@@ -9,6 +9,7 @@ import House from 'lucide-react-native/icons/house';
 import Route from 'lucide-react-native/icons/route';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/routes.ts';
 import { useUnreadThreadCount } from '../features/chat/unread.ts';
@@ -26,6 +27,8 @@ const DOT_STYLE = { top: 0, minWidth: space.md, height: space.md };
 export function Tabs(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const columnMargin = Math.max(0, (useWindowDimensions().width - sizes.columnWidth) / 2);
+  const isWide = columnMargin > 0;
   const unreadThreadCount = useUnreadThreadCount();
   const recordingStatus = useRecorderState((state) => state.recording?.status);
   const isRecording = recordingStatus === 'recording';
@@ -37,12 +40,15 @@ export function Tabs(): ReactElement {
         // The default label is the `title` option, which `ScreenHeader` sets.
         tabBarLabel: route.name,
         tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: typography.captionStrong,
+        tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
+        tabBarLabelStyle: isWide ? typography.detailStrong : typography.captionStrong,
+        // Five labels share the width, so they have no room to grow.
+        tabBarAllowFontScaling: false,
         tabBarBadgeStyle: {
           fontFamily: typography.captionStrong.fontFamily,
           color: colors.onAccent,
         },
-        tabBarStyle: { height: sizes.header + insets.bottom },
+        tabBarStyle: { height: sizes.header + insets.bottom, paddingHorizontal: columnMargin },
       })}
     >
       <Tab.Screen name="Feed" component={FeedScreen} options={createIconOptions(House)} />

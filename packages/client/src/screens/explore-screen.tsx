@@ -79,7 +79,7 @@ export function ExploreScreen(): ReactElement {
               onPress={showMyArea}
             />
           </Row>
-          <Row>
+          <Row wrap>
             <Button
               flex
               label="Communities"

@@ -39,7 +39,7 @@ export function Avatar({ name, image, size = 'regular' }: AvatarProps): ReactEle
         backgroundColor: tint,
       }}
     >
-      <Text variant={textVariant} allowFontScaling={false} style={{ color: solid }}>
+      <Text variant={textVariant} maxFontSizeMultiplier={1} style={{ color: solid }}>
         {getInitials(name)}
       </Text>
       {image ? <View style={StyleSheet.absoluteFill}>{image}</View> : null}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useEqualWidthStyle } from './font-scale.ts';
 import { Icon } from './icon.tsx';
 import { Row } from './stack.tsx';
 import { Text } from './text.tsx';
@@ -44,6 +45,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const equalWidthStyle = useEqualWidthStyle();
   const color = CONTENT_COLORS[variant];
   const isCompact = size === 'compact';
 
@@ -53,7 +55,7 @@ export function Button({
       onPress={() => onPress()}
       isBusy={isBusy}
       isDisabled={isDisabled}
-      style={flex && { flex: 1 }}
+      style={flex && equalWidthStyle}
     >
       <View style={[styles.shape, styles[size], styles[variant]]}>
         <Row gap={isCompact ? 'xs' : 'sm'} justify="center" style={isBusy && { opacity: 0 }}>

@@ -67,10 +67,11 @@ export function Chip({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  target: { maxWidth: '100%', borderRadius: radius.full },
+  target: { maxWidth: '100%', paddingVertical: space.xs, borderRadius: radius.full },
   chip: {
     minHeight: sizes.compactControl,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.full,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { PINNED_TEXT_MAX_SCALE } from './font-scale.ts';
 import { Text } from './text.tsx';
 import { makeStyles } from './theme.ts';
 import { radius, sizes, space } from './tokens.ts';
@@ -12,7 +13,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
     <View accessible role="img" aria-label={`${count} unread`} style={styles.badge}>
-      <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1.3}>
+      <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={PINNED_TEXT_MAX_SCALE}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { getScaledFont } from './font-scale.ts';
 import { Text } from './text.tsx';
 import { makeStyles, useTheme } from './theme.ts';
 import { radius, sizes, space, typography } from './tokens.ts';
@@ -25,7 +26,7 @@ export function GrowingInput({
   onSubmit,
 }: GrowingInputProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
 
   const handleKeyPress: TextInputProps['onKeyPress'] = (event) => {
     const keyEvent: { key: string; shiftKey?: boolean; isComposing?: boolean } = event.nativeEvent;
@@ -37,7 +38,11 @@ export function GrowingInput({
   return (
     <View style={styles.frame}>
       {/* This invisible copy sets the height. The trailing space keeps an empty last line. */}
-      <Text aria-hidden numberOfLines={MAX_LINE_COUNT} style={[styles.box, styles.invisible]}>
+      <Text
+        aria-hidden
+        numberOfLines={MAX_LINE_COUNT / fontScale}
+        style={[styles.box, styles.invisible]}
+      >
         {`${value} `}
       </Text>
       <TextInput
@@ -49,7 +54,7 @@ export function GrowingInput({
         value={value}
         onChangeText={onChange}
         onKeyPress={handleKeyPress}
-        style={[styles.box, styles.input]}
+        style={[styles.box, styles.input, getScaledFont('body', fontScale)]}
       />
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Icon } from './icon.tsx';
 import { Row, Stack } from './stack.tsx';
 import { Text } from './text.tsx';
+import { useTheme } from './theme.ts';
 import { typography, type ColorName } from './tokens.ts';
 
 interface IconTextProps {
@@ -19,9 +20,10 @@ export function IconText({
   numberOfLines,
   children,
 }: IconTextProps): ReactElement {
+  const { fontScale } = useTheme();
   return (
     <Row gap="xs" align="flex-start" style={{ flexShrink: 1 }}>
-      <Stack justify="center" style={{ height: typography.detail.lineHeight }}>
+      <Stack justify="center" style={{ height: typography.detail.lineHeight * fontScale }}>
         <Icon icon={icon} size="small" color={color} />
       </Stack>
       <Text variant="detail" color={color} numberOfLines={numberOfLines}>

@@ -22,7 +22,6 @@ export const useInputStyles = makeStyles(({ colors }) => ({
     minWidth: 0,
     padding: space.md,
     fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
     color: colors.text,
     // The box draws the focus ring.
     outlineStyle: 'solid',

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import { getScaledFont } from './font-scale.ts';
 import { Icon } from './icon.tsx';
 import { useInputStyles } from './input-styles.ts';
 import { useTheme } from './theme.ts';
@@ -31,7 +32,8 @@ export function Input({
   ...props
 }: InputProps): ReactElement {
   const styles = useInputStyles();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  const { fontSize } = getScaledFont('body', fontScale);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -56,7 +58,7 @@ export function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.text, style]}
+        style={[styles.text, { fontSize }, style]}
       />
       {trailing}
     </View>

@@ -39,7 +39,7 @@ export function ClusterPin({ count }: { count: number }): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.bubble, styles.cluster]}>
-      <Text variant="detailStrong" color="surface" allowFontScaling={false} numberOfLines={1}>
+      <Text variant="detailStrong" color="surface" maxFontSizeMultiplier={1} numberOfLines={1}>
         {count < 1000 ? count : `${Math.floor(count / 1000)}k`}
       </Text>
     </View>

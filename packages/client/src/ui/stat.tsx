@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useEqualWidthStyle } from './font-scale.ts';
 import { Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 
@@ -15,8 +16,14 @@ interface StatProps {
 
 /** A number above its caption. Its accessible name is "label: value". */
 export function Stat({ value, label, size = 'regular', align, flex }: StatProps): ReactElement {
+  const equalWidthStyle = useEqualWidthStyle();
   return (
-    <Stack accessible role="group" aria-label={`${label}: ${value}`} flex={flex}>
+    <Stack
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={flex && equalWidthStyle}
+    >
       <Text variant={VALUE_VARIANTS[size]} align={align} style={{ fontVariant: ['tabular-nums'] }}>
         {value}
       </Text>

@@ -1,27 +1,43 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { getScaledFont } from './font-scale.ts';
 import { useTheme } from './theme.ts';
 import { typography, type ColorName, type TextVariant } from './tokens.ts';
 
-interface TextProps extends NativeTextProps {
+/** As in the systems' own text styles, type that is already large grows less than body text. */
+const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  metric: 1.25,
+  title: 1.4,
+  heading: 1.75,
+};
+
+interface TextProps extends Omit<NativeTextProps, 'allowFontScaling'> {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
+  /** The limit at the default text size. It grows with the text, so that about as much shows. */
+  numberOfLines?: number;
 }
 
 export function Text({
   variant = 'body',
   color = 'text',
   align,
+  numberOfLines,
+  maxFontSizeMultiplier = MAX_SCALE_BY_VARIANT[variant],
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  const scale = Math.min(fontScale, maxFontSizeMultiplier ?? Infinity);
   return (
     <NativeText
       {...props}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      numberOfLines={numberOfLines && Math.round(numberOfLines * Math.max(scale, 1))}
       style={[
         typography[variant],
+        scale !== 1 && getScaledFont(variant, scale),
         { color: colors[color], textAlign: align, flexShrink: 1 },
         style,
       ]}

@@ -1,4 +1,11 @@
-import { Appearance, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import {
+  Appearance,
+  Dimensions,
+  Platform,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 import { create } from 'zustand';
 import { palettes, type Colors, type ColorScheme } from './tokens.ts';
 
@@ -14,12 +21,27 @@ const THEMES: Record<ColorScheme, Theme> = {
 
 // One subscription for the whole app: `useColorScheme` would add one for each `Text`, and in a
 // browser would read the media query on every render.
-const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
-Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));
+const useAppearance = create(() => ({
+  ...getSystemTheme(),
+  fontScale: Dimensions.get('window').fontScale,
+}));
+Appearance.addChangeListener(() => useAppearance.setState(getSystemTheme()));
+if (Platform.OS !== 'web') {
+  Dimensions.addEventListener('change', () => setFontScale(Dimensions.get('window').fontScale));
+}
 
-/** Returns the theme for the system's colour scheme. */
-export function useTheme(): Theme {
-  return useAppearance().colorScheme === 'dark' ? THEMES.dark : THEMES.light;
+function getSystemTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+}
+
+/** react-native-web always reports a `fontScale` of 1, so the browser's entry point supplies it. */
+export function setFontScale(fontScale: number): void {
+  useAppearance.setState({ fontScale });
+}
+
+/** Returns the theme for the system's colour scheme, and the system's text size as a factor. */
+export function useTheme(): Theme & { fontScale: number } {
+  return useAppearance();
 }
 
 /** Returns a hook for themed styles. `createStyles` runs once for each colour scheme. */

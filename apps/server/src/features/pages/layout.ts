@@ -18,7 +18,7 @@ export interface Page {
   body: Html;
 }
 
-/** Sends `page` in the layout that all server-rendered pages share. */
+/** Sends `page` in the shared layout, whose font and icons are files of the browser build. */
 export function sendPage(
   reply: FastifyReply,
   { title, tone, head, cover, body }: Page,
@@ -29,6 +29,8 @@ export function sendPage(
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · Turnout</title>
+        <link rel="icon" href="/favicon.png" type="image/png" />
+        <link rel="stylesheet" href="/fonts/figtree.css" />
         ${head ?? ''} ${styleElement}
       </head>
       <body>

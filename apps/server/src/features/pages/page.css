@@ -26,11 +26,11 @@
 body {
   max-width: 38rem;
   margin: 0 auto;
-  padding: 0 1rem 3rem;
+  padding: 0 16px 48px;
   background: var(--background);
   color: var(--text);
   font:
-    1rem/1.55 Figtree,
+    1rem/1.5 'Figtree Variable',
     system-ui,
     sans-serif;
   overflow-wrap: break-word;
@@ -41,17 +41,35 @@ header {
 }
 
 header a {
-  display: inline-block;
-  padding: 0.75rem 0;
+  display: inline-flex;
+  align-items: center;
+  gap: 8px;
+  padding: 12px 0;
+  color: var(--text);
   font-size: 1.25rem;
   font-weight: 700;
   text-decoration: none;
+  vertical-align: top;
+}
+
+header a::before {
+  content: '';
+  width: 1.75rem;
+  height: 1.75rem;
+  border-radius: 25%;
+  background: var(--accent) url('/apple-touch-icon.png') center / cover;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 2px;
 }
 
 h1 {
-  margin: 2rem 0 0.75rem;
-  font-size: 1.75rem;
+  margin: 32px 0 12px;
+  font-size: min(1.75rem, 40px);
   line-height: 1.2;
+  letter-spacing: -0.02em;
 }
 
 h1 + p {
@@ -59,22 +77,23 @@ h1 + p {
 }
 
 h2 {
-  margin: 2rem 0 0.5rem;
-  font-size: 1.25rem;
+  margin: 32px 0 8px;
+  font-size: min(1.25rem, 35px);
+  font-weight: 600;
   line-height: 1.3;
 }
 
 p,
 ul {
-  margin: 0.5rem 0;
+  margin: 8px 0;
 }
 
 ul {
-  padding-left: 1.25rem;
+  padding-left: 20px;
 }
 
 li + li {
-  margin-top: 0.5rem;
+  margin-top: 8px;
 }
 
 a {
@@ -83,11 +102,11 @@ a {
 
 button,
 .button {
-  min-height: 3rem;
-  margin-top: 1rem;
-  padding: 0 1.5rem;
+  min-height: 48px;
+  margin-top: 16px;
+  padding: 0 24px;
   border: 0;
-  border-radius: 0.75rem;
+  border-radius: 12px;
   background: var(--accent);
   color: var(--background);
   font: inherit;
@@ -97,12 +116,12 @@ button,
 
 h1.success,
 h1.danger {
-  margin-top: 1rem;
-  padding: 2rem 1rem;
-  border-radius: 1rem;
+  margin-top: 16px;
+  padding: 32px 16px;
+  border-radius: 16px;
   background: var(--accent);
   color: var(--background);
-  font-size: 2rem;
+  font-size: min(2rem, 48px);
   text-align: center;
 }
 
@@ -111,10 +130,10 @@ h1.danger {
 }
 
 .card {
-  margin-top: 1rem;
-  padding: 0.5rem 1rem 0;
+  margin-top: 16px;
+  padding: 8px 16px 0;
   border: 1px solid var(--border);
-  border-radius: 1rem;
+  border-radius: 16px;
   background: var(--surface);
 }
 
@@ -138,8 +157,8 @@ dt {
 dl {
   display: grid;
   grid-template-columns: auto 1fr;
-  gap: 0.5rem 1rem;
-  padding-top: 1rem;
+  gap: 8px 16px;
+  padding-top: 16px;
   border-top: 1px solid var(--border);
 }
 
@@ -154,8 +173,8 @@ dd {
   display: block;
   width: 100%;
   aspect-ratio: 2;
-  margin: 1rem 0 -0.75rem;
-  border-radius: 1rem;
+  margin: 16px 0 -12px;
+  border-radius: 16px;
   background: var(--accent-tint);
   object-fit: cover;
 }
@@ -166,19 +185,19 @@ dd {
 }
 
 .facts {
-  margin-top: 1rem;
-  padding: 0 1rem;
+  margin-top: 16px;
+  padding: 0 16px;
   border: 1px solid var(--border);
-  border-radius: 1rem;
+  border-radius: 16px;
   background: var(--surface);
 }
 
 .facts li {
   display: flex;
   align-items: center;
-  gap: 0.75rem;
+  gap: 12px;
   margin: 0;
-  padding: 0.75rem 0;
+  padding: 12px 0;
   line-height: 1.4;
   overflow-wrap: anywhere;
 }
@@ -202,7 +221,7 @@ dd {
   place-content: center;
   width: 3rem;
   height: 3rem;
-  border-radius: 0.75rem;
+  border-radius: 12px;
   background: var(--accent-tint);
   color: var(--accent);
   font-size: 1.125rem;
@@ -228,8 +247,8 @@ dd {
 .action {
   position: sticky;
   bottom: 0;
-  margin-top: 1.5rem;
-  padding: 0.75rem 0 0.25rem;
+  margin-top: 24px;
+  padding: 12px 0 4px;
   border-top: 1px solid var(--border);
   background: var(--background);
   text-align: center;

@@ -17,12 +17,12 @@ export function ProfileCounters({
 }: Partial<Pick<ProfileStats, 'counters'>>): ReactElement {
   return (
     <Card>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <Stat flex label="Events attended" value={counters?.eventsAttended ?? '–'} />
         <Stat flex label="Activities completed" value={counters?.activitiesCompleted ?? '–'} />
       </Row>
       <Divider />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <Stat flex label="Communities joined" value={counters?.communitiesJoined ?? '–'} />
         <Stat flex label="Connections" value={counters?.connections ?? '–'} />
       </Row>

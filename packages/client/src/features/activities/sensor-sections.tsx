@@ -68,7 +68,7 @@ function SensorSection({
     <Section title={title}>
       <Card>
         <Stack gap="lg">
-          <Row>
+          <Row wrap>
             {Object.entries(valuesByLabel).map(([label, value]) => (
               <Stat key={label} flex label={label} value={formatValue(value)} />
             ))}

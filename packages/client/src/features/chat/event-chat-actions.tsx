@@ -17,7 +17,7 @@ export function EventChatActions({ event }: { event: EventView }): ReactElement 
   if (!isMember && !canAskHost) return null;
 
   return (
-    <Row>
+    <Row wrap>
       {isMember && (
         <Button
           flex

@@ -18,7 +18,7 @@ export function CommunityFooter({ community }: { community: CommunityView }): Re
     <>
       {community.standing && <Banner message={STANDING_MESSAGES[community.standing]} />}
       <MembershipStatus communityId={communityId} />
-      <Row>
+      <Row wrap>
         <MembershipButton community={community} flex />
         {role === 'host' && (
           <Button

@@ -16,7 +16,7 @@ export function HostActions({ event }: { event: EventView }): ReactElement {
   const { registrants } = useRegister(event.id);
   const canInvite = event.status === 'draft' || getClosedReason(event, now) === null;
   return (
-    <Row>
+    <Row wrap>
       <Button
         label="Manage"
         icon={ClipboardCheck}

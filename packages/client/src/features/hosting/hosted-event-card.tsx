@@ -34,7 +34,7 @@ export function HostedEventCard({ event, checkedInCount }: HostedEvent): ReactEl
         event.status !== 'draft' && (
           <Stack gap="md" style={{ paddingVertical: space.xs }}>
             <Divider />
-            <Row align="flex-start">
+            <Row wrap align="flex-start">
               <Stat flex label="Registered" value={`${event.goingCount}/${event.capacity}`} />
               <Stat flex label="Waitlist" value={event.waitlistCount} />
               <Stat flex label="Checked in" value={checkedInCount} />

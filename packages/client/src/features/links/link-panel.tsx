@@ -39,7 +39,7 @@ export function LinkPanel({ link, title, explanation }: LinkPanelProps): ReactEl
           {explanation}
         </Text>
       </Stack>
-      <Row>
+      <Row wrap>
         <Button
           label="Copy link"
           icon={Copy}

@@ -25,7 +25,7 @@ export function ConnectionFooter({ person }: { person: Person }): ReactElement {
           <Text variant="detail" color="muted" align="center">
             {person.displayName} wants to connect
           </Text>
-          <Row>
+          <Row wrap>
             <Button {...disconnect} label="Decline" variant="neutral" flex />
             <Button {...connect} label="Accept" flex />
           </Row>

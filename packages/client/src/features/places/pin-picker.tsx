@@ -64,7 +64,7 @@ export function PinPicker({
           maxLength={MAX_NAME_LENGTH}
           autoCapitalize="words"
         />
-        <Row>
+        <Row wrap>
           <Button label="Back" variant="neutral" onPress={onBack} />
           <Button
             flex

@@ -23,7 +23,7 @@ export function WeightFooter(): ReactElement {
   const [isFormOpen, setIsFormOpen] = useState(false);
   const closeForm = (): void => setIsFormOpen(false);
   return (
-    <Row gap="md" align="stretch">
+    <Row wrap gap="md" align="stretch">
       <SegmentedControl
         label="Units"
         options={UNIT_OPTIONS}

@@ -82,7 +82,7 @@ export function WeightForm({ entries, entry, onDone }: WeightFormProps): ReactEl
         </form.AppField>
       )}
       <form.FormError />
-      <Row>
+      <Row wrap>
         {entry && <Button {...deleteAction} variant="danger" flex />}
         <form.SubmitButton label="Save" flex />
       </Row>

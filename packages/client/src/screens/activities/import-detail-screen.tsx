@@ -71,7 +71,7 @@ function SummaryCard({ job }: { job: ImportDetail }): ReactElement {
             </Text>
           </Stack>
         )}
-        <Row align="flex-start">
+        <Row wrap align="flex-start">
           {listOutcomeCounts(job).map(({ label, count }) => (
             <Stat key={label} flex label={label} value={formatCount(count)} />
           ))}

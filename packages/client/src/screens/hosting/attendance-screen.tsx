@@ -82,7 +82,7 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
             <Row>
               <CheckInProgress registrants={registrants} guests={guests} />
             </Row>
-            <Row>
+            <Row wrap>
               <MessageAllButton event={event} />
               {canTakeAttendance(event) && (
                 <Button

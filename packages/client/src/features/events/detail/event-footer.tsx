@@ -21,7 +21,7 @@ import { useRegistrationEntry } from '../use-registration-entry.ts';
 export function EventFooter({ event }: { event: EventView }): ReactElement {
   if (event.status === 'draft') {
     return (
-      <Row>
+      <Row wrap>
         <EditButton eventId={event.id} variant="tinted" />
         <PublishButton event={event} />
       </Row>
@@ -30,7 +30,7 @@ export function EventFooter({ event }: { event: EventView }): ReactElement {
   return (
     <>
       <RegistrationStatus event={event} />
-      <Row>
+      <Row wrap>
         <JoinButton event={event} flex />
         {event.isHost && <EditButton eventId={event.id} />}
       </Row>

@@ -42,7 +42,7 @@ export function UnsentEvent({ eventId, fields }: UnsentEventProps): ReactElement
       header={<ScreenHeader title={ACTIVITY_LABELS[fields.activity]} activity={fields.activity} />}
       hero={<EventHero event={fields} />}
       footer={
-        <Row>
+        <Row wrap>
           <DeleteButton eventId={eventId} />
           <EditButton eventId={eventId} />
         </Row>
