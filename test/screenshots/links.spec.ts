@@ -1,10 +1,10 @@
 import { drawLandscape } from '../../dev/support/draw-landscape.ts';
+import { submitEmailAndCode } from '../support/account-screens.ts';
 import { expect, test } from '../support/browser.ts';
 import { sendMessage } from '../support/chat.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
 import { answerDialog, chooseEventOption, pressButton } from '../support/event-screens.ts';
 import { createPublishedEvent } from '../support/events.ts';
-import { signInByCode } from '../support/links.ts';
 import { uploadPhoto } from '../support/photos.ts';
 import { createComment, createPost } from '../support/posts.ts';
 import { createUser } from '../support/users.ts';
@@ -36,7 +36,7 @@ test('a newcomer from a share link', async ({ server, openApp }) => {
   await page.getByRole('link', { name: 'Join on Turnout' }).click();
   await expect(page.getByText(/at \d+:00 · Woodhouse Moor/)).toBeVisible();
   await captureScreen(page, 'link-sign-in');
-  await signInByCode(page, server, 'asha@example.com');
+  await submitEmailAndCode(page, server, 'asha@example.com');
   await page.getByRole('textbox', { name: 'Name' }).fill('Asha Rao');
   await captureScreen(page, 'link-name');
 

@@ -9,6 +9,11 @@ export async function submitEmail(page, server, email) {
   return readSecrets(server, email);
 }
 
+export async function submitEmailAndCode(page, server, email) {
+  const { code } = await submitEmail(page, server, email);
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+}
+
 /** Answers the onboarding steps as an intermediate runner in Leeds, up to the location question. */
 export async function fillOnboarding(page) {
   const continueButton = page.getByRole('button', { name: 'Continue' });

@@ -3,6 +3,7 @@ import { createSystemContext } from '@turnout/server/core/context.ts';
 import { runInTransaction } from '@turnout/server/core/transaction.ts';
 import { appendMessages } from '@turnout/server/features/chat/append.ts';
 import { createPublishedEvent, joinInOrder } from './events.ts';
+import { listAllItems } from './paging.ts';
 import { connectUsers } from './people.ts';
 import { createUser } from './users.ts';
 
@@ -44,13 +45,7 @@ export function createNumberedTexts(count) {
 
 /** Every message that `reader` can see, oldest first. */
 export async function listAllMessages(reader, threadId) {
-  const messages = [];
-  let cursor;
-  do {
-    const page = await reader.api.listMessages({ params: { id: threadId }, query: { cursor } });
-    messages.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
+  const messages = await listAllItems(reader.api.listMessages, { params: { id: threadId } });
   return messages.reverse();
 }
 

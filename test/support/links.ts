@@ -1,4 +1,4 @@
-import { submitEmail } from './account-screens.ts';
+import { submitEmailAndCode } from './account-screens.ts';
 import { pressButton } from './event-screens.ts';
 
 /** Pass it to `openApp` for a page on which a test copies text. */
@@ -11,14 +11,9 @@ export async function copyText(page, buttonName) {
   return page.evaluate(() => navigator.clipboard.readText());
 }
 
-export async function signInByCode(page, server, email) {
-  const { code } = await submitEmail(page, server, email);
-  await page.getByRole('textbox', { name: 'Code' }).fill(code);
-}
-
 /** Takes a newcomer from the app's sign-in for a link to having joined. */
 export async function joinAsNewcomer(page, server, { email, name }) {
-  await signInByCode(page, server, email);
+  await submitEmailAndCode(page, server, email);
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await pressButton(page, 'Join');
 }
