@@ -8,8 +8,9 @@ import {
   recordClubRun,
 } from '../support/activity-links.ts';
 import { expect, test } from '../support/browser.ts';
-import { fillRequiredEventFields, pressButton } from '../support/event-screens.ts';
+import { fillRequiredEventFields } from '../support/event-screens.ts';
 import { importFile } from '../support/imports.ts';
+import { pressButton } from '../support/page.ts';
 import { getFigure } from '../support/recording.ts';
 import { createUser } from '../support/users.ts';
 

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { expect, test } from '../support/browser.ts';
 import { createOffer } from '../support/offers.ts';
 import { goOffline } from '../support/offline.ts';
+import { pressButton } from '../support/page.ts';
 import { createUser } from '../support/users.ts';
 
 /** Decodes the pixels on screen, as a camera would. */
@@ -104,7 +105,7 @@ test('replacing the QR code shows a new one', async ({ server, openApp }) => {
 
   await page.getByRole('button', { name: 'Card options' }).click();
   await page.getByRole('button', { name: 'Replace QR code' }).click();
-  await page.getByRole('button', { name: 'Replace', exact: true }).click();
+  await pressButton(page, 'Replace');
 
   await expect(page.getByText('Your card has a new QR code')).toBeVisible();
   const { url } = await user.api.getMemberCard();

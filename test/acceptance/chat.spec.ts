@@ -7,6 +7,7 @@ import {
   sendMessage,
 } from '../support/chat.ts';
 import { goOffline } from '../support/offline.ts';
+import { pressButton } from '../support/page.ts';
 import { createUser } from '../support/users.ts';
 
 function getComposer(page) {
@@ -19,7 +20,7 @@ function getBubble(page, text) {
 
 async function typeAndSend(page, text) {
   await getComposer(page).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
 }
 
 /** `setOffline` alone leaves an open WebSocket open, so this also closes and refuses sockets. */
@@ -153,7 +154,7 @@ test('an author deletes their message', async ({ server, openApp }) => {
 
   await getBubble(page, 'Wrong chat').click();
   await page.getByRole('button', { name: 'Delete message' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'Delete');
 
   await expect(page.getByText('Message deleted')).toBeVisible();
   expect(await listAllTexts(ben, threadId)).toEqual(['']);

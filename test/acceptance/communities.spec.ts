@@ -1,12 +1,8 @@
 import { expect, test } from '../support/browser.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
-import {
-  answerDialog,
-  fillRequiredEventFields,
-  getVisibleText,
-  pressButton,
-} from '../support/event-screens.ts';
+import { fillRequiredEventFields } from '../support/event-screens.ts';
 import { goOffline } from '../support/offline.ts';
+import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { choosePlace } from '../support/places.ts';
 import { createUser } from '../support/users.ts';
 

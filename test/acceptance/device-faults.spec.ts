@@ -1,8 +1,8 @@
 import { addYears } from 'date-fns/addYears';
 import { BROKEN_ROUTE, openBrokenScreen } from '../support/broken-screen.ts';
 import { expect, test } from '../support/browser.ts';
-import { getVisibleText, pressButton } from '../support/event-screens.ts';
 import { createPublishedEvent } from '../support/events.ts';
+import { getVisibleText, pressButton } from '../support/page.ts';
 import { createUser } from '../support/users.ts';
 
 test('a screen that throws can be left', async ({ server, openApp }) => {

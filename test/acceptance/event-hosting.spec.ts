@@ -1,14 +1,12 @@
 import { expect, test } from '../support/browser.ts';
 import {
-  answerDialog,
   chooseCreateOption,
   chooseEventOption,
   fillRequiredEventFields,
-  getVisibleText,
-  pressButton,
 } from '../support/event-screens.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../support/events.ts';
 import { goOffline } from '../support/offline.ts';
+import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { createUser, createUsers } from '../support/users.ts';
 
 const PAST_DATE = '2020-05-02';

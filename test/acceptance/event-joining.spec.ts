@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser.ts';
-import { answerDialog, getVisibleText, pressButton } from '../support/event-screens.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
 import { goOffline } from '../support/offline.ts';
+import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { createUsers } from '../support/users.ts';
 
 async function openEventOffline(openApp, user, event) {

@@ -4,9 +4,9 @@ import { addHours } from 'date-fns/addHours';
 import { expect, test } from '../support/browser.ts';
 import { createClub, getRegistration } from '../support/clubs.ts';
 import { installCamera, showCard, showCode } from '../support/door.ts';
-import { answerDialog, getVisibleText, pressButton } from '../support/event-screens.ts';
 import { joinInOrder } from '../support/events.ts';
 import { goOffline } from '../support/offline.ts';
+import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { createUser } from '../support/users.ts';
 
 async function chooseOption(page, menuLabel, optionName) {

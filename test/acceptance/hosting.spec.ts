@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browser.ts';
-import { answerDialog, fillRequiredEventFields, pressButton } from '../support/event-screens.ts';
+import { fillRequiredEventFields } from '../support/event-screens.ts';
 import {
   createConnection,
   createHostedEvent,
@@ -8,6 +8,7 @@ import {
 } from '../support/hosting.ts';
 import { listNotificationsOfKind } from '../support/notifications.ts';
 import { restartApp } from '../support/offline.ts';
+import { answerDialog, pressButton } from '../support/page.ts';
 import { getFigure } from '../support/recording.ts';
 import { createUser } from '../support/users.ts';
 

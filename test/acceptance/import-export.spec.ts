@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { buildFit, buildGpx, buildZip } from '../../dev/support/track-files.ts';
 import { createRecordedActivity } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
-import { answerDialog, getVisibleText, pressButton } from '../support/event-screens.ts';
 import { addSensorReadings, buildRun, importFile, readZip } from '../support/imports.ts';
 import { goOffline } from '../support/offline.ts';
+import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { createUser } from '../support/users.ts';
 
 async function chooseFile(page, name, content) {

@@ -1,8 +1,8 @@
 import { expect, test } from '../support/browser.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
-import { answerDialog, pressButton } from '../support/event-screens.ts';
 import { createPublishedEvent } from '../support/events.ts';
 import { copyText, joinAsNewcomer, WITH_CLIPBOARD } from '../support/links.ts';
+import { answerDialog, pressButton } from '../support/page.ts';
 import { createUser, createUsers } from '../support/users.ts';
 
 const NEWCOMER = { email: 'asha@example.com', name: 'Asha Rao' };

@@ -1,14 +1,10 @@
 import { buildFixes, createRecordedActivity } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
-import {
-  answerDialog,
-  chooseCreateOption,
-  getVisibleText,
-  pressButton,
-} from '../support/event-screens.ts';
+import { chooseCreateOption } from '../support/event-screens.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
 import { goOffline } from '../support/offline.ts';
+import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { connectUsers } from '../support/people.ts';
 import { choosePhoto, createImage } from '../support/photos.ts';
 import { createPost } from '../support/posts.ts';

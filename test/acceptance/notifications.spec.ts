@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser.ts';
-import { getVisibleText } from '../support/event-screens.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
 import { openAppForNotifications } from '../support/notifications.ts';
+import { getVisibleText } from '../support/page.ts';
 import { createUsers } from '../support/users.ts';
 
 /** The feed of a user who is first on the waitlist. */

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser.ts';
 import { createEventChat, sendMessage } from '../support/chat.ts';
-import { getVisibleText } from '../support/event-screens.ts';
-import { restartApp, waitForStorageWrites } from '../support/offline.ts';
+import { blockSockets, restartApp, waitForStorageWrites } from '../support/offline.ts';
+import { getVisibleText } from '../support/page.ts';
 
 test('screens that were seen open with the banner on a cold start while the server is unreachable', async ({
   server,
@@ -23,7 +23,7 @@ test('screens that were seen open with the banner on a cold start while the serv
   }
 
   await page.route('**/api/**', (route) => route.abort());
-  await page.routeWebSocket(/\/ws\//, (socket) => socket.close());
+  await blockSockets(page);
 
   for (const { path, text } of screens) {
     await page.goto(path);

@@ -1,4 +1,4 @@
-import { fillOnboarding, submitEmail } from '../support/account-screens.ts';
+import { fillOnboarding, submitEmailAndCode } from '../support/account-screens.ts';
 import { expect, test } from '../support/browser.ts';
 import { createPublishedEvent } from '../support/events.ts';
 import { createAccount, createUser } from '../support/users.ts';
@@ -8,8 +8,7 @@ test('check 1: signing in and onboarding as an intermediate runner leads to the 
   openApp,
 }) => {
   const page = await openApp();
-  const { code } = await submitEmail(page, server, 'asha@example.com');
-  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await submitEmailAndCode(page, server, 'asha@example.com');
   await fillOnboarding(page);
   await page.getByRole('button', { name: 'Use my home area' }).click();
 
@@ -69,8 +68,7 @@ test('a link to an event survives sign-in and onboarding', async ({ server, open
   const event = await createPublishedEvent(await createUser(server));
   const page = await openApp({ path: `/events/${event.id}` });
 
-  const { code } = await submitEmail(page, server, 'asha@example.com');
-  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await submitEmailAndCode(page, server, 'asha@example.com');
   await fillOnboarding(page);
   await page.getByRole('button', { name: 'Use my home area' }).click();
 

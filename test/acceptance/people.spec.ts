@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser.ts';
-import { answerDialog, getVisibleText, pressButton } from '../support/event-screens.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
 import { goOffline } from '../support/offline.ts';
+import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { addConnection, connectUsers, getPerson } from '../support/people.ts';
 import { createUser, createUsers } from '../support/users.ts';
 

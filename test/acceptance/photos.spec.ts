@@ -1,11 +1,12 @@
 import { expect, test } from '../support/browser.ts';
 import { createEventChat, listAllMessages } from '../support/chat.ts';
-import { restartApp } from '../support/offline.ts';
+import { blockSockets, restartApp } from '../support/offline.ts';
+import { pressButton } from '../support/page.ts';
 import { choosePhoto, createImage, createRotatedJpegWithGps } from '../support/photos.ts';
 
 async function sendPhoto(page, bytes) {
   await choosePhoto(page, 'Add a photo', bytes);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
 }
 
 test('a second member opens a sent photo upright at full size', async ({ server, openApp }) => {
@@ -25,8 +26,7 @@ test('a photo queued offline is still shown after a reload, and is then sent', a
   openApp,
 }) => {
   const { ada, ben, threadId } = await createEventChat(server);
-  const beforeLoad = (page) => page.routeWebSocket(/\/ws\//, (socket) => socket.close());
-  const page = await openApp({ user: ada, path: `/chats/${threadId}`, beforeLoad });
+  const page = await openApp({ user: ada, path: `/chats/${threadId}`, beforeLoad: blockSockets });
   await page.getByRole('button', { name: 'Add a photo' }).waitFor();
   await page.route('**/api/**', (route) => route.abort());
   await sendPhoto(page, await createImage({ width: 3000, height: 1000 }).png().toBuffer());

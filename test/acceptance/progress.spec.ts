@@ -1,7 +1,7 @@
 import { createManualActivity } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
-import { answerDialog, pressButton } from '../support/event-screens.ts';
 import { goOffline } from '../support/offline.ts';
+import { answerDialog, pressButton } from '../support/page.ts';
 import { createWeightEntry } from '../support/progress.ts';
 import { getFigure } from '../support/recording.ts';
 import { createUser } from '../support/users.ts';

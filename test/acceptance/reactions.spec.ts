@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
-import { answerDialog, getVisibleText, pressButton } from '../support/event-screens.ts';
 import { goOffline } from '../support/offline.ts';
+import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { createPost } from '../support/posts.ts';
 import { createUsers } from '../support/users.ts';
 

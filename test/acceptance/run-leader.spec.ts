@@ -2,9 +2,10 @@ import { expect, test } from '../support/browser.ts';
 import { readCalendar } from '../support/calendars.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
 import { installCamera, showCard } from '../support/door.ts';
-import { answerDialog, chooseEventOption, pressButton } from '../support/event-screens.ts';
+import { chooseEventOption } from '../support/event-screens.ts';
 import { createPublishedEvent } from '../support/events.ts';
 import { copyText, joinAsNewcomer, WITH_CLIPBOARD } from '../support/links.ts';
+import { answerDialog, pressButton } from '../support/page.ts';
 import { choosePhoto, createImage } from '../support/photos.ts';
 import { addSession, createUser } from '../support/users.ts';
 

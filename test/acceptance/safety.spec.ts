@@ -1,14 +1,10 @@
 import { expect, test } from '../support/browser.ts';
 import { createDirectChat, createEventChat, sendMessage } from '../support/chat.ts';
 import { createCommunity } from '../support/communities.ts';
-import {
-  answerDialog,
-  chooseEventOption,
-  getVisibleText,
-  pressButton,
-} from '../support/event-screens.ts';
+import { chooseEventOption } from '../support/event-screens.ts';
 import { createPublishedEvent } from '../support/events.ts';
 import { goOffline } from '../support/offline.ts';
+import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { blockUser } from '../support/people.ts';
 import { createPost } from '../support/posts.ts';
 import { createUsers } from '../support/users.ts';

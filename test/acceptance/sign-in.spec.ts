@@ -1,4 +1,4 @@
-import { submitEmail } from '../support/account-screens.ts';
+import { submitEmailAndCode } from '../support/account-screens.ts';
 import { expect, test } from '../support/browser.ts';
 import { goOffline, waitForStorageWrites } from '../support/offline.ts';
 import {
@@ -33,8 +33,7 @@ test('a forgotten password is reset by code', async ({ server, openApp }) => {
 
   await page.getByRole('button', { name: 'Use a password' }).click();
   await page.getByRole('button', { name: 'Forgot password?' }).click();
-  const { code } = await submitEmail(page, server, email);
-  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await submitEmailAndCode(page, server, email);
   await page.getByRole('textbox', { name: 'New password' }).fill(STRONG_PASSWORD);
   await page.getByRole('button', { name: 'Save password and sign in' }).click();
 

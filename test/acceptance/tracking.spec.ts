@@ -1,7 +1,11 @@
-import { buildFixes, createManualActivity, createRecordedActivity } from '../support/activities.ts';
+import {
+  buildStraightFixes,
+  createManualActivity,
+  createRecordedActivity,
+} from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
-import { pressButton } from '../support/event-screens.ts';
 import { goOffline, restartApp } from '../support/offline.ts';
+import { pressButton } from '../support/page.ts';
 import {
   advanceTime,
   getFigure,
@@ -172,13 +176,7 @@ test('editing the notes of a recording leaves its figures as they were', async (
   openApp,
 }) => {
   const user = await createUser(server, { units: 'imperial' });
-  const activity = await createRecordedActivity(
-    user,
-    buildFixes([
-      [0, 0],
-      [0, 1234],
-    ]),
-  );
+  const activity = await createRecordedActivity(user, buildStraightFixes(1234));
   const page = await openApp({ user, path: `/activities/${activity.id}/edit` });
   await page.getByRole('textbox', { name: 'Notes' }).fill('Windy');
   await pressButton(page, 'Save');
@@ -187,14 +185,7 @@ test('editing the notes of a recording leaves its figures as they were', async (
 
 test('Track starts on the type of the last recording', async ({ server, openApp }) => {
   const user = await createUser(server);
-  await createRecordedActivity(
-    user,
-    buildFixes([
-      [0, 0],
-      [0, 100],
-    ]),
-    { type: 'ride' },
-  );
+  await createRecordedActivity(user, buildStraightFixes(100), { type: 'ride' });
   const page = await openTrack(openApp, user);
   await expect(page.getByRole('radio', { name: 'Ride' })).toBeChecked();
 });

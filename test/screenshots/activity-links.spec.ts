@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { createFinishedRun, createLinkedRun, recordClubRun } from '../support/activity-links.ts';
 import { expect, test } from '../support/browser.ts';
-import { pressButton } from '../support/event-screens.ts';
+import { pressButton } from '../support/page.ts';
 import { createUser } from '../support/users.ts';
 import { captureScreen } from './capture.ts';
 

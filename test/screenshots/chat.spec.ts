@@ -9,7 +9,8 @@ import {
 import { createCommunity, joinCommunity } from '../support/communities.ts';
 import { deleteAccount } from '../support/deletion.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
-import { goOffline } from '../support/offline.ts';
+import { blockSockets, goOffline } from '../support/offline.ts';
+import { pressButton } from '../support/page.ts';
 import { connectUsers } from '../support/people.ts';
 import { createUser } from '../support/users.ts';
 import { captureScreen } from './capture.ts';
@@ -73,14 +74,13 @@ test('no chats', async ({ server, openApp }) => {
 
 test('thread', async ({ server, openApp }) => {
   const { ada, threadId } = await createBusyChat(server);
-  const beforeLoad = (page) => page.routeWebSocket(/\/ws\//, (socket) => socket.close());
-  const page = await openApp({ user: ada, path: `/chats/${threadId}`, beforeLoad });
+  const page = await openApp({ user: ada, path: `/chats/${threadId}`, beforeLoad: blockSockets });
   await expect(page.getByText('Message deleted')).toBeVisible();
   await captureScreen(page, 'thread');
 
   await goOffline(page);
   await page.getByRole('textbox', { name: 'Message' }).fill('On my way');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
   await expect(page.getByText('sending')).toBeVisible();
   await captureScreen(page, 'thread-offline');
 

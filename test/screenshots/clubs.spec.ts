@@ -1,8 +1,8 @@
 import { expect, test } from '../support/browser.ts';
 import { createClub } from '../support/clubs.ts';
 import { installCamera, showCard } from '../support/door.ts';
-import { getVisibleText, pressButton } from '../support/event-screens.ts';
 import { joinInOrder } from '../support/events.ts';
+import { getVisibleText, pressButton } from '../support/page.ts';
 import { createUser } from '../support/users.ts';
 import { captureScreen } from './capture.ts';
 

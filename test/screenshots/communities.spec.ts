@@ -1,8 +1,8 @@
 import { buildFixes, createRecordedActivity } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
-import { getVisibleText, pressButton } from '../support/event-screens.ts';
 import { createPublishedEvent } from '../support/events.ts';
+import { getVisibleText, pressButton } from '../support/page.ts';
 import { choosePhoto, createImage, uploadPhoto } from '../support/photos.ts';
 import { createPost } from '../support/posts.ts';
 import { createUser } from '../support/users.ts';

@@ -1,7 +1,8 @@
 import { test } from '../support/browser.ts';
-import { fillRequiredEventFields, getVisibleText, pressButton } from '../support/event-screens.ts';
+import { fillRequiredEventFields } from '../support/event-screens.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../support/events.ts';
 import { goOffline } from '../support/offline.ts';
+import { getVisibleText, pressButton } from '../support/page.ts';
 import { createUser } from '../support/users.ts';
 import { captureScreen } from './capture.ts';
 

@@ -1,5 +1,4 @@
 import { expect, test } from '../support/browser.ts';
-import { pressButton } from '../support/event-screens.ts';
 import {
   createConnection,
   createHostedEvent,
@@ -8,6 +7,7 @@ import {
   setCheckIn,
 } from '../support/hosting.ts';
 import { goOffline } from '../support/offline.ts';
+import { pressButton } from '../support/page.ts';
 import { captureScreen } from './capture.ts';
 
 const NAMES = [

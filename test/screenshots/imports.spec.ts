@@ -1,8 +1,8 @@
 import { buildGpx, buildZip } from '../../dev/support/track-files.ts';
 import { buildFixes } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
-import { pressButton } from '../support/event-screens.ts';
 import { addSensorReadings, importFile } from '../support/imports.ts';
+import { pressButton } from '../support/page.ts';
 import { createUser } from '../support/users.ts';
 import { captureScreen } from './capture.ts';
 

@@ -1,7 +1,7 @@
 import { test } from '../support/browser.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
-import { answerDialog, pressButton } from '../support/event-screens.ts';
 import { createPublishedEvent, joinInOrder } from '../support/events.ts';
+import { answerDialog, pressButton } from '../support/page.ts';
 import { addConnection, connectUsers } from '../support/people.ts';
 import { createPost } from '../support/posts.ts';
 import { createUser } from '../support/users.ts';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { drawLandscape } from '../../dev/support/draw-landscape.ts';
 import { test } from '../support/browser.ts';
 import { createEventChat } from '../support/chat.ts';
+import { pressButton } from '../support/page.ts';
 import { choosePhoto, uploadPhoto } from '../support/photos.ts';
 import { captureScreen } from './capture.ts';
 
@@ -26,7 +27,7 @@ test('photos', async ({ server, openApp }) => {
   await captureScreen(page, 'photo-in-composer');
 
   await page.route(/\/api\/photos\/[^?]+$/, (route) => route.abort());
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
   await page.getByRole('button', { name: 'Discard' }).waitFor();
   await captureScreen(page, 'photo-upload-failed');
   await page.unrouteAll();

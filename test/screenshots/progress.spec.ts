@@ -1,8 +1,8 @@
 import { subDays } from 'date-fns/subDays';
 import { createManualActivity } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
-import { pressButton } from '../support/event-screens.ts';
 import { createPublishedEvent } from '../support/events.ts';
+import { pressButton } from '../support/page.ts';
 import { createWeightEntry } from '../support/progress.ts';
 import { createUser } from '../support/users.ts';
 import { captureScreen } from './capture.ts';

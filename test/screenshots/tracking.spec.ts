@@ -1,7 +1,7 @@
 import { createLoopRoute } from '../../dev/app/src/loop-route.ts';
 import { createManualActivity, createRecordedActivity, TRAILHEAD } from '../support/activities.ts';
 import { expect, test } from '../support/browser.ts';
-import { pressButton } from '../support/event-screens.ts';
+import { pressButton } from '../support/page.ts';
 import { openTrack, startWalk, walkToPoint } from '../support/recording.ts';
 import { createUser } from '../support/users.ts';
 import { captureScreen } from './capture.ts';

@@ -23,6 +23,12 @@ export function buildFixes(waypoints, { origin = TRAILHEAD, stepM = 20, startMs 
   }));
 }
 
+/** A route that goes `distanceM` north. */
+export function buildStraightFixes(distanceM, options) {
+  const end = [0, distanceM];
+  return buildFixes([[0, 0], end], options);
+}
+
 export function createRecordedActivity(user, route, fields = {}) {
   const startedAt = new Date(route[0].t).toISOString();
   const durationSec = (route.at(-1).t - route[0].t) / 1000;

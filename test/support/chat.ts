@@ -31,6 +31,14 @@ export function sendMessage(sender, threadId, text, messageId = randomUUID()) {
   return sender.api.sendMessage({ params: { id: threadId, messageId }, body: { text } });
 }
 
+export function deleteMessage(sender, { threadId, id }) {
+  return sender.api.deleteMessage({ params: { id: threadId, messageId: id } });
+}
+
+export function markThreadRead(reader, threadId, throughSeq) {
+  return reader.api.markThreadRead({ params: { id: threadId }, body: { throughSeq } });
+}
+
 /** Stores a long history in one statement. */
 export function seedMessages(server, sender, threadId, texts) {
   const messages = texts.map((text) => ({ id: randomUUID(), senderId: sender.id, text }));

@@ -1,20 +1,14 @@
 import { text } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import yauzl from 'yauzl';
-import { buildFixes } from './activities.ts';
+import { buildStraightFixes } from './activities.ts';
 
 const POLL_INTERVAL_MS = 10;
 
 /** A straight run at 4 m/s (4:10 /km) on a day of June 2026, with totals that agree with it. */
 export function buildRun(distanceM, day = 6) {
   const startMs = Date.UTC(2026, 5, day, 8);
-  const route = buildFixes(
-    [
-      [0, 0],
-      [0, distanceM],
-    ],
-    { startMs },
-  );
+  const route = buildStraightFixes(distanceM, { startMs });
   return { route, totals: { startMs, distanceM, durationSec: distanceM / 4 } };
 }
 

@@ -1,5 +1,5 @@
 import { submitEmailAndCode } from './account-screens.ts';
-import { pressButton } from './event-screens.ts';
+import { pressButton } from './page.ts';
 
 /** Pass it to `openApp` for a page on which a test copies text. */
 export const WITH_CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };

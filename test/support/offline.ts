@@ -15,6 +15,10 @@ export async function goOffline(page) {
   await page.context().setOffline(true);
 }
 
+export function blockSockets(page) {
+  return page.routeWebSocket(/\/ws\//, (socket) => socket.close());
+}
+
 /** Leaving a page aborts its unfinished writes. IndexedDB runs a read after every earlier write. */
 export function waitForStorageWrites(page) {
   return page.evaluate(async () => {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { addOffset } from '@turnout/domain/geo/offset.ts';
 import { TRAILHEAD } from './activities.ts';
-import { pressButton } from './event-screens.ts';
+import { pressButton } from './page.ts';
 
 const STEP_M = 250;
 const STEP_DURATION_MS = 180_000;

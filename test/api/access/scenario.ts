@@ -2,7 +2,7 @@ import { createSystemContext } from '@turnout/server/core/context.ts';
 import { runInTransaction } from '@turnout/server/core/transaction.ts';
 import { suspendAccount } from '@turnout/server/features/moderation/suspension.ts';
 import { addHours } from 'date-fns/addHours';
-import { buildFixes, createRecordedActivity, TRAILHEAD } from '../../support/activities.ts';
+import { buildStraightFixes, createRecordedActivity, TRAILHEAD } from '../../support/activities.ts';
 import { getCalendarToken } from '../../support/calendars.ts';
 import { sendMessage } from '../../support/chat.ts';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
@@ -75,10 +75,7 @@ async function createOtherContent(server, { host, member, invited, suspended, de
   await joinCommunity(community, [member, suspended, deleted]);
   const jpeg = await createImage().jpeg().toBuffer();
   const membersPhotoUrl = await uploadPhoto(host, jpeg);
-  const route = buildFixes([
-    [0, 0],
-    [0, 60],
-  ]);
+  const route = buildStraightFixes(60);
   return {
     community,
     jpeg,

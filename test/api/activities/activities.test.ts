@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 import {
-  buildFixes,
+  buildStraightFixes,
   createManualActivity,
   createRecordedActivity,
 } from '../../support/activities.ts';
@@ -11,11 +11,7 @@ import { createUser } from '../../support/users.ts';
 const server = await startTestServer();
 afterAll(server.close);
 const user = await createUser(server);
-const buildStraightRoute = (lengthM) =>
-  buildFixes([
-    [0, 0],
-    [0, lengthM],
-  ]);
+const buildStraightRoute = (lengthM) => buildStraightFixes(lengthM);
 
 test("a recording's distance is measured from its route, whatever the client states", async () => {
   const activity = await createRecordedActivity(user, buildStraightRoute(1000), {
@@ -52,13 +48,7 @@ test('repeating a save does not undo a later edit', async () => {
 });
 
 test('changing a fast ride to a run keeps its distance and route', async () => {
-  const route = buildFixes(
-    [
-      [0, 0],
-      [0, 1000],
-    ],
-    { stepM: 100 },
-  );
+  const route = buildStraightFixes(1000, { stepM: 100 });
   const params = { id: (await createRecordedActivity(user, route, { type: 'ride' })).id };
   const ride = await user.api.getActivity({ params });
   await user.api.updateActivity({ params, body: { type: 'run' } });

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { buildFixes, createRecordedActivity } from '../../support/activities.ts';
+import { buildStraightFixes, createRecordedActivity } from '../../support/activities.ts';
 import { buildRun } from '../../support/imports.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
@@ -10,16 +10,7 @@ afterAll(server.close);
 test('each distance lists the run that was fastest over it', async () => {
   const user = await createUser(server);
   const longRun = await createRecordedActivity(user, buildRun(22_000).route);
-  const fastRun = await createRecordedActivity(
-    user,
-    buildFixes(
-      [
-        [0, 0],
-        [0, 1000],
-      ],
-      { stepM: 25 },
-    ),
-  );
+  const fastRun = await createRecordedActivity(user, buildStraightFixes(1000, { stepM: 25 }));
 
   expect((await user.api.listPersonalBests()).items).toMatchObject([
     { distanceM: 1000, durationSec: 200, activityId: fastRun.id },

@@ -6,7 +6,12 @@ import {
   shareActivity,
 } from '@turnout/server/features/activities/sharing.ts';
 import { afterAll, expect, test } from 'vitest';
-import { buildFixes, createRecordedActivity, TRAILHEAD } from '../../support/activities.ts';
+import {
+  buildFixes,
+  buildStraightFixes,
+  createRecordedActivity,
+  TRAILHEAD,
+} from '../../support/activities.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
 
@@ -74,10 +79,7 @@ test('a pass near home is cut, although the route starts and ends elsewhere', as
 });
 
 test('wrong first fixes do not move the cut away from the real start', async () => {
-  const route = buildFixes([
-    [0, 0],
-    [0, 3000],
-  ]);
+  const route = buildStraightFixes(3000);
   const wrongFixes = buildFixes(
     [
       [900, 0],

@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createMessageSender } from '@turnout/server/features/chat/send.ts';
-import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { createEventChat, listAllMessages, listAllTexts } from '../../support/chat.ts';
+import { countBlockedQueries } from '../../support/database-locks.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
-
-async function countBlockedSessions() {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(server.db);
-  return rows.length;
-}
 
 /** Sends each request as another process would, and makes all of them wait for the thread's lock. */
 async function sendBehindLock(threadId, requests) {
@@ -27,7 +20,7 @@ async function sendBehindLock(threadId, requests) {
   const outcomes = Promise.all(
     requests.map((request) => createMessageSender(server.services)(threadId, request)),
   );
-  await expect.poll(countBlockedSessions).toBe(requests.length);
+  await expect.poll(() => countBlockedQueries(server)).toBe(requests.length);
   await lockHolder.commit().execute();
   return outcomes;
 }
@@ -73,7 +66,7 @@ test("a sender who is deleted in the middle of a batch fails no other sender's m
       sendInBatch(threadId, { id: randomUUID(), senderId: id, text: displayName }),
     ),
   );
-  await expect.poll(countBlockedSessions).toBe(1);
+  await expect.poll(() => countBlockedQueries(server)).toBe(1);
   await deletion.commit().execute();
   await outcomes;
 

@@ -1,5 +1,11 @@
 import { afterAll, expect, test } from 'vitest';
-import { createDirectChat, createEventChat, sendMessage } from '../../support/chat.ts';
+import {
+  createDirectChat,
+  createEventChat,
+  deleteMessage,
+  markThreadRead,
+  sendMessage,
+} from '../../support/chat.ts';
 import { listNotificationsOfKind } from '../../support/notifications.ts';
 import { removeConnection } from '../../support/people.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -9,14 +15,6 @@ afterAll(server.close);
 
 function listNotifications(user) {
   return listNotificationsOfKind(user, 'direct-message');
-}
-
-function markRead(reader, { threadId, seq }) {
-  return reader.api.markThreadRead({ params: { id: threadId }, body: { throughSeq: seq } });
-}
-
-function deleteMessage(sender, { threadId, id }) {
-  return sender.api.deleteMessage({ params: { id: threadId, messageId: id } });
 }
 
 test('the recipient of direct messages has one notification, which quotes the newest', async () => {
@@ -51,7 +49,8 @@ test('a long message is truncated between characters', async () => {
 test('reading the chat deletes the notification', async () => {
   const { ada, ben, threadId } = await createDirectChat(server);
 
-  await markRead(ben, await sendMessage(ada, threadId, 'Run tonight?'));
+  const { seq } = await sendMessage(ada, threadId, 'Run tonight?');
+  await markThreadRead(ben, threadId, seq);
 
   expect(await listNotifications(ben)).toEqual([]);
 });
@@ -65,7 +64,7 @@ test('deleting the message deletes its notification', async () => {
 });
 
 test.each([
-  ['reading', ({ ben }, message) => markRead(ben, message)],
+  ['reading', ({ ben }, { threadId, seq }) => markThreadRead(ben, threadId, seq)],
   ['deleting', ({ ada }, message) => deleteMessage(ada, message)],
 ])('%s an earlier message keeps the notification', async (_description, applyChange) => {
   const chat = await createDirectChat(server);

@@ -3,6 +3,7 @@ import {
   createEventChat,
   createNumberedTexts,
   listAllTexts,
+  markThreadRead,
   seedMessages,
   sendMessage,
 } from '../../support/chat.ts';
@@ -20,10 +21,6 @@ const NOT_FOUND = { code: 'not-found', message: "This chat isn't available" };
 
 async function getUnreadCount(user, threadId) {
   return (await user.api.getThread({ params: { id: threadId } })).unreadCount;
-}
-
-function markRead(user, threadId, throughSeq) {
-  return user.api.markThreadRead({ params: { id: threadId }, body: { throughSeq } });
 }
 
 async function listTitles(user) {
@@ -103,17 +100,30 @@ test('paging returns each thread once', async () => {
   expect(lastPage.nextCursor).toBeNull();
 });
 
-test("the unread count omits my own and blocked messages, keeps a deleted user's, and falls to 0", async () => {
+test("the unread count omits my own and a blocked sender's messages", async () => {
   const { host, ada, ben, threadId } = await createEventChat(server);
   await blockUser(ada, host);
-  await seedMessages(server, ada, threadId, createNumberedTexts(1));
-  await seedMessages(server, ben, threadId, createNumberedTexts(2));
-  await seedMessages(server, host, threadId, createNumberedTexts(3));
-  await deleteAccount(server, ben);
-  expect(await getUnreadCount(ada, threadId)).toBe(2);
 
+  for (const sender of [ada, ben, host]) await sendMessage(sender, threadId, 'hi');
+
+  expect(await getUnreadCount(ada, threadId)).toBe(1);
+});
+
+test("the unread count keeps a deleted user's messages", async () => {
+  const { ada, ben, threadId } = await createEventChat(server);
+  await seedMessages(server, ben, threadId, createNumberedTexts(2));
+
+  await deleteAccount(server, ben);
+
+  expect(await getUnreadCount(ada, threadId)).toBe(2);
+});
+
+test('a read marker at the sync cursor leaves nothing unread', async () => {
+  const { ada, ben, threadId } = await createEventChat(server);
+  await seedMessages(server, ben, threadId, createNumberedTexts(2));
   const { syncCursor } = await ada.api.listMessageChanges({ params: { id: threadId } });
-  await markRead(ada, threadId, syncCursor);
+
+  await markThreadRead(ada, threadId, syncCursor);
 
   expect(await getUnreadCount(ada, threadId)).toBe(0);
 });
@@ -138,8 +148,8 @@ test('a late read marker does not make messages unread again', async () => {
   const { ada, ben, threadId } = await createEventChat(server);
   await seedMessages(server, ben, threadId, createNumberedTexts(3));
 
-  await markRead(ada, threadId, 2);
-  await markRead(ada, threadId, 1);
+  await markThreadRead(ada, threadId, 2);
+  await markThreadRead(ada, threadId, 1);
 
   expect(await getUnreadCount(ada, threadId)).toBe(1);
 });
@@ -147,7 +157,7 @@ test('a late read marker does not make messages unread again', async () => {
 test('a read marker cannot cover messages that are not sent yet', async () => {
   const { ada, ben, threadId } = await createEventChat(server);
 
-  await markRead(ada, threadId, 1000);
+  await markThreadRead(ada, threadId, 1000);
   await sendMessage(ben, threadId, 'new');
 
   expect((await ada.api.listUnreadThreads()).items).toEqual([{ id: threadId, lastSeq: 1 }]);

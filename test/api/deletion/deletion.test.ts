@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { buildFixes, createRecordedActivity } from '../../support/activities.ts';
+import { buildStraightFixes, createRecordedActivity } from '../../support/activities.ts';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { deleteAccount } from '../../support/deletion.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
@@ -43,13 +43,7 @@ describe('after a user with data everywhere deletes their account', () => {
     await user.api.updateMe({ body: { photoUrl } }, { idempotencyKey: 'photo' });
     const params = { id: event.threadId, messageId: randomUUID() };
     await user.api.sendMessage({ params, body: { text: 'See you there', photoUrl } });
-    const activity = await createRecordedActivity(
-      user,
-      buildFixes([
-        [0, 0],
-        [0, 3000],
-      ]),
-    );
+    const activity = await createRecordedActivity(user, buildStraightFixes(3000));
     await createPost(user, { activityId: activity.id, hasMap: true, photoUrl });
     await createWeightEntry(user, 0, 80);
     await createDraftEvent(user, {

@@ -1,22 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createApiClient } from '@turnout/domain/api/client.ts';
-import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { startServerProcess } from '../../../dev/support/server-process.ts';
+import { countBlockedQueries } from '../../support/database-locks.ts';
 import { createPublishedEvent } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
-
-async function countBlockedQueries() {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(server.db);
-  return rows.length;
-}
 
 test('SIGTERM lets a request in flight finish before the process exits', async () => {
   const user = await createUser(server);
@@ -26,7 +19,7 @@ test('SIGTERM lets a request in flight finish before the process exits', async (
   const lockHolder = await server.db.startTransaction().execute();
   await lockHolder.selectFrom('events').select('id').forUpdate().execute();
   const joinResponse = api.joinEvent({ params: { id } });
-  await expect.poll(countBlockedQueries).toBe(1);
+  await expect.poll(() => countBlockedQueries(server)).toBe(1);
 
   const stopped = serverProcess.stop('SIGTERM');
   await expect.poll(() => api.getHealth().catch(() => 'refused')).toBe('refused');

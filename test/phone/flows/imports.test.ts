@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildFixes, createRecordedActivity } from '../../support/activities.ts';
+import { buildStraightFixes, createRecordedActivity } from '../../support/activities.ts';
 import { offerDocument } from '../native/documents.ts';
 import { launchSignedIn, pressButton } from '../support/app.tsx';
 import { GPX } from '../support/gpx.ts';
@@ -20,13 +20,7 @@ test('a picked document is imported, and its copy is deleted', async () => {
 
 test('the native slider trims an activity', async () => {
   const user = await createUser();
-  const activity = await createRecordedActivity(
-    user,
-    buildFixes([
-      [0, 0],
-      [0, 400],
-    ]),
-  );
+  const activity = await createRecordedActivity(user, buildStraightFixes(400));
   await launchSignedIn(user, `/activities/${activity.id}/trim`);
 
   await fireEvent(await screen.findByLabelText('End'), 'change', { nativeEvent: { value: 9.8 } });
