@@ -115,13 +115,13 @@ test('a message sent while the bus connections are cut is delivered', async () =
 
 test('sockets catch up when a process dies between its commit and its signal', async () => {
   const { ada, ben, threadId } = await createEventChat(server);
-  const dyingProcess = await startServerProcess(server.environment);
-  onTestFinished(() => dyingProcess.stop());
+  const killedProcess = await startServerProcess(server.environment);
+  onTestFinished(() => killedProcess.stop());
   const threadSocket = await openThreadSocket(server.url, threadId, ben);
   const userSocket = await openSocket(server.url, '/ws/me', ben);
 
   await storeWithoutSignal(ada, threadId, 'last words');
-  await dyingProcess.stop('SIGKILL');
+  await killedProcess.stop('SIGKILL');
 
   await expect.poll(threadSocket.listTexts).toEqual(['last words']);
   await expect.poll(() => userSocket.listFrames('ready').length).toBeGreaterThan(1);

@@ -3,18 +3,18 @@ import { hasErrorCode } from '@turnout/domain/api/errors.ts';
 import { afterAll, describe, expect, test } from 'vitest';
 import { readZip } from '../../support/imports.ts';
 import { startTestServer } from '../../support/test-server.ts';
-import { MARKERS, plantContent } from './planted-content.ts';
 import { createReadCases } from './read-cases.ts';
+import { MARKERS, seedContent } from './seeded-content.ts';
 
 const READ_ROUTE_NAMES = Object.keys(contract).filter((name) => contract[name].method === 'GET');
-/** Stands for an image. Every planted photo is hidden from the outsider. */
+/** Stands for an image. Every seeded photo is hidden from the outsider. */
 const PHOTO_MARKER = 'xphotox';
 /** Settings list the people whom the user has blocked, by name. */
 const PERMITTED_SECRETS = { listBlocks: ['blockedName'] };
 
 const server = await startTestServer();
 afterAll(server.close);
-const content = await plantContent(server);
+const content = await seedContent(server);
 const inputsByRoute = createReadCases(content);
 const secrets = {
   ...MARKERS,

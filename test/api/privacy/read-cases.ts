@@ -1,9 +1,9 @@
 import { toPhotoId } from '@turnout/domain/photos/photo.ts';
-import { MARKERS } from './planted-content.ts';
+import { MARKERS } from './seeded-content.ts';
 
 const LEEDS_BBOX = '-2,53.6,-1.1,54';
 
-/** The inputs with which the sweep calls each `GET` route: every planted id that it could accept. */
+/** The inputs with which the sweep calls each `GET` route: every seeded id that it could accept. */
 export function createReadCases(content) {
   const toIdInputs = (entities) => entities.map(({ id }) => ({ params: { id } }));
   const toQueryInputs = (name, entities) => entities.map(({ id }) => ({ query: { [name]: id } }));

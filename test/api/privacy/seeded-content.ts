@@ -26,10 +26,10 @@ export const MARKERS = {
 };
 
 /**
- * Plants the markers. `insider` may see them all. `outsider` may see none, although they share an
- * event and a community with everyone else, which is where most of the markers are planted.
+ * Seeds the markers. `insider` may see them all. `outsider` may see none, although they share an
+ * event and a community with everyone else, which is where most of the markers are seeded.
  */
-export async function plantContent(server) {
+export async function seedContent(server) {
   const outsider = await createUser(server);
   const insider = await createUser(server, { homeLat: 53.771, homeLon: -1.621 });
   const friend = await createUser(server, { homeLat: 53.751, homeLon: -1.451 });
@@ -51,13 +51,13 @@ export async function plantContent(server) {
   await joinInOrder(event, [outsider, friend, blocked, blocker]);
   const sharedIds = { communityId: community.id, eventId: event.id };
 
-  const hiddenEvents = await plantHiddenEvents(insider, sharedIds);
+  const hiddenEvents = await seedHiddenEvents(insider, sharedIds);
   const groups = [
     { events: [event], communities: [community] },
     hiddenEvents,
-    await plantPrivatePosts(insider, friend, sharedIds),
-    await plantOwnContent(blocked, MARKERS.blockedContent, outsider, sharedIds),
-    await plantOwnContent(blocker, MARKERS.blockerContent, outsider, sharedIds),
+    await seedPrivatePosts(insider, friend, sharedIds),
+    await seedOwnContent(blocked, MARKERS.blockedContent, outsider, sharedIds),
+    await seedOwnContent(blocker, MARKERS.blockerContent, outsider, sharedIds),
   ];
   await createComment(blocked, hiddenEvents.posts[0], MARKERS.blockedContent);
   await createComment(blocker, hiddenEvents.posts[0], MARKERS.blockerContent);
@@ -85,7 +85,7 @@ export async function plantContent(server) {
   };
 }
 
-async function plantHiddenEvents(host, { communityId }) {
+async function seedHiddenEvents(host, { communityId }) {
   const draft = await createDraftEvent(host, {
     ...toEventText(MARKERS.draft),
     communityId,
@@ -128,7 +128,7 @@ async function plantHiddenEvents(host, { communityId }) {
   };
 }
 
-async function plantPrivatePosts(insider, friend, sharedIds) {
+async function seedPrivatePosts(insider, friend, sharedIds) {
   const community = await createCommunity(insider);
   await sendMessage(insider, community.threadId, MARKERS.membersContent);
   const home = { lat: insider.homeLat, lon: insider.homeLon };
@@ -169,7 +169,7 @@ async function plantPrivatePosts(insider, friend, sharedIds) {
 }
 
 /** Content that only a block hides from `outsider`. */
-async function plantOwnContent(author, marker, outsider, sharedIds) {
+async function seedOwnContent(author, marker, outsider, sharedIds) {
   // Each position is far from the others, so that its pin is not merged into a cluster.
   const lon = author.homeLon < -1.55 ? -1.9 : -1.2;
   const community = await createCommunity(author, {
