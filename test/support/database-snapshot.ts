@@ -1,8 +1,13 @@
 import { sql } from 'kysely';
 import { vi } from 'vitest';
 
-/** A refused request can change these too, as can the e-mail sender at any time. */
-const BOOKKEEPING_TABLES = ['idempotency_keys', 'owed_emails', 'rate_limit_counters'];
+/** A refused request can change these too, as can the e-mail sender, and the triggers that a revert fires. */
+const BOOKKEEPING_TABLES = [
+  'idempotency_keys',
+  'map_changes',
+  'owed_emails',
+  'rate_limit_counters',
+];
 
 /** Copies every table, so that many requests can each start from the same data. */
 export async function createDatabaseSnapshot(db) {

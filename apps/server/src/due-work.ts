@@ -6,6 +6,7 @@ import { deleteIdleSessions } from './core/sessions.ts';
 import { deleteExpiredCodes } from './features/auth/codes.ts';
 import { settleDueDraws } from './features/events/draw.ts';
 import { completeEndedEvents } from './features/events/lifecycle.ts';
+import { refreshMapTiles } from './features/explore/tile-refresh.ts';
 import { sweepImports } from './features/imports/sweep.ts';
 import { sendOwedEmails } from './features/notifications/email.ts';
 import { storeDueReminders } from './features/notifications/reminders.ts';
@@ -17,6 +18,7 @@ const TASKS: ((ctx: SystemContext) => Promise<void>)[] = [
   settleDueDraws,
   storeDueReminders,
   completeEndedEvents,
+  refreshMapTiles,
   deleteIdleSessions,
   deleteExpiredCodes,
   deleteExpiredReports,

@@ -35,6 +35,8 @@ const OTHER_TABLES_BY_REASON = {
   'exported as one file for each row': ['activity_routes', 'photos'],
   'derived from exported data': [
     'import_results',
+    'map_changes',
+    'map_tiles',
     'match_profiles',
     'series_pace_contributors',
     'shared_routes',

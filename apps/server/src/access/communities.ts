@@ -2,7 +2,13 @@ import { ApiError, createFieldError } from '@turnout/domain/api/errors.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { ReadContext } from '../core/context.ts';
 import type { DB, MembershipRole } from '../db/tables.ts';
-import { isNotBlocked, selectConnectedIds, type UserIdOperand } from './users.ts';
+import {
+  ANONYMOUS_USER_ID,
+  isNotBlocked,
+  selectBlockedIds,
+  selectConnectedIds,
+  type UserIdOperand,
+} from './users.ts';
 
 /** A subquery of the communities of which `userId` is a member or a host. */
 export function selectOwnCommunityIds(userId: UserIdOperand): RawBuilder<string> {
@@ -20,6 +26,14 @@ export function selectHostedCommunityIds(userId: UserIdOperand): RawBuilder<stri
 export function canSeeCommunity(userId: UserIdOperand): RawBuilder<SqlBool> {
   return sql`(
     ${isNotBlocked(userId, 'communities.ownerId')} or communities.id in ${selectOwnCommunityIds(userId)}
+  )`;
+}
+
+/** True where `canSeeCommunity` differs between `userId` and an anonymous user. It selects rows by index. */
+export function hasPersonalCommunityVisibility(userId: UserIdOperand): RawBuilder<SqlBool> {
+  return sql`(
+    communities.owner_id = any(array${selectBlockedIds(userId)})
+    and ${canSeeCommunity(userId)} <> ${canSeeCommunity(ANONYMOUS_USER_ID)}
   )`;
 }
 

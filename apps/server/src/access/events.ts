@@ -3,7 +3,13 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kys
 import type { ReadContext } from '../core/context.ts';
 import type { DB } from '../db/tables.ts';
 import { selectHostedCommunityIds, selectOwnCommunityIds } from './communities.ts';
-import { isNotBlocked, selectConnectedIds, type UserIdOperand } from './users.ts';
+import {
+  ANONYMOUS_USER_ID,
+  isNotBlocked,
+  selectBlockedIds,
+  selectConnectedIds,
+  type UserIdOperand,
+} from './users.ts';
 
 // Each condition here reads the row named `events` in the enclosing query.
 
@@ -39,6 +45,22 @@ export function canSeeEvent(userId: UserIdOperand): RawBuilder<SqlBool> {
       and ((${isInAudience} and ${isNotBlocked(userId, 'events.hostId')}) or ${isRegistered})
     )
     or ${canManageEvent(userId)}
+  )`;
+}
+
+/**
+ * True where `canSeeEvent` differs between `userId` and an anonymous user. It selects rows by index,
+ * so it must name every relationship that `canSeeEvent` reads.
+ */
+export function hasPersonalEventVisibility(userId: UserIdOperand): RawBuilder<SqlBool> {
+  return sql`(
+    (
+      events.host_id = ${userId}
+      or events.host_id = any(array${selectBlockedIds(userId)})
+      or events.community_id = any(array${selectOwnCommunityIds(userId)})
+      or events.id = any(array(select event_id from registrations where user_id = ${userId}))
+    )
+    and ${canSeeEvent(userId)} <> ${canSeeEvent(ANONYMOUS_USER_ID)}
   )`;
 }
 

@@ -3,6 +3,9 @@ import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 /** A user id, or a column of ids when one query checks many users. */
 export type UserIdOperand = string | Expression<string>;
 
+/** Equals no user's id, so a rule grants it only what it grants to a user with no relationships. */
+export const ANONYMOUS_USER_ID: UserIdOperand = sql<string>`null::uuid`;
+
 /** A subquery of the users whom `userId` has blocked or is blocked by: a block works both ways. */
 export function selectBlockedIds(userId: UserIdOperand): RawBuilder<string> {
   return sql`(

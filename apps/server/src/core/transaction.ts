@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import pg from 'pg';
-import type { InTransaction, SystemContext, SystemWriteContext } from './context.ts';
+import type { InTransaction, SystemContext } from './context.ts';
 
 const DEADLOCK_DETECTED = '40P01';
 const MAX_ATTEMPT_COUNT = 3;
@@ -9,7 +9,7 @@ const MAX_ATTEMPT_COUNT = 3;
  * Runs `work` in a READ COMMITTED transaction. `work` runs again when PostgreSQL aborts it to
  * break a deadlock, so its side effects outside the database belong in `runAfterCommit`.
  */
-export async function runInTransaction<Context extends SystemContext, Result>(
+export async function runInTransaction<Context extends Pick<SystemContext, 'db'>, Result>(
   ctx: Context,
   work: (ctx: Context & InTransaction) => Promise<Result>,
 ): Promise<Result> {
@@ -23,7 +23,7 @@ export async function runInTransaction<Context extends SystemContext, Result>(
   }
 }
 
-async function attemptTransaction<Context extends SystemContext, Result>(
+async function attemptTransaction<Context extends Pick<SystemContext, 'db'>, Result>(
   ctx: Context,
   work: (ctx: Context & InTransaction) => Promise<Result>,
 ): Promise<Result> {
@@ -37,6 +37,9 @@ async function attemptTransaction<Context extends SystemContext, Result>(
 }
 
 /** Serialises transactions on `key`, across processes, where there is no row to lock yet. */
-export async function acquireAdvisoryLock(ctx: SystemWriteContext, key: string): Promise<void> {
+export async function acquireAdvisoryLock(
+  ctx: Pick<SystemContext, 'db'> & InTransaction,
+  key: string,
+): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(ctx.db);
 }

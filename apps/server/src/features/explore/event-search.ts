@@ -1,79 +1,94 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { createBoundsAround } from '@turnout/domain/geo/bounding-box.ts';
 import { MAX_DISTANCE_KM } from '@turnout/domain/geo/distance-filter.ts';
-import { uniq } from 'es-toolkit';
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { selectVisibleEvents } from '../../access/events.ts';
+import { uniq, uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { ReadContext } from '../../core/context.ts';
-import { isAnyOf, preventIndexUse } from '../../db/expressions.ts';
-import type { DB } from '../../db/tables.ts';
+import { preventIndexUse } from '../../db/expressions.ts';
 import { loadEventViews } from '../events/view.ts';
+import { listCellsAround } from '../feed/grid.ts';
 import { isRowInBounds } from '../places/geometry.ts';
-import { hasNameWords } from '../places/word-prefixes.ts';
-import { findSoonestIds } from './soonest.ts';
+import { hasNameWords, hasNameWordsUnindexed } from '../places/word-prefixes.ts';
+import { listSoonestMatches } from './soonest.ts';
+import { isUpcomingFor, selectFirstDate, type EventCondition } from './upcoming.ts';
 
 const MAX_RESULT_COUNT = 30;
-/** Bounds the work for a common word, which matches events all over the world. */
+const NEARBY_RADIUS_M = MAX_DISTANCE_KM * 1000;
+const NEARBY_SCANNED_COUNT = 4000;
+/** Lower, because every scanned event has its title tested. */
+const DISTANT_SCANNED_COUNT = 300;
+/** Bounds the work for a word that matches events all over the world. */
 const MAX_DISTANT_MATCH_COUNT = 200;
-const MAX_SOONEST_COUNT = 200;
 const WORD_CHARACTER = /[\p{Letter}\p{Number}]/u;
-
-type EventQuery = SelectQueryBuilder<DB, 'events', object>;
 
 /** Upcoming events by title: the nearby ones and then the others, each soonest first. */
 export async function searchEvents(ctx: ReadContext, searchText: string): Promise<EventView[]> {
   if (!WORD_CHARACTER.test(searchText)) return [];
-  const hasTitle = hasNameWords('title', searchText);
-  const eventIds = await listNearbyIds(ctx, hasTitle);
-  if (eventIds.length < MAX_RESULT_COUNT) {
-    eventIds.push(...(await listDistantIds(ctx, selectUpcomingEvents(ctx).where(hasTitle))));
-  }
+  const eventIds = await listNearbyIds(ctx, searchText);
+  if (eventIds.length < MAX_RESULT_COUNT) eventIds.push(...(await listDistantIds(ctx, searchText)));
   return loadEventViews(ctx, uniq(eventIds).slice(0, MAX_RESULT_COUNT));
 }
 
-function selectUpcomingEvents(ctx: ReadContext): EventQuery {
-  // A literal status lets a prepared statement use the partial indexes.
-  return selectVisibleEvents(ctx)
-    .where('status', '=', sql.lit('published'))
-    .where(preventIndexUse(sql`end_at > ${ctx.now}`));
-}
-
-/**
- * Testing a title without its index is slow, and the planner cannot estimate how many events an
- * area has. So this chooses the index: the area's if it is sparse, and otherwise the title's, unless
- * the words are so common that the soonest events fill the list.
- */
-async function listNearbyIds(ctx: ReadContext, hasTitle: RawBuilder<SqlBool>): Promise<string[]> {
+async function listNearbyIds(ctx: ReadContext, searchText: string): Promise<string[]> {
   if (!ctx.origin) return [];
-  const bounds = createBoundsAround(ctx.origin, MAX_DISTANCE_KM * 1000);
-  const listIds = (indexed: RawBuilder<SqlBool>, filter: RawBuilder<SqlBool>): Promise<string[]> =>
-    listNextDateIds(ctx, selectUpcomingEvents(ctx).where(indexed).where(preventIndexUse(filter)));
+  const isNearby = preventIndexUse(isRowInBounds(createBoundsAround(ctx.origin, NEARBY_RADIUS_M)));
+  const soonestIds = await findFullListAmongSoonest(
+    ctx,
+    sql`${isNearby} and ${hasNameWordsUnindexed('title', searchText)}`,
+    NEARBY_SCANNED_COUNT,
+  );
+  if (soonestIds) return soonestIds;
 
-  const soonestIds = await findSoonestIds(ctx, { bounds, maxCount: MAX_SOONEST_COUNT });
-  if (!soonestIds) return listIds(isRowInBounds(bounds), hasTitle);
-  const eventIds = await listIds(isAnyOf('id', soonestIds), hasTitle);
-  return eventIds.length === MAX_RESULT_COUNT ? eventIds : listIds(hasTitle, isRowInBounds(bounds));
-}
-
-async function listDistantIds(ctx: ReadContext, matches: EventQuery): Promise<string[]> {
-  const sample = await matches
-    .select(['id', 'seriesId'])
-    .limit(sql.lit(MAX_DISTANT_MATCH_COUNT))
-    .execute();
-  if (sample.length === 0) return [];
-  // The sample can hold a later date of a series without its next one.
-  const eventIds = sample.map((row) => row.id);
-  const seriesIds = uniq(sample.flatMap((row) => row.seriesId ?? []));
+  const cells = listCellsAround(ctx.origin, NEARBY_RADIUS_M);
   return listNextDateIds(
     ctx,
-    matches.where((eb) => eb.or([isAnyOf('id', eventIds), isAnyOf('seriesId', seriesIds)])),
+    sql`array[cell] && (select ${cells}::integer[]) and ${isNearby} and ${hasNameWords('title', searchText)}`,
   );
 }
 
+async function listDistantIds(ctx: ReadContext, searchText: string): Promise<string[]> {
+  const hasTitle = hasNameWordsUnindexed('title', searchText);
+  const soonestIds = await findFullListAmongSoonest(ctx, hasTitle, DISTANT_SCANNED_COUNT);
+  if (soonestIds) return soonestIds;
+
+  const sample = sql`(
+    select id, series_id from events
+    where ${hasNameWords('title', searchText)} and ${isUpcomingFor(ctx)}
+    limit ${sql.lit(MAX_DISTANT_MATCH_COUNT)}
+  )`;
+  // The sample can hold a later date of a series without its next one.
+  const nextDate = selectFirstDate('sample.seriesId', sql`${hasTitle} and ${isUpcomingFor(ctx)}`);
+  return listNextDateIds(
+    ctx,
+    sql`id = any(array(
+      select coalesce(next_date.id, sample.id)
+      from ${sample} as sample left join lateral ${nextDate} as next_date on true
+    ))`,
+  );
+}
+
+/** For a common word, the index of titles is slow and the soonest events suffice. Otherwise null. */
+async function findFullListAmongSoonest(
+  ctx: ReadContext,
+  isMatch: EventCondition,
+  scannedCount: number,
+): Promise<string[] | null> {
+  const dates = await listSoonestMatches(ctx, {
+    isMatch: sql`${isMatch} and ${isUpcomingFor(ctx)}`,
+    scannedCount,
+    maxMatchCount: 2 * MAX_RESULT_COUNT,
+  });
+  const nextDates = uniqBy(dates, (date) => date.seriesId ?? date.id);
+  return nextDates.length < MAX_RESULT_COUNT ? null : nextDates.map((date) => date.id);
+}
+
 /** Soonest first, with a series as its next date. */
-async function listNextDateIds(ctx: ReadContext, events: EventQuery): Promise<string[]> {
+async function listNextDateIds(ctx: ReadContext, isMatch: EventCondition): Promise<string[]> {
   const seriesOrEventId = sql`coalesce(series_id, id)`;
-  const nextDates = events
+  const nextDates = ctx.db
+    .selectFrom('events')
+    .where(isMatch)
+    .where(isUpcomingFor(ctx))
     .select(['id', 'startAt'])
     .distinctOn(seriesOrEventId)
     .orderBy(seriesOrEventId)

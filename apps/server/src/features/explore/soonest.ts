@@ -1,43 +1,35 @@
-import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { SystemContext } from '../../core/context.ts';
-import { compareRow } from '../../db/expressions.ts';
-import { isRowInBounds } from '../places/geometry.ts';
-
-const SCANNED_EVENT_COUNT = 5000;
-/** An area with fewer of the scanned events has under 1% of all, so they can all be read. */
-const MIN_DENSE_EVENT_COUNT = 40;
+import { compareRow, preventIndexUse } from '../../db/expressions.ts';
+import type { EventCondition } from './upcoming.ts';
 
 interface SoonestRequest {
-  bounds: BoundingBox;
+  isMatch: EventCondition;
   after?: [startAt: string, id: string];
-  maxCount?: number;
+  scannedCount: number;
+  maxMatchCount: number;
 }
 
 /**
- * The ids of the first published events in `bounds` in start order, found among the soonest events
- * anywhere. They fill a page without sorting a whole city's events. Null when the area is sparse.
+ * The first matches in start order, among the `scannedCount` soonest published events anywhere.
+ * Common matches fill a page without all being read. Rarer ones are few enough to read by an index.
  */
-export async function findSoonestIds(
+export function listSoonestMatches(
   ctx: SystemContext,
-  { bounds, after, maxCount = MIN_DENSE_EVENT_COUNT }: SoonestRequest,
-): Promise<string[] | null> {
-  let soonest = ctx.db
+  { isMatch, after, scannedCount, maxMatchCount }: SoonestRequest,
+): Promise<{ id: string; seriesId: string | null }[]> {
+  let events = ctx.db
     .selectFrom('events')
-    .select(['id', 'startAt', 'lat', 'lon'])
     .where('status', '=', sql.lit('published'))
     .orderBy('startAt')
-    .orderBy('id')
-    .limit(sql.lit(SCANNED_EVENT_COUNT));
-  if (after) soonest = soonest.where(compareRow(['startAt', 'id'], '>', after));
+    .orderBy('id');
+  if (after) events = events.where(compareRow(['startAt', 'id'], '>', after));
+  const lastStartAt = events.select('startAt').offset(sql.lit(scannedCount)).limit(sql.lit(1));
 
-  const rows = await ctx.db
-    .selectFrom(soonest.as('soonest'))
-    .select('id')
-    .where(isRowInBounds(bounds))
-    .orderBy('startAt')
-    .orderBy('id')
-    .limit(sql.lit(maxCount))
+  return events
+    .select(['id', 'seriesId'])
+    .where(sql<SqlBool>`start_at <= coalesce(${lastStartAt}, 'infinity')`)
+    .where(preventIndexUse(isMatch))
+    .limit(sql.lit(maxMatchCount))
     .execute();
-  return rows.length < MIN_DENSE_EVENT_COUNT ? null : rows.map((row) => row.id);
 }

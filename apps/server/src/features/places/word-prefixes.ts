@@ -20,12 +20,27 @@ export function hasWordPrefixes(column: string, query: string): RawBuilder<SqlBo
  * words from the planner, which for a common one would compute every row's prefixes again.
  */
 export function hasNameWords(column: string, searchText: string): RawBuilder<SqlBool> {
-  const name = sql.ref(column);
   return sql`(
-    to_word_prefixes(${name}, 1) @> (select to_word_prefixes(${searchText}, 5))
-    and not exists (
-      select from regexp_split_to_table(lower(unaccent(${searchText})), '[[:space:][:punct:]]+') as word
-      where char_length(word) > 5 and strpos(lower(replace(unaccent(${name}), '''', '')), word) = 0
-    )
+    to_word_prefixes(${sql.ref(column)}, 1) @> (select to_word_prefixes(${searchText}, 5))
+    and ${containsLongWords(column, searchText)}
+  )`;
+}
+
+/** `hasNameWords` for rows that another index has found. It tests a row in a fifth of the time. */
+export function hasNameWordsUnindexed(column: string, searchText: string): RawBuilder<SqlBool> {
+  const wordStartPatterns = sql`array(
+    select '(?:^|[[:space:][:punct:]])' || regexp_replace(prefix, '\\W', '\\\\\\&', 'g')
+    from unnest(to_word_prefixes(${searchText}, 5)) as prefix
+  )`;
+  return sql`(
+    lower(translate(unaccent(${sql.ref(column)}), '''\`', '')) ~ all(${wordStartPatterns})
+    and ${containsLongWords(column, searchText)}
+  )`;
+}
+
+function containsLongWords(column: string, searchText: string): RawBuilder<SqlBool> {
+  return sql`not exists (
+    select from regexp_split_to_table(lower(unaccent(${searchText})), '[[:space:][:punct:]]+') as word
+    where char_length(word) > 5 and strpos(lower(replace(unaccent(${sql.ref(column)}), '''', '')), word) = 0
   )`;
 }
