@@ -1,4 +1,3 @@
-import { Mutex } from 'es-toolkit';
 import pg from 'pg';
 
 const SIGNAL_CHANNEL = 'turnout_signals';
@@ -33,31 +32,27 @@ export async function openBusConnection(
     connectionString: databaseUrl,
     connectionTimeoutMillis: QUERY_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    // Each query is written at once, even while an earlier one is in flight.
+    pipeline: true,
   });
-  const mutex = new Mutex();
   /** A connection is identified by the pid of its PostgreSQL backend. */
   const peerPids = new Set<number>();
   let ownPid: number | undefined;
   let peerCheckTimer: NodeJS.Timeout | undefined;
   let isOpen = false;
 
-  /** Returns the `pid` column. A `pg.Client` takes one query at a time. */
-  async function runQuery(text: string, values?: unknown[]): Promise<number[]> {
-    await mutex.acquire();
-    try {
-      const { rows } = await client.query<{ pid: number }>(text, values);
-      return rows.map((row) => row.pid);
-    } finally {
-      mutex.release();
-    }
+  async function selectPids(text: string, values?: unknown[]): Promise<number[]> {
+    const { rows } = await client.query<{ pid: number }>(text, values);
+    return rows.map((row) => row.pid);
   }
 
   async function notifyChannel(channel: string, payloads: string[]): Promise<void> {
-    await runQuery('select pg_notify($1, unnest($2::text[]))', [channel, payloads]);
+    const text = 'select pg_notify($1, unnest($2::text[]))';
+    await client.query({ name: 'notify', text, values: [channel, payloads] });
   }
 
   function listLivePids(): Promise<number[]> {
-    return runQuery(
+    return selectPids(
       'select pid from pg_stat_activity where datname = current_database() and application_name = $1',
       [APPLICATION_NAME],
     );
@@ -86,7 +81,7 @@ export async function openBusConnection(
 
   async function startListening(): Promise<void> {
     await client.connect();
-    [ownPid] = await runQuery('select pg_backend_pid() as pid');
+    [ownPid] = await selectPids('select pg_backend_pid() as pid');
     await client.query(`
       set application_name = '${APPLICATION_NAME}';
       set idle_session_timeout = ${IDLE_SESSION_TIMEOUT_MS};

@@ -1,29 +1,28 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { UserTopic } from '@turnout/domain/realtime/topics.ts';
-import { chunk } from 'es-toolkit';
 import type { Logger } from 'pino';
 import { openBusConnection, type BusConnection } from './bus-connection.ts';
+import { splitByPayloadSize } from './payload-size.ts';
 
-/** Keeps a payload of UUIDs under NOTIFY's limit of 8,000 bytes. */
-const MAX_IDS_PER_PAYLOAD = 150;
 const RECONNECT_DELAY_MS = 500;
 
-/** Each topic carries the ids of what its first word names. */
+/** Each topic's items are the ids of what its first word names, except those of `message-json`. */
 export type BusTopic =
   | 'import-queued'
   | 'mail-queued'
+  | 'message-json'
   | 'thread-messages'
   | 'thread-access'
   | 'user-access'
   | `user:${UserTopic}`;
 
-type Payload = [topic: BusTopic, ids: string[]];
+type Payload = [topic: BusTopic, items: string[]];
 
-/** Wakes subscribers in every server process. It carries ids only: the tables hold the data. */
+/** Wakes subscribers in every server process. A signal can be lost: the tables hold the data. */
 export interface Bus {
   /** Signals of one tick are merged. Features publish through `signals.ts`, after commit. */
-  publish: (topic: BusTopic, ids: readonly string[]) => void;
-  subscribe: (topic: BusTopic, listener: (ids: string[]) => void) => void;
+  publish: (topic: BusTopic, items: readonly string[]) => void;
+  subscribe: (topic: BusTopic, listener: (items: string[]) => void) => void;
   /** Calls `listener` when signals may have been lost, so that it catches up from the tables. */
   subscribeToLoss: (listener: () => void) => void;
   /** Sends the signals that are still pending, and disconnects. */
@@ -31,9 +30,9 @@ export interface Bus {
 }
 
 export async function connectBus(databaseUrl: string, logger: Logger): Promise<Bus> {
-  const subscriptions: { topic: BusTopic; listener: (ids: string[]) => void }[] = [];
+  const subscriptions: { topic: BusTopic; listener: (items: string[]) => void }[] = [];
   const lossListeners: (() => void)[] = [];
-  const pendingIdsByTopic = new Map<BusTopic, Set<string>>();
+  const pendingItemsByTopic = new Map<BusTopic, Set<string>>();
   const unsentPayloads = new Set<string>();
   let connection: BusConnection | undefined = await openConnection();
   let reconnection: Promise<void> | undefined;
@@ -69,10 +68,10 @@ export async function connectBus(databaseUrl: string, logger: Logger): Promise<B
     for (const listener of lossListeners) listener();
   }
 
-  function deliverSignal(topic: BusTopic, ids: string[]): void {
+  function deliverSignal(topic: BusTopic, items: string[]): void {
     if (isClosed) return;
     for (const subscription of subscriptions) {
-      if (subscription.topic === topic) subscription.listener(ids);
+      if (subscription.topic === topic) subscription.listener(items);
     }
   }
 
@@ -87,24 +86,26 @@ export async function connectBus(databaseUrl: string, logger: Logger): Promise<B
   }
 
   async function flushSignals(): Promise<void> {
-    const signals = [...pendingIdsByTopic];
-    pendingIdsByTopic.clear();
-    for (const [topic, ids] of signals) {
-      for (const idChunk of chunk([...ids], MAX_IDS_PER_PAYLOAD)) {
-        unsentPayloads.add(JSON.stringify([topic, idChunk] satisfies Payload));
+    const signals = [...pendingItemsByTopic];
+    pendingItemsByTopic.clear();
+    for (const [topic, items] of signals) {
+      for (const payloadItems of splitByPayloadSize([...items])) {
+        unsentPayloads.add(JSON.stringify([topic, payloadItems] satisfies Payload));
       }
-      deliverSignal(topic, [...ids]);
     }
-    await sendPayloads();
+    // Sent first, so that the other processes do not wait for this one's subscribers.
+    const sending = sendPayloads();
+    for (const [topic, items] of signals) deliverSignal(topic, [...items]);
+    await sending;
   }
 
   return {
-    publish: (topic, ids) => {
-      if (ids.length === 0) return;
-      if (pendingIdsByTopic.size === 0) setImmediate(() => void flushSignals());
-      const pendingIds = pendingIdsByTopic.get(topic) ?? new Set();
-      for (const id of ids) pendingIds.add(id);
-      pendingIdsByTopic.set(topic, pendingIds);
+    publish: (topic, items) => {
+      if (items.length === 0) return;
+      if (pendingItemsByTopic.size === 0) setImmediate(() => void flushSignals());
+      const pendingItems = pendingItemsByTopic.get(topic) ?? new Set();
+      for (const item of items) pendingItems.add(item);
+      pendingItemsByTopic.set(topic, pendingItems);
     },
     subscribe: (topic, listener) => {
       subscriptions.push({ topic, listener });

@@ -91,7 +91,7 @@ export function buildStoredCtes(condition: RawBuilder<unknown>): RawBuilder<unkn
       from incoming
       where ${condition}
       on conflict (id) do nothing
-      returning id, thread_id, seq, sent_at
+      returning id, thread_id, seq, changed_seq, kind, sender_id, text, photo_url, sent_at, is_deleted
     ),
     advanced as (
       update threads set last_seq = newest.seq, last_message_at = newest.sent_at

@@ -6,7 +6,7 @@ import type { DB } from '../../db/tables.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
 
 /** `sentAt` is text where the row is nested in JSON. */
-type MessageRow = Omit<Message, 'sentAt'> & { sentAt: Date | string };
+export type MessageRow = Omit<Message, 'sentAt'> & { sentAt: Date | string };
 
 /** The start of every read of messages. The caller checks access to the thread, and blocks. */
 export function selectMessages({

@@ -1,3 +1,4 @@
+import type { Message } from '@turnout/domain/chat/message.ts';
 import { CLOSE_CODES } from '@turnout/domain/realtime/protocol.ts';
 import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -28,15 +29,25 @@ export interface Room {
   uncheckedSockets: Set<RoomSocket>;
   /** The last `changedSeq` that was delivered. Undefined until a socket has been admitted. */
   cursor?: number;
+  isRefreshing?: boolean;
 }
 
 /** Brings `room` up to date with the tables. Calls for one room must not overlap. */
 export async function refreshRoom(ctx: SystemContext, room: Room): Promise<void> {
+  room.isRefreshing = true;
   let hasMore = true;
   while (hasMore) {
     await checkSockets(ctx, room);
     hasMore = await deliverChanges(ctx, room);
   }
+  // After a failure it stays set, since some rights may be unchecked.
+  room.isRefreshing = false;
+}
+
+/** Delivers `message` if `room` lacks nothing else. Otherwise the next refresh delivers it. */
+export function deliverRelayedMessage(room: Room, message: Message): void {
+  const isIdle = !room.isRefreshing && room.uncheckedSockets.size === 0;
+  if (isIdle && room.cursor === message.changedSeq - 1) broadcastMessages(room, [message]);
 }
 
 export function closeAsForbidden({ webSocket }: AuthenticatedSocket): void {
@@ -82,15 +93,18 @@ async function deliverChanges(ctx: SystemContext, room: Room): Promise<boolean> 
   if (rows.length === 0) return false;
   // A right may have been lost while the query ran.
   await checkSockets(ctx, room);
-  room.cursor = rows.at(-1)?.changedSeq;
+  broadcastMessages(room, rows.map(toMessage));
+  return rows.length === DELIVERY_BATCH_SIZE;
+}
 
-  const frames = rows.map((row) => encodeFrame({ type: 'msg', message: toMessage(row) }));
+function broadcastMessages(room: Room, messages: Message[]): void {
+  room.cursor = messages.at(-1)?.changedSeq;
+  const frames = messages.map((message) => encodeFrame({ type: 'msg', message }));
   const filterFrames = (blockedIds: (string | null | undefined)[]): Buffer[] =>
-    frames.filter((_frame, index) => !blockedIds.includes(rows[index]?.senderId));
+    frames.filter((_frame, index) => !blockedIds.includes(messages[index]?.senderId));
   for (const socket of room.sockets) {
     const { blockedIds } = socket;
     if (blockedIds)
       sendEncodedFrames(socket, blockedIds.length > 0 ? filterFrames(blockedIds) : frames);
   }
-  return rows.length === DELIVERY_BATCH_SIZE;
 }

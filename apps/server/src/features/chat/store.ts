@@ -1,4 +1,5 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
+import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 import {
   canReadThread,
@@ -15,7 +16,7 @@ import {
   type RateLimit,
 } from '../../core/rate-limit.ts';
 import { defineStatement, type Placeholders } from '../../db/statement.ts';
-import { signalMessagesChanged } from '../../realtime/signals.ts';
+import { relayMessage, signalMessagesChanged } from '../../realtime/signals.ts';
 import {
   buildIncomingCte,
   buildStoredCtes,
@@ -23,6 +24,7 @@ import {
   type MessageBatch,
   type NewMessage,
 } from './append.ts';
+import { selectMessages, toMessage, type MessageRow } from './message-view.ts';
 
 const MESSAGE_LIMIT: RateLimit = {
   name: 'messages',
@@ -47,19 +49,22 @@ interface CheckedMessage {
   canRead: boolean;
   isReadOnly: boolean;
   isWithinLimit: boolean;
-  isStored: boolean;
+  /** Null when the message was not stored. */
+  stored: MessageRow | null;
 }
 
 /** One statement, because a lone message's latency is mostly round trips. */
 const insertAllowedMessages = defineStatement(
-  (_db, { batch, isDirect, window }: Placeholders<StatementInput>) => {
+  (db, { batch, isDirect, window }: Placeholders<StatementInput>) => {
     const senderId = sql.ref<string>('senders.id');
     // The read-only rule is a large query that can hold for direct threads only.
     const isReadOnly = isDirect
       ? isThreadReadOnly(senderId, batch.threadId, batch.now)
       : sql`false`;
     const costs = sql`(select id::text, message_count from rights where can_read and not is_read_only)`;
-    const isWithinLimit = sql`sender_id::text in (select key from counted)`;
+    const isWithinLimit = sql`incoming.sender_id::text in (select key from counted)`;
+    // A statement cannot read its own inserts from the table, so `stored` takes the table's name.
+    const storedViews = sql`(with messages as (table stored) ${selectMessages({ db })})`;
     return sql<CheckedMessage>`
       with
         ${buildIncomingCte(batch)},
@@ -76,8 +81,10 @@ const insertAllowedMessages = defineStatement(
       select
         incoming.id, can_read, is_read_only,
         ${isWithinLimit} as is_within_limit,
-        incoming.id in (select id from stored) as is_stored
-      from incoming join rights on rights.id = sender_id
+        to_json(stored_view) as stored
+      from incoming
+      join rights on rights.id = incoming.sender_id
+      left join ${storedViews} as stored_view on stored_view.id = incoming.id
     `;
   },
 );
@@ -96,10 +103,13 @@ export async function storeAllowedMessages<Message extends NewMessage>(
     isDirect,
     window: toCounterWindow(MESSAGE_LIMIT, ctx.now),
   });
-  if (rows.some((row) => row.isStored)) signalMessagesChanged(ctx, [threadId]);
+  const storedRows = compact(rows.map((row) => row.stored));
+  // In a burst, one read of the table is cheaper than relaying every message.
+  if (storedRows[0] && storedRows.length === 1) relayMessage(ctx, toMessage(storedRows[0]));
+  if (storedRows.length > 0) signalMessagesChanged(ctx, [threadId]);
 
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  const refusedMessages = messages.filter(({ id }) => !rowsById.get(id)?.isStored);
+  const refusedMessages = messages.filter(({ id }) => !rowsById.get(id)?.stored);
   return new Map(
     refusedMessages.map((message) => [message, createRefusal(rowsById.get(message.id))]),
   );

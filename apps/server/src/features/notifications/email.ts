@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import type { SystemContext, SystemWriteContext } from '../../core/context.ts';
 import type { Mail } from '../../core/services.ts';
+import { publishAfterCommit } from '../../realtime/signals.ts';
 import { createUnsubscribeUrl } from './unsubscribe.ts';
 
 const BATCH_SIZE = 5;
@@ -40,7 +41,7 @@ export async function queueMail(
     .values({ mail: JSON.stringify(mail), nextAttemptAt: ctx.now, createdAt: ctx.now })
     .returning('id')
     .executeTakeFirstOrThrow();
-  ctx.runAfterCommit(() => ctx.services.bus.publish('mail-queued', [id]));
+  publishAfterCommit(ctx, 'mail-queued', [id]);
 }
 
 /** Sends until nothing is due or `signal` aborts, or a whole batch fails because SMTP is down. */
