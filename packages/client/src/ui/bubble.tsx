@@ -43,7 +43,7 @@ export function Bubble({ text, variant, onOpenMenu }: BubbleProps): ReactElement
   const content = <Text color={TEXT_COLORS[variant]}>{text}</Text>;
   if (!onOpenMenu) return <View style={style}>{content}</View>;
   return (
-    <Touchable onPress={() => onOpenMenu()} onLongPress={() => onOpenMenu()} style={style}>
+    <Touchable onPress={onOpenMenu} onLongPress={onOpenMenu} style={style}>
       {content}
     </Touchable>
   );

@@ -52,7 +52,7 @@ export function Button({
   return (
     <Touchable
       label={accessibleName}
-      onPress={() => onPress()}
+      onPress={onPress}
       isBusy={isBusy}
       isDisabled={isDisabled}
       style={flex && equalWidthStyle}

@@ -23,7 +23,7 @@ export function Card({ padding = 'lg', footer, children, onPress }: CardProps): 
   return (
     <View style={styles.card}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={bodyStyle}>
+        <Touchable onPress={onPress} style={bodyStyle}>
           {children}
         </Touchable>
       ) : (

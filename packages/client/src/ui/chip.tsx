@@ -41,7 +41,7 @@ export function Chip({
       role={role}
       label={accessibleName}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <Row

@@ -43,7 +43,7 @@ export function IconButton({
   return (
     <Touchable
       label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
-      onPress={() => onPress()}
+      onPress={onPress}
       isDisabled={isDisabled}
       style={[styles.circle, styles[size], styles[variant]]}
     >

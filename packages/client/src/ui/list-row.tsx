@@ -60,9 +60,7 @@ export function ListRow({
 
   return (
     <Row>
-      <Stack flex>
-        {onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content}
-      </Stack>
+      <Stack flex>{onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}</Stack>
       {actions}
     </Row>
   );

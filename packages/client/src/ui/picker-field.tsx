@@ -37,7 +37,7 @@ export function PickerField({
       <Touchable
         ref={ref}
         label={`${label}: ${text}`}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={[
           styles.box,
           { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },

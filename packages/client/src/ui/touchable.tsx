@@ -11,9 +11,11 @@ import { opacity, radius, sizes } from './tokens.ts';
 
 interface TouchableProps extends Omit<
   PressableProps,
-  'style' | 'children' | 'disabled' | 'onPress'
+  'style' | 'children' | 'disabled' | 'onPress' | 'onLongPress'
 > {
+  /** Neither callback receives the event, so a function with optional parameters is safe here. */
   onPress?: () => void;
+  onLongPress?: () => void;
   /** The accessible name. Omit it when the text inside is the name, as in a card or a row. */
   label?: string;
   isDisabled?: boolean;
@@ -31,6 +33,8 @@ export function Touchable({
   isDisabled = false,
   isBusy = false,
   style,
+  onPress,
+  onLongPress,
   ...props
 }: TouchableProps): ReactElement {
   const styles = useStyles();
@@ -41,7 +45,7 @@ export function Touchable({
   const pressOnSpace: PressableProps['onKeyDown'] = (event) => {
     if (event.nativeEvent.key !== ' ') return;
     event.preventDefault();
-    if (!event.nativeEvent.repeat && !isDisabled && !isBusy) props.onPress?.();
+    if (!event.nativeEvent.repeat && !isDisabled && !isBusy) onPress?.();
   };
 
   return (
@@ -51,6 +55,8 @@ export function Touchable({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      onPress={() => onPress?.()}
+      onLongPress={onLongPress && (() => onLongPress())}
       onKeyDown={needsSpaceHandler ? pressOnSpace : undefined}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
