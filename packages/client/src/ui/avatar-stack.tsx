@@ -6,6 +6,7 @@ import { Text } from './text.tsx';
 import { makeStyles } from './theme.ts';
 import { radius, space } from './tokens.ts';
 
+const MAX_AVATAR_COUNT = 3;
 const RING_WIDTH = 2;
 
 interface AvatarStackProps {
@@ -14,8 +15,6 @@ interface AvatarStackProps {
   people: readonly Pick<AvatarProps, 'name' | 'image'>[];
   /** The size of the whole group, when `people` is a sample of it. */
   totalCount?: number;
-  maxShown?: number;
-  size?: 'small' | 'regular';
 }
 
 /** Overlapping avatars followed by "+N". It draws nothing when `people` is empty. */
@@ -23,19 +22,17 @@ export function AvatarStack({
   label,
   people,
   totalCount = people.length,
-  maxShown = 3,
-  size = 'small',
 }: AvatarStackProps): ReactElement | null {
   const styles = useStyles();
   if (people.length === 0) return null;
-  const shownPeople = people.slice(0, maxShown);
+  const shownPeople = people.slice(0, MAX_AVATAR_COUNT);
   const hiddenCount = totalCount - shownPeople.length;
 
   return (
     <Row accessible role="img" aria-label={label} gap="none">
       {shownPeople.map(({ name, image }, index) => (
         <View key={index} style={[styles.ring, index > 0 && styles.overlapping]}>
-          <Avatar name={name} image={image} size={size} />
+          <Avatar name={name} image={image} size="small" />
         </View>
       ))}
       {hiddenCount > 0 && (

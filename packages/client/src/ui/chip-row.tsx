@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from './chip.tsx';
@@ -77,12 +78,6 @@ export function MultiChoiceChips<Value extends OptionValue>({
   onChange,
   ...rowProps
 }: MultiChoiceChipsProps<Value>): ReactElement {
-  function toggleValue(value: Value): void {
-    onChange(
-      values.includes(value) ? values.filter((other) => other !== value) : [...values, value],
-    );
-  }
-
   return (
     <ChipRow {...rowProps}>
       {options.map((option) => (
@@ -92,7 +87,7 @@ export function MultiChoiceChips<Value extends OptionValue>({
           label={option.label}
           activity={option.activity}
           isSelected={values.includes(option.value)}
-          onPress={() => toggleValue(option.value)}
+          onPress={() => onChange(xor(values, [option.value]))}
         />
       ))}
     </ChipRow>

@@ -7,7 +7,10 @@ import { useInputStyles } from './input-styles.ts';
 import { useTheme } from './theme.ts';
 import { space } from './tokens.ts';
 
-export interface InputProps extends Omit<TextInputProps, 'onChange' | 'onChangeText'> {
+export interface InputProps extends Omit<
+  TextInputProps,
+  'onChange' | 'onChangeText' | 'onFocus' | 'onBlur'
+> {
   /** The accessible name. */
   label: string;
   value: string;
@@ -26,8 +29,6 @@ export function Input({
   icon,
   trailing,
   isInvalid = false,
-  onFocus,
-  onBlur,
   style,
   ...props
 }: InputProps): ReactElement {
@@ -50,14 +51,8 @@ export function Input({
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         onChangeText={onChange}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[styles.text, { fontSize }, style]}
       />
       {trailing}

@@ -21,7 +21,6 @@ export const sizes = {
   chart: 168,
   mapPreview: 168,
   mapRoute: 256,
-  mapPicker: 360,
   pass: 384,
   dialogWidth: 440,
   /** The width of the centred column. A window wider than this counts as wide. */

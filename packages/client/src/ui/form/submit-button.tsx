@@ -4,16 +4,12 @@ import { Button, type ButtonProps } from '../button.tsx';
 import { useFormContext } from './contexts.ts';
 import { submitForm } from './submit-form.ts';
 
-interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
+interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy' | 'isDisabled'> {
   /** Reaches `onSubmit` as `meta`, to distinguish several submit buttons. */
   meta?: unknown;
 }
 
-export function SubmitButton({
-  meta,
-  isDisabled = false,
-  ...props
-}: SubmitButtonProps): ReactElement {
+export function SubmitButton({ meta, ...props }: SubmitButtonProps): ReactElement {
   const form: AnyFormApi = useFormContext();
   const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
   const [isSubmitter, setIsSubmitter] = useState(false);
@@ -28,7 +24,7 @@ export function SubmitButton({
     <Button
       {...props}
       isBusy={isSubmitting && isSubmitter}
-      isDisabled={isDisabled || (isSubmitting && !isSubmitter)}
+      isDisabled={isSubmitting && !isSubmitter}
       onPress={() => void handlePress()}
     />
   );

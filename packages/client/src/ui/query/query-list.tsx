@@ -33,7 +33,7 @@ interface QueryListProps<Item> {
   header?: ReactNode;
   /** `cards` are separated by a gap, and `rows` by a divider. */
   variant?: keyof typeof VARIANTS;
-  /** Changes the loaded items before they are drawn, such as to apply pending changes. */
+  /** Changes the loaded items before they are drawn, such as to apply unsent changes. */
   transformItems?: (items: Item[]) => Item[];
 }
 

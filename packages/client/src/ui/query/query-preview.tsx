@@ -10,7 +10,7 @@ const PREVIEW_ITEM_COUNT = 3;
 
 interface QueryPreviewProps<Item> {
   query: QueryState<unknown>;
-  /** The query's first page, with any pending changes applied. */
+  /** The query's first page, with any unsent changes applied. */
   items: readonly Item[];
   /** Returns an element that has a key. */
   renderItem: (item: Item) => ReactElement;
