@@ -1,5 +1,6 @@
 import type { EndpointName, InputOf } from '@turnout/domain/api/contract.ts';
 import { operations } from '@turnout/domain/api/operations.ts';
+import { toAuthHeaders } from '@turnout/domain/api/protocol.ts';
 import { buildPath } from '@turnout/domain/api/request.ts';
 import type { SessionServices } from './session/services.ts';
 
@@ -20,7 +21,7 @@ export async function downloadFile<Name extends FileEndpointName>(
   try {
     await platform.files.saveDownload({
       url: platform.serverUrl + buildPath(operation, input),
-      headers: { authorization: `Bearer ${token}` },
+      headers: toAuthHeaders(token),
       // `fileName` can hold users' text, and these characters are special in a path or a file URI.
       fileName: fileName.replace(/[\s"#%*/:<>?\\|]+/g, '-'),
       mediaType: operation.responseMediaType.replace(/;.*/, ''),

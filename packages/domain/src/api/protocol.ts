@@ -8,3 +8,7 @@ export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
 
 /** The server's time in Unix ms, on each successful response that may not be cached. */
 export const SERVER_TIME_HEADER = 'turnout-time';
+
+export function toAuthHeaders(token: string): { authorization: string } {
+  return { authorization: `Bearer ${token}` };
+}

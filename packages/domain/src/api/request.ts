@@ -1,7 +1,7 @@
 import type { Coordinates } from '../geo/coordinates.ts';
 import type { BinaryBody, Operation } from './endpoint.ts';
 import { ApiError, NetworkError } from './errors.ts';
-import { API_PREFIX, IDEMPOTENCY_KEY_HEADER, POSITION_HEADER } from './protocol.ts';
+import { API_PREFIX, IDEMPOTENCY_KEY_HEADER, POSITION_HEADER, toAuthHeaders } from './protocol.ts';
 
 const READ_TIMEOUT_MS = 8_000;
 const WRITE_TIMEOUT_MS = 30_000;
@@ -86,9 +86,8 @@ function buildHeaders(
   mediaType: string | undefined,
   options: RequestOptions,
 ): Record<string, string> {
-  const headers: Record<string, string> = {};
+  const headers: Record<string, string> = connection.token ? toAuthHeaders(connection.token) : {};
   const position = connection.getPosition?.();
-  if (connection.token) headers.authorization = `Bearer ${connection.token}`;
   if (position) headers[POSITION_HEADER] = `${position.lat},${position.lon}`;
   if (options.idempotencyKey) headers[IDEMPOTENCY_KEY_HEADER] = options.idempotencyKey;
   if (mediaType) headers['content-type'] = mediaType;

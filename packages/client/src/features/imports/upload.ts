@@ -1,5 +1,6 @@
 import { contract } from '@turnout/domain/api/contract.ts';
 import { errorBodySchema } from '@turnout/domain/api/endpoint.ts';
+import { toAuthHeaders } from '@turnout/domain/api/protocol.ts';
 import { buildPath } from '@turnout/domain/api/request.ts';
 import { activityImportSchema, MAX_UPLOAD_BYTES } from '@turnout/domain/imports/activity-import.ts';
 import { z } from 'zod';
@@ -21,7 +22,7 @@ export async function uploadActivityFile(
     );
   }
   const path = buildPath(contract.createActivityImport, { query: { fileName: file.name } });
-  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/octet-stream' };
+  const headers = { ...toAuthHeaders(token), 'content-type': 'application/octet-stream' };
   const response = await file
     .uploadFile({ ...controls, url: platform.serverUrl + path, headers })
     .then((body) => responseSchema.parse(JSON.parse(body)))

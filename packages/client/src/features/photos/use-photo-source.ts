@@ -1,3 +1,4 @@
+import { toAuthHeaders } from '@turnout/domain/api/protocol.ts';
 import { toPhotoId, type PhotoSize } from '@turnout/domain/photos/photo.ts';
 import type { ImageSource } from 'expo-image';
 import { useEffect, useMemo, useState } from 'react';
@@ -15,7 +16,7 @@ export function usePhotoSource(photoUrl: string, size: PhotoSize): ImageSource |
     if (localUri) return { uri: localUri };
     return {
       uri: `${platform.serverUrl}${photoUrl}?size=${size}`,
-      headers: { authorization: `Bearer ${token}` },
+      headers: toAuthHeaders(token),
     };
   }, [localUri, platform, photoUrl, size, token]);
 }
