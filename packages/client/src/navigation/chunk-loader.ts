@@ -1,7 +1,7 @@
 import { useIsFetching } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
+import { useTimeout } from '../platform/use-timeout.ts';
 import type * as DeferredChunk from './deferred-chunk.ts';
 
 /** Long enough for the first screen to draw its responses. */
@@ -40,10 +40,6 @@ export function loadChunk(): void {
  */
 export function ChunkPrefetcher(): null {
   const isIdle = useIsFetching() === 0;
-  useEffect(() => {
-    if (!isIdle) return;
-    const timer = setTimeout(loadChunk, PREFETCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isIdle]);
+  useTimeout(loadChunk, isIdle ? PREFETCH_DELAY_MS : null);
   return null;
 }

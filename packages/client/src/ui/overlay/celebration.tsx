@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
+import { useTimeout } from '../../platform/use-timeout.ts';
 import { HUES } from '../hues.ts';
 import { Medal, type MedalProps } from '../medal.tsx';
 import { useBurstProgress, useEntranceProgress } from '../motion.ts';
@@ -25,12 +26,8 @@ interface CelebrationProps {
 export function Celebration({ caption, title, medal, onDone }: CelebrationProps): ReactElement {
   const styles = useStyles();
   const scale = useEntranceProgress().interpolate({ inputRange: [0, 1], outputRange: [0.7, 1] });
-  const notifyDone = useEffectEvent(onDone);
   useAnnouncement(`${caption}: ${title}`);
-  useEffect(() => {
-    const timer = setTimeout(() => notifyDone(), DURATION_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useTimeout(onDone, DURATION_MS);
 
   return (
     <View style={styles.region}>

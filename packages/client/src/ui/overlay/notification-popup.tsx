@@ -1,8 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTimeout } from '../../platform/use-timeout.ts';
 import { IconButton } from '../icon-button.tsx';
 import { IconTile } from '../icon-tile.tsx';
 import { useEntranceProgress } from '../motion.ts';
@@ -36,12 +37,7 @@ export function NotificationPopup({
   useAnnouncement(title);
 
   const [isHovered, setIsHovered] = useState(false);
-  const handleTimeout = useEffectEvent(onClose);
-  useEffect(() => {
-    if (isHovered) return;
-    const timer = setTimeout(() => handleTimeout(), DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isHovered]);
+  useTimeout(onClose, isHovered ? null : DURATION_MS);
 
   function handlePress(): void {
     onClose();
