@@ -6,7 +6,7 @@ import { format } from 'date-fns/format';
 import { isFuture } from 'date-fns/isFuture';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { getChangedFields } from '../../core/outbox/changed-fields.ts';
+import { getChangedFields } from '../../core/outbox/edits.ts';
 
 const durationPartSchema = z.int('Use a whole number').min(0, 'Use 0 or more').nullable();
 

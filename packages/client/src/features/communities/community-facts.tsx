@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
-import { PlaceRow } from '../events/detail/event-facts.tsx';
+import { DirectionsRow } from '../places/directions-row.tsx';
 
 /** Where the community meets, and who is in it. */
 export function CommunityFacts({ community }: { community: CommunityView }): ReactElement {
@@ -18,7 +18,7 @@ export function CommunityFacts({ community }: { community: CommunityView }): Rea
 
   return (
     <RowGroup>
-      <PlaceRow place={getCommunityPlace(community)} />
+      <DirectionsRow place={getCommunityPlace(community)} />
       <ListRow
         leading={<IconTile icon={Users} />}
         title={formatQuantity(community.memberCount, 'member')}

@@ -1,8 +1,6 @@
 import type { EventFields } from '@turnout/domain/events/event-input.ts';
-import { dropWhile } from 'es-toolkit/array/dropWhile';
-import { isEntryOf, isWaitingEntry, type OutboxEntry } from '../../core/outbox/entry.ts';
+import { isEntryOf, type OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
-import type { Outbox } from '../../core/outbox/outbox.ts';
 import {
   createEventCommand,
   deleteDraftCommand,
@@ -32,14 +30,4 @@ export function applyUnsentEdits(
     if (isEntryOf(entry, updateEventCommand)) fields &&= { ...fields, ...entry.payload.changes };
   }
   return fields;
-}
-
-/** The first refused entry, and the later ones that it holds up. */
-export function listBlockedEdits<Entry extends OutboxEntry>(entries: Entry[]): Entry[] {
-  return dropWhile(entries, isWaitingEntry);
-}
-
-export async function discardEdits(outbox: Outbox, entries: OutboxEntry[]): Promise<void> {
-  // Newest first: discarding an entry lets the one behind it be sent.
-  for (const entry of [...entries].reverse()) await outbox.discardEntry(entry);
 }

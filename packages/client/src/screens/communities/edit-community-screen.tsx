@@ -2,14 +2,13 @@ import type { CommunityFields, CommunityView } from '@turnout/domain/communities
 import { difference } from 'es-toolkit/array/difference';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
-import { getChangedFields } from '../../core/outbox/changed-fields.ts';
+import { discardEdits, getChangedFields, listBlockedEdits } from '../../core/outbox/edits.ts';
 import type { OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { updateCommunityCommand } from '../../features/communities/commands.ts';
 import { CommunityEditor } from '../../features/communities/community-editor.tsx';
 import { useCommunity, useCommunityEntries } from '../../features/communities/queries.ts';
-import { discardEdits, listBlockedEdits } from '../../features/events/unsent-edits.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';

@@ -8,6 +8,7 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { discardEdits } from '../../../core/outbox/edits.ts';
 import { useOutbox } from '../../../core/outbox/hooks.ts';
 import { MenuButton, type MenuAction } from '../../../ui/overlay/action-menu.tsx';
 import { useAction } from '../../../ui/use-action.ts';
@@ -16,7 +17,7 @@ import { useGoBack } from '../../../ui/use-go-back.ts';
 import { useNow } from '../../../ui/use-now.ts';
 import { useSafetyActions } from '../../safety/use-safety-actions.ts';
 import { cancelEventCommand, deleteDraftCommand, setRegistrationCommand } from '../commands.ts';
-import { discardEdits, useUnsentEdits } from '../unsent-edits.ts';
+import { useUnsentEdits } from '../unsent-edits.ts';
 import { ExtendSeriesSheet } from './extend-series-sheet.tsx';
 
 const SERIES_CANCEL_LABELS: Record<SeriesScope, string> = {

@@ -4,7 +4,9 @@ import { getEventPlace } from '@turnout/domain/events/event.ts';
 import { ACTIVITY_LABELS } from '@turnout/domain/interests/activity.ts';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
+import { discardEdits } from '../../../core/outbox/edits.ts';
 import { useOutbox } from '../../../core/outbox/hooks.ts';
+import { AboutSection } from '../../../ui/about-section.tsx';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { RowGroup } from '../../../ui/row-group.tsx';
@@ -14,9 +16,9 @@ import { Row, Stack } from '../../../ui/stack.tsx';
 import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { useGoBack } from '../../../ui/use-go-back.ts';
 import { useNow } from '../../../ui/use-now.ts';
-import { discardEdits, useUnsentEdits } from '../unsent-edits.ts';
-import { AboutSection } from './about-section.tsx';
-import { PlaceRow, TimeRow } from './event-facts.tsx';
+import { DirectionsRow } from '../../places/directions-row.tsx';
+import { useUnsentEdits } from '../unsent-edits.ts';
+import { TimeRow } from './event-facts.tsx';
 import { EditButton } from './event-footer.tsx';
 import { EventHero } from './event-hero.tsx';
 import { UnsentChanges } from './unsent-changes.tsx';
@@ -53,7 +55,7 @@ export function UnsentEvent({ eventId, fields }: UnsentEventProps): ReactElement
         <UnsentChanges eventId={eventId} />
         <RowGroup>
           <TimeRow dateText={formatStartDate(times, now)} timeText={formatTimeRange(times, now)} />
-          <PlaceRow place={getEventPlace(fields)} />
+          <DirectionsRow place={getEventPlace(fields)} />
         </RowGroup>
       </Stack>
       <AboutSection description={fields.description} />

@@ -1,7 +1,7 @@
 import type { EventFields } from '@turnout/domain/events/event-input.ts';
 import { NO_STATED_PACE } from '@turnout/domain/pace/pace.ts';
 import { expect, test } from 'vitest';
-import { getChangedFields } from '../../../core/outbox/changed-fields.ts';
+import { getChangedFields } from '../../../core/outbox/edits.ts';
 import { eventFormSchema, toFormValues } from './form-values.ts';
 
 const SAVED_FIELDS: EventFields = {

@@ -2,7 +2,8 @@ import type { EventFields } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { difference } from 'es-toolkit/array/difference';
 import { useState } from 'react';
-import { applyUnsentEdits, listBlockedEdits, useUnsentEdits } from '../unsent-edits.ts';
+import { listBlockedEdits } from '../../../core/outbox/edits.ts';
+import { applyUnsentEdits, useUnsentEdits } from '../unsent-edits.ts';
 import { toEventFields } from './event-fields.ts';
 import { toFormValues, type EventFormValues } from './form-values.ts';
 

@@ -1,7 +1,7 @@
 import type { EventFields, SeriesScope } from '@turnout/domain/events/event-input.ts';
 import { union } from 'es-toolkit/array/union';
 import { useRef, useState } from 'react';
-import { getChangedFields } from '../../../core/outbox/changed-fields.ts';
+import { discardEdits, getChangedFields, listBlockedEdits } from '../../../core/outbox/edits.ts';
 import { useOutbox, useOutboxEntries } from '../../../core/outbox/hooks.ts';
 import type { SubmitOutcome } from '../../../core/outbox/outcome-waiters.ts';
 import { useToast } from '../../../ui/overlay/toast.tsx';
@@ -11,7 +11,7 @@ import {
   publishEventCommand,
   updateEventCommand,
 } from '../commands.ts';
-import { discardEdits, listBlockedEdits, useUnsentEdits } from '../unsent-edits.ts';
+import { useUnsentEdits } from '../unsent-edits.ts';
 
 type SaveEvent = (
   fields: EventFields,

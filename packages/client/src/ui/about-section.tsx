@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Section } from '../../../ui/section.tsx';
-import { Text } from '../../../ui/text.tsx';
+import { Section } from './section.tsx';
+import { Text } from './text.tsx';
 
 export function AboutSection({ description }: { description: string }): ReactElement | null {
   if (description === '') return null;
