@@ -38,3 +38,8 @@ export function toPage<Row>(
   const hasNextPage = rows.length > pageSize && lastItem !== undefined;
   return { items, nextCursor: hasNextPage ? encodeCursor(getPosition(lastItem)) : null };
 }
+
+/** The response for a list that is returned whole. */
+export function toSinglePage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}

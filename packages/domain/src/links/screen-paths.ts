@@ -11,6 +11,10 @@ export function getCommunityPath(communityId: string): string {
   return `/communities/${communityId}`;
 }
 
+export function getPostPath(postId: string): string {
+  return `/posts/${postId}`;
+}
+
 export function getPersonPath(userId: string): string {
   return `/people/${userId}`;
 }

@@ -1,6 +1,7 @@
 import type { ResponseOf } from '@turnout/domain/api/contract.ts';
 import { sql } from 'kysely';
 import type { ReadContext } from '../../core/context.ts';
+import { toSinglePage } from '../../core/paging.ts';
 
 interface BestRow {
   distanceM: number;
@@ -21,8 +22,5 @@ export async function listPersonalBests(
     where activities.user_id = ${ctx.userId} and activities.type = 'run'
     order by best."distanceM", best."durationSec", activities.started_at
   `.execute(ctx.db);
-  return {
-    items: rows.map((row) => ({ ...row, startedAt: row.startedAt.toISOString() })),
-    nextCursor: null,
-  };
+  return toSinglePage(rows.map((row) => ({ ...row, startedAt: row.startedAt.toISOString() })));
 }

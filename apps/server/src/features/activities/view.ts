@@ -1,10 +1,15 @@
 import type { ActivityView } from '@turnout/domain/activities/activity.ts';
 import { routeLinesSchema } from '@turnout/domain/activities/route.ts';
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { type Page } from '@turnout/domain/api/page.ts';
 import type { Selectable } from 'kysely';
 import type { ReadContext } from '../../core/context.ts';
-import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
+import {
+  decodeCursor,
+  PAGE_QUERY_LIMIT,
+  timeAndIdCursorSchema,
+  toPage,
+} from '../../core/paging.ts';
 import { compareRow } from '../../db/expressions.ts';
 import type { DB } from '../../db/tables.ts';
 
@@ -42,7 +47,7 @@ export async function listActivities(
     .where('userId', '=', ctx.userId)
     .orderBy('startedAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1);
+    .limit(PAGE_QUERY_LIMIT);
   if (cursor) {
     query = query.where(
       compareRow(['startedAt', 'id'], '<', decodeCursor(cursor, timeAndIdCursorSchema)),

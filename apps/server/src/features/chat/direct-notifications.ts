@@ -3,12 +3,12 @@ import { getDirectChatPath } from '@turnout/domain/links/screen-paths.ts';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { SystemWriteContext, WriteContext } from '../../core/context.ts';
 import { signalUsers } from '../../realtime/signals.ts';
+import { toExcerpt } from '../notifications/excerpt.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 
 // Each user of a direct thread has at most one notification: that of the newest unread message.
 
 const MAX_PREVIEW_LENGTH = 140;
-const graphemeSegmenter = new Intl.Segmenter();
 
 /** Needs the thread's row lock. */
 export async function notifyOfDirectMessage(
@@ -43,7 +43,7 @@ export async function notifyOfDirectMessage(
   await notifyUsers(ctx, [recipientId], {
     kind: 'direct-message',
     title: senderName,
-    body: formatPreview(text),
+    body: text === '' ? 'Sent you a photo' : toExcerpt(text, MAX_PREVIEW_LENGTH),
     path: getDirectChatPath(senderId),
     actorId: senderId,
   });
@@ -97,11 +97,4 @@ async function deleteNotifications(
     .returning('userId')
     .executeTakeFirst();
   if (deletedRow) signalUsers(ctx, 'notifications', [deletedRow.userId]);
-}
-
-function formatPreview(text: string): string {
-  if (text === '') return 'Sent you a photo';
-  const line = text.replace(/\s+/g, ' ');
-  const firstOmitted = graphemeSegmenter.segment(line).containing(MAX_PREVIEW_LENGTH);
-  return firstOmitted ? `${line.slice(0, firstOmitted.index)}…` : line;
 }

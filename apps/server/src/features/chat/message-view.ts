@@ -1,9 +1,8 @@
 import type { Message } from '@turnout/domain/chat/message.ts';
 import type { SelectQueryBuilder } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { SystemContext } from '../../core/context.ts';
 import type { DB } from '../../db/tables.ts';
-import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
+import { selectUserSummary } from '../users/view.ts';
 
 /** `sentAt` is text where the row is nested in JSON. */
 export type MessageRow = Omit<Message, 'sentAt'> & { sentAt: Date | string };
@@ -16,14 +15,7 @@ export function selectMessages({
     .selectFrom('messages')
     .select(['id', 'threadId', 'seq', 'changedSeq', 'kind', 'senderId'])
     .select(['text', 'photoUrl', 'isDeleted', 'sentAt'])
-    .select((eb) =>
-      jsonObjectFrom(
-        eb
-          .selectFrom('users')
-          .select(USER_SUMMARY_COLUMNS)
-          .whereRef('users.id', '=', 'messages.senderId'),
-      ).as('sender'),
-    );
+    .select((eb) => selectUserSummary(eb.ref('messages.senderId')).as('sender'));
 }
 
 export function toMessage(row: MessageRow): Message {

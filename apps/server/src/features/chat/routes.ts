@@ -1,4 +1,5 @@
 import { contract } from '@turnout/domain/api/contract.ts';
+import { toSinglePage } from '../../core/paging.ts';
 import type { Services } from '../../core/services.ts';
 import { runInTransaction } from '../../core/transaction.ts';
 import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
@@ -18,10 +19,9 @@ export function createChatRoutes(services: Services): Route[] {
 
   return [
     defineRoute(contract.listThreads, (ctx, { query }) => listThreads(ctx, query.cursor)),
-    defineRoute(contract.listUnreadThreads, async (ctx) => ({
-      items: await listUnreadThreads(ctx),
-      nextCursor: null,
-    })),
+    defineRoute(contract.listUnreadThreads, async (ctx) =>
+      toSinglePage(await listUnreadThreads(ctx)),
+    ),
     defineRoute(contract.getThread, (ctx, { params }) => loadThreadView(ctx, params.id)),
     defineRoute(contract.openDirectThread, async (ctx, { params }) => {
       const threadId = await runInTransaction(ctx, (writeCtx) =>

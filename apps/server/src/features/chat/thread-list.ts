@@ -1,9 +1,14 @@
-import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { type Page } from '@turnout/domain/api/page.ts';
 import type { ThreadView } from '@turnout/domain/chat/thread.ts';
 import { addWeeks } from 'date-fns/addWeeks';
 import { sql, type RawBuilder } from 'kysely';
 import type { ReadContext } from '../../core/context.ts';
-import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
+import {
+  decodeCursor,
+  PAGE_QUERY_LIMIT,
+  timeAndIdCursorSchema,
+  toPage,
+} from '../../core/paging.ts';
 import { compareRow } from '../../db/expressions.ts';
 import { selectOwnThreads } from './own-threads.ts';
 import { loadThreadViews } from './thread-view.ts';
@@ -18,7 +23,7 @@ export async function listThreads(
     .where(isListed(ctx.now))
     .orderBy('activeAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(sql.lit(PAGE_SIZE + 1));
+    .limit(PAGE_QUERY_LIMIT);
   if (cursor) {
     query = query.where(
       compareRow(['activeAt', 'id'], '<', decodeCursor(cursor, timeAndIdCursorSchema)),

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { assertCommunityVisible } from '../../access/communities.ts';
 import { selectVisibleEvents } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
+import { toSinglePage } from '../../core/paging.ts';
 import { loadEventPage } from '../events/lists.ts';
 import { loadCommunityViews } from './view.ts';
 
@@ -18,7 +19,7 @@ export async function listMyCommunities(ctx: ReadContext): Promise<Page<Communit
     .orderBy(sql`lower(name)`)
     .execute();
   const communityIds = rows.map((row) => row.id);
-  return { items: await loadCommunityViews(ctx, communityIds), nextCursor: null };
+  return toSinglePage(await loadCommunityViews(ctx, communityIds));
 }
 
 export async function listCommunityEvents(

@@ -1,4 +1,4 @@
-import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { type Page } from '@turnout/domain/api/page.ts';
 import { memberSchema, type Member } from '@turnout/domain/communities/community.ts';
 import { instantSchema } from '@turnout/domain/time/instant.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
@@ -6,7 +6,7 @@ import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { assertCommunityVisible, canSeeMember } from '../../access/communities.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { decodeCursor, toPage } from '../../core/paging.ts';
+import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/paging.ts';
 import { compareRow } from '../../db/expressions.ts';
 import type { DB } from '../../db/tables.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
@@ -42,7 +42,7 @@ export async function listMembers(
   { q, cursor }: { q?: string; cursor?: string },
 ): Promise<Page<Member>> {
   await assertCommunityVisible(ctx, communityId);
-  let query = selectVisibleMembers(ctx, communityId).limit(sql.lit(PAGE_SIZE + 1));
+  let query = selectVisibleMembers(ctx, communityId).limit(PAGE_QUERY_LIMIT);
   if (q)
     query = query.where(
       sql<boolean>`strpos(lower(unaccent(display_name)), lower(unaccent(${q}))) > 0`,

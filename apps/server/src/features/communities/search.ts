@@ -1,4 +1,4 @@
-import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { type Page } from '@turnout/domain/api/page.ts';
 import type { CommunityView } from '@turnout/domain/communities/community.ts';
 import type { CommunityFilters } from '@turnout/domain/communities/endpoints.ts';
 import { createBoundsAround } from '@turnout/domain/geo/bounding-box.ts';
@@ -10,7 +10,7 @@ import { identity } from 'es-toolkit';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { selectVisibleCommunities } from '../../access/communities.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { decodeCursor, toPage } from '../../core/paging.ts';
+import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/paging.ts';
 import { preventIndexUse } from '../../db/expressions.ts';
 import { isRowInBounds } from '../places/geometry.ts';
 import { hasNameWords } from '../places/word-prefixes.ts';
@@ -32,7 +32,7 @@ export async function searchCommunities(
     .select(['id', 'lat', 'lon'])
     .orderBy(distanceM)
     .orderBy('id')
-    .limit(sql.lit(PAGE_SIZE + 1));
+    .limit(PAGE_QUERY_LIMIT);
 
   const radiusKm = distanceKm ?? (q || bbox ? null : MAX_DISTANCE_KM);
   // Testing each name of an area is far slower than testing the position of each match.

@@ -1,10 +1,15 @@
-import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { type Page } from '@turnout/domain/api/page.ts';
 import type { Standing } from '@turnout/domain/communities/community.ts';
 import { getCommunityPath } from '@turnout/domain/links/screen-paths.ts';
 import type { UserSummary } from '@turnout/domain/users/user.ts';
 import { assertCommunityHost, assertCommunityVisible } from '../../access/communities.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
-import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
+import {
+  decodeCursor,
+  PAGE_QUERY_LIMIT,
+  timeAndIdCursorSchema,
+  toPage,
+} from '../../core/paging.ts';
 import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';
 import { compareRow } from '../../db/expressions.ts';
 import { notifyUsers } from '../notifications/notify.ts';
@@ -33,7 +38,7 @@ export async function listNonMembers(
     .where('standing', '=', standing)
     .orderBy('nonMembers.createdAt')
     .orderBy('userId')
-    .limit(PAGE_SIZE + 1);
+    .limit(PAGE_QUERY_LIMIT);
   if (cursor) {
     const position = decodeCursor(cursor, timeAndIdCursorSchema);
     query = query.where(compareRow(['nonMembers.createdAt', 'userId'], '>', position));

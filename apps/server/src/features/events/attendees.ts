@@ -1,9 +1,9 @@
-import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { type Page } from '@turnout/domain/api/page.ts';
 import type { UserSummary } from '@turnout/domain/users/user.ts';
 import { z } from 'zod';
 import { assertEventVisible, canSeeAttendee } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { decodeCursor, toPage } from '../../core/paging.ts';
+import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/paging.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
 
 export async function listAttendees(
@@ -21,7 +21,7 @@ export async function listAttendees(
     .where('registrations.status', '=', 'going')
     .where(canSeeAttendee(ctx.userId))
     .orderBy('queueOrder')
-    .limit(PAGE_SIZE + 1);
+    .limit(PAGE_QUERY_LIMIT);
   if (cursor) query = query.where('queueOrder', '>', decodeCursor(cursor, z.int()));
   return toPage(await query.execute(), (row) => row.queueOrder);
 }

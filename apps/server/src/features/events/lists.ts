@@ -1,11 +1,17 @@
-import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { type Page } from '@turnout/domain/api/page.ts';
 import type { MyEventsList } from '@turnout/domain/events/endpoints.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { ACTIVE_STATUSES } from '@turnout/domain/events/spots.ts';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { isHostedBy, selectVisibleEvents } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
+import {
+  decodeCursor,
+  PAGE_QUERY_LIMIT,
+  timeAndIdCursorSchema,
+  toPage,
+  toSinglePage,
+} from '../../core/paging.ts';
 import { compareRow } from '../../db/expressions.ts';
 import type { DB } from '../../db/tables.ts';
 import { loadEventView, loadEventViews } from './view.ts';
@@ -25,7 +31,7 @@ export async function loadEventPage(
     .select(['events.id', 'events.startAt'])
     .orderBy('events.startAt', order)
     .orderBy('events.id', order)
-    .limit(PAGE_SIZE + 1);
+    .limit(PAGE_QUERY_LIMIT);
   if (cursor) {
     const position = decodeCursor(cursor, timeAndIdCursorSchema);
     query = query.where(
@@ -79,12 +85,12 @@ function selectMyEvents(
 
 export async function listEventDates(ctx: ReadContext, eventId: string): Promise<Page<EventView>> {
   const event = await loadEventView(ctx, eventId);
-  if (!event.seriesId) return { items: [event], nextCursor: null };
+  if (!event.seriesId) return toSinglePage([event]);
   const dates = await selectVisibleEvents(ctx)
     .select('id')
     .where('seriesId', '=', event.seriesId)
     .orderBy('startAt')
     .execute();
   const dateIds = dates.map((date) => date.id);
-  return { items: await loadEventViews(ctx, dateIds), nextCursor: null };
+  return toSinglePage(await loadEventViews(ctx, dateIds));
 }

@@ -1,6 +1,7 @@
 import { contract } from '@turnout/domain/api/contract.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import type { ReadContext } from '../../core/context.ts';
+import { toSinglePage } from '../../core/paging.ts';
 import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
 import { listAttendees } from './attendees.ts';
 import { createDraft, deleteDraft } from './drafts.ts';
@@ -27,7 +28,7 @@ export const eventRoutes: Route[] = [
   defineRoute(contract.listAttendees, (ctx, { params, query }) =>
     listAttendees(ctx, params.id, query.cursor),
   ),
-  defineRoute(contract.listTimeZones, () => ({ items: listTimeZones(), nextCursor: null })),
+  defineRoute(contract.listTimeZones, () => toSinglePage(listTimeZones())),
   defineWriteRoute(contract.createEvent, {
     apply: (ctx, { params, body }) => createDraft(ctx, params.id, body),
     respond: respondWithEvent,

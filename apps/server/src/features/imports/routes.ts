@@ -1,12 +1,12 @@
 import { contract } from '@turnout/domain/api/contract.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { startImport } from './upload.ts';
-import { getImportDetail, listImports } from './view.ts';
+import { loadImportDetail, listImports } from './view.ts';
 
 export const importRoutes: Route[] = [
   defineRoute(contract.createActivityImport, async (ctx, { query, body, ipAddress }) =>
-    getImportDetail(ctx, await startImport(ctx, { ...query, chunks: body, ipAddress })),
+    loadImportDetail(ctx, await startImport(ctx, { ...query, chunks: body, ipAddress })),
   ),
   defineRoute(contract.listActivityImports, (ctx, { query }) => listImports(ctx, query.cursor)),
-  defineRoute(contract.getActivityImport, (ctx, { params }) => getImportDetail(ctx, params.id)),
+  defineRoute(contract.getActivityImport, (ctx, { params }) => loadImportDetail(ctx, params.id)),
 ];

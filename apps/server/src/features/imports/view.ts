@@ -1,5 +1,5 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { type Page } from '@turnout/domain/api/page.ts';
 import type {
   ActivityImport,
   ImportDetail,
@@ -7,7 +7,12 @@ import type {
 } from '@turnout/domain/imports/activity-import.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import type { ReadContext } from '../../core/context.ts';
-import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
+import {
+  decodeCursor,
+  PAGE_QUERY_LIMIT,
+  timeAndIdCursorSchema,
+  toPage,
+} from '../../core/paging.ts';
 import { compareRow } from '../../db/expressions.ts';
 import type { DB } from '../../db/tables.ts';
 import type { ImportRow } from './lease.ts';
@@ -36,7 +41,7 @@ export async function listImports(
   let query = selectOwnImports(ctx)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1);
+    .limit(PAGE_QUERY_LIMIT);
   if (cursor) {
     query = query.where(
       compareRow(['createdAt', 'id'], '<', decodeCursor(cursor, timeAndIdCursorSchema)),
@@ -46,7 +51,7 @@ export async function listImports(
   return toPage(rows.map(toImportView), ({ createdAt, id }) => [createdAt, id]);
 }
 
-export async function getImportDetail(ctx: ReadContext, importId: string): Promise<ImportDetail> {
+export async function loadImportDetail(ctx: ReadContext, importId: string): Promise<ImportDetail> {
   const row = await selectOwnImports(ctx)
     .where('id', '=', importId)
     .executeTakeFirstOrThrow(() => new ApiError('not-found', "This import isn't available"));

@@ -1,9 +1,9 @@
-import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { type Page } from '@turnout/domain/api/page.ts';
 import type { NotificationView } from '@turnout/domain/notifications/notification.ts';
 import { z } from 'zod';
 import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
-import { decodeCursor, toPage } from '../../core/paging.ts';
+import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/paging.ts';
 import { signalUsers } from '../../realtime/signals.ts';
 
 export async function listNotifications(
@@ -16,7 +16,7 @@ export async function listNotifications(
     .where('userId', '=', ctx.userId)
     .where(isNotBlocked(ctx.userId, 'actorId'))
     .orderBy('seq', 'desc')
-    .limit(PAGE_SIZE + 1);
+    .limit(PAGE_QUERY_LIMIT);
   if (cursor) query = query.where('seq', '<', decodeCursor(cursor, z.int()));
 
   const { items, nextCursor } = toPage(await query.execute(), (row) => row.seq);

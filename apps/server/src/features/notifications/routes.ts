@@ -1,4 +1,5 @@
 import { contract } from '@turnout/domain/api/contract.ts';
+import { toSinglePage } from '../../core/paging.ts';
 import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
 import { countUnreadNotifications, listNotifications, markNotificationsRead } from './inbox.ts';
 import { listReminders } from './reminders.ts';
@@ -12,8 +13,5 @@ export const notificationRoutes: Route[] = [
     apply: (ctx, { body }) => markNotificationsRead(ctx, body.throughId),
     respond: async (ctx) => ({ unreadCount: await countUnreadNotifications(ctx) }),
   }),
-  defineRoute(contract.listReminders, async (ctx) => ({
-    items: await listReminders(ctx),
-    nextCursor: null,
-  })),
+  defineRoute(contract.listReminders, async (ctx) => toSinglePage(await listReminders(ctx))),
 ];

@@ -2,12 +2,12 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Services } from '../../core/services.ts';
+import { TOKEN_ALGORITHM } from '../../core/session-finder.ts';
 import { addBinaryBodyRoute } from '../../http/binary-body.ts';
 import { html } from '../pages/html.ts';
 import { sendPage, type Page } from '../pages/layout.ts';
 
 const PAGE_PATH = '/unsubscribe';
-const TOKEN_ALGORITHM = 'HS256';
 const TOKEN_AUDIENCE = 'unsubscribe';
 
 const querySchema = z.object({ token: z.string() });

@@ -1,6 +1,6 @@
 import type { ResponseOf } from '@turnout/domain/api/contract.ts';
 import { ApiError } from '@turnout/domain/api/errors.ts';
-import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { type Page } from '@turnout/domain/api/page.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import type { Person } from '@turnout/domain/people/person.ts';
 import { instantSchema } from '@turnout/domain/time/instant.ts';
@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { selectVisibleEvents } from '../../access/events.ts';
 import { selectConnectedIds } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { decodeCursor, toPage } from '../../core/paging.ts';
+import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/paging.ts';
 import { loadEventPage } from '../events/lists.ts';
 import { matchesFilters } from './matching.ts';
 import { loadPerson, selectOpenRequests, selectPeople } from './view.ts';
@@ -30,7 +30,7 @@ export async function listConnections(
     .where(matchesFilters({ q }))
     .orderBy(sortName)
     .orderBy('users.id')
-    .limit(sql.lit(PAGE_SIZE + 1));
+    .limit(PAGE_QUERY_LIMIT);
   if (cursor) {
     const [name, id] = decodeCursor(cursor, connectionCursorSchema);
     query = query.where(sql<boolean>`(${sortName}, users.id) > (lower(unaccent(${name})), ${id})`);
@@ -50,7 +50,7 @@ export async function listConnectionRequests(
     .orderBy('isReceived', 'desc')
     .orderBy('requests.createdAt', 'desc')
     .orderBy('users.id', 'desc')
-    .limit(sql.lit(PAGE_SIZE + 1));
+    .limit(PAGE_QUERY_LIMIT);
   if (cursor) {
     const position = sql.join(decodeCursor(cursor, requestCursorSchema));
     query = query.where(

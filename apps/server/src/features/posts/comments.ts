@@ -2,7 +2,6 @@ import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { Page } from '@turnout/domain/api/page.ts';
 import type { CommentView } from '@turnout/domain/posts/comment.ts';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import {
   canDeleteComment,
@@ -16,7 +15,7 @@ import { decodeCursor, toPage } from '../../core/paging.ts';
 import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';
 import { assertNoSlurs } from '../../core/slurs.ts';
 import type { DB } from '../../db/tables.ts';
-import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
+import { selectUserSummary } from '../users/view.ts';
 import { announceComment, lockVisiblePost } from './reactions.ts';
 
 const COMMENT_PAGE_SIZE = 50;
@@ -60,14 +59,7 @@ async function loadComments(
     .select(['comments.id', 'seq', 'comments.authorId', 'comments.text', 'comments.createdAt'])
     .select((eb) => [
       canDeleteComment(ctx.userId).as('canDelete'),
-      jsonObjectFrom(
-        eb
-          .selectFrom('users')
-          .select(USER_SUMMARY_COLUMNS)
-          .whereRef('users.id', '=', 'comments.authorId'),
-      )
-        .$notNull()
-        .as('author'),
+      selectUserSummary(eb.ref('comments.authorId')).$notNull().as('author'),
     ])
     .execute();
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));

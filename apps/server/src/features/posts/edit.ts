@@ -2,7 +2,7 @@ import { ApiError, createFieldError } from '@turnout/domain/api/errors.ts';
 import type { PostFields } from '@turnout/domain/posts/post.ts';
 import { assertCommunityHost, findCommunityRole } from '../../access/communities.ts';
 import { assertEventVisible } from '../../access/events.ts';
-import { selectVisiblePosts } from '../../access/posts.ts';
+import { canModeratePost, selectVisiblePosts } from '../../access/posts.ts';
 import { claimClientId } from '../../core/client-id.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';
@@ -34,12 +34,11 @@ export async function createPost(ctx: WriteContext, id: string, fields: PostFiel
 /** Does nothing for a missing or hidden post, so a repeated request succeeds. */
 export async function deletePost(ctx: WriteContext, id: string): Promise<void> {
   const post = await selectVisiblePosts(ctx)
-    .select(['authorId', 'communityId'])
+    .select(['authorId', canModeratePost(ctx.userId).as('canModerate')])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!post) return;
-  const role = post.communityId && (await findCommunityRole(ctx, post.communityId));
-  if (post.authorId !== ctx.userId && role !== 'host') {
+  if (post.authorId !== ctx.userId && !post.canModerate) {
     throw new ApiError('forbidden', "Only its author or its community's hosts can delete a post");
   }
   await ctx.db.deleteFrom('posts').where('id', '=', id).execute();

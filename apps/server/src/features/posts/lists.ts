@@ -1,11 +1,16 @@
-import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
+import { type Page } from '@turnout/domain/api/page.ts';
 import type { PostFilter, PostView } from '@turnout/domain/posts/post.ts';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { assertCommunityVisible } from '../../access/communities.ts';
 import { assertEventVisible } from '../../access/events.ts';
 import { selectVisiblePosts } from '../../access/posts.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { decodeCursor, timeAndIdCursorSchema, toPage } from '../../core/paging.ts';
+import {
+  decodeCursor,
+  PAGE_QUERY_LIMIT,
+  timeAndIdCursorSchema,
+  toPage,
+} from '../../core/paging.ts';
 import { compareRow, type Operand } from '../../db/expressions.ts';
 import type { DB } from '../../db/tables.ts';
 import { loadPostViews } from './view.ts';
@@ -45,7 +50,7 @@ export async function listPosts(
   const after = cursor ? decodeCursor(cursor, timeAndIdCursorSchema) : null;
   let query = selectNewestPosts(selectVisiblePosts(ctx), after)
     .where((eb) => eb.and(ids))
-    .limit(sql.lit(PAGE_SIZE + 1));
+    .limit(PAGE_QUERY_LIMIT);
   // A literal lets a prepared statement use the partial index.
   if (kind) query = query.where('kind', '=', sql.lit(kind));
 

@@ -1,9 +1,11 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
+import { getPostPath } from '@turnout/domain/links/screen-paths.ts';
 import type { PostView } from '@turnout/domain/posts/post.ts';
 import { sql } from 'kysely';
 import { canSeePost, createPostNotFoundError, selectVisiblePosts } from '../../access/posts.ts';
 import { isNotBlocked } from '../../access/users.ts';
 import type { WriteContext } from '../../core/context.ts';
+import { toExcerpt } from '../notifications/excerpt.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 import { loadMe } from '../users/view.ts';
 
@@ -31,7 +33,7 @@ export async function announceCheer(ctx: WriteContext, post: LockedPost): Promis
     kind: 'post-cheered',
     title: `${displayName} cheered your ${post.kind}`,
     body: formatExcerpt(post),
-    path: getPostPath(post),
+    path: getPostPath(post.id),
     actorId: ctx.userId,
   });
 }
@@ -39,7 +41,11 @@ export async function announceCheer(ctx: WriteContext, post: LockedPost): Promis
 /** No notification quotes the comment, because the copy would outlive its deletion. */
 export async function announceComment(ctx: WriteContext, post: LockedPost): Promise<void> {
   const { displayName } = await loadMe(ctx, ctx.userId);
-  const content = { kind: 'post-commented', path: getPostPath(post), actorId: ctx.userId } as const;
+  const content = {
+    kind: 'post-commented',
+    path: getPostPath(post.id),
+    actorId: ctx.userId,
+  } as const;
   if (post.authorId !== ctx.userId) {
     await notifyUsers(ctx, [post.authorId], {
       ...content,
@@ -68,13 +74,6 @@ async function listOtherCommenterIds(ctx: WriteContext, post: LockedPost): Promi
   return rows.map((row) => row.authorId);
 }
 
-function getPostPath({ id }: LockedPost): string {
-  return `/posts/${id}`;
-}
-
 function formatExcerpt({ text }: LockedPost): string {
-  if (text === '') return 'Your photo';
-  const codePoints = Array.from(text.replaceAll(/\s+/g, ' '));
-  const ellipsis = codePoints.length > MAX_EXCERPT_LENGTH ? '…' : '';
-  return `“${codePoints.slice(0, MAX_EXCERPT_LENGTH).join('')}${ellipsis}”`;
+  return text === '' ? 'Your photo' : `“${toExcerpt(text, MAX_EXCERPT_LENGTH)}”`;
 }

@@ -9,7 +9,7 @@ import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
 import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import { loadSharedActivities } from '../activities/sharing.ts';
 import { loadEventViews } from '../events/view.ts';
-import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
+import { selectUserSummary } from '../users/view.ts';
 import { countCheers, countComments, hasCheered } from './reaction-counts.ts';
 
 interface ViewInput {
@@ -26,14 +26,7 @@ const selectPostViews = defineStatement((db, input: Placeholders<ViewInput>) => 
     .select(['id', 'kind', 'authorId', 'text', 'photoUrl', 'audience', 'createdAt'])
     .select(['eventId', 'activityId', 'hasMap', 'isEventStretch'])
     .select((eb) => [
-      jsonObjectFrom(
-        eb
-          .selectFrom('users')
-          .select(USER_SUMMARY_COLUMNS)
-          .whereRef('users.id', '=', 'posts.authorId'),
-      )
-        .$notNull()
-        .as('author'),
+      selectUserSummary(eb.ref('posts.authorId')).$notNull().as('author'),
       jsonObjectFrom(
         eb
           .selectFrom('communities')

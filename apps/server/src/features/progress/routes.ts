@@ -1,4 +1,5 @@
 import { contract } from '@turnout/domain/api/contract.ts';
+import { toSinglePage } from '../../core/paging.ts';
 import { defineRoute, defineWriteRoute, type Route } from '../../http/route.ts';
 import { listActivityTotals } from './totals.ts';
 import { listWeights, loadWeightChange, saveWeightChange } from './weights.ts';
@@ -14,8 +15,7 @@ export const progressRoutes: Route[] = [
       saveWeightChange(ctx, { ...params, kg: null, loggedAt }),
     respond: (ctx, { params }) => loadWeightChange(ctx, params.date),
   }),
-  defineRoute(contract.listActivityTotals, async (ctx, { query }) => ({
-    items: await listActivityTotals(ctx, query.boundaries),
-    nextCursor: null,
-  })),
+  defineRoute(contract.listActivityTotals, async (ctx, { query }) =>
+    toSinglePage(await listActivityTotals(ctx, query.boundaries)),
+  ),
 ];

@@ -1,12 +1,29 @@
 import type { Interest } from '@turnout/domain/interests/interest.ts';
-import type { Me } from '@turnout/domain/users/user.ts';
-import type { ExpressionBuilder, RawBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Me, UserSummary } from '@turnout/domain/users/user.ts';
+import {
+  expressionBuilder,
+  type Expression,
+  type ExpressionBuilder,
+  type RawBuilder,
+} from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { SystemContext } from '../../core/context.ts';
 import type { DB } from '../../db/tables.ts';
 
 /** The columns of a `UserSummary`. */
 export const USER_SUMMARY_COLUMNS = ['users.id', 'users.displayName', 'users.photoUrl'] as const;
+
+/** Null when `userId` is null, as it is after an account's deletion. */
+export function selectUserSummary(
+  userId: Expression<string | null>,
+): RawBuilder<UserSummary | null> {
+  return jsonObjectFrom(
+    expressionBuilder<DB>()
+      .selectFrom('users')
+      .select(USER_SUMMARY_COLUMNS)
+      .where('users.id', '=', userId),
+  );
+}
 
 export function selectInterests(eb: ExpressionBuilder<DB, 'users'>): RawBuilder<Interest[]> {
   return jsonArrayFrom(
