@@ -1,6 +1,6 @@
 import type { Activity } from '../interests/activity.ts';
 import type { Interest } from '../interests/interest.ts';
-import type { Level } from '../interests/skill.ts';
+import type { Level, Skill } from '../interests/skill.ts';
 
 export const MATCH_WEIGHTS = { sharedActivity: 3, sameSkill: 2, near: 1, sharedCommunity: 1 };
 /** The greatest distance that earns `MATCH_WEIGHTS.near`. */
@@ -27,14 +27,18 @@ export function computeMatchScore(
   return activityScore + distanceScore + communityCount * MATCH_WEIGHTS.sharedCommunity;
 }
 
-/** The part of the match score that one activity contributes. The level "all" matches any skill. */
-export function computeActivityScore(
+/** The part of the match score that one activity contributes. */
+function computeActivityScore(
   interests: readonly Interest[],
   activity: Activity,
   level: Level,
 ): number {
   const sharedInterest = interests.find((interest) => interest.activity === activity);
-  if (!sharedInterest) return 0;
-  const isSameSkill = level === 'all' || level === sharedInterest.skill;
+  return sharedInterest ? computeSharedActivityScore(sharedInterest.skill, level) : 0;
+}
+
+/** The score of an activity that the user has at `skill`. The level "all" matches any skill. */
+export function computeSharedActivityScore(skill: Skill, level: Level): number {
+  const isSameSkill = level === 'all' || level === skill;
   return MATCH_WEIGHTS.sharedActivity + (isSameSkill ? MATCH_WEIGHTS.sameSkill : 0);
 }

@@ -37,7 +37,7 @@ export function selectRegistrations(
         where event_id = events.id and status = 'waitlist'
       ) as waitlist
       where ${isAnyOf('userId', userIds)}
-    ) as registration
+    ) as registration ("userId", status, "checkedIn", "isNoShow", "drawPriority", "waitlistPosition")
   )`;
 }
 

@@ -1,6 +1,6 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
+import { without } from 'es-toolkit';
 import { sql } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import {
   canManageEvent,
   canSeeAttendee,
@@ -8,8 +8,10 @@ import {
   createEventNotFoundError,
 } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
-import { defineStatement, type Placeholders } from '../../db/statement.ts';
+import { isAnyOf } from '../../db/expressions.ts';
+import { defineJsonStatement } from '../../db/json-statement.ts';
+import { selectIsoString, selectJsonArray, selectJsonObject } from '../../db/json.ts';
+import type { Placeholders } from '../../db/statement.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
 import { EVENT_COLUMNS } from './columns.ts';
 import { getCachedOffsetMinutes } from './offset-cache.ts';
@@ -22,79 +24,84 @@ interface ViewInput {
   eventIds: string[];
 }
 
-const selectEventViews = defineStatement((db, input: Placeholders<ViewInput>) => {
-  const userId = hideFromPlanner(input.userId, 'uuid');
-  const eventIds = hideFromPlanner(input.eventIds, 'uuid[]');
-  const registeredIds = db
-    .selectFrom('registrations')
-    .select('eventId')
-    .where('userId', '=', userId)
-    .where(isAnyOf('eventId', eventIds));
-  return db
-    .selectFrom('events')
-    .where(canSeeEvent(userId))
-    .where(isAnyOf('events.id', eventIds))
-    .select(EVENT_COLUMNS)
-    .select((eb) => [
-      canManageEvent(userId).as('isHost'),
-      countRegistrations('going').as('goingCount'),
-      countRegistrations('waitlist').as('waitlistCount'),
-      eb
-        .case()
-        .when('drawWindowHours', 'is', null)
-        .then(eb.lit(0))
-        .else(countRegistrations('entered'))
-        .end()
-        .as('enteredCount'),
-      eb
-        .case()
-        .when('events.id', 'in', registeredIds)
-        .then(selectRegistrations(sql<string[]>`array[${userId}]`))
-        .end()
-        .as('ownRegistrations'),
-      eb
-        .selectFrom('communities')
-        .select('name')
-        .whereRef('communities.id', '=', 'events.communityId')
-        .as('communityName'),
-      jsonObjectFrom(
+const selectEventViews = defineJsonStatement(
+  (db, input: Placeholders<ViewInput>, declareVariable) => {
+    const userId = declareVariable(input.userId, 'uuid');
+    const eventIds = declareVariable(input.eventIds, 'uuid[]');
+    const registeredIds = db
+      .selectFrom('registrations')
+      .select('eventId')
+      .where('userId', '=', userId)
+      .where(isAnyOf('eventId', eventIds));
+    const views = db
+      .selectFrom('events')
+      .where(canSeeEvent(userId))
+      .where(isAnyOf('events.id', eventIds))
+      .select(without(EVENT_COLUMNS, 'startAt', 'endAt'))
+      .select((eb) => [
+        selectIsoString('startAt').as('startAt'),
+        selectIsoString('endAt').as('endAt'),
+        canManageEvent(userId).as('isHost'),
+        countRegistrations('going').as('goingCount'),
+        countRegistrations('waitlist').as('waitlistCount'),
         eb
-          .selectFrom('users')
-          .select(USER_SUMMARY_COLUMNS)
-          .whereRef('users.id', '=', 'events.hostId'),
-      ).as('host'),
-      jsonObjectFrom(
+          .case()
+          .when('drawWindowHours', 'is', null)
+          .then(eb.lit(0))
+          .else(countRegistrations('entered'))
+          .end()
+          .as('enteredCount'),
         eb
-          .selectFrom('eventSeries')
-          .select(['everyWeeks', 'dateCount as count'])
-          .whereRef('eventSeries.id', '=', 'events.seriesId'),
-      ).as('recurrence'),
-      jsonArrayFrom(
+          .case()
+          .when('events.id', 'in', registeredIds)
+          .then(selectRegistrations(sql<string[]>`array[${userId}]`))
+          .end()
+          .as('ownRegistrations'),
         eb
-          .selectFrom('registrations')
-          .innerJoin('users', 'users.id', 'registrations.userId')
-          .select(USER_SUMMARY_COLUMNS)
-          .whereRef('registrations.eventId', '=', 'events.id')
-          .where('registrations.status', '=', 'going')
-          .where(canSeeAttendee(userId))
-          .orderBy('registrations.queueOrder')
-          .limit(eb.lit(ATTENDEE_PREVIEW_COUNT)),
-      ).as('attendees'),
-    ]);
-});
+          .selectFrom('communities')
+          .select('name')
+          .whereRef('communities.id', '=', 'events.communityId')
+          .as('communityName'),
+        selectJsonObject(
+          eb
+            .selectFrom('users')
+            .select(USER_SUMMARY_COLUMNS)
+            .whereRef('users.id', '=', 'events.hostId'),
+        ).as('host'),
+        selectJsonObject(
+          eb
+            .selectFrom('eventSeries')
+            .select(['everyWeeks', 'dateCount as count'])
+            .whereRef('eventSeries.id', '=', 'events.seriesId'),
+        ).as('recurrence'),
+        selectJsonArray(
+          eb
+            .selectFrom('registrations')
+            .innerJoin('users', 'users.id', 'registrations.userId')
+            .select(USER_SUMMARY_COLUMNS)
+            .whereRef('registrations.eventId', '=', 'events.id')
+            .where('registrations.status', '=', sql.lit('going'))
+            .where(canSeeAttendee(userId))
+            .orderBy('registrations.queueOrder')
+            .limit(eb.lit(ATTENDEE_PREVIEW_COUNT)),
+        ).as('attendees'),
+      ]);
+    return selectJsonArray(views);
+  },
+);
 
 /** Builds every event response, in one query. Keeps the order of `eventIds` and omits hidden events. */
 export async function loadEventViews(ctx: ReadContext, eventIds: string[]): Promise<EventView[]> {
   if (eventIds.length === 0) return [];
   const rows = await selectEventViews(ctx.db, { userId: ctx.userId, eventIds });
-  const views = rows.map((row) => ({
-    ...row,
-    startAt: row.startAt.toISOString(),
-    endAt: row.endAt.toISOString(),
-    startOffsetMinutes: getCachedOffsetMinutes(row.startAt, row.timeZone),
-    endOffsetMinutes: getCachedOffsetMinutes(row.endAt, row.timeZone),
-    registration: row.ownRegistrations?.[0] ?? NO_REGISTRATION,
-  }));
+  // A spread would copy 40 properties for each row.
+  const views = rows.map((row) =>
+    Object.assign(row, {
+      startOffsetMinutes: getCachedOffsetMinutes(row.startAt, row.timeZone),
+      endOffsetMinutes: getCachedOffsetMinutes(row.endAt, row.timeZone),
+      registration: row.ownRegistrations?.[0] ?? NO_REGISTRATION,
+    }),
+  );
   const viewsById = new Map(views.map((view) => [view.id, view]));
   return eventIds.flatMap((eventId) => viewsById.get(eventId) ?? []);
 }

@@ -1,10 +1,14 @@
 import { DEFAULT_DISTANCE_KM, type FeedFilters } from '@turnout/domain/feed/feed.ts';
+import { NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
+import { mapValues } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { selectOwnCommunityIds } from '../../access/communities.ts';
 import { canSeeEvent, selectInvitedEventIds } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { selectCosine, toCosine, toUnitVector, type UnitVector } from '../../db/distance.ts';
-import { hideFromPlanner, type Operand } from '../../db/expressions.ts';
+import type { DeclareVariable } from '../../db/json-statement.ts';
 import type { Placeholders } from '../../db/statement.ts';
+import { selectInterestScores } from './activity-scores.ts';
 
 /** What decides whether an event is in a user's feed. */
 export interface FeedCriteria {
@@ -18,7 +22,12 @@ export interface FeedCriteria {
   to: Date | null;
 }
 
-type Criteria = Placeholders<FeedCriteria>;
+/** `FeedCriteria` as the variables of a statement, with what is read once about the user. */
+export interface Criteria extends Placeholders<FeedCriteria> {
+  interestScores: RawBuilder<unknown>;
+  ownCommunityIds: RawBuilder<string[]>;
+  invitedEventIds: RawBuilder<string[]>;
+}
 
 export function toFeedCriteria(
   { userId, now, origin }: ReadContext,
@@ -36,15 +45,23 @@ export function toFeedCriteria(
   };
 }
 
-export function hideCriteriaFromPlanner(criteria: Criteria): Criteria {
-  const { userId, now, activity, from, to } = criteria;
+export function declareCriteria(
+  input: Placeholders<FeedCriteria>,
+  declareVariable: DeclareVariable,
+): Criteria {
+  const { userId, origin, activity, from, to } = input;
   return {
-    ...criteria,
-    userId: hideFromPlanner(userId, 'uuid'),
-    now: hideFromPlanner(now, 'timestamptz'),
-    activity: activity && hideFromPlanner(activity, 'text'),
-    from: from && hideFromPlanner(from, 'timestamptz'),
-    to: to && hideFromPlanner(to, 'timestamptz'),
+    userId: declareVariable(userId, 'uuid'),
+    now: declareVariable(input.now, 'timestamptz'),
+    origin: origin && mapValues(origin, (component) => declareVariable(component, 'float8')),
+    radiusCosine: declareVariable(input.radiusCosine, 'float8'),
+    isRadiusChosen: input.isRadiusChosen,
+    activity: activity && declareVariable(activity, 'text'),
+    from: from && declareVariable(from, 'timestamptz'),
+    to: to && declareVariable(to, 'timestamptz'),
+    interestScores: declareVariable(selectInterestScores(userId), 'jsonb'),
+    ownCommunityIds: declareVariable(sql`array${selectOwnCommunityIds(userId)}`, 'uuid[]'),
+    invitedEventIds: declareVariable(sql`array${selectInvitedEventIds(userId)}`, 'uuid[]'),
   };
 }
 
@@ -55,19 +72,25 @@ export function getRadiusM({ distanceKm = DEFAULT_DISTANCE_KM }: FeedFilters): n
 // Each expression below reads the row named `events` in the enclosing query. Enum values are
 // literals so that a prepared statement can use the partial indexes.
 
+export function isWithinRadius(criteria: Criteria): RawBuilder<SqlBool> {
+  return isWithinDistance(criteria, criteria.radiusCosine);
+}
+
+export function isNear(criteria: Criteria): RawBuilder<SqlBool> {
+  return isWithinDistance(criteria, sql.lit(toCosine(NEAR_DISTANCE_M)));
+}
+
 /** `minCosine` is `toCosine` of the distance. */
-export function isWithinDistance(
+function isWithinDistance(
   { origin }: Criteria,
-  minCosine: Operand<number>,
+  minCosine: RawBuilder<number>,
 ): RawBuilder<SqlBool> {
   return origin ? sql`(${selectCosine('events', origin)} >= ${minCosine})` : sql`false`;
 }
 
 /** Null for an event with no community. */
-export function isOfOwnCommunity({ userId }: Criteria): RawBuilder<SqlBool> {
-  return sql`(
-    events.community_id = any(array(select community_id from memberships where user_id = ${userId}))
-  )`;
+export function isOfOwnCommunity({ ownCommunityIds }: Criteria): RawBuilder<SqlBool> {
+  return sql`(events.community_id = any(${ownCommunityIds}))`;
 }
 
 /** The user is in the event's community, hosts it or is invited. Each operand has an index. */
@@ -75,11 +98,12 @@ export function isPersonalEvent(criteria: Criteria): RawBuilder<SqlBool> {
   return sql`(
     ${isOfOwnCommunity(criteria)}
     or events.host_id = ${criteria.userId}
-    or events.id = any(array${selectInvitedEventIds(criteria.userId)})
+    or events.id = any(${criteria.invitedEventIds})
   )`;
 }
 
 export const IS_PUBLISHED = sql<SqlBool>`events.status = 'published'`;
+export const IS_PUBLIC = sql<SqlBool>`events.visibility = 'public'`;
 
 /** An event in progress still counts. */
 export function hasNotEnded({ now }: Criteria): RawBuilder<SqlBool> {
@@ -98,11 +122,10 @@ export function isEligible(criteria: Criteria): RawBuilder<SqlBool> {
 
 /** The radius applies to personal events only when the user chose it. */
 export function isInRange(criteria: Criteria): RawBuilder<SqlBool> {
-  const isWithinRadius = isWithinDistance(criteria, criteria.radiusCosine);
   const isPersonal = isPersonalEvent(criteria);
   return criteria.isRadiusChosen
-    ? sql`(${isWithinRadius} and (events.visibility = 'public' or ${isPersonal}))`
-    : sql`((${isWithinRadius} and events.visibility = 'public') or ${isPersonal})`;
+    ? sql`(${isWithinRadius(criteria)} and (${IS_PUBLIC} or ${isPersonal}))`
+    : sql`((${isWithinRadius(criteria)} and ${IS_PUBLIC}) or ${isPersonal})`;
 }
 
 /** False for a date of a series that has an earlier date in the same feed. */

@@ -1,9 +1,7 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
 import type { FeedFilters, FeedItem, FeedPage } from '@turnout/domain/feed/feed.ts';
 import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
-import { instantSchema } from '@turnout/domain/time/instant.ts';
 import type { Origin } from '@turnout/domain/users/origin.ts';
-import { idSchema } from '@turnout/domain/validation/id.ts';
 import { z } from 'zod';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, encodeCursor, timeAndIdCursorSchema } from '../../core/paging.ts';
@@ -12,24 +10,16 @@ import { getGazetteer } from '../places/gazetteer/load.ts';
 import { findNearestArea } from '../places/gazetteer/spatial.ts';
 import { toPostPosition, type PostKey } from '../posts/lists.ts';
 import { loadPostViews } from '../posts/view.ts';
-import { loadFeedProfile } from './profile.ts';
-import { rankEvents, type EventRank } from './ranking.ts';
+import { loadFeedCandidates, type FeedPosition } from './candidates.ts';
+import { eventRankSchema, type EventRank } from './event-rank.ts';
 
 /** `PAGE_SIZE` is a multiple of this plus one, so the pattern continues across pages. */
 const EVENTS_PER_POST = 3;
 
-const rankSchema = z.object({
-  score: z.int32().nonnegative(),
-  startAt: instantSchema.transform((instant) => new Date(instant)),
-  id: idSchema,
-});
-
-/** The last event and the last post of the pages so far. */
 const cursorSchema = z.object({
-  event: rankSchema.nullable(),
+  event: eventRankSchema.nullable(),
   post: timeAndIdCursorSchema.nullable(),
 });
-type FeedPosition = z.infer<typeof cursorSchema>;
 
 type FeedKey = { kind: 'event'; key: EventRank } | { kind: 'post'; key: PostKey };
 
@@ -39,11 +29,7 @@ export async function loadFeedPage(
   cursor: string | undefined,
 ): Promise<FeedPage> {
   const after = cursor ? decodeCursor(cursor, cursorSchema) : { event: null, post: null };
-  const { interests, homeLabel, postKeys } = await loadFeedProfile(ctx, {
-    hasPosts: Object.keys(filters).length === 0,
-    afterPost: after.post,
-  });
-  const ranks = await rankEvents(ctx, { interests, filters, after: after.event });
+  const { ranks, postKeys, homeLabel } = await loadFeedCandidates(ctx, filters, after);
 
   const keys = interleaveKeys(ranks, postKeys);
   const pageKeys = keys.slice(0, PAGE_SIZE);

@@ -1,94 +1,129 @@
-import type { FeedFilters } from '@turnout/domain/feed/feed.ts';
-import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
-import { ACTIVITIES, type Activity } from '@turnout/domain/interests/activity.ts';
-import type { Interest } from '@turnout/domain/interests/interest.ts';
-import { LEVELS, type Level } from '@turnout/domain/interests/skill.ts';
-import { computeMatchScore, NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
-import { addHours } from 'date-fns/addHours';
-import { toCosine } from '../../db/distance.ts';
-import { getRadiusM } from './conditions.ts';
-import { listCellsAround } from './grid.ts';
+import { ACTIVITIES } from '@turnout/domain/interests/activity.ts';
+import { LEVELS } from '@turnout/domain/interests/skill.ts';
+import { MATCH_WEIGHTS } from '@turnout/domain/matching/score.ts';
+import { sql, type RawBuilder } from 'kysely';
+import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
+import { ACTIVITY_SCORES, selectActivityScore } from './activity-scores.ts';
+import {
+  IS_PUBLIC,
+  IS_PUBLISHED,
+  isEligible,
+  isFirstMatchingDate,
+  isNear,
+  isOfOwnCommunity,
+  isWithinRadius,
+  type Criteria,
+} from './conditions.ts';
+import { isRankedAfter, type EventRank, type RankCursor } from './event-rank.ts';
 
-/** Greater than any cosine, so the innermost band includes the origin itself. */
-const UNBOUNDED_COSINE = 2;
-const WINDOW_END_HOURS = [24, 7 * 24];
+/** The events outside the user's communities, partitioned by score, best first. */
+const TIERS = ACTIVITY_SCORES.flatMap((activityScore) => [
+  { score: activityScore + MATCH_WEIGHTS.near, activityScore, isNear: true },
+  { score: activityScore, activityScore, isNear: false },
+]).sort((left, right) => right.score - left.score);
 
-/** The events that share one score: a set of (activity, level) pairs in one distance band. */
-interface Tier {
-  score: number;
-  /** `activities[i]` and `levels[i]` form one pair. */
-  activities: Activity[];
-  levels: Level[];
-  cells: number[];
-  /** The band is `minCosine <= cosine < maxCosine`. */
-  minCosine: number;
-  maxCosine: number;
-}
+/**
+ * A tier is read in windows of start time, where null is unbounded. In a dense area the first fills
+ * the page, and no cell is scanned beyond it.
+ */
+const WINDOWS = [
+  { start: null, end: '24 hours' },
+  { start: '24 hours', end: '168 hours' },
+  { start: '168 hours', end: null },
+];
 
-/** A tier's events with `minStartAt <= startAt < maxStartAt`. */
-interface TierScan extends Tier {
-  minStartAt: Date | '-infinity';
-  maxStartAt: Date | 'infinity';
-}
-
-/** Partitions the events in range that are not of the user's communities, best score first. */
-export function listTiers(
-  origin: Coordinates,
-  interests: Interest[],
-  filters: FeedFilters,
-): Tier[] {
-  const activities = filters.activity ? [filters.activity] : ACTIVITIES;
-  const allPairs = activities.flatMap((activity) => LEVELS.map((level) => ({ activity, level })));
-
-  const tiers = listBands(getRadiusM(filters)).flatMap(({ outerRadiusM, maxCosine }) => {
-    const cells = listCellsAround(origin, outerRadiusM);
-    const pairsByScore = Map.groupBy(allPairs, (pair) =>
-      computeMatchScore(interests, {
-        activities: [pair],
-        distanceM: outerRadiusM,
-        sharedCommunityCount: 0,
-      }),
-    );
-    return [...pairsByScore].map(([score, pairs]) => ({
-      score,
-      activities: pairs.map((pair) => pair.activity),
-      levels: pairs.map((pair) => pair.level),
-      cells,
-      minCosine: toCosine(outerRadiusM),
-      maxCosine,
-    }));
-  });
-  return tiers.sort((left, right) => right.score - left.score);
-}
-
-function listBands(radiusM: number): { outerRadiusM: number; maxCosine: number }[] {
-  if (radiusM <= NEAR_DISTANCE_M) return [{ outerRadiusM: radiusM, maxCosine: UNBOUNDED_COSINE }];
-  return [
-    { outerRadiusM: NEAR_DISTANCE_M, maxCosine: UNBOUNDED_COSINE },
-    { outerRadiusM: radiusM, maxCosine: toCosine(NEAR_DISTANCE_M) },
-  ];
+/** The cells that hold the events of the near tiers, and those of the others. */
+export interface TierCells<Cells = number[]> {
+  nearCells: Cells;
+  farCells: Cells;
 }
 
 /**
- * What remains of `tiers` after the cursor, in rank order. The first tier is split into windows of
- * start time: in a dense area one day fills the page, and no cell is then scanned beyond that day.
+ * Reads the public events that are not of the user's communities, with one limited index scan for
+ * each cell and (activity, level) pair of a tier. A lateral join is a nested loop, so rows arrive in
+ * tier order and the outer limit stops it before the lower tiers are read.
  */
-export function listTierScans(
-  tiers: Tier[],
-  after: { score: number; startAt: Date } | null,
-  rangeStart: Date | string,
-): TierScan[] {
-  const remainingTiers = tiers.filter((tier) => after === null || tier.score <= after.score);
-  return remainingTiers.flatMap((tier, tierIndex) => {
-    const resumeAt = tier.score === after?.score ? after.startAt : null;
-    const splitTimes =
-      tierIndex === 0
-        ? WINDOW_END_HOURS.map((hours) => addHours(resumeAt ?? rangeStart, hours))
-        : [];
-    return [resumeAt, ...splitTimes].map((windowStart, windowIndex) => ({
-      ...tier,
-      minStartAt: windowStart ?? '-infinity',
-      maxStartAt: splitTimes[windowIndex] ?? 'infinity',
-    }));
-  });
+export function selectEventsByTier(
+  criteria: Criteria,
+  after: RankCursor,
+  { nearCells, farCells }: TierCells<RawBuilder<number[]>>,
+): RawBuilder<EventRank> {
+  return sql`(
+    with pairs as materialized ${selectPairs(criteria)}
+    select tier.score, tier_events.start_at, tier_events.id
+    from
+      ${selectTierWindows(criteria, after)} as tier,
+      lateral (
+        select scan.start_at, scan.id
+        from
+          pairs,
+          unnest(case when tier.is_near then ${nearCells} else ${farCells} end) as area (cell),
+          lateral (
+            select events.start_at, events.id
+            from events
+            where (events.cell, events.activity, events.level) = (area.cell, pairs.activity, pairs.level)
+              and events.start_at >= tier.min_start_at
+              and events.start_at < tier.max_start_at
+              and ${IS_PUBLIC}
+              and ${isNear(criteria)} = tier.is_near
+              and ${isWithinRadius(criteria)}
+              and ${isOfOwnCommunity(criteria)} is not true
+              and ${isEligible(criteria)}
+              and ${isRankedAfter(after)}
+              and ${isFirstMatchingDate(criteria)}
+            order by events.start_at, events.id
+            limit ${PAGE_QUERY_LIMIT}
+          ) as scan
+        where pairs.activity_score = tier.activity_score
+        order by scan.start_at, scan.id
+        limit ${PAGE_QUERY_LIMIT}
+      ) as tier_events
+    limit ${PAGE_QUERY_LIMIT}
+  )`;
+}
+
+/** Those of `cells` that hold a public event. Outside a city most hold none, and need no scans. */
+export function selectOccupiedCells(cells: RawBuilder<number[]>): RawBuilder<number[]> {
+  return sql`array(
+    select area.cell
+    from
+      unnest(${cells}::integer[]) as area (cell),
+      lateral (select from events where cell = area.cell and ${IS_PUBLISHED} and ${IS_PUBLIC} order by activity, level limit 1) as sample
+  )`;
+}
+
+function selectPairs({ activity, interestScores }: Criteria): RawBuilder<unknown> {
+  return sql`(
+    select activity, level, ${selectActivityScore(interestScores)} as activity_score
+    from
+      unnest(array[${activity ?? joinLiterals(ACTIVITIES)}]) as activity,
+      unnest(array[${joinLiterals(LEVELS)}]::event_level[]) as level
+  )`;
+}
+
+/** What remains of `TIERS` after the cursor, with a row for each of `WINDOWS`, in rank order. */
+function selectTierWindows({ from, now }: Criteria, after: RankCursor): RawBuilder<unknown> {
+  const rows = TIERS.flatMap((tier) =>
+    WINDOWS.map(
+      ({ start, end }) =>
+        sql`(${joinLiterals([tier.score, tier.activityScore, tier.isNear, start, end])})`,
+    ),
+  );
+  const resumeAt = after
+    ? sql`case score when ${after.score} then ${after.startAt} end`
+    : sql`null`;
+  const rangeStart = sql`greatest(${resumeAt}, ${from ?? now})`;
+  return sql`(
+    select
+      score, activity_score, is_near,
+      coalesce(${rangeStart} + window_start::interval, ${resumeAt}, '-infinity') as min_start_at,
+      coalesce(${rangeStart} + window_end::interval, 'infinity') as max_start_at
+    from (values ${sql.join(rows)}) as tier (score, activity_score, is_near, window_start, window_end)
+    where ${after ? sql`score <= ${after.score}` : sql`true`}
+    offset 0
+  )`;
+}
+
+function joinLiterals(values: readonly unknown[]): RawBuilder<unknown> {
+  return sql.join(values.map((value) => sql.lit(value)));
 }
