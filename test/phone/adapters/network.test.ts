@@ -35,6 +35,14 @@ test('connectivity changes are reported until the listener unsubscribes', () => 
   expect(listener).toHaveBeenCalledTimes(2);
 });
 
+test('a repeated state, which Android sends when the signal strength changes, is not reported', () => {
+  const listener = jest.fn();
+  const unsubscribe = network.subscribeToChanges(listener);
+  setConnected(true);
+  unsubscribe();
+  expect(listener).not.toHaveBeenCalled();
+});
+
 describe('the server URL setting', () => {
   test.each([
     ['https://Turnout.example/', 'https://turnout.example'],

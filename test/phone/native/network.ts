@@ -15,6 +15,4 @@ export function setConnected(isConnected) {
   });
 }
 
-beforeEach(() => {
-  connectivity.isConnected = true;
-});
+beforeEach(() => setConnected(true));

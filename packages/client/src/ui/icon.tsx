@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from './theme.ts';
 import { sizes, type ColorName } from './tokens.ts';
@@ -13,11 +13,15 @@ interface IconProps {
 }
 
 /** Decorative: the adjacent text or the enclosing control's label carries the meaning. */
-export function Icon({ icon: Glyph, size = 'regular', color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 'regular',
+  color = 'text',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={ICON_SIZES[size]} color={colors[color]} />
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
+import { useIsScreenFocused } from '../platform/screen-focus.ts';
 
 const ENTRANCE_DURATION_MS = 220;
 const PULSE_DURATION_MS = 1600;
@@ -10,9 +11,12 @@ export function useEntranceProgress(): Animated.Value {
   return useProgress(createEntrance);
 }
 
-/** Returns a value that runs from 0 to 1 repeatedly. */
+/**
+ * Returns a value that runs from 0 to 1 repeatedly while the screen is focused. A screen below
+ * another one fetches nothing, so its skeleton would otherwise animate indefinitely.
+ */
 export function usePulseProgress(): Animated.Value {
-  return useProgress(createPulse);
+  return useProgress(createPulse, useIsScreenFocused());
 }
 
 /** Returns a value that runs from 0 to 1 once, fast at first and then slowly. */
@@ -23,9 +27,11 @@ export function useBurstProgress(): Animated.Value {
 /** Runs the animation on mount. With reduced motion the value goes directly to 1 instead. */
 function useProgress(
   createAnimation: (progress: Animated.Value) => Animated.CompositeAnimation,
+  isEnabled = true,
 ): Animated.Value {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
+    if (!isEnabled) return;
     const animation = createAnimation(progress);
     animation.start();
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
@@ -34,7 +40,7 @@ function useProgress(
       progress.setValue(1);
     });
     return () => animation.stop();
-  }, [createAnimation, progress]);
+  }, [createAnimation, isEnabled, progress]);
   return progress;
 }
 

@@ -24,6 +24,8 @@ export function TextField({ hint, error, unit, ...props }: TextFieldProps): Reac
         <Input
           {...props}
           isInvalid={Boolean(error)}
+          // iOS scrolls a multiline field above the keyboard only if it does not scroll itself.
+          scrollEnabled={props.multiline ? false : undefined}
           style={props.multiline && { minHeight: sizes.textArea, verticalAlign: 'top' }}
           trailing={
             unit ? (

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { bboxParameterSchema } from '../validation/bbox.ts';
 import {
+  areSimilarBounds,
   createBoundsAround,
   getBoundsCenter,
   isInBounds,
@@ -58,4 +59,13 @@ test('the box around a point contains every point within the radius', () => {
     ),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test.each([
+  { change: 'grows by 2%', east: -174.8, isSimilar: true },
+  { change: 'grows by 10%', east: -174, isSimilar: false },
+  { change: 'shrinks by 10%', east: -176, isSimilar: false },
+])('a box across the antimeridian that $change is similar: $isSimilar', ({ east, isSimilar }) => {
+  const bounds = { west: 175, south: -20, east: -175, north: -10 };
+  expect(areSimilarBounds(bounds, { ...bounds, east })).toBe(isSimilar);
 });

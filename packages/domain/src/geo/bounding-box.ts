@@ -40,6 +40,24 @@ export function scaleBounds(bounds: BoundingBox, factor: number): BoundingBox {
   return createBounds(getBoundsCenter(bounds), latSpan * factor, getLongitudeSpan(bounds) * factor);
 }
 
+/** Whether each box fits inside the other one when that is a tenth larger. */
+export function areSimilarBounds(first: BoundingBox, second: BoundingBox): boolean {
+  const factor = 1.1;
+  return (
+    hasCornersInBounds(scaleBounds(first, factor), second) &&
+    hasCornersInBounds(scaleBounds(second, factor), first)
+  );
+}
+
+function hasCornersInBounds(
+  bounds: BoundingBox,
+  { west, south, east, north }: BoundingBox,
+): boolean {
+  return (
+    isInBounds(bounds, { lat: south, lon: west }) && isInBounds(bounds, { lat: north, lon: east })
+  );
+}
+
 /** The smallest box that contains every point within `radiusM` of `center`. */
 export function createBoundsAround(center: Coordinates, radiusM: number): BoundingBox {
   const angle = radiusM / EARTH_RADIUS_M;

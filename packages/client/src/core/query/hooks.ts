@@ -9,7 +9,7 @@ import {
 import type { EndpointName, InputOf, ResponseOf } from '@turnout/domain/api/contract.ts';
 import { operations } from '@turnout/domain/api/operations.ts';
 import { sendRequest, type UntypedInput } from '@turnout/domain/api/request.ts';
-import { useIsScreenFocused } from '../screen-focus.ts';
+import { useIsScreenFocused } from '../../platform/screen-focus.ts';
 import { useSession } from '../session/context.ts';
 import type { SessionServices } from '../session/services.ts';
 import { getListKey, getQueryKey, type ListData, type ListEndpointName } from './cache.ts';

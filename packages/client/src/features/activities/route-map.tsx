@@ -1,5 +1,7 @@
 import type { MovementType } from '@turnout/domain/activities/movement-type.ts';
 import type { RouteLines } from '@turnout/domain/activities/route.ts';
+import { areSimilarBounds } from '@turnout/domain/geo/bounding-box.ts';
+import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
 import { computePaddedBounds } from '@turnout/domain/geo/extent.ts';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -62,7 +64,7 @@ function RouteMap({
 }: RouteProps & { isInteractive: boolean }): ReactElement {
   const { MapView } = usePlatform();
   const [isAvailable, setIsAvailable] = useState(true);
-  const cameraBounds = useMemo(() => computePaddedBounds(lines.flat()), [lines]);
+  const cameraBounds = useRouteCamera(lines);
 
   if (!isAvailable) {
     return (
@@ -82,6 +84,16 @@ function RouteMap({
       onUnavailable={() => setIsAvailable(false)}
     />
   );
+}
+
+/** Follows a growing route in steps. Moving at every fix would redraw the map and undo each pan. */
+function useRouteCamera(lines: RouteLines): BoundingBox {
+  const routeBounds = useMemo(() => computePaddedBounds(lines.flat()), [lines]);
+  const [cameraBounds, setCameraBounds] = useState(routeBounds);
+  if (cameraBounds !== routeBounds && !areSimilarBounds(cameraBounds, routeBounds)) {
+    setCameraBounds(routeBounds);
+  }
+  return cameraBounds;
 }
 
 function createEndMarkers(lines: RouteLines): MapMarker[] {

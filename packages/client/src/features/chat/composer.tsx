@@ -1,14 +1,16 @@
 import { messageContentSchema } from '@turnout/domain/chat/message.ts';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useSession } from '../../core/session/context.ts';
 import { ErrorText } from '../../ui/error-text.tsx';
 import { GrowingInput } from '../../ui/growing-input.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
+import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { PickedPhoto } from '../../ui/photo-frame.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useLeaveGuard } from '../../ui/use-leave-guard.ts';
 import { saveUnsentPhoto } from '../photos/upload.ts';
 import { usePhotoPicker } from '../photos/use-photo-picker.tsx';
 import type { ChatReference } from './chat-reference.ts';
@@ -23,12 +25,23 @@ interface ComposerProps {
 
 export function Composer({ chat, onQueued }: ComposerProps): ReactElement {
   const session = useSession();
+  const confirm = useConfirm();
   const [text, setText] = useDraft(chat);
   const [pickedUri, setPickedUri] = useState<string | null>(null);
-  const { openPicker, sourceMenu } = usePhotoPicker(setPickedUri);
   const { data: trimmedText = '', error } = messageContentSchema.shape.text.safeParse(text);
   const errorMessage = error?.issues[0]?.message;
   const canSend = !error && (trimmedText !== '' || pickedUri !== null);
+
+  // The text is kept as a draft, but the photo is not.
+  useLeaveGuard(pickedUri !== null, () =>
+    confirm({
+      title: 'Discard this photo?',
+      message: "It hasn't been sent yet.",
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    }),
+  );
 
   const { onPress: sendMessage } = useAction(async () => {
     if (!canSend) return;
@@ -54,7 +67,7 @@ export function Composer({ chat, onQueued }: ComposerProps): ReactElement {
         <PickedPhoto uri={pickedUri} variant="attachment" onRemove={() => setPickedUri(null)} />
       )}
       <Row align="flex-end">
-        <IconButton icon={ImagePlus} label="Add a photo" variant="tinted" onPress={openPicker} />
+        <AddPhotoButton onPicked={setPickedUri} />
         <GrowingInput label="Message" value={text} onChange={setText} onSubmit={sendMessage} />
         <IconButton
           icon={ArrowUp}
@@ -64,7 +77,21 @@ export function Composer({ chat, onQueued }: ComposerProps): ReactElement {
           onPress={sendMessage}
         />
       </Row>
-      {sourceMenu}
     </>
   );
 }
+
+/** Memoised, so that a keystroke does not render the button and its menu. */
+const AddPhotoButton = memo(function AddPhotoButton({
+  onPicked,
+}: {
+  onPicked: (pickedUri: string) => void;
+}): ReactElement {
+  const { openPicker, sourceMenu } = usePhotoPicker(onPicked);
+  return (
+    <>
+      <IconButton icon={ImagePlus} label="Add a photo" variant="tinted" onPress={openPicker} />
+      {sourceMenu}
+    </>
+  );
+});

@@ -57,7 +57,7 @@ export function MessageList({
       <LegendList
         ref={ref}
         data={rows}
-        keyExtractor={(row) => row.message.id}
+        keyExtractor={getRowKey}
         renderItem={({ item }) => (
           <MessageItem {...item} showsSenders={showsSenders} onOpenMenu={openMenu} />
         )}
@@ -80,6 +80,10 @@ export function MessageList({
       )}
     </>
   );
+}
+
+function getRowKey({ message }: MessageRow): string {
+  return message.id;
 }
 
 const styles = StyleSheet.create({

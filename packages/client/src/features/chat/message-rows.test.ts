@@ -24,6 +24,22 @@ test('local midnight starts a day and a group', () => {
   expect(rows[1]).toMatchObject({ startsDay: true, startsGroup: true });
 });
 
+test('a new message leaves the rows before its neighbour identical', () => {
+  const messages = ['12:00', '12:01'].map((time) => buildMessage('ada', `2027-03-01T${time}`));
+  const [firstRow] = groupMessages(messages);
+
+  expect(groupMessages([...messages, buildMessage('ada', '2027-03-01T12:02')])[0]).toBe(firstRow);
+});
+
+test('a new message continues the group of a row that was already built', () => {
+  const message = buildMessage('ada', '2027-03-01T12:00');
+  groupMessages([message]);
+
+  const rows = groupMessages([message, buildMessage('ada', '2027-03-01T12:01')]);
+
+  expect(rows).toMatchObject([{ endsGroup: false }, { endsGroup: true }]);
+});
+
 test('a message that is stored while its entry is still in the outbox shows once, as sent', () => {
   const message = buildMessage('ada', '2027-03-01T12:00');
   const sendEntries = [{ payload: { messageId: message.id } }];

@@ -1,6 +1,7 @@
 import type { Message } from '@turnout/domain/chat/message.ts';
 import type { UserSummary } from '@turnout/domain/users/user.ts';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { OutboxEntry } from '../../core/outbox/entry.ts';
 import type { OutgoingMessage } from './commands.ts';
 
@@ -37,9 +38,8 @@ export function applyUnsentChanges(
     const deleteEntry = deleteEntries.find((entry) => entry.payload.messageId === message.id);
     return deleteEntry ? { ...message, deleteEntry } : message;
   });
-  const storedIds = new Set(messages.map((message) => message.id));
   const unsentMessages = sendEntries
-    .filter((entry) => !storedIds.has(entry.payload.messageId))
+    .filter((entry) => !messages.some(({ id }) => id === entry.payload.messageId))
     .map((sendEntry): ShownMessage => {
       const { messageId: id, text, photoUrl = null } = sendEntry.payload;
       const sentAt = now.toISOString();
@@ -58,15 +58,31 @@ export function applyUnsentChanges(
   return [...storedMessages, ...unsentMessages];
 }
 
+interface CachedRow {
+  row: MessageRow;
+  previousMessage: ShownMessage | undefined;
+  nextMessage: ShownMessage | undefined;
+}
+
+const cachedRowsByMessage = new WeakMap<ShownMessage, CachedRow>();
+
+/** A row keeps its identity until its message or a neighbour changes, so that the list skips it. */
 export function groupMessages(messages: ShownMessage[]): MessageRow[] {
   return messages.map((message, index) => {
     const previousMessage = messages[index - 1];
-    return {
+    const nextMessage = messages[index + 1];
+    const cached = cachedRowsByMessage.get(message);
+    if (cached && cached.previousMessage === previousMessage && cached.nextMessage === nextMessage)
+      return cached.row;
+
+    const row = {
       message,
-      startsDay: !previousMessage || !isSameDay(previousMessage, message),
+      startsDay: !previousMessage || !isSameDay(previousMessage.sentAt, message.sentAt),
       startsGroup: !isSameGroup(previousMessage, message),
-      endsGroup: !isSameGroup(message, messages[index + 1]),
+      endsGroup: !isSameGroup(message, nextMessage),
     };
+    cachedRowsByMessage.set(message, { row, previousMessage, nextMessage });
+    return row;
   });
 }
 
@@ -75,29 +91,7 @@ function isSameGroup(earlier: ShownMessage | undefined, later: ShownMessage | un
     earlier?.kind === 'user' &&
     later?.kind === 'user' &&
     earlier.senderId === later.senderId &&
-    getSendTime(later).unixMs - getSendTime(earlier).unixMs < MAX_GROUP_GAP_MS &&
-    isSameDay(earlier, later)
+    Date.parse(later.sentAt) - Date.parse(earlier.sentAt) < MAX_GROUP_GAP_MS &&
+    isSameDay(earlier.sentAt, later.sentAt)
   );
-}
-
-function isSameDay(earlier: ShownMessage, later: ShownMessage): boolean {
-  return getSendTime(earlier).localDate === getSendTime(later).localDate;
-}
-
-interface SendTime {
-  unixMs: number;
-  localDate: string;
-}
-
-/** Each new message regroups the whole loaded history, so each date is parsed only once. */
-const sendTimesByMessage = new WeakMap<ShownMessage, SendTime>();
-
-function getSendTime(message: ShownMessage): SendTime {
-  let sendTime = sendTimesByMessage.get(message);
-  if (!sendTime) {
-    const date = new Date(message.sentAt);
-    sendTime = { unixMs: date.getTime(), localDate: date.toDateString() };
-    sendTimesByMessage.set(message, sendTime);
-  }
-  return sendTime;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ThreadView } from '@turnout/domain/chat/thread.ts';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Action } from '../../ui/action.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
@@ -15,7 +15,10 @@ interface ThreadHeaderProps {
   fallbackTitle?: string;
 }
 
-export function ThreadHeader({ thread, fallbackTitle = 'Chat' }: ThreadHeaderProps): ReactElement {
+export const ThreadHeader = memo(function ThreadHeader({
+  thread,
+  fallbackTitle = 'Chat',
+}: ThreadHeaderProps): ReactElement {
   const now = useNow();
   const subjectAction = useSubjectAction(thread);
   return (
@@ -30,7 +33,7 @@ export function ThreadHeader({ thread, fallbackTitle = 'Chat' }: ThreadHeaderPro
       }
     />
   );
-}
+});
 
 /** Opens the event, community or person that the thread belongs to. */
 function useSubjectAction(thread: ThreadView | undefined): Action | null {

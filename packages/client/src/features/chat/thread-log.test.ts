@@ -57,3 +57,11 @@ test('a snapshot from a restored database replaces everything', () => {
     readSeq: 0,
   });
 });
+
+test('a late message and a changed one take their positions among the others', () => {
+  const log = buildLog([1, 3, 4, 5].map((seq) => buildMessage(seq)));
+
+  const { messages } = mergeMessages(log, [buildMessage(4, 6), buildMessage(2)]);
+
+  expect(messages.map((message) => message.changedSeq)).toEqual([1, 2, 3, 6, 5]);
+});

@@ -19,14 +19,19 @@ export const EMPTY_LOG: ThreadLog = { messages: [], hasOlder: false, readSeq: 0 
 /** Keeps the newest state of each message, and ignores those older than the loaded history. */
 export function mergeMessages(log: ThreadLog, incomingMessages: Message[]): ThreadLog {
   const oldestSeq = log.hasOlder ? (log.messages[0]?.seq ?? 0) : 0;
-  const messagesById = new Map(log.messages.map((message) => [message.id, message]));
+  // Only the end of the log is rebuilt, so that a new message costs little in a long history.
+  const minIncomingSeq = Math.min(...incomingMessages.map(({ seq }) => seq));
+  const earlierCount = log.messages.findLastIndex(({ seq }) => seq < minIncomingSeq) + 1;
+  const laterMessages = log.messages.slice(earlierCount);
+  const messagesById = new Map(laterMessages.map((message) => [message.id, message]));
   const newerMessages = incomingMessages.filter(
     ({ id, seq, changedSeq }) =>
       seq >= oldestSeq && changedSeq > (messagesById.get(id)?.changedSeq ?? 0),
   );
   if (newerMessages.length === 0) return log;
   for (const message of newerMessages) messagesById.set(message.id, message);
-  return { ...log, messages: [...messagesById.values()].sort((a, b) => a.seq - b.seq) };
+  const mergedMessages = [...messagesById.values()].sort((a, b) => a.seq - b.seq);
+  return { ...log, messages: log.messages.slice(0, earlierCount).concat(mergedMessages) };
 }
 
 export function applyChanges(log: ThreadLog, changes: MessageChanges): ThreadLog {

@@ -3,7 +3,7 @@ import type { UnreadThread } from '@turnout/domain/chat/thread.ts';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useApiQuery } from '../../core/query/hooks.ts';
-import { useIsScreenFocused } from '../../core/screen-focus.ts';
+import { useIsScreenFocused } from '../../platform/screen-focus.ts';
 import { useSession } from '../../core/session/context.ts';
 import { isCoveredBy, markThreadReadCommand } from './commands.ts';
 import type { ThreadLog } from './thread-log.ts';

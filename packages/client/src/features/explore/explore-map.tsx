@@ -10,7 +10,7 @@ import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '../../core/query/hooks.ts';
-import { useIsScreenFocused } from '../../core/screen-focus.ts';
+import { useIsScreenFocused } from '../../platform/screen-focus.ts';
 import { usePlatform } from '../../platform/context.ts';
 import type { MapMarker } from '../../platform/map.ts';
 import { Banner } from '../../ui/banner.tsx';

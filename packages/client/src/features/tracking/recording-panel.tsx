@@ -16,7 +16,8 @@ import { RouteMapCard } from '../activities/route-map.tsx';
 import { getGpsSignal, type GpsSignal } from './gps-signal.ts';
 import { useLiveState } from './use-live-state.ts';
 
-/** The map is drawn again for a new fix, and not for each tick of the timer. */
+// Each part renders when its own values change, and not for each tick of the timer.
+const MemoizedActivityFigures = memo(ActivityFigures);
 const MemoizedRouteMapCard = memo(RouteMapCard);
 
 const TAGS: Record<
@@ -40,16 +41,8 @@ export function RecordingPanel({ recording }: { recording: Recording }): ReactEl
   return (
     <Stack gap="md">
       <Card>
-        <Row gap="md">
-          <ActivityIcon activity={toInterestCategory(type)} size="small" />
-          <Stack flex>
-            <Text variant="cardTitle">{MOVEMENT_LABELS[type]}</Text>
-          </Stack>
-          <Row role="status">
-            <Tag {...tag} />
-          </Row>
-        </Row>
-        <ActivityFigures
+        <RecordingHeading type={type} tag={tag} />
+        <MemoizedActivityFigures
           type={type}
           distanceM={distanceM}
           durationSec={getRecordedSec(recording, nowMs)}
@@ -59,3 +52,20 @@ export function RecordingPanel({ recording }: { recording: Recording }): ReactEl
     </Stack>
   );
 }
+
+const RecordingHeading = memo(function RecordingHeading({
+  type,
+  tag,
+}: Pick<Recording, 'type'> & { tag: ComponentProps<typeof Tag> }): ReactElement {
+  return (
+    <Row gap="md">
+      <ActivityIcon activity={toInterestCategory(type)} size="small" />
+      <Stack flex>
+        <Text variant="cardTitle">{MOVEMENT_LABELS[type]}</Text>
+      </Stack>
+      <Row role="status">
+        <Tag {...tag} />
+      </Row>
+    </Row>
+  );
+});

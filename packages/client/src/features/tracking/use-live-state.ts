@@ -1,6 +1,5 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
-import { useIsScreenFocused } from '../../core/screen-focus.ts';
+import { useEffect, useState } from 'react';
+import { useIsScreenVisible } from '../../platform/screen-focus.ts';
 import type { Recorder, RecorderState } from './recorder.ts';
 import { useRecorder } from './use-recorder.ts';
 
@@ -15,8 +14,7 @@ type LiveState = RecorderState & { nowMs: number };
  */
 export function useLiveState(isTicking: boolean): LiveState {
   const recorder = useRecorder();
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
-  const isVisible = useIsScreenFocused() && appState !== 'background';
+  const isVisible = useIsScreenVisible();
   const [liveState, setLiveState] = useState(() => readLiveState(recorder));
 
   useEffect(() => {
@@ -35,9 +33,4 @@ export function useLiveState(isTicking: boolean): LiveState {
 
 function readLiveState(recorder: Recorder): LiveState {
   return { ...recorder.store.getState(), nowMs: recorder.getNowMs() };
-}
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
 }

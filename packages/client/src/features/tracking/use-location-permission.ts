@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useIsScreenFocused } from '../../core/screen-focus.ts';
+import { useIsScreenFocused } from '../../platform/screen-focus.ts';
 import { usePlatform } from '../../platform/context.ts';
 import type { LocationPermission } from '../../platform/location.ts';
 

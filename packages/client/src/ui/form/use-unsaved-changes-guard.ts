@@ -1,13 +1,12 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useSelector, type AnyFormApi, type AnyFormState } from '@tanstack/react-form';
 import { useConfirm } from '../overlay/confirm.tsx';
+import { useLeaveGuard } from '../use-leave-guard.ts';
 
 /**
  * Asks before the screen is removed while `form` differs from its default values. Navigation from
  * inside `onSubmit` is not interrupted. To stay on the screen after a save, call `form.reset(value)`.
  */
 export function useUnsavedChangesGuard(form: Pick<AnyFormApi, 'store'>): void {
-  const navigation = useNavigation();
   const confirm = useConfirm();
 
   async function confirmLeaving(): Promise<boolean> {
@@ -22,11 +21,7 @@ export function useUnsavedChangesGuard(form: Pick<AnyFormApi, 'store'>): void {
     });
   }
 
-  usePreventRemove(useSelector(form.store, hasUnsavedChanges), ({ data }) => {
-    void confirmLeaving().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+  useLeaveGuard(useSelector(form.store, hasUnsavedChanges), confirmLeaving);
 }
 
 function hasUnsavedChanges(state: AnyFormState): boolean {
