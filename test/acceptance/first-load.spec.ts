@@ -3,6 +3,7 @@ import { createPublishedEvent } from '../support/events.ts';
 import { createUser } from '../support/users.ts';
 
 const DEFERRED_CHUNK_URL = /\/deferred-chunk-\w+\.js$/;
+const MAP_CHUNK_URL = /\/map-view-\w+\.js$/;
 const MAX_FIRST_LOAD_BYTES = 500_000;
 
 /** Unlike `page.route`, this leaves the other requests and the HTTP cache as they are. */
@@ -79,4 +80,21 @@ test('a screen that failed to download can be tried again', async ({ server, ope
   await page.getByRole('button', { name: 'Try again' }).click();
 
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
+});
+
+test('the map can be tried again after its code failed to download', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({
+    user: await createUser(server),
+    path: '/explore',
+    beforeLoad: (newPage) => newPage.route(MAP_CHUNK_URL, (route) => route.abort(), { times: 1 }),
+  });
+  await expect(page.getByText('Map unavailable')).toBeVisible();
+  const chunkResponse = page.waitForResponse(MAP_CHUNK_URL);
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  expect((await chunkResponse).ok()).toBe(true);
 });

@@ -1,4 +1,5 @@
 import type { Platform } from '@turnout/client/platform/platform.ts';
+import { randomUUID } from 'expo-crypto';
 import { DateTimeInput } from './adapters/date-time-input.tsx';
 import { files } from './adapters/files.ts';
 import { getFirstWeekday } from './adapters/first-weekday.ts';
@@ -27,6 +28,7 @@ export function createPhonePlatform(serverUrl: string): Platform {
     DateTimeInput,
     loadLineChart: async () => (await import('./adapters/line-chart.ts')).LineChart,
     loadScanner: async () => (await import('./adapters/scanner.tsx')).Scanner,
+    createUuid: randomUUID,
     getFirstWeekday,
   };
 }

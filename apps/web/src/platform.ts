@@ -3,7 +3,7 @@ import { DateTimeInput } from './adapters/date-time-input.tsx';
 import { files } from './adapters/files.ts';
 import { getFirstWeekday } from './adapters/first-weekday.ts';
 import { location } from './adapters/location.ts';
-import { MapView } from './adapters/map/map-view.tsx';
+import { LazyMapView } from './adapters/map/lazy-map-view.tsx';
 import { network } from './adapters/network.ts';
 import { photos } from './adapters/photos.ts';
 import { storage } from './adapters/storage.ts';
@@ -21,10 +21,11 @@ export function createWebPlatform(serverUrl: string): Platform {
     tracking,
     photos,
     files,
-    MapView,
+    MapView: LazyMapView,
     DateTimeInput,
     loadLineChart: async () => (await import('./adapters/line-chart.ts')).LineChart,
     loadScanner: async () => (await import('./adapters/scanner.tsx')).Scanner,
+    createUuid: () => crypto.randomUUID(),
     getFirstWeekday,
   };
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { StatusBar } from 'expo-status-bar';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -16,7 +15,7 @@ import { OverlayProvider } from './ui/overlay/overlay-provider.tsx';
 import { Screen } from './ui/screen.tsx';
 
 export function App({ platform }: { platform: Platform }): ReactElement {
-  const [auth] = useState(() => createAuth({ platform, commands, createId: randomUUID }));
+  const [auth] = useState(() => createAuth({ platform, commands, createId: platform.createUuid }));
   useEffect(() => {
     void auth.restoreSession();
     return auth.close;

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { openUserSocket } from './core/realtime/user-socket.ts';
 import { useSession } from './core/session/context.ts';
@@ -6,6 +7,7 @@ import { NotificationPresenter } from './features/notifications/notification-pre
 import { useRestoreRecording } from './features/tracking/use-recorder.ts';
 import { useChunkState } from './navigation/chunk-loader.ts';
 import { ENDPOINTS_BY_TOPIC } from './topics.ts';
+import { imageLibraryQuery } from './ui/image.tsx';
 
 /** What runs while a user is signed in, on every screen. It is inside the navigation container. */
 export function SessionEffects(): ReactElement {
@@ -14,10 +16,13 @@ export function SessionEffects(): ReactElement {
   useEffect(() => openUserSocket(session, ENDPOINTS_BY_TOPIC).close, [session]);
   useRestoreRecording();
   useRefreshNotifiedEvents();
+  // Prefetched, so that a photo which is picked offline shows.
+  useQuery({ ...imageLibraryQuery, enabled: chunk !== null });
   return (
     <>
       <NotificationPresenter />
       {chunk && <chunk.CardPrefetcher />}
+      {chunk && <chunk.Celebrations />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { MAP_LOAD_TIMEOUT_MS } from '@turnout/client/platform/map-load-timeout.ts';
-import { Platform, View } from 'react-native';
+import { AppState, Platform, View } from 'react-native';
 import { MapView } from '../../../apps/phone/src/adapters/map-view.tsx';
 import { buildSettings } from '../native/constants.ts';
 import { nativeMap } from '../native/maps.tsx';
@@ -90,4 +90,13 @@ test.each([
   const { onUnavailable } = await renderMap();
   await act(() => jest.advanceTimersByTime(MAP_LOAD_TIMEOUT_MS));
   expect(onUnavailable).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+test('a map does not time out while the app is in the background', async () => {
+  jest.useFakeTimers();
+  nativeMap.canLoad = false;
+  AppState.currentState = 'background';
+  const { onUnavailable } = await renderMap();
+  await act(() => jest.advanceTimersByTime(MAP_LOAD_TIMEOUT_MS));
+  expect(onUnavailable).not.toHaveBeenCalled();
 });

@@ -52,3 +52,17 @@ test('a photo that is sent in a chat opens at full size', async () => {
     expect(items).toMatchObject([{ photoUrl: expect.any(String) }]);
   });
 });
+
+test('Back in a chat asks before it discards an unsent photo', async () => {
+  const host = await createUser();
+  const event = await createPublishedEvent(host, await reserveArea());
+  await launchSignedIn(host, `/chats/${event.threadId}`);
+  await pressButton('Add a photo');
+  await pressButton('Choose from library');
+  await screen.findByLabelText('Chosen photo');
+
+  await pressButton('Back');
+  await pressButton('Keep it');
+
+  expect(await screen.findByLabelText('Chosen photo')).toBeOnTheScreen();
+});

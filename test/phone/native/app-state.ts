@@ -1,4 +1,7 @@
 // React Native's Jest preset makes `currentState` a mock function instead of a state.
+import { beforeEach } from '@jest/globals';
 import { AppState } from 'react-native';
 
-AppState.currentState = 'active';
+beforeEach(() => {
+  AppState.currentState = 'active';
+});

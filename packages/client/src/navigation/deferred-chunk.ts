@@ -1,5 +1,6 @@
 // Everything that the first screen does not need. Each screen is exported under its route's name.
 // It is a single chunk because Metro adds whatever two chunks share to the first load.
+export { Celebrations } from '../features/achievements/celebrations.tsx';
 export { CodeStep } from '../features/auth/code-step.tsx';
 export { CardPrefetcher } from '../features/card/queries.ts';
 export { NameStep } from '../features/links/name-step.tsx';

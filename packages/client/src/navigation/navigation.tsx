@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import type { Session } from '../core/session/session.ts';
-import { Celebrations } from '../features/achievements/celebrations.tsx';
 import { usePlatform } from '../platform/context.ts';
 import { SessionEffects } from '../session-effects.tsx';
 import { useTheme } from '../ui/theme.ts';
@@ -22,7 +21,6 @@ export function Navigation({ session }: { session: Session | null }): ReactEleme
       <RootStack stage={useStage(session)} />
       <ChunkPrefetcher />
       {session && <SessionEffects />}
-      {session && <Celebrations />}
     </NavigationContainer>
   );
 }

@@ -30,6 +30,7 @@ export interface Platform {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   loadLineChart: () => Promise<ComponentType<LineChartProps>>;
   loadScanner: () => Promise<ComponentType<ScannerProps>>;
+  createUuid: () => string;
   /** The day on which the device's calendar starts a week: 0 for Sunday, 1 for Monday, and so on. */
   getFirstWeekday: () => number;
 }

@@ -20,6 +20,7 @@ import { ScreenHeader } from '../ui/screen-header.tsx';
 import { Screen } from '../ui/screen.tsx';
 import { SearchField } from '../ui/search-field.tsx';
 import { Row, Stack } from '../ui/stack.tsx';
+import { useHardwareBack } from '../ui/use-hardware-back.ts';
 
 /** With no map to zoom out, the list covers a wider area. */
 const MAPLESS_LIST_RADIUS_M = 25_000;
@@ -42,11 +43,17 @@ export function ExploreScreen(): ReactElement {
     viewport.showPlace(place);
   }
 
-  function showMyArea(): void {
+  function clearSearch(): void {
     Keyboard.dismiss();
     setSearch({ text: '', showsResults: false });
+  }
+
+  function showMyArea(): void {
+    clearSearch();
     viewport.showMyArea();
   }
+
+  useHardwareBack(search.showsResults ? clearSearch : undefined);
 
   const modeAction =
     mode === 'map'

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import X from 'lucide-react-native/icons/x';
@@ -6,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Action } from './action.ts';
 import { Icon } from './icon.tsx';
+import { Image } from './image.tsx';
 import { makeStyles } from './theme.ts';
 import { radius, space } from './tokens.ts';
 import { Touchable } from './touchable.tsx';

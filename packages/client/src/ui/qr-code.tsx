@@ -1,6 +1,7 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { createLibraryQuery } from './library-query.ts';
 import { Text } from './text.tsx';
 import { palettes, radius, space } from './tokens.ts';
 
@@ -10,16 +11,9 @@ const QUIET_ZONE_SIZE = 20;
 /** Not every scanner reads an inverted code, so it is dark on white in both colour schemes. */
 const colors = palettes.light;
 
-/**
- * Loads the library, which is a separate download in a browser. Unlike `React.lazy`, a query can be
- * prefetched, and runs again after a failure.
- */
-export const qrLibraryQuery = queryOptions({
-  queryKey: ['qr-library'],
-  queryFn: async () => ({ Code: (await import('react-native-qrcode-svg')).default }),
-  staleTime: Infinity,
-  meta: { isTransient: true },
-});
+export const qrLibraryQuery = createLibraryQuery('qr-code', async () => ({
+  Code: (await import('react-native-qrcode-svg')).default,
+}));
 
 interface QrCodeProps {
   value: string;

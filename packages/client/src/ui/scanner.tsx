@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { usePlatform } from '../platform/context.ts';
 import type { ScannerFailure, ScannerProps } from '../platform/scanner.ts';
 import { EmptyState } from './empty-state.tsx';
+import { createLibraryQuery } from './library-query.ts';
 import { makeStyles } from './theme.ts';
 import { radius } from './tokens.ts';
 
@@ -17,13 +18,7 @@ const FAILURE_MESSAGES: Record<ScannerFailure, string> = {
 export function useScannerComponent({ enabled = true } = {}): UseQueryResult<
   ComponentType<ScannerProps>
 > {
-  return useQuery({
-    queryKey: ['scannerComponent'],
-    queryFn: usePlatform().loadScanner,
-    enabled,
-    staleTime: Infinity,
-    meta: { isTransient: true },
-  });
+  return useQuery({ ...createLibraryQuery('scanner', usePlatform().loadScanner), enabled });
 }
 
 export function Scanner({ onScan }: Pick<ScannerProps, 'onScan'>): ReactElement {

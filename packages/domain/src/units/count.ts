@@ -1,5 +1,6 @@
 export function formatCount(count: number): string {
-  return count.toLocaleString('en');
+  // The first locale call loads the locale's data, which would delay the first screen.
+  return Math.abs(count) < 1000 ? String(count) : count.toLocaleString('en');
 }
 
 /** "1 member" or "1,204 members". */

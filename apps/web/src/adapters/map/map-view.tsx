@@ -6,7 +6,6 @@ import { useMapLoadTimeout } from '@turnout/client/platform/map-load-timeout.ts'
 import type { MapViewProps } from '@turnout/client/platform/map.ts';
 import { useTheme } from '@turnout/client/ui/theme.ts';
 import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
-// This package imports `maplibre-gl` dynamically, which keeps the library out of the first load.
 import {
   Map as MapLibreMap,
   NavigationControl,
@@ -43,7 +42,7 @@ export function MapView({
   const [isLoaded, setIsLoaded] = useState(false);
   const [visibleBounds, setVisibleBounds] = useState<BoundingBox | null>(null);
 
-  // A live route moves its static map at every fix, and an animation would draw some 25 frames for each.
+  // A live route changes its static map at every fix, and an animation would draw some 25 frames for each.
   const duration = isInteractive ? CAMERA_ANIMATION_MS : 0;
   useMapLoadTimeout(isLoaded, onUnavailable);
   useCameraChange(cameraBounds, isLoaded, (bounds) =>
@@ -84,6 +83,7 @@ export function MapView({
         initialViewState={{ bounds: toLngLatBounds(cameraBounds) }}
         interactive={isInteractive}
         dragRotate={false}
+        fadeDuration={duration}
         maxPitch={0}
         maxZoom={MAX_ZOOM}
         locale={{ 'Map.Title': label }}

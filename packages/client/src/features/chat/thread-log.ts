@@ -1,6 +1,7 @@
 import type { Page } from '@turnout/domain/api/page.ts';
 import { MESSAGE_PAGE_SIZE } from '@turnout/domain/chat/limits.ts';
 import type { Message, MessageChanges } from '@turnout/domain/chat/message.ts';
+import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
 
 /** The device's copy of the newest messages of a thread. */
 export interface ThreadLog {
@@ -21,8 +22,8 @@ export function mergeMessages(log: ThreadLog, incomingMessages: Message[]): Thre
   const oldestSeq = log.hasOlder ? (log.messages[0]?.seq ?? 0) : 0;
   // Only the end of the log is rebuilt, so that a new message costs little in a long history.
   const minIncomingSeq = Math.min(...incomingMessages.map(({ seq }) => seq));
-  const earlierCount = log.messages.findLastIndex(({ seq }) => seq < minIncomingSeq) + 1;
-  const laterMessages = log.messages.slice(earlierCount);
+  const laterMessages = takeRightWhile(log.messages, ({ seq }) => seq >= minIncomingSeq);
+  const earlierCount = log.messages.length - laterMessages.length;
   const messagesById = new Map(laterMessages.map((message) => [message.id, message]));
   const newerMessages = incomingMessages.filter(
     ({ id, seq, changedSeq }) =>

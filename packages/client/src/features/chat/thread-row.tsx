@@ -8,8 +8,10 @@ import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
+import { Avatar } from '../../ui/avatar.tsx';
 import { CountBadge } from '../../ui/count-badge.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
 import { Row, Stack } from '../../ui/stack.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -21,6 +23,7 @@ import { useDraft } from './drafts.ts';
 import { formatContent, formatPreview, formatThreadSubtitle } from './labels.ts';
 import { useIsThreadMuted } from './mute.ts';
 import { SenderAvatar } from './sender-avatar.tsx';
+import type { UnlistedChat } from './unlisted-chats.ts';
 import { useIsReadOnDevice } from './unread.ts';
 
 export function ThreadRow({ thread, now }: { thread: ThreadView; now: Date }): ReactElement {
@@ -71,6 +74,20 @@ export function ThreadRow({ thread, now }: { thread: ThreadView; now: Date }): R
         </Stack>
       </Row>
     </Touchable>
+  );
+}
+
+export function UnlistedChatRow({ chat: { peerId, title } }: { chat: UnlistedChat }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={title}
+      subtitle={useUnsentPreview({ threadId: null, peerId }) ?? undefined}
+      leading={<Avatar name={title} size="medium" />}
+      numberOfLines={1}
+      hasChevron={false}
+      onPress={() => navigation.navigate('DirectChat', { userId: peerId, displayName: title })}
+    />
   );
 }
 

@@ -1,8 +1,9 @@
 import type { PhotoSize } from '@turnout/domain/photos/photo.ts';
-import { Image, type ImageProps, type ImageSource } from 'expo-image';
+import type { ImageProps, ImageSource } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../core/session/context.ts';
+import { Image } from '../../ui/image.tsx';
 import { usePhotoSource } from './use-photo-source.ts';
 
 interface PhotoImageProps extends Pick<ImageProps, 'contentFit'> {

@@ -7,6 +7,7 @@ import type { ChatReference } from '../../features/chat/chat-reference.ts';
 import { Composer } from '../../features/chat/composer.tsx';
 import { MessageList } from '../../features/chat/message-list.tsx';
 import { ThreadHeader } from '../../features/chat/thread-header.tsx';
+import { savePeerName } from '../../features/chat/unlisted-chats.ts';
 import { useMarkThreadRead } from '../../features/chat/unread.ts';
 import { useMessageRows } from '../../features/chat/use-message-rows.ts';
 import type { ThreadLogQuery } from '../../features/chat/use-thread.ts';
@@ -37,8 +38,11 @@ export function ChatLayout({ chat, thread, query, fallbackTitle }: ChatLayoutPro
 
   function handleQueued(): void {
     void listRef.current?.scrollToEnd({ animated: false });
+    if (!chat.peerId) return;
+    const peerName = thread?.title ?? fallbackTitle;
+    if (peerName) savePeerName(session, chat.peerId, peerName);
     // The reply to a direct message arrives as a notification.
-    if (chat.peerId) requestNotificationPermissionOnce(session).catch(console.warn);
+    requestNotificationPermissionOnce(session).catch(console.warn);
   }
 
   const footer =

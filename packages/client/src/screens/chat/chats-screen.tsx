@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
-import { ThreadRow } from '../../features/chat/thread-row.tsx';
+import { ThreadRow, UnlistedChatRow } from '../../features/chat/thread-row.tsx';
+import { usePrependUnlistedChats, type ChatListItem } from '../../features/chat/unlisted-chats.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
@@ -14,13 +15,24 @@ export function ChatsScreen(): ReactElement {
   const navigation = useNavigation();
   const query = useApiList('listThreads', {});
   const now = useNow();
+  const prependUnlistedChats = usePrependUnlistedChats();
+  const renderItem = useCallback(
+    (item: ChatListItem) =>
+      item.kind === 'unlisted' ? (
+        <UnlistedChatRow chat={item} />
+      ) : (
+        <ThreadRow thread={item} now={now} />
+      ),
+    [now],
+  );
   return (
     <Screen layout="fixed" header={<ScreenHeader title="Chats" variant="large" />}>
-      <QueryList
+      <QueryList<ChatListItem>
         query={query}
         variant="rows"
-        getKey={(thread) => thread.id}
-        renderItem={(thread) => <ThreadRow thread={thread} now={now} />}
+        getKey={(item) => (item.kind === 'unlisted' ? item.peerId : item.id)}
+        renderItem={renderItem}
+        transformItems={prependUnlistedChats}
         skeleton={<RowsSkeleton />}
         empty={
           <EmptyState

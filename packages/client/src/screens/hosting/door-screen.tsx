@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { isRefusedEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
-import { useIsScreenFocused } from '../../core/screen-focus.ts';
+import { useIsScreenFocused } from '../../platform/screen-focus.ts';
 import { CheckInProgress } from '../../features/hosting/check-in-progress.tsx';
 import { setCheckInCommand } from '../../features/hosting/commands.ts';
 import { GuestSheet } from '../../features/hosting/door/guest-sheet.tsx';

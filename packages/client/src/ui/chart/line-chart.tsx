@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LineChartProps } from '../../platform/chart.ts';
 import { usePlatform } from '../../platform/context.ts';
+import { createLibraryQuery } from '../library-query.ts';
 import { Text } from '../text.tsx';
 import { sizes } from '../tokens.ts';
 
@@ -14,12 +15,9 @@ interface LazyLineChartProps extends Omit<LineChartProps, 'width' | 'height'> {
 /** Fills its parent's width. The charting library is loaded on first use. */
 export function LineChart({ description, ...props }: LazyLineChartProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const { data: Chart, isError } = useQuery({
-    queryKey: ['lineChartComponent'],
-    queryFn: usePlatform().loadLineChart,
-    staleTime: Infinity,
-    meta: { isTransient: true },
-  });
+  const { data: Chart, isError } = useQuery(
+    createLibraryQuery('line-chart', usePlatform().loadLineChart),
+  );
 
   if (isError) return <Text color="muted">{description}</Text>;
   return (
