@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, test } from 'vitest';
 import { sendMessage } from '../../support/chat.ts';
 import { createClub, getRegistration, setRole, toUserInput } from '../../support/clubs.ts';
 import { deleteAccount } from '../../support/deletion.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
 import { createConnection } from '../../support/hosting.ts';
+import { listNotificationsOfKind } from '../../support/notifications.ts';
 import { blockUser } from '../../support/people.ts';
 import { createPost } from '../../support/posts.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -22,6 +24,15 @@ describe('a co-host', () => {
       capacity: 3,
       isHost: true,
     });
+  });
+
+  test.each([
+    ['moves', 'updateEvent', { placeLabel: 'Roundhay Park' }, 'event-changed'],
+    ['cancels', 'cancelEvent', {}, 'event-cancelled'],
+  ])('who %s an event notifies its host', async (_name, endpoint, body, kind) => {
+    const { owner, cohost, publishEvent } = await createClub(server);
+    await cohost.api[endpoint]({ params: await publishEvent(), body });
+    expect(await listNotificationsOfKind(owner, kind)).toHaveLength(1);
   });
 
   test("has the owner's event on their dashboard", async () => {
@@ -108,6 +119,30 @@ describe('a co-host', () => {
     await expect(cohost.api.deletePost({ params: await createPost(member) })).rejects.toMatchObject(
       FORBIDDEN,
     );
+  });
+});
+
+describe('a former co-host', () => {
+  test('does not host the event that the owner publishes from their draft', async () => {
+    const { owner, cohost, community } = await createClub(server);
+    const params = await createDraftEvent(cohost, { communityId: community.id });
+    await setRole(owner, community, cohost, 'member');
+    expect(await owner.api.publishEvent({ params })).toMatchObject({ hostId: owner.id });
+  });
+
+  test.each([
+    ['message', 'messageRegistrants', { text: 'Join my new club' }],
+    ['remove', 'removeRegistrant', undefined],
+    ['check in', 'setCheckIn', { checkedIn: true }],
+  ])('cannot %s the attendees of their past event', async (_name, endpoint, body) => {
+    const { owner, cohost, members, community, publishEvent } = await createClub(server);
+    const event = await publishEvent({}, cohost);
+    await joinInOrder(event, members);
+    await server.advanceClock({ days: 30 });
+    await owner.api.banMember(toUserInput(community, cohost));
+
+    const params = { id: event.id, userId: members[0].id, messageId: randomUUID() };
+    await expect(cohost.api[endpoint]({ params, body })).rejects.toMatchObject(FORBIDDEN);
   });
 });
 

@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { createClub, setRole } from '../../support/clubs.ts';
 import { createDraftEvent, createPublishedEvent } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUsers } from '../../support/users.ts';
@@ -42,6 +43,43 @@ test('a cancelled last date is not brought back', async () => {
   expect((await listDates(event)).at(-1).startAt).toBe('2027-03-27T09:00:00.000Z');
 });
 
+test.each([
+  ['earlier', '2027-03-16'],
+  ['later', '2027-03-25'],
+])('a last date that was moved %s on its own does not move the new dates', async (_name, day) => {
+  const event = await createPublishedEvent(host, TWO_SATURDAYS);
+  const body = { startAt: `${day}T18:00`, endAt: `${day}T19:00`, scope: 'this' };
+  await host.api.updateEvent({ params: (await listDates(event))[1], body });
+
+  await extendSeries(event, 1);
+
+  expect((await listDates(event)).at(-1).startAt).toBe('2027-03-27T09:00:00.000Z');
+});
+
+test.each([
+  ['this', 'Park run'],
+  ['later', 'Easter special'],
+])('after an edit of the last date with scope %s, a new date is named %s', async (scope, title) => {
+  const event = await createPublishedEvent(host, TWO_SATURDAYS);
+  const body = { title: 'Easter special', scope };
+  await host.api.updateEvent({ params: (await listDates(event))[1], body });
+
+  await extendSeries(event, 1);
+
+  expect((await listDates(event)).at(-1).title).toBe(title);
+});
+
+test('new dates take the weekday to which the series moved, not that of a cancelled date', async () => {
+  const event = await createPublishedEvent(host, TWO_SATURDAYS);
+  await host.api.cancelEvent({ params: (await listDates(event))[1], body: {} });
+  const body = { startAt: '2027-03-14T09:00', endAt: '2027-03-14T10:00', scope: 'later' };
+  await host.api.updateEvent({ params: event, body });
+
+  await extendSeries(event, 1);
+
+  expect((await listDates(event)).at(-1).startAt).toBe('2027-03-28T08:00:00.000Z');
+});
+
 test('a new date keeps the invitations and none of the sign-ups', async () => {
   const event = await createPublishedEvent(host, { ...TWO_SATURDAYS, visibility: 'invite' });
   await guest.api.acceptInviteLink({ params: await host.api.createInviteLink({ params: event }) });
@@ -74,7 +112,8 @@ test('a draft series is not extended', async () => {
   await expect(extendSeries(draft, 1)).rejects.toMatchObject({ code: 'conflict' });
 });
 
-// It moves the clock, so it runs last.
+// These move the clock, so they run last.
+
 test('a series that has run out resumes on its next weekday in the future', async () => {
   const event = await createPublishedEvent(host, TWO_SATURDAYS);
   await server.advanceClock({ days: 42 });
@@ -82,4 +121,16 @@ test('a series that has run out resumes on its next weekday in the future', asyn
   await extendSeries(event, 1);
 
   expect((await listDates(event)).at(-1).startAt).toBe('2027-04-17T08:00:00.000Z');
+});
+
+test("the new dates of a former co-host's series belong to the host who adds them", async () => {
+  const { owner, cohost, community, publishEvent } = await createClub(server);
+  const schedule = { ...TWO_SATURDAYS, startAt: '2027-04-17T09:00', endAt: '2027-04-17T10:00' };
+  const event = await publishEvent(schedule, cohost);
+  await server.advanceClock({ days: 56 });
+  await setRole(owner, community, cohost, 'member');
+
+  await owner.api.extendSeries({ params: event, body: { count: 1 } });
+
+  expect((await listDates(event, owner)).at(-1).hostId).toBe(owner.id);
 });

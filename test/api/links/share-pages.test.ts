@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { afterAll, expect, test } from 'vitest';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
@@ -63,6 +64,28 @@ test('the preview image needs no session', async () => {
   expect(response.headers.get('content-type')).toBe('image/jpeg');
 });
 
+test("an event with no cover is previewed with its community's", async () => {
+  const club = await createCommunity(host);
+  await host.api.setCommunityCover({ params: club, body: { photoUrl: await uploadPhoto(host) } });
+
+  const { markup } = await fetchPage(
+    'event',
+    await createPublishedEvent(host, { communityId: club.id }),
+  );
+
+  expect(getPreviewTag(markup, 'image')).toBe(
+    `${server.url}/api/links/community/${club.id}/cover.jpg`,
+  );
+});
+
+test('a link with no cover is previewed with an image of the browser app', async () => {
+  const { markup } = await fetchPage('community', community);
+
+  const { pathname } = new URL(getPreviewTag(markup, 'image'));
+
+  expect(existsSync(new URL(`../../../apps/web/static${pathname}`, import.meta.url))).toBe(true);
+});
+
 test('pages count people and name none', async () => {
   const event = await createPublishedEvent(host, { communityId });
   await joinInOrder(event, [attendee]);
@@ -112,6 +135,18 @@ test("a community's page lists only its public events", async () => {
   const { markup } = await fetchPage('community', club);
 
   expect(markup.match(/(public|members|invite) run/g)).toEqual(['public run']);
+});
+
+test("a community's page lists a series once", async () => {
+  const club = await createCommunity(host);
+  await createPublishedEvent(host, {
+    communityId: club.id,
+    recurrence: { everyWeeks: 1, count: 6 },
+  });
+
+  const { markup } = await fetchPage('community', club);
+
+  expect(markup.match(/Park run/g)).toHaveLength(1);
 });
 
 test("an invite link's page tells nothing about its event", async () => {

@@ -35,6 +35,8 @@ export const eventViewSchema = z.object({
   lon: z.number(),
   placeLabel: z.string(),
   capacity: z.number(),
+  /** The part of `capacity` that was added for walk-ins. */
+  extraSpotCount: z.number(),
   visibility: visibilitySchema,
   status: eventStatusSchema,
   seriesId: z.string().nullable(),

@@ -9,3 +9,8 @@ export function isActiveStatus(status: RegistrationStatus): boolean {
 export function countSpotsLeft(event: { capacity: number; goingCount: number }): number {
   return event.capacity - event.goingCount;
 }
+
+/** The capacity that the host chose, without the spots that were added for walk-ins. */
+export function getPlannedCapacity(event: { capacity: number; extraSpotCount: number }): number {
+  return event.capacity - event.extraSpotCount;
+}

@@ -3,8 +3,8 @@ import { ACTIVE_STATUSES } from '@turnout/domain/events/spots.ts';
 import { getEventPath } from '@turnout/domain/links/screen-paths.ts';
 import type { NotificationKind } from '@turnout/domain/notifications/notification.ts';
 import { formatQuantity } from '@turnout/domain/units/count.ts';
-import { isEqual, pick } from 'es-toolkit';
-import type { SystemWriteContext } from '../../core/context.ts';
+import { compact, isEqual, pick, union } from 'es-toolkit';
+import type { SystemWriteContext, WriteContext } from '../../core/context.ts';
 import { postSystemMessage } from '../chat/system-message.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 import type { LockedEvent } from './locks.ts';
@@ -30,6 +30,7 @@ export function announcePromotions(
 export function announceCancellations(
   ctx: SystemWriteContext,
   dates: LockedEvent[],
+  editorId: string | undefined,
 ): Promise<void> {
   const notices = dates.map((event) => ({
     event,
@@ -37,7 +38,7 @@ export function announceCancellations(
     body: `It won't take place on ${formatStart(event)}.`,
     threadText: 'This event was cancelled.',
   }));
-  return sendNotices(ctx, 'event-cancelled', notices);
+  return sendNotices(ctx, 'event-cancelled', notices, editorId);
 }
 
 export interface DateEdit {
@@ -46,13 +47,13 @@ export interface DateEdit {
 }
 
 /** Announces a new time or place. Other edits are silent. */
-export function announceEdits(ctx: SystemWriteContext, edits: DateEdit[]): Promise<void> {
+export function announceEdits(ctx: WriteContext, edits: DateEdit[]): Promise<void> {
   const notices = edits.flatMap((edit) => {
     const body = describeEdit(edit);
     if (body === '') return [];
     return { event: edit.after, title: `Changed: ${edit.after.title}`, body, threadText: body };
   });
-  return sendNotices(ctx, 'event-changed', notices);
+  return sendNotices(ctx, 'event-changed', notices, ctx.userId);
 }
 
 function describeEdit({ before, after }: DateEdit): string {
@@ -71,16 +72,23 @@ interface DateNotice {
   body: string;
 }
 
-/** Posts each notice to its date's thread, and notifies that date's registrants. */
+/**
+ * Posts each notice to its date's thread, and notifies that date's registrants. Its host, who need
+ * not be one, is notified too when `editorId` is a co-host.
+ */
 async function sendNotices(
   ctx: SystemWriteContext,
   kind: NotificationKind,
   notices: (DateNotice & { threadText: string })[],
+  editorId: string | undefined,
 ): Promise<void> {
   const addressedNotices: AddressedNotice[] = [];
   for (const { threadText, ...notice } of notices) {
     await postSystemMessage(ctx, notice.event.threadId, threadText);
-    addressedNotices.push({ ...notice, userIds: await listRegistrantIds(ctx, notice.event) });
+    const { hostId } = notice.event;
+    const hostIds = editorId && editorId !== hostId ? compact([hostId]) : [];
+    const userIds = union(await listRegistrantIds(ctx, notice.event), hostIds);
+    addressedNotices.push({ ...notice, userIds });
   }
   await notifyOncePerUser(ctx, kind, addressedNotices);
 }
@@ -125,7 +133,7 @@ function appendLaterDateCount(body: string, count: number): string {
   return `${body} This also affects ${formatQuantity(count, 'later date')} you signed up for.`;
 }
 
-/** Those going and those on the waitlist. */
+/** Those who are going, on the waitlist or in the draw. */
 export async function listRegistrantIds(
   ctx: SystemWriteContext,
   event: LockedEvent,

@@ -30,6 +30,7 @@ export const EVENT_COLUMNS = [
   'seriesId',
   'threadId',
   'status',
+  'extraSpotCount',
   ...EVENT_DETAIL_COLUMNS,
 ] as const;
 

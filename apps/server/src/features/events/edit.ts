@@ -1,6 +1,7 @@
 import { createFieldError } from '@turnout/domain/api/errors.ts';
 import type { EventFields, SeriesScope } from '@turnout/domain/events/event-input.ts';
 import { countDaysBetweenStarts, shiftSchedule } from '@turnout/domain/events/schedule.ts';
+import { isEqual } from 'es-toolkit';
 import { assertCommunityHost } from '../../access/communities.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { announceEdits, type DateEdit } from './announcements.ts';
@@ -41,6 +42,7 @@ export async function editEvent(
   if (recurrence !== undefined) await replaceRecurrence(ctx, series, details, recurrence);
   if (event.status === 'draft') return;
 
+  if (event.seriesId) await updateExceptionState(ctx, firstEdit, scope);
   const edits = [firstEdit, ...laterEdits];
   await announceEdits(ctx, edits);
   const editedDates = edits.map(({ after }) => after);
@@ -64,6 +66,17 @@ async function saveDetails(
   const columns = { ...details, extraSpotCount };
   await ctx.db.updateTable('events').set(columns).where('id', '=', event.id).execute();
   return { before: event, after: { ...event, ...columns } };
+}
+
+/** A date that is edited alone becomes an exception, which `extendSeries` does not copy. */
+async function updateExceptionState(
+  ctx: WriteContext,
+  { before, after }: DateEdit,
+  scope: SeriesScope,
+): Promise<void> {
+  if (scope === 'this' && isEqual(before, after)) return;
+  const originalStartAt = scope === 'this' ? (before.originalStartAt ?? before.startAt) : null;
+  await ctx.db.updateTable('events').set({ originalStartAt }).where('id', '=', before.id).execute();
 }
 
 async function assertPublishedEditAllowed(

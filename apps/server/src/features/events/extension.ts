@@ -5,6 +5,7 @@ import {
   shiftSchedule,
   type Schedule,
 } from '@turnout/domain/events/schedule.ts';
+import { getPlannedCapacity } from '@turnout/domain/events/spots.ts';
 import { daysInWeek } from 'date-fns/constants';
 import { pick } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -14,12 +15,13 @@ import type { WriteContext } from '../../core/context.ts';
 import { createThread } from '../chat/threads.ts';
 import { EVENT_DETAIL_COLUMNS } from './columns.ts';
 import { assertEndAfterStart } from './details.ts';
-import { lockHostedSeries, type LockedEvent } from './locks.ts';
+import { chooseHostId, lockHostedSeries, type LockedEvent } from './locks.ts';
+import { signalRegisterChanged } from './register-signal.ts';
 import { applyToDates } from './series.ts';
 
 const MAX_UPCOMING_DATE_COUNT = 52;
 
-/** Publishes `count` copies of the series' last uncancelled date, continuing its rhythm. */
+/** Publishes `count` copies of the series' last date that is neither cancelled nor an exception. */
 export async function extendSeries(
   ctx: WriteContext,
   eventId: string,
@@ -31,8 +33,10 @@ export async function extendSeries(
   if (!event.seriesId || event.status === 'draft') {
     throw new ApiError('conflict', 'Only a published series can get more dates');
   }
-  const template = dates.findLast((date) => date.status !== 'cancelled');
-  if (!template) throw new ApiError('event-closed', 'Every date of this series was cancelled');
+  const uncancelledDates = dates.filter((date) => date.status !== 'cancelled');
+  const lastDate = uncancelledDates.at(-1);
+  if (!lastDate) throw new ApiError('event-closed', 'Every date of this series was cancelled');
+  const template = uncancelledDates.findLast((date) => !date.originalStartAt) ?? lastDate;
   if (template.communityId) await assertCommunityHost(ctx, template.communityId);
   assertWithinDateLimit(dates, count, ctx.now);
 
@@ -41,14 +45,34 @@ export async function extendSeries(
     .select('everyWeeks')
     .where('id', '=', event.seriesId)
     .executeTakeFirstOrThrow();
+  const schedules = listNextSchedules(template, dates, { everyWeeks, count }, ctx.now);
+  await applyToDates(schedules, async (schedule) => {
+    const dateId = await insertCopy(ctx, template, schedule);
+    await copyInvitations(ctx, lastDate.id, dateId);
+  });
+  signalRegisterChanged(ctx, template);
+}
+
+/** The future repeats of `template` that follow those for which `dates` already stand. */
+function listNextSchedules(
+  template: LockedEvent,
+  dates: LockedEvent[],
+  { everyWeeks, count }: { everyWeeks: number; count: number },
+  now: Date,
+): Schedule[] {
+  const intervalDays = everyWeeks * daysInWeek;
+  const dayOffsets = dates.map((date) =>
+    countDaysBetweenStarts(template, { ...date, startAt: date.originalStartAt ?? date.startAt }),
+  );
+  // Rounded, because a cancelled date keeps its weekday when the series moves to another.
+  let repeatIndex = Math.round(Math.max(...dayOffsets) / intervalDays);
   const schedules: Schedule[] = [];
-  let dayCount = countDaysBetweenStarts(template, dates.at(-1) ?? template);
   while (schedules.length < count) {
-    dayCount += everyWeeks * daysInWeek;
-    const schedule = shiftSchedule(template, dayCount);
-    if (schedule.startAt > ctx.now) schedules.push(schedule);
+    repeatIndex += 1;
+    const schedule = shiftSchedule(template, repeatIndex * intervalDays);
+    if (schedule.startAt > now) schedules.push(schedule);
   }
-  await applyToDates(schedules, (schedule) => insertCopy(ctx, template, schedule));
+  return schedules;
 }
 
 function assertWithinDateLimit(dates: LockedEvent[], addedCount: number, now: Date): void {
@@ -61,36 +85,43 @@ function assertWithinDateLimit(dates: LockedEvent[], addedCount: number, now: Da
   }
 }
 
-/** The copy keeps the template's invitations, and none of its sign-ups. */
+/** Returns the new date's id. */
 async function insertCopy(
   ctx: WriteContext,
   template: LockedEvent,
   schedule: Schedule,
-): Promise<void> {
+): Promise<string> {
   assertEndAfterStart(schedule);
   const id = randomUUID();
-  const hostId = template.hostId ?? ctx.userId;
   await ctx.db
     .insertInto('events')
     .values({
       ...pick(template, [...EVENT_DETAIL_COLUMNS, 'seriesId']),
       ...schedule,
       id,
-      hostId,
-      capacity: template.capacity - template.extraSpotCount,
+      hostId: chooseHostId(ctx, template),
+      capacity: getPlannedCapacity(template),
       threadId: await createThread(ctx, 'event'),
       status: 'published',
       createdAt: ctx.now,
     })
     .execute();
+  return id;
+}
+
+async function copyInvitations(
+  ctx: WriteContext,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
   await sql`
     insert into registrations (event_id, user_id, status, is_invited, created_at)
-    select ${id}, user_id, 'invited', true, ${ctx.now}
-    from registrations join events on events.id = registrations.event_id
-    where event_id = ${template.id}
+    select events.id, user_id, 'invited', true, ${ctx.now}
+    from registrations join events on events.id = ${targetId}
+    where event_id = ${sourceId}
       and is_invited
       and registrations.status <> 'removed'
-      and ${isNotBlocked(hostId, 'userId')}
+      and ${isNotBlocked(sql.ref('registrations.userId'), 'events.hostId')}
       and not ${isBannedFromEvent(sql.ref('registrations.userId'))}
   `.execute(ctx.db);
 }

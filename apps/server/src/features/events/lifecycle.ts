@@ -9,8 +9,16 @@ import { awardAchievements } from '../achievements/award.ts';
 import { announceCancellations } from './announcements.ts';
 import { assertStartInFuture } from './details.ts';
 import { sendDraftInvitations } from './invitations.ts';
-import { assertEventOpen, getLaterDates, lockHostedSeries, type LockedEvent } from './locks.ts';
+import {
+  assertEventOpen,
+  chooseHostId,
+  getLaterDates,
+  lockHostedSeries,
+  type LockedEvent,
+} from './locks.ts';
+import { signalRegisterChanged } from './register-signal.ts';
 import { applyToDates } from './series.ts';
+import { transferEvent } from './transfer.ts';
 
 export async function publishEvent(ctx: WriteContext, eventId: string): Promise<void> {
   const { event, dates } = await lockHostedSeries(ctx, eventId);
@@ -29,7 +37,7 @@ export async function cancelEvent(
   scope: SeriesScope,
 ): Promise<void> {
   const series = await lockHostedSeries(ctx, eventId);
-  await cancelDates(ctx, [series.event, ...getLaterDates(series, scope)]);
+  await cancelDates(ctx, [series.event, ...getLaterDates(series, scope)], ctx.userId);
 }
 
 export async function completeEndedEvents(ctx: SystemContext): Promise<void> {
@@ -44,17 +52,24 @@ export async function completeEndedEvents(ctx: SystemContext): Promise<void> {
 async function publishDate(ctx: WriteContext, event: LockedEvent): Promise<void> {
   assertStartInFuture(event, ctx.now);
   await setStatus(ctx, event, 'published');
+  const hostId = chooseHostId(ctx, event);
+  if (hostId !== event.hostId) await transferEvent(ctx, event, hostId);
 }
 
 /** A registrant is notified once for each series among `dates`. */
-export async function cancelDates(ctx: SystemWriteContext, dates: LockedEvent[]): Promise<void> {
+export async function cancelDates(
+  ctx: SystemWriteContext,
+  dates: LockedEvent[],
+  editorId?: string,
+): Promise<void> {
   const uncancelledDates = sortBy(dates, ['startAt']).filter((date) => date.status !== 'cancelled');
   for (const date of uncancelledDates) {
     assertEventOpen(date, ctx.now);
     await setStatus(ctx, date, 'cancelled');
   }
   const datesBySeries = Map.groupBy(uncancelledDates, (date) => date.seriesId ?? date.id);
-  for (const seriesDates of datesBySeries.values()) await announceCancellations(ctx, seriesDates);
+  for (const seriesDates of datesBySeries.values())
+    await announceCancellations(ctx, seriesDates, editorId);
 }
 
 async function setStatus(
@@ -63,4 +78,5 @@ async function setStatus(
   status: EventStatus,
 ): Promise<void> {
   await ctx.db.updateTable('events').set({ status }).where('id', '=', event.id).execute();
+  signalRegisterChanged(ctx, event);
 }

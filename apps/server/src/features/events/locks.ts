@@ -16,7 +16,8 @@ import { EVENT_COLUMNS, type EventRow } from './columns.ts';
 export interface LockedEvent extends EventRow {
   communityHostIds: string[];
   drawnAt: Date | null;
-  extraSpotCount: number;
+  /** Null unless this date is an exception in its series. */
+  originalStartAt: Date | null;
 }
 
 const COMMUNITY_HOST_IDS = sql<string[]>`array(
@@ -28,12 +29,22 @@ export function getHostIds({ hostId, communityHostIds }: LockedEvent): string[] 
   return union(compact([hostId]), communityHostIds);
 }
 
+/** False for the event's own host once they are no longer a host of its community. */
+function isCurrentHost(event: LockedEvent, userId: string): boolean {
+  return event.communityId ? event.communityHostIds.includes(userId) : event.hostId === userId;
+}
+
+/** The host of a date that is published from `source`: its own if still current, or else the user. */
+export function chooseHostId(ctx: WriteContext, source: LockedEvent): string {
+  return source.hostId && isCurrentHost(source, source.hostId) ? source.hostId : ctx.userId;
+}
+
 /** Locks in id order, so that two transactions on one series cannot deadlock. */
 function selectForUpdate(ctx: SystemWriteContext): SelectQueryBuilder<DB, 'events', LockedEvent> {
   return ctx.db
     .selectFrom('events')
     .select(EVENT_COLUMNS)
-    .select(['drawnAt', 'extraSpotCount', COMMUNITY_HOST_IDS.as('communityHostIds')])
+    .select(['drawnAt', 'originalStartAt', COMMUNITY_HOST_IDS.as('communityHostIds')])
     .orderBy('id')
     .forNoKeyUpdate();
 }
@@ -61,9 +72,14 @@ export function lockUpcomingEvents(
     .execute();
 }
 
+/** A former co-host can still read the registers of their past events, but cannot act on them. */
 export async function lockHostedEvent(ctx: WriteContext, eventId: string): Promise<LockedEvent> {
   await findHostedEvent(ctx, eventId);
-  return lockEvent(ctx, eventId);
+  const event = await lockEvent(ctx, eventId);
+  if (!isCurrentHost(event, ctx.userId)) {
+    throw new ApiError('forbidden', "Only this community's hosts can do that");
+  }
+  return event;
 }
 
 export interface LockedSeries {

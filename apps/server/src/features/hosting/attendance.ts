@@ -57,10 +57,6 @@ export async function setNoShows(
   { userIds, isNoShow }: { userIds: string[]; isNoShow: boolean },
 ): Promise<void> {
   const event = await lockRegister(ctx, eventId);
-  // A former co-host still manages their past events, but has no say in the community's draws.
-  if (event.communityId && !event.communityHostIds.includes(ctx.userId)) {
-    throw new ApiError('forbidden', "Only this community's hosts can change its no-shows");
-  }
   if (isNoShow && !hasStarted(event, ctx.now)) {
     throw new ApiError('conflict', 'You can mark no-shows once the event has started');
   }

@@ -13,6 +13,7 @@ const MAX_UPCOMING_EVENT_COUNT = 5;
 export interface PublicEvent extends EventRow {
   goingCount: number;
   communityName: string | null;
+  communityPhotoUrl: string | null;
 }
 
 export interface PublicCommunity {
@@ -36,17 +37,28 @@ export async function findPublicEvent(
   if (!event?.seriesId || !hasEnded(event, ctx.now)) return event;
   const nextDate = await selectUpcomingEvents(ctx)
     .where('seriesId', '=', event.seriesId)
+    .orderBy('startAt')
     .limit(sql.lit(1))
     .executeTakeFirst();
   return nextDate ?? event;
 }
 
+/** A series is listed once, as its next date. */
 export function listUpcomingPublicEvents(
   ctx: SystemContext,
   communityId: string,
 ): Promise<PublicEvent[]> {
-  return selectUpcomingEvents(ctx)
+  const seriesOrEventId = sql`coalesce(series_id, id)`;
+  const nextDateIds = selectUpcomingEvents(ctx)
     .where('communityId', '=', communityId)
+    .clearSelect()
+    .select('id')
+    .distinctOn(seriesOrEventId)
+    .orderBy(seriesOrEventId)
+    .orderBy('startAt');
+  return selectPublicEvents(ctx)
+    .where('id', 'in', nextDateIds)
+    .orderBy('startAt')
     .limit(sql.lit(MAX_UPCOMING_EVENT_COUNT))
     .execute();
 }
@@ -67,8 +79,7 @@ export function findPublicCommunity(
 function selectUpcomingEvents(ctx: SystemContext): SelectQueryBuilder<DB, 'events', PublicEvent> {
   return selectPublicEvents(ctx)
     .where('status', '=', sql.lit('published'))
-    .where('endAt', '>', ctx.now)
-    .orderBy('startAt');
+    .where('endAt', '>', ctx.now);
 }
 
 function selectPublicEvents(ctx: SystemContext): SelectQueryBuilder<DB, 'events', PublicEvent> {
@@ -82,6 +93,11 @@ function selectPublicEvents(ctx: SystemContext): SelectQueryBuilder<DB, 'events'
         .select('name')
         .whereRef('communities.id', '=', 'events.communityId')
         .as('communityName'),
+      eb
+        .selectFrom('communities')
+        .select('communities.photoUrl')
+        .whereRef('communities.id', '=', 'events.communityId')
+        .as('communityPhotoUrl'),
     ])
     .where('visibility', '=', 'public')
     .where('status', '<>', 'draft');

@@ -1,4 +1,3 @@
-import { API_PREFIX } from '@turnout/domain/api/protocol.ts';
 import {
   formatStartDate,
   formatTimeRange,
@@ -20,6 +19,7 @@ import { formatQuantity } from '@turnout/domain/units/count.ts';
 import type { SystemContext } from '../../core/context.ts';
 import { html, joinHtml, type Html } from '../pages/html.ts';
 import type { Page } from '../pages/layout.ts';
+import { findCoverOwner, getCoverPath, renderPreviewTags } from './preview.ts';
 import type { PublicCommunity, PublicEvent } from './public-content.ts';
 import { formatEventSummary } from './targets.ts';
 
@@ -55,7 +55,7 @@ export function renderEventPage(ctx: SystemContext, event: PublicEvent): Page {
   const attendance = renderFact(PEOPLE_ICON, goingText, formatAvailability(event, ctx.now));
   return {
     title,
-    head: renderPreviewTags(ctx, link, { title, summary, photoUrl }),
+    head: renderPreviewTags(ctx, link, { title, summary, coverOwner: findCoverOwner(event) }),
     cover: photoUrl ? renderCover(link) : undefined,
     body: html`<p>
         ${ACTIVITY_LABELS[event.activity]} · ${LEVEL_LABELS[event.level]}${renderOrganiser(event)}
@@ -82,7 +82,7 @@ export function renderCommunityPage(
   const summary = `${activityText} in ${splitPlaceLabel(areaLabel).name} · ${memberText}`;
   return {
     title,
-    head: renderPreviewTags(ctx, link, { title, summary, photoUrl }),
+    head: renderPreviewTags(ctx, link, { title, summary, coverOwner: photoUrl ? link : undefined }),
     cover: photoUrl ? renderCover(link) : undefined,
     body: html`<p>${activityText}</p>
       <ul class="facts">
@@ -100,31 +100,10 @@ export function renderInvitePage(ctx: SystemContext, link: ShareLink): Page {
   return {
     title,
     head: html`<meta name="robots" content="noindex" />
-      ${renderPreviewTags(ctx, link, { title, summary, photoUrl: null })}`,
+      ${renderPreviewTags(ctx, link, { title, summary })}`,
     body: html`<p>${summary}</p>
       ${renderAction(link, 'Open invitation')}`,
   };
-}
-
-function renderPreviewTags(
-  ctx: SystemContext,
-  link: ShareLink,
-  { title, summary, photoUrl }: { title: string; summary: string; photoUrl: string | null },
-): Html {
-  const { publicUrl } = ctx.services.settings;
-  const imageTag = html`<meta property="og:image" content="${publicUrl + getCoverPath(link)}" />`;
-  return html`<meta name="description" content="${summary}" />
-    <meta property="og:type" content="website" />
-    <meta property="og:site_name" content="Turnout" />
-    <meta property="og:url" content="${publicUrl + getSharePath(link)}" />
-    <meta property="og:title" content="${title}" />
-    <meta property="og:description" content="${summary}" />
-    <meta name="twitter:card" content="${photoUrl ? 'summary_large_image' : 'summary'}" />
-    ${photoUrl ? imageTag : ''}`;
-}
-
-function getCoverPath({ kind, id }: ShareLink): string {
-  return `${API_PREFIX}/links/${kind}/${id}/cover.jpg`;
 }
 
 function renderCover(link: ShareLink): Html {
