@@ -1,6 +1,5 @@
 import { expect, test } from '../support/browser.ts';
 import { createCommunity, joinCommunity } from '../support/communities.ts';
-import { fillRequiredEventFields } from '../support/event-screens.ts';
 import { goOffline } from '../support/offline.ts';
 import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { choosePlace } from '../support/places.ts';
@@ -23,7 +22,8 @@ test('a host starts a community, renames it and publishes an event in its name',
   await pressButton(page, 'Save changes');
 
   await pressButton(page, 'New event');
-  await fillRequiredEventFields(page, 'Two laps');
+  // The place starts as the community's.
+  await page.getByRole('textbox', { name: 'Title' }).fill('Two laps');
   await pressButton(page, 'Publish');
   await page.getByRole('button', { name: 'Lakeside Runners Community' }).click();
 

@@ -149,9 +149,8 @@ test('editing this and later dates leaves the earlier ones unchanged', async ({
   const [, secondDate] = await listMyEvents(host, 'upcoming');
   const page = await openApp({ user: host, path: `/events/${secondDate.id}/edit` });
 
-  await page.getByRole('radio', { name: 'This and later' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Hill repeats');
-  await pressButton(page, 'Save changes');
+  await pressButton(page, 'Save this and later');
 
   await expect(page.getByRole('heading', { name: 'Hill repeats' })).toBeVisible();
   const titles = (await listMyEvents(host, 'upcoming')).map((date) => date.title);

@@ -50,8 +50,7 @@ test("the pickleball organiser's month", async ({ server, openApp }) => {
     await page.getByRole('radio', { name: 'Members only' }).click();
     await page.getByRole('switch', { name: 'Open sign-up at a set time' }).click();
     await page.getByRole('radio', { name: '12 hours' }).click();
-    await page.getByRole('radio', { name: 'This and later' }).click();
-    await pressButton(page, 'Save changes');
+    await pressButton(page, 'Save this and later');
     await expect(page.getByRole('button', { name: 'Not open yet Doubles' })).toBeDisabled();
   });
 
@@ -112,7 +111,7 @@ test("the pickleball organiser's month", async ({ server, openApp }) => {
   await test.step('she adds a guest, marks the no-show and exports the register', async () => {
     await pressButton(page, 'Add by name');
     await page.getByRole('textbox', { name: 'Name', exact: true }).fill('=Sam');
-    await answerDialog(page, 'Add a walk-in', 'Check in');
+    await answerDialog(page, 'Add by name', 'Check in');
     await page.goBack();
     await chooseOption(page, 'Register options', 'Mark the rest as no-shows');
     await answerDialog(page, 'Mark a no-show for 1 person?', 'Mark no-shows');

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser.ts';
+import { installCamera, showCard } from '../support/door.ts';
 import { fillRequiredEventFields } from '../support/event-screens.ts';
 import {
   createConnection,
@@ -8,7 +9,7 @@ import {
 } from '../support/hosting.ts';
 import { listNotificationsOfKind } from '../support/notifications.ts';
 import { restartApp } from '../support/offline.ts';
-import { answerDialog, pressButton } from '../support/page.ts';
+import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { getFigure } from '../support/recording.ts';
 import { createUser } from '../support/users.ts';
 
@@ -44,6 +45,62 @@ test("the dashboard's counts change without a refresh", async ({ server, openApp
   await (await createUser(server)).api.joinEvent({ params });
 
   await expect(getFigure(page, 'Waitlist: 1')).toBeVisible();
+});
+
+test('the dashboard and the register show the entrants of an open draw', async ({
+  server,
+  openApp,
+}) => {
+  const fields = { userCount: 2, signUpLeadHours: 720, drawWindowHours: 719 };
+  const { host } = await createHostedEvent(server, fields);
+  const page = await openApp({ user: host, path: '/hosting' });
+  await expect(getFigure(page, 'In the draw: 2')).toBeVisible();
+
+  await pressButton(page, 'Attendance for Park run');
+
+  await expect(getVisibleText(page, 'User 2')).toBeVisible();
+});
+
+test('a searched name that is not on the register is added without retyping', async ({
+  server,
+  openApp,
+}) => {
+  const { host, event } = await createHostedEvent(server, { userCount: 1 });
+  const page = await openApp({ user: host, path: `/events/${event.id}/attendance` });
+  await page.getByRole('searchbox', { name: 'Search by name' }).fill('Sam Lee');
+
+  await pressButton(page, 'Add by name');
+  await answerDialog(page, 'Add by name', 'Check in');
+
+  await pressButton(page, 'Clear search');
+  await expect(page.getByRole('radio', { name: 'Going 2' })).toBeVisible();
+});
+
+test('a host who marks the rest as no-shows is not among them', async ({ server, openApp }) => {
+  const { host, event, params } = await createHostedEvent(server, { userCount: 1 });
+  await host.api.joinEvent({ params });
+  await server.advanceClock({ days: 3 });
+  const page = await openApp({ user: host, path: `/events/${event.id}/attendance` });
+
+  await pressButton(page, 'Register options');
+  await answerDialog(page, 'Register options', 'Mark the rest as no-shows');
+
+  await expect(page.getByRole('dialog', { name: 'Mark a no-show for 1 person?' })).toBeVisible();
+});
+
+test('with 500 going, the door offers no further spot', async ({ server, openApp }) => {
+  const { host, event } = await createHostedEvent(server, { capacity: 500, userCount: 0 });
+  await seedRegistrants(server, event, createNumberedNames(500));
+  const page = await openApp({
+    user: host,
+    path: `/events/${event.id}/door`,
+    beforeLoad: installCamera,
+  });
+
+  await showCard(page, await createUser(server));
+
+  await expect(page.getByText('No more spots can be added')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Let in as a walk-in' })).toBeHidden();
 });
 
 test('a register of 500 works offline after a cold start', async ({ server, openApp }) => {

@@ -60,6 +60,14 @@ test('removing a post resolves its report, which keeps its copy as plain text', 
   );
 });
 
+test('a report shows its author by id, address and name', async () => {
+  const { reportId } = await createReportedPost();
+
+  const { stdout } = await runCommand('reports', 'show', reportId);
+
+  expect(stdout).toContain(`Author: ${author.id} ${author.email} ${author.displayName}`);
+});
+
 test("a report's photo is saved to a file", async () => {
   const { reportId } = await createReportedPost({ photoUrl: await uploadPhoto(author) });
   await using directory = await mkdtempDisposable(path.join(tmpdir(), 'turnout-report-'));

@@ -25,5 +25,8 @@ export function formatError(error: unknown): string {
   // A refused connection to a host with several addresses has no message of its own.
   if (error instanceof AggregateError) return error.errors.map(formatError).join('; ');
   const message = error.message.split('\n').map(toPlainLine).join('\n');
-  return error.cause === undefined ? message : `${message}: ${formatError(error.cause)}`;
+  if (error.cause === undefined) return message;
+  const causeMessage = formatError(error.cause);
+  // A wrapper that only classifies its cause has the same message.
+  return causeMessage === message ? message : `${message}: ${causeMessage}`;
 }

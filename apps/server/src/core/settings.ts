@@ -19,15 +19,20 @@ const fingerprintListSchema = z
     'must list SHA-256 fingerprints, each as 32 bytes in the form AB:CD:…',
   );
 
+/** Leaves the message for a missing value to `parseEnvironment`. */
+function describeUrl(example: string): z.core.$ZodErrorMap {
+  return ({ input }) => (input === undefined ? undefined : `must be a URL such as ${example}`);
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   PUBLIC_URL: z
-    .url({ protocol: /^https?$/, abort: true })
+    .url({ protocol: /^https?$/, abort: true, error: describeUrl('https://turnout.example') })
     .regex(/^\w+:\/\/[^/?#]+\/?$/, 'must have no path'),
   JWT_SECRET: z.string().min(32, 'must have at least 32 characters'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: describeUrl('smtp://user:password@host:587') }),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
   PHOTO_DIR: z.string(),
   OPERATOR_EMAIL: z.string().includes('@', 'must hold an e-mail address'),

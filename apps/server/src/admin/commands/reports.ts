@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import type { Command } from '@commander-js/extra-typings';
 import truncate from 'es-toolkit/compat/truncate';
+import { sql, type RawBuilder } from 'kysely';
 import { getPhotoFileName } from '../../features/photos/file-name.ts';
 import { logAdminAction } from '../action-log.ts';
 import { parseId, resolveOperatorPath } from '../arguments.ts';
@@ -58,22 +59,37 @@ async function printReport(reportId: string): Promise<void> {
     db
       .selectFrom('reports')
       .selectAll()
+      .select([
+        describeAccount('reporterId').as('reporter'),
+        describeAccount('reportedUserId').as('author'),
+      ])
       .where('id', '=', reportId)
       .executeTakeFirstOrThrow(() => createMissingReportError(reportId)),
   );
   const valuesByLabel = {
     Time: report.createdAt.toISOString(),
     Resolved: report.resolvedAt?.toISOString() ?? 'no',
-    Reporter: report.reporterId ?? 'a deleted account',
+    Reporter: report.reporter,
     Reason: report.reason,
     Details: report.details,
     Subject: `${report.subjectKind} ${report.subjectId}`,
-    Author: report.reportedUserId ?? 'a deleted account',
+    Author: report.author,
     Text: report.text,
     Photo: report.photoUrl ? 'yes, see "reports save-photo"' : 'no',
   };
   for (const [label, value] of Object.entries(valuesByLabel))
     console.log(`${label}: ${toPlainLine(value)}`);
+}
+
+/** The account's id, then the address at which the operator can reach it, then its name. */
+function describeAccount(column: 'reporterId' | 'reportedUserId'): RawBuilder<string> {
+  return sql`coalesce(
+    (
+      select concat_ws(' ', users.id, coalesce(email, phone), display_name)
+      from users where users.id = ${sql.ref(column)}
+    ),
+    'a deleted account'
+  )`;
 }
 
 async function savePhoto(reportId: string, filePath: string): Promise<void> {

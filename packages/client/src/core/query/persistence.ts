@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../../platform/storage.ts';
 import { clearStorage, readAllJson } from '../scoped-storage.ts';
 
 /** Increment when a response changes so that a screen cannot draw its older form. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const MAX_QUERY_COUNT = 200;
 
 interface StoredQuery {

@@ -31,9 +31,10 @@ export function MembershipButton({
   const isJoined = waitingEntry && !isOnline ? waitingEntry.payload.isJoined : hasJoinedOrAsked;
 
   function confirmLeaving(): Promise<boolean> {
+    const hostNote = role === 'host' ? ' Your upcoming events here pass to its owner.' : '';
     return confirm({
       title: 'Leave this community?',
-      message: `You'll lose its chat, its members' posts and your spots at members-only events. You can ${requiresApproval ? 'ask to join' : 'join'} again later.`,
+      message: `You'll lose its chat, its members' posts and your spots at members-only events.${hostNote} You can ${requiresApproval ? 'ask to join' : 'join'} again later.`,
       confirmLabel: 'Leave',
       cancelLabel: 'Stay',
       isDestructive: true,

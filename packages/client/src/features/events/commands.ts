@@ -110,7 +110,7 @@ export const deleteDraftCommand: Command<EventPayload> = {
   getSubject: getEventSubject,
   async send({ api, queryClient }, { eventId }) {
     await api.deleteDraftEvent({ params: { id: eventId } });
-    await invalidateEndpoints(queryClient, ['listMyEvents']);
+    await invalidateEndpoints(queryClient, ['listMyEvents', 'listHostedEvents']);
   },
 };
 

@@ -36,7 +36,11 @@ export function HostedEventCard({ event, checkedInCount }: HostedEvent): ReactEl
             <Divider />
             <Row wrap align="flex-start">
               <Stat flex label="Registered" value={`${event.goingCount}/${event.capacity}`} />
-              <Stat flex label="Waitlist" value={event.waitlistCount} />
+              {event.enteredCount > 0 ? (
+                <Stat flex label="In the draw" value={event.enteredCount} />
+              ) : (
+                <Stat flex label="Waitlist" value={event.waitlistCount} />
+              )}
               <Stat flex label="Checked in" value={checkedInCount} />
             </Row>
             <Button

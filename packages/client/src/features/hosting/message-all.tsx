@@ -50,7 +50,7 @@ export function MessageAllButton({ event }: { event: EventView }): ReactElement 
           {(field) => (
             <field.TextField
               label="Message"
-              hint="It's posted to the event chat. Everyone going or on the waitlist is notified."
+              hint="It's posted to the event chat. Everyone going or waiting for a spot is notified."
               multiline
               autoFocus
             />

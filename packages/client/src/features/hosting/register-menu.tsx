@@ -7,51 +7,45 @@ import { formatPeopleCount } from '@turnout/domain/units/count.ts';
 import Download from 'lucide-react-native/icons/download';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { downloadFile } from '../../core/download.ts';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
+import { useMe } from '../../core/session/me.ts';
 import { MenuButton, type MenuAction } from '../../ui/overlay/action-menu.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { setNoShowsCommand } from './door/commands.ts';
-import { GuestSheet } from './door/guest-sheet.tsx';
 import { canMarkNoShows, canTakeAttendance, isUnaccountedFor } from './register.ts';
 
 interface RegisterMenuProps {
   event: EventView;
   registrants: Registrant[];
+  onAddGuest: () => void;
 }
 
-export function RegisterMenu({ event, registrants }: RegisterMenuProps): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const walkInAction = {
-    label: 'Add a walk-in',
-    icon: UserPlus,
-    onPress: () => setIsSheetOpen(true),
-  };
+export function RegisterMenu({ event, registrants, onAddGuest }: RegisterMenuProps): ReactElement {
   const actions = [
-    canTakeAttendance(event) ? walkInAction : null,
+    canTakeAttendance(event) ? { label: 'Add by name', icon: UserPlus, onPress: onAddGuest } : null,
     useNoShowsAction(event, registrants),
     useExportAction(event),
   ].filter((action) => action !== null);
-  return (
-    <>
-      <MenuButton label="Register options" actions={actions} />
-      <GuestSheet eventId={event.id} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
-    </>
-  );
+  return <MenuButton label="Register options" actions={actions} />;
 }
 
 function useNoShowsAction(event: EventView, registrants: Registrant[]): MenuAction | null {
   const outbox = useOutbox();
   const now = useNow();
-  const userIds = registrants.filter(isUnaccountedFor).map((registrant) => registrant.id);
+  const me = useMe();
+  // The host who takes the register is present, whether or not they checked themselves in.
+  const userIds = registrants
+    .filter((registrant) => isUnaccountedFor(registrant) && registrant.id !== me.id)
+    .map((registrant) => registrant.id);
   const { onPress } = useConfirmedAction(
     {
       title: `Mark a no-show for ${formatPeopleCount(userIds.length)}?`,
-      message: `This covers everyone who isn't checked in. They're told, and come last in draws for ${NO_SHOW_PERIOD_DAYS} days. Only they and the hosts see it.`,
+      message: `This covers everyone else who isn't checked in. They're told, and come last in draws for ${NO_SHOW_PERIOD_DAYS} days. Only they and the hosts see it.`,
       confirmLabel: 'Mark no-shows',
     },
     () => outbox.enqueue(setNoShowsCommand, { eventId: event.id, userIds, isNoShow: true }),

@@ -1,3 +1,4 @@
+import { MAX_CAPACITY } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { hasStarted } from '@turnout/domain/events/lifecycle.ts';
 import {
@@ -51,6 +52,11 @@ export function formatRegisterStatus({ status, waitlistPosition }: Registrant): 
 
 export function canTakeAttendance({ status }: EventView): boolean {
   return status === 'published' || status === 'completed';
+}
+
+/** A walk-in adds a spot to a full event, unless that would exceed `MAX_CAPACITY`. */
+export function hasRoomForWalkIn({ goingCount }: EventView): boolean {
+  return goingCount < MAX_CAPACITY;
 }
 
 export function canMarkNoShows(event: EventView, now: Date): boolean {

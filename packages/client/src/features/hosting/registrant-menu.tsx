@@ -20,7 +20,12 @@ import {
   type RegistrantPayload,
 } from './commands.ts';
 import { addWalkInCommand, setNoShowsCommand } from './door/commands.ts';
-import { canMarkNoShows, canTakeAttendance, isUnaccountedFor } from './register.ts';
+import {
+  canMarkNoShows,
+  canTakeAttendance,
+  hasRoomForWalkIn,
+  isUnaccountedFor,
+} from './register.ts';
 
 const SERIES_WITHDRAW_LABELS: Record<SeriesScope, string> = {
   this: 'Withdraw invitation to this date',
@@ -68,7 +73,7 @@ function useWalkInAction({ event, registrant }: RegistrantMenuProps): MenuAction
       }),
   );
   if (status === 'going' || status === 'removed' || !canTakeAttendance(event)) return null;
-  return { ...action, icon: UserCheck };
+  return hasRoomForWalkIn(event) ? { ...action, icon: UserCheck } : null;
 }
 
 function useNoShowAction({ event, registrant }: RegistrantMenuProps): MenuAction | null {
@@ -106,7 +111,7 @@ function useRemoveAction({
   const { onPress } = useConfirmedAction(
     {
       title: `Remove ${payload.displayName}?`,
-      message: "They lose their place and the chat, and can't rejoin until you readmit them.",
+      message: "They lose their spot and the chat, and can't rejoin until you readmit them.",
       confirmLabel: 'Remove',
       isDestructive: true,
     },

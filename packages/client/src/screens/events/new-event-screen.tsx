@@ -1,3 +1,4 @@
+import { getCommunityPlace } from '@turnout/domain/communities/community.ts';
 import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
@@ -19,13 +20,16 @@ export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): 
     { enabled: false },
   );
   const defaultValues = createDefaultValues(useMe(), useNow());
-  const activity = community ? getMainActivity(community) : defaultValues.activity;
+  const communityValues = community && {
+    activity: getMainActivity(community),
+    place: getCommunityPlace(community),
+  };
 
   return (
     <EventEditor
       header={<ScreenHeader title="New event" />}
       eventId={eventId}
-      initialValues={{ ...defaultValues, communityId, activity }}
+      initialValues={{ ...defaultValues, ...communityValues, communityId }}
       savedFields={null}
       isDraft
       onSaved={() => navigation.replace('EventDetail', { eventId })}

@@ -12,6 +12,7 @@ import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
 import { CheckInProgress } from '../../features/hosting/check-in-progress.tsx';
 import { GuestRow } from '../../features/hosting/door/guest-row.tsx';
+import { GuestSheet } from '../../features/hosting/door/guest-sheet.tsx';
 import { UnsentDoorChanges } from '../../features/hosting/door/unsent-door-changes.tsx';
 import { MessageAllButton, UnsentHostMessage } from '../../features/hosting/message-all.tsx';
 import { ProposedCheckIns } from '../../features/hosting/proposed-check-ins.tsx';
@@ -31,7 +32,7 @@ import { RowsSkeleton } from '../../ui/skeleton.tsx';
 import { Row } from '../../ui/stack.tsx';
 
 const EMPTY_MESSAGES: Record<RegisterStatus, string> = {
-  going: 'No one has joined yet',
+  going: 'No one has a spot yet',
   entered: 'No one is in the draw',
   waitlist: 'No one is waiting',
   invited: 'There are no open invitations',
@@ -41,7 +42,10 @@ const EMPTY_MESSAGES: Record<RegisterStatus, string> = {
 export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'>): ReactElement {
   const { eventId } = route.params;
   const { query, event, registrants, guests } = useRegister(eventId);
-  const [status, setStatus] = useState<RegisterStatus>('going');
+  const [chosenStatus, setChosenStatus] = useState<RegisterStatus | null>(null);
+  const isAwaitingDraw = event?.goingCount === 0 && event.enteredCount > 0;
+  const status = chosenStatus ?? (isAwaitingDraw ? 'entered' : 'going');
+  const [isAddingGuest, setIsAddingGuest] = useState(false);
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
   // A search covers every status: the person at the door may be on the waitlist.
@@ -51,6 +55,16 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
   const shownGuests = guests.filter(({ name }) =>
     isSearching ? isNameMatch(name, searchText) : status === 'going',
   );
+  const addGuestAction = { label: 'Add by name', onPress: () => setIsAddingGuest(true) };
+  const emptyState = isSearching ? (
+    <EmptyState
+      icon={Users}
+      message="No one on the register has that name"
+      action={event && canTakeAttendance(event) ? addGuestAction : undefined}
+    />
+  ) : (
+    <EmptyState icon={Users} message={EMPTY_MESSAGES[status]} />
+  );
 
   return (
     <Screen
@@ -58,7 +72,15 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
       header={
         <ScreenHeader
           title="Attendance"
-          actions={event && <RegisterMenu event={event} registrants={registrants} />}
+          actions={
+            event && (
+              <RegisterMenu
+                event={event}
+                registrants={registrants}
+                onAddGuest={addGuestAction.onPress}
+              />
+            )
+          }
           subtitle={event && `${formatLocalDate(getStartTime(event))} · ${event.title}`}
         >
           <SearchField label="Search by name" value={searchText} onChange={setSearchText} />
@@ -66,9 +88,9 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
             <ChoiceChips
               label="Show"
               layout="scroll"
-              options={listStatusOptions(registrants, status)}
+              options={listStatusOptions(registrants, guests, status)}
               value={status}
-              onChange={setStatus}
+              onChange={setChosenStatus}
             />
           )}
         </ScreenHeader>
@@ -111,12 +133,14 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
           )
         }
         skeleton={<RowsSkeleton />}
-        empty={
-          <EmptyState
-            icon={Users}
-            message={isSearching ? 'No one on the register has that name' : EMPTY_MESSAGES[status]}
-          />
-        }
+        empty={emptyState}
+      />
+      <GuestSheet
+        key={`guest:${searchText}`}
+        eventId={eventId}
+        initialName={searchText.trim()}
+        isOpen={isAddingGuest}
+        onClose={() => setIsAddingGuest(false)}
       />
     </Screen>
   );
@@ -128,12 +152,14 @@ function filterByStatus(registrants: Registrant[], status: RegisterStatus): Regi
 
 function listStatusOptions(
   registrants: Registrant[],
+  guests: Guest[],
   selectedStatus: RegisterStatus,
 ): Option<RegisterStatus>[] {
-  const showsDraw =
-    selectedStatus === 'entered' || filterByStatus(registrants, 'entered').length > 0;
+  const countRows = (status: RegisterStatus): number =>
+    filterByStatus(registrants, status).length + (status === 'going' ? guests.length : 0);
+  const showsDraw = selectedStatus === 'entered' || countRows('entered') > 0;
   return REGISTER_STATUSES.filter((status) => status !== 'entered' || showsDraw).map((status) => ({
     value: status,
-    label: `${REGISTER_STATUS_LABELS[status]} ${filterByStatus(registrants, status).length}`,
+    label: `${REGISTER_STATUS_LABELS[status]} ${countRows(status)}`,
   }));
 }

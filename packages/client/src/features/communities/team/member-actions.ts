@@ -61,7 +61,7 @@ function useRemoveAction(payload: MemberPayload): MenuAction {
     {
       title: `Remove ${payload.displayName}?`,
       message:
-        'They lose the chat and their spots at members-only events. They can ask to join again.',
+        'They lose the chat and their spots at members-only events. Unlike a ban, it lets them come back.',
       confirmLabel: 'Remove',
       isDestructive: true,
     },

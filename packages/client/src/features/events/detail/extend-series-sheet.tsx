@@ -43,8 +43,8 @@ function ExtensionForm({ event, onClose }: Omit<ExtendSeriesSheetProps, 'isOpen'
   return (
     <form.AppForm>
       <Text color="muted">
-        They follow the last date and copy its time, place and details. They&apos;re published
-        straight away.
+        They follow the last date, with the series&apos; usual time, place and details. They&apos;re
+        published straight away.
       </Text>
       <form.AppField name="count">
         {(field) => <field.NumberField label="Number of dates" format="integer" />}

@@ -57,6 +57,8 @@ function DateRow({ date, now }: { date: EventView; now: Date }): ReactElement {
   const navigation = useNavigation();
   const entry = useRegistrationEntry(date.id);
   const unsentTag = entry && { label: isWaitingEntry(entry) ? 'Waiting to send' : 'Not sent' };
+  // "Hosting" would be the same on every row, so a host sees how full each date is instead.
+  const statusTag = getStatusTag({ ...date, isHost: false }, now);
   const title = formatStartDate(date, now);
   const subtitle = appendTimeZone(formatTimeRange(date, now), date);
   // A draft series is edited as a whole, from its first date.
@@ -66,10 +68,7 @@ function DateRow({ date, now }: { date: EventView; now: Date }): ReactElement {
       title={title}
       subtitle={subtitle}
       trailing={
-        <Tag
-          {...(unsentTag ??
-            getStatusTag(date, now) ?? { label: formatShortAvailability(date, now) })}
-        />
+        <Tag {...(unsentTag ?? statusTag ?? { label: formatShortAvailability(date, now) })} />
       }
       onPress={() => navigation.dispatch(StackActions.push('EventDetail', { eventId: date.id }))}
     />

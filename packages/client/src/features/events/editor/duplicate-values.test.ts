@@ -18,3 +18,9 @@ test.each([
     endAt: `${expectedDate}T10:30`,
   });
 });
+
+test('a duplicate omits the spots that were added for walk-ins', () => {
+  const original = { ...ORIGINAL, capacity: 10, extraSpotCount: 2 };
+
+  expect(createDuplicateValues(original, new Date(ORIGINAL.endAt)).capacity).toBe(8);
+});

@@ -1,12 +1,12 @@
 import type { EventFields } from '@turnout/domain/events/event-input.ts';
 import { useState, type ReactElement } from 'react';
+import { SubmitButton } from '../../../ui/form/submit-button.tsx';
 import { useAppForm } from '../../../ui/form/use-app-form.ts';
 import { useUnsavedChangesGuard } from '../../../ui/form/use-unsaved-changes-guard.ts';
 import { useToast } from '../../../ui/overlay/toast.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Row } from '../../../ui/stack.tsx';
 import { InviteesField } from '../invitations/invitees-field.tsx';
-import { SCOPE_OPTIONS } from '../labels.ts';
 import { eventFormOptions } from './form-options.ts';
 import { BasicsSection, DetailsSection, ScheduleSection } from './form-sections.tsx';
 import { eventFormSchema, type EventFormValues } from './form-values.ts';
@@ -37,11 +37,10 @@ export function EventEditor({
   const form = useAppForm({
     ...eventFormOptions,
     defaultValues,
-    onSubmit: async ({ value, meta: { shouldPublish } }) => {
-      // A draft series is edited as a whole.
-      const scope = isDraft ? 'later' : value.scope;
+    onSubmit: async ({ value, meta: { scope = 'this', shouldPublish = false } }) => {
       const outcome = await saveEvent(eventFormSchema.parse(value), {
-        scope,
+        // A draft series is edited as a whole.
+        scope: isDraft ? 'later' : scope,
         shouldPublish,
         inviteeIds: value.inviteeIds,
       });
@@ -55,36 +54,36 @@ export function EventEditor({
   const footer = (
     <>
       <form.FormError />
-      {isDraft ? (
-        <Row>
-          <form.SubmitButton label="Save draft" variant="tinted" flex />
-          <form.SubmitButton label="Publish" meta={{ shouldPublish: true }} flex />
-        </Row>
-      ) : (
-        <form.SubmitButton label="Save changes" />
-      )}
+      <SaveButtons isDraft={isDraft} isSeries={Boolean(savedFields?.recurrence)} />
     </>
   );
 
   return (
     <form.AppForm>
       <Screen header={header} footer={footer}>
-        {!isDraft && savedFields?.recurrence && (
-          <form.AppField name="scope">
-            {(field) => (
-              <field.ChoiceField
-                label="Apply changes to"
-                variant="segmented"
-                options={SCOPE_OPTIONS}
-              />
-            )}
-          </form.AppField>
-        )}
         <BasicsSection form={form} />
         <ScheduleSection form={form} canChangeRecurrence={isDraft} />
         <DetailsSection form={form} />
         <form.AppField name="inviteeIds">{() => <InviteesField />}</form.AppField>
       </Screen>
     </form.AppForm>
+  );
+}
+
+function SaveButtons({ isDraft, isSeries }: { isDraft: boolean; isSeries: boolean }): ReactElement {
+  if (isDraft) {
+    return (
+      <Row>
+        <SubmitButton label="Save draft" variant="tinted" flex />
+        <SubmitButton label="Publish" meta={{ shouldPublish: true }} flex />
+      </Row>
+    );
+  }
+  if (!isSeries) return <SubmitButton label="Save changes" />;
+  return (
+    <Row wrap>
+      <SubmitButton label="Save this and later" meta={{ scope: 'later' }} variant="tinted" flex />
+      <SubmitButton label="Save this date" flex />
+    </Row>
   );
 }

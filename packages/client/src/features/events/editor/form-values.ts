@@ -4,7 +4,6 @@ import {
   recurrenceSchema,
   type EventFields,
   type Recurrence,
-  type SeriesScope,
 } from '@turnout/domain/events/event-input.ts';
 import { END_BEFORE_START_MESSAGE } from '@turnout/domain/events/lifecycle.ts';
 import { getPacedType, NO_STATED_PACE, type StatedPace } from '@turnout/domain/pace/pace.ts';
@@ -33,7 +32,6 @@ export interface EventFormValues
   drawWindowHours: number | null;
   /** `everyWeeks` is null for a single event, and `count` is then ignored. */
   recurrence: { everyWeeks: Recurrence['everyWeeks'] | null; count: number | null };
-  scope: SeriesScope;
   /** Connections to invite on saving, besides those who are invited already. */
   inviteeIds: string[];
 }
@@ -54,7 +52,6 @@ export const BLANK_VALUES: EventFormValues = {
   signUpLeadHours: null,
   drawWindowHours: null,
   recurrence: { everyWeeks: null, count: 8 },
-  scope: 'this',
   inviteeIds: [],
 };
 

@@ -11,7 +11,7 @@ const DEFAULT_LEAD_HOURS = 3 * HOURS_PER_DAY;
 const LEAD_HOUR_CHOICES = [1, 2, 3, 5, 7, 14].map((dayCount) => dayCount * HOURS_PER_DAY);
 const WINDOW_HOUR_CHOICES = [null, 1, 3, 12, 24, 48];
 
-const DRAW_HINT = `Everyone who asks in that time is drawn by lot. Those who missed out last time go first, and no-shows of the past ${NO_SHOW_PERIOD_DAYS} days last.`;
+const DRAW_HINT = `Everyone who asks in that time is drawn by lot. In a series or a community, those who missed out last time go first, and no-shows of the past ${NO_SHOW_PERIOD_DAYS} days last.`;
 
 export const SignUpFields = withForm({
   ...eventFormOptions,

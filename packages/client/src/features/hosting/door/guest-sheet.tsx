@@ -9,15 +9,22 @@ import { setGuestCommand } from './commands.ts';
 
 interface GuestSheetProps {
   eventId: string;
+  /** Read on mount only. */
+  initialName?: string;
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function GuestSheet({ eventId, isOpen, onClose }: GuestSheetProps): ReactElement {
+export function GuestSheet({
+  eventId,
+  initialName = '',
+  isOpen,
+  onClose,
+}: GuestSheetProps): ReactElement {
   const { outbox, createId } = useSession();
   const showToast = useToast();
   const form = useAppForm({
-    defaultValues: { name: '' },
+    defaultValues: { name: initialName },
     ...validateWith(guestFieldsSchema),
     onSubmit: async ({ value, formApi }) => {
       const guest = { id: createId(), ...guestFieldsSchema.parse(value) };
@@ -31,7 +38,7 @@ export function GuestSheet({ eventId, isOpen, onClose }: GuestSheetProps): React
   return (
     <form.AppForm>
       <Sheet
-        title="Add a walk-in"
+        title="Add by name"
         isOpen={isOpen}
         onClose={onClose}
         footer={<form.SubmitButton label="Check in" />}

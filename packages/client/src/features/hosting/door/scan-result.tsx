@@ -12,7 +12,7 @@ import { Button } from '../../../ui/button.tsx';
 import { ResultCard, type ResultCardProps } from '../../../ui/result-card.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { useAction } from '../../../ui/use-action.ts';
-import { formatRegisterStatus } from '../register.ts';
+import { formatRegisterStatus, hasRoomForWalkIn } from '../register.ts';
 import { addWalkInCommand } from './commands.ts';
 import type { CardScan, Scan } from './use-card-scanning.ts';
 
@@ -83,6 +83,13 @@ function WalkInButton({
       displayName,
     }),
   );
+  if (!hasRoomForWalkIn(event)) {
+    return (
+      <Text variant="detail" color="muted" align="center">
+        No more spots can be added. You can still add them by name.
+      </Text>
+    );
+  }
   return (
     <>
       <Button label="Let in as a walk-in" isDisabled={entries.length > 0} onPress={onPress} />

@@ -12,7 +12,7 @@ const AUDIENCE_OPTIONS = Object.entries(AUDIENCE_LABELS).map(([value, label]) =>
   label,
 }));
 const AUDIENCE_HINTS: Record<Audience, string> = {
-  community: 'Only members of the community. Anyone can join it.',
+  community: 'Only members of the community, including those who join later.',
   connections: "Only the people you're connected with.",
   public: 'Anyone on Turnout.',
 };
