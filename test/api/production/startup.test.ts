@@ -32,6 +32,14 @@ test.each([
   expect(() => parseSettings({ ...environment, [variable]: value })).toThrow(`${variable}: `);
 });
 
+test.each([
+  ['PUBLIC_URL', 'turnout.example', 'must be a URL such as https://'],
+  ['SMTP_URL', 'mail.example:587', 'must be a URL such as smtp://'],
+  ['SMTP_URL', '', 'is required'],
+])('%s set to "%s" is refused with "%s"', (name, value, message) => {
+  expect(() => parseSettings({ ...environment, [name]: value })).toThrow(`${name}: ${message}`);
+});
+
 test('an empty optional setting counts as unset', () => {
   expect(parseSettings({ ...environment, MAP_STYLE_URL: '' }).mapStyleUrl).toBeUndefined();
 });
