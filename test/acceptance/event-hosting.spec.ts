@@ -166,7 +166,7 @@ test('cancelling this and later dates leaves the earlier ones published', async 
   const page = await openApp({ user: host, path: `/events/${id}` });
 
   await page
-    .getByRole('button', { name: /Hosting$/ })
+    .getByRole('button', { name: /:\d\d.* 10 spots left$/ })
     .first()
     .click();
   await chooseEventOption(page, 'Cancel this and later dates');

@@ -81,7 +81,7 @@ function SaveButtons({ isDraft, isSeries }: { isDraft: boolean; isSeries: boolea
   }
   if (!isSeries) return <SubmitButton label="Save changes" />;
   return (
-    <Row wrap>
+    <Row wrap align="stretch">
       <SubmitButton label="Save this and later" meta={{ scope: 'later' }} variant="tinted" flex />
       <SubmitButton label="Save this date" flex />
     </Row>
