@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 import { MAX_ELEVATION_M, MIN_ELEVATION_M } from './elevation-range.ts';
 import { splitSegments } from './route-points.ts';
 import type { RoutePoint } from './route.ts';
@@ -26,7 +28,7 @@ interface AltitudeReading {
 export function toElevationM({ altitude, altitudeAccuracy }: AltitudeReading): number | undefined {
   if (altitude === null || (altitudeAccuracy !== null && altitudeAccuracy <= 0)) return undefined;
   const isInRange = MIN_ELEVATION_M <= altitude && altitude <= MAX_ELEVATION_M;
-  return isInRange ? Math.round(altitude * 10) / 10 : undefined;
+  return isInRange ? round(altitude, 1) : undefined;
 }
 
 /** Null when `route` has no elevations. Climbing during a pause does not count. */
@@ -42,7 +44,7 @@ export function computeElevationGainM(route: RoutePoint[]): number | null {
 }
 
 function scaleToNoise({ perNoiseM, min, max }: NoiseScale, noiseM: number): number {
-  return Math.min(Math.max(perNoiseM * noiseM, min), max);
+  return clamp(perNoiseM * noiseM, min, max);
 }
 
 /** The median deviation of a reading from the mean of its neighbours. A steady slope adds none. */

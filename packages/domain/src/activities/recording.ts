@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { MovementType } from './movement-type.ts';
 import type { Fix } from './route.ts';
 
@@ -31,10 +32,7 @@ export function closeInterval(
 }
 
 export function getRecordedSec({ intervals }: Recording, nowMs: number): number {
-  const totalMs = intervals.reduce(
-    (sum, { startMs, endMs }) => sum + Math.max(0, (endMs ?? nowMs) - startMs),
-    0,
-  );
+  const totalMs = sumBy(intervals, ({ startMs, endMs }) => Math.max(0, (endMs ?? nowMs) - startMs));
   return Math.floor(totalMs / 1000);
 }
 

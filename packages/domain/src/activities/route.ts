@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { coordinatesSchema } from '../geo/coordinates.ts';
 import { computeDistanceM } from '../geo/distance.ts';
@@ -50,12 +51,11 @@ export function listSteps(route: RoutePoint[]): Measures[] {
 
 /** The gaps between segments add neither distance nor time. */
 export function measureRoute(route: RoutePoint[]): Measures {
-  const total = { distanceM: 0, durationSec: 0 };
-  for (const step of listSteps(route)) {
-    total.distanceM += step.distanceM;
-    total.durationSec += step.durationSec;
-  }
-  return total;
+  const steps = listSteps(route);
+  return {
+    distanceM: sumBy(steps, (step) => step.distanceM),
+    durationSec: sumBy(steps, (step) => step.durationSec),
+  };
 }
 
 /** From the first timed point to the last, with the pauses. */

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import { z } from 'zod';
 import { computeDistanceM } from '../geo/distance.ts';
 import { computeElevationGainM } from './elevation.ts';
@@ -35,7 +36,7 @@ function summarizeHeartRate(readings: Reading[]): Omit<SensorFigures, 'elevation
   for (const [index, { t = 0, heartRateBpm }] of readings.entries()) {
     if (heartRateBpm === undefined) continue;
     const intervalMs = t - (readings[index - 1]?.t ?? t);
-    const weightMs = Math.min(Math.max(intervalMs, MIN_READING_WEIGHT_MS), MAX_READING_WEIGHT_MS);
+    const weightMs = clamp(intervalMs, MIN_READING_WEIGHT_MS, MAX_READING_WEIGHT_MS);
     weightedSum += heartRateBpm * weightMs;
     totalWeightMs += weightMs;
     maxHeartRateBpm = Math.max(maxHeartRateBpm, heartRateBpm);

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates.ts';
 import { MAX_PLACE_LABEL_LENGTH, type Place } from '../places/place.ts';
@@ -8,10 +9,7 @@ import { createTextSchema } from '../validation/text.ts';
 export const communityFieldsSchema = z.object({
   name: createTextSchema({ label: 'Name', minLength: 3, maxLength: 60 }),
   description: createTextSchema({ label: 'Description', maxLength: 5000 }),
-  activities: z
-    .array(activitySchema)
-    .min(1, 'Choose at least one activity')
-    .overwrite((activities) => [...new Set(activities)]),
+  activities: z.array(activitySchema).min(1, 'Choose at least one activity').overwrite(uniq),
   lat: latitudeSchema,
   lon: longitudeSchema,
   areaLabel: createTextSchema({ label: 'Area', minLength: 1, maxLength: MAX_PLACE_LABEL_LENGTH }),

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import { binaryResponseSchema, emptyResponseSchema, type EndpointGroup } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/page.ts';
@@ -118,7 +119,7 @@ export const hostingEndpoints = {
         .array(idSchema)
         .min(1, 'Choose someone to invite')
         .max(MAX_INVITEE_COUNT, `Invite at most ${MAX_INVITEE_COUNT} people at a time`)
-        .overwrite((userIds) => [...new Set(userIds)]),
+        .overwrite(uniq),
       scope: seriesScopeSchema,
     }),
     response: emptyResponseSchema,

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Activity } from '../interests/activity.ts';
 import type { Interest } from '../interests/interest.ts';
 import type { Level, Skill } from '../interests/skill.ts';
@@ -18,9 +19,8 @@ export function computeMatchScore(
   interests: readonly Interest[],
   { activities, distanceM, sharedCommunityCount }: MatchCandidate,
 ): number {
-  const activityScore = activities.reduce(
-    (total, { activity, level }) => total + computeActivityScore(interests, activity, level),
-    0,
+  const activityScore = sumBy(activities, ({ activity, level }) =>
+    computeActivityScore(interests, activity, level),
   );
   const distanceScore = distanceM <= NEAR_DISTANCE_M ? MATCH_WEIGHTS.near : 0;
   const communityCount = Math.min(sharedCommunityCount, MAX_SCORED_COMMUNITY_COUNT);

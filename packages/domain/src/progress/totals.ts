@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { DISTANCE_UNITS } from '../units/distance.ts';
 import type { Units } from '../users/user.ts';
@@ -15,13 +16,11 @@ export const activityTotalSchema = z.object({
 export type ActivityTotal = z.infer<typeof activityTotalSchema>;
 
 export function sumTotals(totals: ActivityTotal[]): Omit<ActivityTotal, 'periodIndex' | 'type'> {
-  const sum = { activityCount: 0, durationSec: 0, distanceM: 0 };
-  for (const total of totals) {
-    sum.activityCount += total.activityCount;
-    sum.durationSec += total.durationSec;
-    sum.distanceM += total.distanceM;
-  }
-  return sum;
+  return {
+    activityCount: sumBy(totals, (total) => total.activityCount),
+    durationSec: sumBy(totals, (total) => total.durationSec),
+    distanceM: sumBy(totals, (total) => total.distanceM),
+  };
 }
 
 /** "45m", or "3h 20m" from an hour up. */

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates.ts';
 import { interestListSchema, interestSchema } from '../interests/interest.ts';
@@ -53,7 +54,7 @@ export const profileFieldsSchema = z.object({
   goals: z
     .array(goalSchema)
     .max(MAX_GOAL_COUNT, `Choose at most ${MAX_GOAL_COUNT} goals`)
-    .overwrite((goals) => [...new Set(goals)]),
+    .overwrite(uniq),
   interests: interestListSchema,
   units: unitsSchema,
   sharesLocation: z.boolean(),
