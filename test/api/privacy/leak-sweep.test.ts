@@ -1,5 +1,5 @@
 import { contract } from '@turnout/domain/api/contract.ts';
-import { hasErrorCode } from '@turnout/domain/api/errors.ts';
+import { isAccessError } from '@turnout/domain/api/errors.ts';
 import { afterAll, describe, expect, test } from 'vitest';
 import { readZip } from '../../support/imports.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -37,7 +37,7 @@ function callRoute(user, routeName) {
           : JSON.stringify(response);
       } catch (error) {
         // Any other error means that the case never reached the access check.
-        if (!hasErrorCode(error, 'not-found', 'forbidden')) throw error;
+        if (!isAccessError(error)) throw error;
         return error.message;
       }
     }),

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@turnout/domain/api/errors.ts';
+import { isAccessError } from '@turnout/domain/api/errors.ts';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { sendMessage } from '../../support/chat.ts';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
@@ -90,7 +90,7 @@ async function listOpenSurfaces(fixture) {
       await sendRequest(fixture);
       names.push(name);
     } catch (error) {
-      if (!hasErrorCode(error, 'not-found', 'forbidden')) throw error;
+      if (!isAccessError(error)) throw error;
     }
   }
   return names;

@@ -77,7 +77,7 @@ export function PickedPhoto({ uri, variant = 'wide', onRemove }: PickedPhotoProp
 function CornerButton({ icon, label, onPress }: Action & { icon: LucideIcon }): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.cornerTarget}>
+    <Touchable label={label} onPress={onPress} style={styles.cornerTarget}>
       <View style={styles.cornerCircle}>
         <Icon icon={icon} size="small" />
       </View>

@@ -61,3 +61,12 @@ export class NetworkError extends Error {
     this.reason = reason;
   }
 }
+
+/** True when the server says that the resource is gone, or that the user may not see it. */
+export function isAccessError(error: unknown): boolean {
+  return hasErrorCode(error, 'not-found', 'forbidden');
+}
+
+export function isOfflineError(error: Error): boolean {
+  return error instanceof NetworkError && error.reason === 'unreachable';
+}

@@ -1,5 +1,5 @@
 import type { ResponseOf } from '@turnout/domain/api/contract.ts';
-import { hasErrorCode } from '@turnout/domain/api/errors.ts';
+import { isAccessError } from '@turnout/domain/api/errors.ts';
 import type { MessageContent } from '@turnout/domain/chat/message.ts';
 import type { ThreadView, UnreadThread } from '@turnout/domain/chat/thread.ts';
 import type { Command } from '../../core/outbox/command.ts';
@@ -45,7 +45,7 @@ export const deleteMessageCommand: Command<MessageReference> = {
       getThreadSync(session, threadId).updateLog((log) => mergeMessages(log, [message]));
     } catch (error) {
       // A message that was deleted before it was sent does not exist on the server.
-      if (!hasErrorCode(error, 'not-found', 'forbidden')) throw error;
+      if (!isAccessError(error)) throw error;
     }
   },
 };

@@ -1,4 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
+import { isAccessError, isOfflineError } from '@turnout/domain/api/errors.ts';
 import type { ThreadView } from '@turnout/domain/chat/thread.ts';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useRef, type ReactElement } from 'react';
@@ -14,7 +15,6 @@ import type { ThreadLogQuery } from '../../features/chat/use-thread.ts';
 import { requestNotificationPermissionOnce } from '../../features/notifications/permission.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { QueryFailure, StaleBanner } from '../../ui/query/query-failure.tsx';
-import { isAccessError, isOfflineError } from '../../ui/query/query-state.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { RowsSkeleton } from '../../ui/skeleton.tsx';
 import { Stack } from '../../ui/stack.tsx';

@@ -1,4 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
+import { isAccessError } from '@turnout/domain/api/errors.ts';
 import { useRef, type ReactElement } from 'react';
 import { useApiList, useApiQuery } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
@@ -8,7 +9,6 @@ import { useApplyUnsentComments } from '../../features/posts/comments/unsent-com
 import { PostCard } from '../../features/posts/post-card.tsx';
 import { QueryFailure } from '../../ui/query/query-failure.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
-import { isAccessError } from '../../ui/query/query-state.ts';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { RowsSkeleton } from '../../ui/skeleton.tsx';

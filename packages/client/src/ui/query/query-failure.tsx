@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@turnout/domain/api/errors.ts';
+import { hasErrorCode, isAccessError, isOfflineError } from '@turnout/domain/api/errors.ts';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
@@ -7,7 +7,7 @@ import type { Action } from '../action.ts';
 import { Banner } from '../banner.tsx';
 import { EmptyState } from '../empty-state.tsx';
 import { useAnnouncement } from '../use-announcement.ts';
-import { isAccessError, isOfflineError, type QueryState } from './query-state.ts';
+import type { QueryState } from './query-state.ts';
 
 interface FailureProps {
   query: QueryState<unknown>;

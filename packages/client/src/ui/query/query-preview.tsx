@@ -1,10 +1,11 @@
+import { isOfflineError } from '@turnout/domain/api/errors.ts';
 import type { ReactElement } from 'react';
 import type { Action } from '../action.ts';
 import { Button } from '../button.tsx';
 import { RowsSkeleton } from '../skeleton.tsx';
 import { Text } from '../text.tsx';
 import { StaleBanner } from './query-failure.tsx';
-import { isOfflineError, type QueryState } from './query-state.ts';
+import type { QueryState } from './query-state.ts';
 
 const PREVIEW_ITEM_COUNT = 3;
 

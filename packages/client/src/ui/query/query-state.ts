@@ -1,4 +1,4 @@
-import { hasErrorCode, NetworkError } from '@turnout/domain/api/errors.ts';
+import { isAccessError } from '@turnout/domain/api/errors.ts';
 
 /** The part of a TanStack Query result that decides which state a screen shows. */
 export interface QueryState<Data> {
@@ -6,15 +6,6 @@ export interface QueryState<Data> {
   error: Error | null;
   isFetching: boolean;
   refetch: () => Promise<unknown>;
-}
-
-/** True when the server says that the resource is gone, or that the user may not see it. */
-export function isAccessError(error: Error | null): boolean {
-  return hasErrorCode(error, 'not-found', 'forbidden');
-}
-
-export function isOfflineError(error: Error): boolean {
-  return error instanceof NetworkError && error.reason === 'unreachable';
 }
 
 /** Returns the data that may be drawn. Use it for a header or footer outside `QueryView`. */
