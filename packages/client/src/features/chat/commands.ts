@@ -8,7 +8,6 @@ import { updateCachedEntities } from '../../core/query/update-entities.ts';
 import type { SessionServices } from '../../core/session/services.ts';
 import { addPhotoUpload } from '../photos/upload.ts';
 import type { ChatReference } from './chat-reference.ts';
-import { mergeMessages } from './thread-log.ts';
 import { getThreadSync } from './thread-sync.ts';
 
 const MAX_DESCRIBED_TEXT_LENGTH = 60;
@@ -42,7 +41,7 @@ export const deleteMessageCommand: Command<MessageReference> = {
     try {
       const threadId = await resolveThreadId(session, chat);
       const message = await api.deleteMessage({ params: { id: threadId, messageId } });
-      getThreadSync(session, threadId).updateLog((log) => mergeMessages(log, [message]));
+      getThreadSync(session, threadId).storeMessage(message);
     } catch (error) {
       // A message that was deleted before it was sent does not exist on the server.
       if (!isAccessError(error)) throw error;

@@ -9,6 +9,7 @@ import {
   applyChanges,
   applyFrames,
   EMPTY_LOG,
+  mergeMessages,
   prependPage,
   trimLog,
   type ThreadLog,
@@ -27,11 +28,15 @@ export interface ThreadState {
 /** Holds one thread's log, and every operation that changes it. */
 export interface ThreadStore {
   store: StoreApi<ThreadState>;
-  updateLog: (update: (log: ThreadLog) => ThreadLog) => void;
   /** Fetches the changes after the log's cursor. It never rejects: see `ThreadState.error`. */
   fetchChanges: () => Promise<void>;
   fetchOlderMessages: () => Promise<void>;
   receiveFrame: (message: Message) => void;
+  /** Stores the server's response to the user's own change at once, and leaves the cursor as it is. */
+  storeMessage: (message: Message) => void;
+  setReadSeq: (readSeq: number) => void;
+  /** Frees all but the newest page. */
+  dropOlderMessages: () => void;
 }
 
 export function createThreadStore(
@@ -94,12 +99,14 @@ export function createThreadStore(
 
   return {
     store,
-    updateLog: (update) => setLog(update(getLog())),
     fetchChanges,
     fetchOlderMessages: () => runExclusively(loadOlderPage),
     receiveFrame: (message) => {
       frameMessages.push(message);
       void flushFrames();
     },
+    storeMessage: (message) => setLog(mergeMessages(getLog(), [message])),
+    setReadSeq: (readSeq) => setLog({ ...getLog(), readSeq }),
+    dropOlderMessages: () => setLog(trimLog(getLog())),
   };
 }

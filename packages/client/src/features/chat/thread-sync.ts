@@ -2,7 +2,6 @@ import type { MessageContent } from '@turnout/domain/chat/message.ts';
 import type { SessionServices } from '../../core/session/services.ts';
 import { createSessionScoped } from '../../core/session/session-scoped.ts';
 import { connectThread, type ThreadConnection } from './thread-connection.ts';
-import { mergeMessages, trimLog } from './thread-log.ts';
 import { createThreadStore, type ThreadStore } from './thread-store.ts';
 
 /** One thread on this device, shared by its screens and the outbox. */
@@ -37,7 +36,7 @@ function createThreadSync(session: SessionServices, threadId: string): ThreadSyn
     openCount -= 1;
     if (openCount > 0) return;
     closeConnection();
-    threadStore.updateLog(trimLog);
+    threadStore.dropOlderMessages();
   }
 
   return {
@@ -54,7 +53,7 @@ function createThreadSync(session: SessionServices, threadId: string): ThreadSyn
       const message =
         (await connection?.sendMessage({ ...content, type: 'msg', id: messageId })) ??
         (await session.api.sendMessage({ params: { id: threadId, messageId }, body: content }));
-      threadStore.updateLog((log) => mergeMessages(log, [message]));
+      threadStore.storeMessage(message);
     },
   };
 }

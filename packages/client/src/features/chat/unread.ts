@@ -36,10 +36,10 @@ export function useMarkThreadRead(
 
   useEffect(() => {
     if (threadId === null || throughSeq === null) return;
-    const { updateLog } = getThreadSync(session, threadId);
+    const { setReadSeq } = getThreadSync(session, threadId);
     session.outbox
       .enqueue(markThreadReadCommand, { threadId, throughSeq })
-      .then(() => updateLog((log) => ({ ...log, readSeq: throughSeq })), console.warn);
+      .then(() => setReadSeq(throughSeq), console.warn);
   }, [session, threadId, throughSeq]);
 }
 
