@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sendMessageCommand } from '@turnout/client/features/chat/commands.ts';
-import { getThreadSync } from '@turnout/client/features/chat/thread-sync.ts';
+import { getThreadSync } from '@turnout/client/features/chat/sync/thread-sync.ts';
 import { setRegistrationCommand } from '@turnout/client/features/events/commands.ts';
 import { saveUnsentPhoto } from '@turnout/client/features/photos/upload.ts';
 import { createPostCommand } from '@turnout/client/features/posts/commands.ts';

@@ -4,7 +4,7 @@ import {
   deleteMessageCommand,
   sendMessageCommand,
 } from '@turnout/client/features/chat/commands.ts';
-import { getThreadSync } from '@turnout/client/features/chat/thread-sync.ts';
+import { getThreadSync } from '@turnout/client/features/chat/sync/thread-sync.ts';
 import { createDevice } from './device.ts';
 
 /** A signed-in device with the thread's screen open. The caller closes `device.auth`. */

@@ -8,7 +8,7 @@ import { updateCachedEntities } from '../../core/query/update-entities.ts';
 import type { SessionServices } from '../../core/session/services.ts';
 import { addPhotoUpload } from '../photos/upload.ts';
 import type { ChatReference } from './chat-reference.ts';
-import { getThreadSync } from './thread-sync.ts';
+import { getThreadSync } from './sync/thread-sync.ts';
 
 const MAX_DESCRIBED_TEXT_LENGTH = 60;
 

@@ -6,8 +6,8 @@ import { useApiQuery } from '../../core/query/hooks.ts';
 import { useIsScreenFocused } from '../../platform/screen-focus.ts';
 import { useSession } from '../../core/session/context.ts';
 import { isCoveredBy, markThreadReadCommand } from './commands.ts';
-import type { ThreadLog } from './thread-log.ts';
-import { getThreadSync } from './thread-sync.ts';
+import type { ThreadLog } from './sync/thread-log.ts';
+import { getThreadSync } from './sync/thread-sync.ts';
 
 /** Returns a predicate for the threads that a read marker in the outbox covers. */
 export function useIsReadOnDevice(): (thread: UnreadThread) => boolean {

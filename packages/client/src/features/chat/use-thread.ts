@@ -5,9 +5,9 @@ import { createStore } from 'zustand/vanilla';
 import { useApiList, useApiQuery } from '../../core/query/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { getVisibleData, type QueryState } from '../../ui/query/query-state.ts';
-import { EMPTY_LOG, type ThreadLog } from './thread-log.ts';
-import type { ThreadState } from './thread-store.ts';
-import { getThreadSync } from './thread-sync.ts';
+import { EMPTY_LOG, type ThreadLog } from './sync/thread-log.ts';
+import type { ThreadState } from './sync/thread-store.ts';
+import { getThreadSync } from './sync/thread-sync.ts';
 
 export type ThreadLogQuery = QueryState<ThreadLog> & { data: ThreadLog };
 

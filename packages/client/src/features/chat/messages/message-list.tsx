@@ -2,17 +2,17 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSession } from '../../core/session/context.ts';
-import { Banner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
-import { getListKeyboardProps } from '../../ui/list-keyboard-props.ts';
-import { Stack } from '../../ui/stack.tsx';
-import { sizes, space } from '../../ui/tokens.ts';
-import type { ChatReference } from './chat-reference.ts';
+import { useSession } from '../../../core/session/context.ts';
+import { Banner } from '../../../ui/banner.tsx';
+import { Button } from '../../../ui/button.tsx';
+import { getListKeyboardProps } from '../../../ui/list-keyboard-props.ts';
+import { Stack } from '../../../ui/stack.tsx';
+import { sizes, space } from '../../../ui/tokens.ts';
+import type { ChatReference } from '../chat-reference.ts';
+import { getThreadSync } from '../sync/thread-sync.ts';
 import { MessageItem } from './message-item.tsx';
 import { MessageMenu } from './message-menu.tsx';
 import type { MessageRow, ShownMessage } from './message-rows.ts';
-import { getThreadSync } from './thread-sync.ts';
 
 const ESTIMATED_ROW_HEIGHT = 72;
 

@@ -1,9 +1,9 @@
 import type { Message } from '@turnout/domain/chat/message.ts';
 import type { SendFrame, ServerFrame } from '@turnout/domain/realtime/frames.ts';
 import { getThreadSocketPath } from '@turnout/domain/realtime/protocol.ts';
-import { computeBackoffMs } from '../../core/backoff.ts';
-import { openSocket } from '../../core/realtime/socket.ts';
-import type { SessionServices } from '../../core/session/services.ts';
+import { computeBackoffMs } from '../../../core/backoff.ts';
+import { openSocket } from '../../../core/realtime/socket.ts';
+import type { SessionServices } from '../../../core/session/services.ts';
 import type { ThreadStore } from './thread-store.ts';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;

@@ -1,6 +1,6 @@
 import type { MessageContent } from '@turnout/domain/chat/message.ts';
-import type { SessionServices } from '../../core/session/services.ts';
-import { createSessionScoped } from '../../core/session/session-scoped.ts';
+import type { SessionServices } from '../../../core/session/services.ts';
+import { createSessionScoped } from '../../../core/session/session-scoped.ts';
 import { connectThread, type ThreadConnection } from './thread-connection.ts';
 import { createThreadStore, type ThreadStore } from './thread-store.ts';
 

@@ -2,8 +2,8 @@ import type { Message } from '@turnout/domain/chat/message.ts';
 import type { UserSummary } from '@turnout/domain/users/user.ts';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
-import type { OutboxEntry } from '../../core/outbox/entry.ts';
-import type { OutgoingMessage } from './commands.ts';
+import type { OutboxEntry } from '../../../core/outbox/entry.ts';
+import type { OutgoingMessage } from '../commands.ts';
 
 const MAX_GROUP_GAP_MS = 5 * millisecondsInMinute;
 

@@ -1,17 +1,17 @@
 import { memo, type ReactElement } from 'react';
-import { useSession } from '../../core/session/context.ts';
-import { Banner } from '../../ui/banner.tsx';
-import { Bubble, BubbleRow } from '../../ui/bubble.tsx';
-import { Stack } from '../../ui/stack.tsx';
-import { Text } from '../../ui/text.tsx';
-import { space } from '../../ui/tokens.ts';
-import { useNow } from '../../ui/use-now.ts';
-import { Photo } from '../photos/photo.tsx';
-import { EntryStatus } from '../sync/entry-status.tsx';
-import { ProfileLink } from '../users/profile-link.tsx';
-import { DELETED_MESSAGE_TEXT, formatClockTime, formatDay, getSenderName } from './labels.ts';
+import { useSession } from '../../../core/session/context.ts';
+import { Banner } from '../../../ui/banner.tsx';
+import { Bubble, BubbleRow } from '../../../ui/bubble.tsx';
+import { Stack } from '../../../ui/stack.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { space } from '../../../ui/tokens.ts';
+import { useNow } from '../../../ui/use-now.ts';
+import { Photo } from '../../photos/photo.tsx';
+import { EntryStatus } from '../../sync/entry-status.tsx';
+import { ProfileLink } from '../../users/profile-link.tsx';
+import { DELETED_MESSAGE_TEXT, formatClockTime, formatDay, getSenderName } from '../labels.ts';
+import { SenderAvatar } from '../sender-avatar.tsx';
 import type { MessageRow, ShownMessage } from './message-rows.ts';
-import { SenderAvatar } from './sender-avatar.tsx';
 
 interface MessageItemProps extends MessageRow {
   /** False in a direct thread, where the side shows who wrote. */

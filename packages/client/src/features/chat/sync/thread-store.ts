@@ -3,8 +3,8 @@ import type { Message } from '@turnout/domain/chat/message.ts';
 import { delay } from 'es-toolkit/promise/delay';
 import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { coalesceCalls } from '../../core/coalesce.ts';
-import type { SessionServices } from '../../core/session/services.ts';
+import { coalesceCalls } from '../../../core/coalesce.ts';
+import type { SessionServices } from '../../../core/session/services.ts';
 import {
   applyChanges,
   applyFrames,
