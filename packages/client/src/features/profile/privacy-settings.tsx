@@ -1,8 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import type { ReactElement } from 'react';
+import { useLocationPermissionQuery } from '../../core/location-permission.ts';
 import { useMe } from '../../core/session/me.ts';
-import { usePlatform } from '../../platform/context.ts';
-import type { LocationPermission } from '../../platform/location.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
 import { Section } from '../../ui/section.tsx';
@@ -13,22 +11,14 @@ import { useSaveSetting } from './use-save-setting.ts';
 
 export function PrivacySettings(): ReactElement {
   const me = useMe();
-  const { location } = usePlatform();
   const saveSetting = useSaveSetting();
   const requestLocation = useRequestLocation();
   // The setting belongs to the account and the permission to this device, so they can disagree.
-  const [permission, setPermission] = useState<LocationPermission | null>(null);
-
-  useEffect(() => {
-    const readPermission = (): void => void location.getPermission().then(setPermission);
-    readPermission();
-    const subscription = AppState.addEventListener('change', readPermission);
-    return () => subscription.remove();
-  }, [location]);
+  const { data: permission, refetch } = useLocationPermissionQuery();
 
   async function requestPermission(): Promise<void> {
     await requestLocation();
-    setPermission(await location.getPermission());
+    await refetch();
   }
 
   function setLocationSharing(sharesLocation: boolean): void {

@@ -1,9 +1,10 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useIsScreenFocused } from '../../platform/screen-focus.ts';
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  LOCATION_PERMISSION_KEY,
+  useLocationPermissionQuery,
+} from '../../core/location-permission.ts';
 import { usePlatform } from '../../platform/context.ts';
 import type { LocationPermission } from '../../platform/location.ts';
-
-const QUERY_KEY = ['location-permission'];
 
 interface LocationPermissionState {
   /** Undefined until it has been read. */
@@ -13,21 +14,15 @@ interface LocationPermissionState {
   ensurePermission: () => Promise<boolean>;
 }
 
-/** Reads the permission again whenever the screen or the app regains focus. */
 export function useLocationPermission(): LocationPermissionState {
   const { location } = usePlatform();
   const queryClient = useQueryClient();
-  const { data: permission } = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: location.getPermission,
-    subscribed: useIsScreenFocused(),
-    meta: { isTransient: true },
-  });
+  const { data: permission } = useLocationPermissionQuery();
 
   async function ensurePermission(): Promise<boolean> {
     const isHeld = (await location.getPermission()) === 'precise';
     const answer = isHeld ? 'precise' : await location.requestPermission();
-    queryClient.setQueryData(QUERY_KEY, answer);
+    queryClient.setQueryData(LOCATION_PERMISSION_KEY, answer);
     return answer === 'precise';
   }
 
