@@ -2,7 +2,7 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { findKeyboardFaults } from './keyboard.ts';
-import { findHorizontalOverflow } from './overflow.ts';
+import { findHorizontalOverflow, findSplitWords } from './overflow.ts';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -24,9 +24,11 @@ export async function captureScreen(page, name) {
     await page.setViewportSize(viewport);
     await page.evaluate(setFontScale, fontScale);
     await page.evaluate(waitForStableLayout);
+    await expect(page.locator('.maplibregl-canvas:visible:not([aria-busy=false])')).toHaveCount(0);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
 
     expect.soft(await page.evaluate(findHorizontalOverflow), `${fileName}: overflow`).toEqual([]);
+    expect.soft(await page.evaluate(findSplitWords), `${fileName}: split words`).toEqual([]);
     if (viewport === PHONE_VIEWPORT) {
       expect.soft(await findSeriousViolations(page), `${fileName}: axe`).toEqual([]);
     }

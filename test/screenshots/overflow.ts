@@ -31,3 +31,20 @@ export function findHorizontalOverflow() {
     .filter((element) => isContent(element) && isOverflowing(element))
     .map((element) => element.ariaLabel ?? (element.textContent || element.localName));
 }
+
+/** Runs in the page. Returns the words of ordinary length that are split across two lines. */
+export function findSplitWords() {
+  const ordinaryWord = /(?<!\S)[\p{L}\d,.:/]{2,11}(?!\S)/gu;
+  const splitWords = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    for (const { 0: word, index } of walker.currentNode.data.matchAll(ordinaryWord)) {
+      const range = new Range();
+      range.setStart(walker.currentNode, index);
+      range.setEnd(walker.currentNode, index + word.length);
+      const lineOffsets = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lineOffsets.size > 1) splitWords.push(word);
+    }
+  }
+  return splitWords;
+}

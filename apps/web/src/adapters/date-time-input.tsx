@@ -39,6 +39,7 @@ export function DateTimeInput({
         minWidth: 0,
         minHeight: sizes.control,
         paddingInline: space.md,
+        paddingBlock: space.sm,
         border: `1px solid ${isInvalid ? colors.danger : colors.fieldBorder}`,
         borderRadius: radius.control,
         outlineColor: colors.accent,

@@ -86,24 +86,26 @@ export function ExploreScreen(): ReactElement {
               onPress={showMyArea}
             />
           </Row>
-          <Row wrap>
-            <Button
-              flex
-              label="Communities"
-              icon={UsersRound}
-              variant="neutral"
-              size="compact"
-              onPress={() => navigation.navigate('Communities')}
-            />
-            <Button
-              flex
-              label="People"
-              icon={UserSearch}
-              variant="neutral"
-              size="compact"
-              onPress={() => navigation.navigate('People')}
-            />
-          </Row>
+          {!search.showsResults && (
+            <Row wrap>
+              <Button
+                flex
+                label="Communities"
+                icon={UsersRound}
+                variant="neutral"
+                size="compact"
+                onPress={() => navigation.navigate('Communities')}
+              />
+              <Button
+                flex
+                label="People"
+                icon={UserSearch}
+                variant="neutral"
+                size="compact"
+                onPress={() => navigation.navigate('People')}
+              />
+            </Row>
+          )}
         </ScreenHeader>
       }
     >

@@ -3,10 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { ActionRow } from './action-row.tsx';
 import type { Action } from './action.ts';
 import { Button } from './button.tsx';
 import { Icon } from './icon.tsx';
-import { Row } from './stack.tsx';
+import { Row, Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.ts';
 import { radius, sizes, space } from './tokens.ts';
@@ -29,7 +30,8 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
   const { colors } = useTheme();
   const { solid, tint, defaultIcon } = BANNER_TONES[tone];
   return (
-    <Row
+    <Stack
+      justify="center"
       role={tone === 'danger' ? 'alert' : 'status'}
       style={{
         minHeight: sizes.touchTarget,
@@ -39,11 +41,14 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
         backgroundColor: colors[tint],
       }}
     >
-      <Icon icon={icon ?? defaultIcon} color={solid} />
-      <Text variant="detail" style={{ flex: 1, paddingVertical: space.sm }}>
-        {message}
-      </Text>
-      {action && <Button {...action} variant="plain" size="compact" />}
-    </Row>
+      <ActionRow actions={action && <Button {...action} variant="plain" size="compact" />}>
+        <Row>
+          <Icon icon={icon ?? defaultIcon} color={solid} />
+          <Text variant="detail" style={{ flex: 1, paddingVertical: space.sm }}>
+            {message}
+          </Text>
+        </Row>
+      </ActionRow>
+    </Stack>
   );
 }

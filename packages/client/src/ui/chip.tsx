@@ -67,7 +67,13 @@ export function Chip({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  target: { maxWidth: '100%', paddingVertical: space.xs, borderRadius: radius.full },
+  target: {
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    borderRadius: radius.full,
+    // A scrolling row would clip a ring outside the target.
+    outlineOffset: -sizes.focusRing,
+  },
   chip: {
     minHeight: sizes.compactControl,
     paddingHorizontal: space.md,

@@ -1,15 +1,24 @@
+import { createContext, use } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 import { useTheme } from './theme.ts';
 import { typography, type TextVariant } from './tokens.ts';
 
 const LARGE_TEXT_MIN_SCALE = 1.5;
 
-/** The `maxFontSizeMultiplier` of text in a bar that never scrolls away, or in a badge. */
-export const PINNED_TEXT_MAX_SCALE = 1.3;
+/** The largest scale of text in a bar that never scrolls away, or in a badge. */
+export const PINNED_TEXT_MAX_SCALE = 1.4;
+
+/** Limits every `Text` inside it. Unlimited bars would leave no room for the content between them. */
+export const MaxFontScaleContext = createContext(Infinity);
+
+/** Returns the factor by which body text is scaled at this point in the tree. */
+export function useFontScale(): number {
+  return Math.min(useTheme().fontScale, use(MaxFontScaleContext));
+}
 
 /** Whether text is so large that what is normally side by side must be stacked. */
 export function useIsLargeText(): boolean {
-  return useTheme().fontScale >= LARGE_TEXT_MIN_SCALE;
+  return useFontScale() >= LARGE_TEXT_MIN_SCALE;
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { getScaledFont } from './font-scale.ts';
+import { getScaledFont, MaxFontScaleContext } from './font-scale.ts';
 import { Text } from './text.tsx';
 import { makeStyles, useTheme } from './theme.ts';
 import { radius, sizes, space, typography } from './tokens.ts';
@@ -38,13 +38,15 @@ export function GrowingInput({
   return (
     <View style={styles.frame}>
       {/* This invisible copy sets the height. The trailing space keeps an empty last line. */}
-      <Text
-        aria-hidden
-        numberOfLines={MAX_LINE_COUNT / fontScale}
-        style={[styles.box, styles.invisible]}
-      >
-        {`${value} `}
-      </Text>
+      <MaxFontScaleContext value={Infinity}>
+        <Text
+          aria-hidden
+          numberOfLines={MAX_LINE_COUNT / fontScale}
+          style={[styles.box, styles.invisible]}
+        >
+          {`${value} `}
+        </Text>
+      </MaxFontScaleContext>
       <TextInput
         multiline
         aria-label={label}

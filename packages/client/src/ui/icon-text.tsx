@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { useFontScale } from './font-scale.ts';
 import { Icon } from './icon.tsx';
 import { Row, Stack } from './stack.tsx';
 import { Text } from './text.tsx';
-import { useTheme } from './theme.ts';
 import { typography, type ColorName } from './tokens.ts';
 
 interface IconTextProps {
@@ -20,7 +20,7 @@ export function IconText({
   numberOfLines,
   children,
 }: IconTextProps): ReactElement {
-  const { fontScale } = useTheme();
+  const fontScale = useFontScale();
   return (
     <Row gap="xs" align="flex-start" style={{ flexShrink: 1 }}>
       <Stack justify="center" style={{ height: typography.detail.lineHeight * fontScale }}>

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
+import { ActionRow } from './action-row.tsx';
 import { Icon } from './icon.tsx';
 import { Row, Stack } from './stack.tsx';
 import { Text } from './text.tsx';
@@ -59,9 +60,8 @@ export function ListRow({
   );
 
   return (
-    <Row>
-      <Stack flex>{onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}</Stack>
-      {actions}
-    </Row>
+    <ActionRow actions={actions}>
+      {onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content}
+    </ActionRow>
   );
 }

@@ -62,12 +62,7 @@ export function Pass({ kind, holderName, detail, avatar, children }: PassProps):
 function TrackPattern(): ReactElement {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox="-180 -180 360 360"
-        preserveAspectRatio="xMidYMid slice"
-      >
+      <Svg width="100%" height="100%" viewBox="-180 -180 360 360">
         {LANE_RADII.map((laneRadius) => (
           <Circle key={laneRadius} r={laneRadius} fill="none" stroke={LANE_COLOR} opacity={0.16} />
         ))}

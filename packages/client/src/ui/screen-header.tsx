@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ACTIVITY_STYLES } from './activity-style.ts';
 import { columnStyle } from './column.ts';
-import { PINNED_TEXT_MAX_SCALE } from './font-scale.ts';
 import { IconButton } from './icon-button.tsx';
 import { Row, Stack } from './stack.tsx';
 import { Text } from './text.tsx';
@@ -63,17 +62,11 @@ export function ScreenHeader({
             role="heading"
             variant={isLarge ? 'title' : 'cardTitle'}
             numberOfLines={isLarge ? 2 : 1}
-            maxFontSizeMultiplier={PINNED_TEXT_MAX_SCALE}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text
-              variant="detail"
-              color="muted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={PINNED_TEXT_MAX_SCALE}
-            >
+            <Text variant="detail" color="muted" numberOfLines={1}>
               {subtitle}
             </Text>
           ) : null}

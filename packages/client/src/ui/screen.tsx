@@ -3,6 +3,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnStyle } from './column.ts';
+import { MaxFontScaleContext, PINNED_TEXT_MAX_SCALE } from './font-scale.ts';
 import { ScreenBanner } from './screen-banner.tsx';
 import { ScrollArea } from './scroll-area.tsx';
 import { makeStyles } from './theme.ts';
@@ -53,9 +54,11 @@ export function Screen({
         },
       ]}
     >
-      {header}
-      {/* A hero continues the header, so the banner follows both. */}
-      {!hero && <ScreenBanner />}
+      <MaxFontScaleContext value={PINNED_TEXT_MAX_SCALE}>
+        {header}
+        {/* A hero continues the header, so the banner follows both. */}
+        {!hero && <ScreenBanner />}
+      </MaxFontScaleContext>
       {layout === 'scroll' ? (
         <ScrollArea>
           {hero}
@@ -69,7 +72,9 @@ export function Screen({
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: footerInset }]}>
-          <View style={styles.footerContent}>{footer}</View>
+          <MaxFontScaleContext value={PINNED_TEXT_MAX_SCALE}>
+            <View style={styles.footerContent}>{footer}</View>
+          </MaxFontScaleContext>
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -1,6 +1,13 @@
-import { createContext, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View, type HostInstance, type ScrollViewInstance } from 'react-native';
-import { space } from './tokens.ts';
+import { sizes, space } from './tokens.ts';
 
 /** Scrolls the enclosing `ScrollArea` to `target`. The value is null outside a `ScrollArea`. */
 export const ScrollIntoViewContext = createContext<((target: HostInstance) => void) | null>(null);
@@ -8,6 +15,9 @@ export const ScrollIntoViewContext = createContext<((target: HostInstance) => vo
 export function ScrollArea({ children }: { children: ReactNode }): ReactElement {
   const scrollRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<HostInstance>(null);
+
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
 
   const scrollIntoView = useCallback((target: HostInstance) => {
     if (!contentRef.current) return;
@@ -20,6 +30,11 @@ export function ScrollArea({ children }: { children: ReactNode }): ReactElement 
   return (
     <ScrollView
       ref={scrollRef}
+      // A keyboard can scroll content that has no controls only by focusing the area itself.
+      tabIndex={contentHeight > viewportHeight ? 0 : undefined}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      style={{ outlineOffset: -sizes.focusRing }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
     >

@@ -15,7 +15,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <Stack gap="md">
-      <Row gap="lg" justify="space-between">
+      <Row wrap gap="lg" justify="space-between" style={{ rowGap: space.sm }}>
         <Text role="heading" aria-level={2} variant="heading">
           {title}
         </Text>

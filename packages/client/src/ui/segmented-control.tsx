@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from './font-scale.ts';
 import type { OptionValue, SingleChoiceProps } from './option.ts';
 import { Text } from './text.tsx';
 import { makeStyles } from './theme.ts';
@@ -16,8 +17,13 @@ export function SegmentedControl<Value extends OptionValue>({
   onChange,
 }: SingleChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isLargeText && styles.wrapping]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -43,6 +49,7 @@ export function SegmentedControl<Value extends OptionValue>({
 
 const useStyles = makeStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.fill },
+  wrapping: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, padding: SEGMENT_INSET },
   segment: {
     flexGrow: 1,

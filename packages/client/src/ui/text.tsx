@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { getScaledFont } from './font-scale.ts';
+import { getScaledFont, MaxFontScaleContext } from './font-scale.ts';
 import { useTheme } from './theme.ts';
 import { typography, type ColorName, type TextVariant } from './tokens.ts';
 
@@ -29,11 +29,12 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors, fontScale } = useTheme();
-  const scale = Math.min(fontScale, maxFontSizeMultiplier ?? Infinity);
+  const maxScale = Math.min(maxFontSizeMultiplier ?? Infinity, use(MaxFontScaleContext));
+  const scale = Math.min(fontScale, maxScale);
   return (
     <NativeText
       {...props}
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={Number.isFinite(maxScale) ? maxScale : undefined}
       numberOfLines={numberOfLines && Math.round(numberOfLines * Math.max(scale, 1))}
       style={[
         typography[variant],

@@ -40,7 +40,10 @@ export function Touchable({
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
   // react-native-web presses only buttons on Space. Phones press every focused control.
-  const needsSpaceHandler = Platform.OS === 'web' && (role === 'radio' || role === 'checkbox');
+  const needsSpaceHandler = Platform.OS === 'web' && ['radio', 'checkbox', 'switch'].includes(role);
+
+  // A browser takes the focus from a disabled button, so a busy one only ignores presses.
+  const isBusyInBrowser = isBusy && Platform.OS === 'web';
 
   const pressOnSpace: PressableProps['onKeyDown'] = (event) => {
     if (event.nativeEvent.key !== ' ') return;
@@ -54,7 +57,8 @@ export function Touchable({
       role={role}
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || (isBusy && !isBusyInBrowser)}
+      onPress={isBusy ? undefined : props.onPress}
       onPress={() => onPress?.()}
       onLongPress={onLongPress && (() => onLongPress())}
       onKeyDown={needsSpaceHandler ? pressOnSpace : undefined}
@@ -65,6 +69,7 @@ export function Touchable({
         style,
         isHovered && styles.hovered,
         pressed && styles.pressed,
+        isBusyInBrowser && styles.busy,
         isDisabled && styles.disabled,
       ]}
     />
@@ -78,9 +83,12 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.control,
     outlineColor: colors.accent,
+    // The gap keeps the ring visible around a control that is filled with the accent.
+    outlineOffset: sizes.focusRing,
   },
   // Opacity would lower the contrast of the text.
   hovered: { filter: 'brightness(0.96)' },
   pressed: { opacity: opacity.pressed },
+  busy: { pointerEvents: 'none' },
   disabled: { opacity: opacity.disabled },
 }));

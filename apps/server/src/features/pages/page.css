@@ -117,7 +117,7 @@ button,
 h1.success,
 h1.danger {
   margin-top: 16px;
-  padding: 32px 16px;
+  padding: 24px 16px;
   border-radius: 16px;
   background: var(--accent);
   color: var(--background);
@@ -125,8 +125,23 @@ h1.danger {
   text-align: center;
 }
 
+h1.success {
+  --icon: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'><circle cx='12' cy='12' r='10'/><path d='m8 12 3 3 5-6'/></svg>");
+}
+
 h1.danger {
+  --icon: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'><circle cx='12' cy='12' r='10'/><path d='m15 9-6 6m0-6 6 6'/></svg>");
   background: var(--danger);
+}
+
+h1.success::before,
+h1.danger::before {
+  content: '';
+  display: block;
+  height: 56px;
+  margin-bottom: 8px;
+  background: currentColor;
+  mask: var(--icon) center / contain no-repeat;
 }
 
 .card {
@@ -156,7 +171,7 @@ dt {
 
 dl {
   display: grid;
-  grid-template-columns: auto 1fr;
+  grid-template-columns: fit-content(45%) 1fr;
   gap: 8px 16px;
   padding-top: 16px;
   border-top: 1px solid var(--border);
@@ -212,6 +227,7 @@ dd {
 }
 
 .facts a {
+  color: inherit;
   text-decoration: none;
 }
 
@@ -219,24 +235,24 @@ dd {
   display: grid;
   flex: none;
   place-content: center;
-  width: 3rem;
-  height: 3rem;
+  width: 48px;
+  height: 48px;
   border-radius: 12px;
   background: var(--accent-tint);
   color: var(--accent);
-  font-size: 1.125rem;
+  font-size: 18px;
   font-weight: 700;
   line-height: 1.1;
   text-align: center;
 }
 
 .tile small {
-  font-size: 0.6875rem;
+  font-size: 11px;
   text-transform: uppercase;
 }
 
 .tile svg {
-  width: 1.5rem;
+  width: 24px;
   fill: none;
   stroke: currentColor;
   stroke-width: 2;
@@ -262,5 +278,5 @@ dd {
 }
 
 .action p {
-  font-size: 0.875rem;
+  font-size: min(0.875rem, 20px);
 }

@@ -40,6 +40,13 @@
   border-color: color-mix(in srgb, CanvasText 15%, transparent);
 }
 
+.maplibregl-map .maplibregl-ctrl-group button:focus-visible,
+.maplibregl-map .maplibregl-canvas:focus-visible {
+  outline: 2px solid CanvasText;
+  outline-offset: -4px;
+  box-shadow: none;
+}
+
 @media (prefers-color-scheme: dark) {
   .maplibregl-map .maplibregl-ctrl-icon {
     filter: invert(1);

@@ -31,7 +31,7 @@ interface WelcomeLayoutProps {
 export function WelcomeLayout({ intro, children }: WelcomeLayoutProps): ReactElement {
   return (
     <Screen>
-      <Stack gap="xl" justify="center" style={styles.column}>
+      <Stack gap="xl" justify="center" style={[styles.column, { flexGrow: 1 }]}>
         {intro ?? (
           <>
             <Illustration />
@@ -42,7 +42,9 @@ export function WelcomeLayout({ intro, children }: WelcomeLayoutProps): ReactEle
         )}
         <Stack gap="lg">{children}</Stack>
       </Stack>
-      <LegalNotice />
+      <View style={styles.column}>
+        <LegalNotice />
+      </View>
     </Screen>
   );
 }
@@ -67,5 +69,5 @@ function Illustration(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { ...columnStyle, maxWidth: sizes.dialogWidth, flexGrow: 1 },
+  column: { ...columnStyle, maxWidth: sizes.dialogWidth },
 });

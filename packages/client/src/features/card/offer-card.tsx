@@ -25,7 +25,7 @@ export function OfferCard({ offer, onShowCode }: OfferCardProps): ReactElement {
   return (
     <Card
       footer={
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <OfferExpiry offer={offer} />
           {redemption ? (
             <Button

@@ -8,6 +8,7 @@ import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { isWaitingEntry } from '../../core/outbox/entry.ts';
+import { ActionRow } from '../../ui/action-row.tsx';
 import { ActivityIcon } from '../../ui/activity-icon.tsx';
 import { useActivityStyle } from '../../ui/activity-style.ts';
 import { Card } from '../../ui/card.tsx';
@@ -87,8 +88,8 @@ function EventCardFooter({ event, isOpen }: { event: EventView; isOpen: boolean 
   const availabilityText = formatAvailability(event, useSignUpPhase(event), useNow());
   return (
     <>
-      <Row>
-        <Row flex wrap>
+      <ActionRow actions={isOpen && <JoinButton event={event} size="compact" />}>
+        <Row wrap>
           <UserAvatarStack
             label={`${event.goingCount} going`}
             users={event.attendees}
@@ -102,8 +103,7 @@ function EventCardFooter({ event, isOpen }: { event: EventView; isOpen: boolean 
             </Text>
           )}
         </Row>
-        {isOpen && <JoinButton event={event} size="compact" />}
-      </Row>
+      </ActionRow>
       {entry?.refusal ? <EntryStatus entry={entry} /> : null}
     </>
   );

@@ -79,7 +79,7 @@ function SummaryForm({
         footer={
           <>
             <form.FormError />
-            <Row>
+            <Row wrap>
               <form.SubmitButton
                 label="Save and share"
                 variant="tinted"

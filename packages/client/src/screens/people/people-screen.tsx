@@ -32,7 +32,7 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>): Reac
             <Button
               label={requestCount > 0 ? `Requests (${requestCount})` : 'Requests'}
               icon={UserPlus}
-              variant={requestCount > 0 ? 'filled' : 'plain'}
+              variant="plain"
               size="compact"
               onPress={() => navigation.navigate('ConnectionRequests')}
             />

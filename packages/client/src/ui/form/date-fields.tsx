@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePlatform } from '../../platform/context.ts';
 import { FieldFrame, type FieldLabelProps } from '../field-frame.tsx';
+import { useIsLargeText } from '../font-scale.ts';
 import { Row } from '../stack.tsx';
 import { useFormField } from './use-form-field.ts';
 
@@ -26,11 +27,12 @@ export function DateField({ label, hint }: FieldLabelProps): ReactElement {
 export function DateTimeField({ label, hint }: FieldLabelProps): ReactElement {
   const { DateTimeInput } = usePlatform();
   const { value, onChange, error, ref } = useFormField<string>();
+  const minWidth = useIsLargeText() ? '100%' : 0;
   const [date = '', time = ''] = value.split('T');
   return (
     <FieldFrame ref={ref} label={label} hint={hint} error={error}>
-      <Row>
-        <View style={{ flex: 8 }}>
+      <Row wrap>
+        <View style={{ flex: 8, minWidth }}>
           <DateTimeInput
             label={`${label} date`}
             mode="date"
@@ -39,7 +41,7 @@ export function DateTimeField({ label, hint }: FieldLabelProps): ReactElement {
             isInvalid={Boolean(error)}
           />
         </View>
-        <View style={{ flex: 7 }}>
+        <View style={{ flex: 7, minWidth }}>
           <DateTimeInput
             label={`${label} time`}
             mode="time"

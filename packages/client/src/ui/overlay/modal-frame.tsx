@@ -9,6 +9,7 @@ import {
   type HostInstance,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MaxFontScaleContext } from '../font-scale.ts';
 import { useTheme } from '../theme.ts';
 import { space } from '../tokens.ts';
 import { Panel, type PanelProps } from './panel.tsx';
@@ -73,20 +74,24 @@ export function ModalFrame({
           style={[styles.area, styles[placement], { paddingTop: insets.top + space.xl }]}
         >
           <Panel placement={placement} isFullHeight={isFullHeight}>
-            {children}
+            {/* A button in a header or footer may own this modal. */}
+            <MaxFontScaleContext value={Infinity}>
+              {/* A browser's modal must record its opener before an `autoFocus` input mounts. */}
+              {isPresented && children}
+            </MaxFontScaleContext>
           </Panel>
-          {/* It follows the panel so that a browser gives the initial focus to the panel. */}
-          <Pressable
-            aria-hidden
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={[StyleSheet.absoluteFill, styles.backdrop]}
-          />
+          <Backdrop onPress={onClose} />
         </View>
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
+  const style = [StyleSheet.absoluteFill, styles.backdrop];
+  // In a browser a `Pressable` can always take the focus, and the modal's focus trap would give it.
+  if (Platform.OS === 'web') return <View onClick={onPress} style={style} />;
+  return <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onPress} style={style} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTimeout } from '../../platform/use-timeout.ts';
+import { MaxFontScaleContext, PINNED_TEXT_MAX_SCALE } from '../font-scale.ts';
 import { IconButton } from '../icon-button.tsx';
 import { IconTile } from '../icon-tile.tsx';
 import { useEntranceProgress } from '../motion.ts';
@@ -54,14 +55,16 @@ export function NotificationPopup({
         <Touchable role="link" onPress={handlePress} style={styles.content}>
           <Row gap="md">
             <IconTile icon={Bell} tone="accent" />
-            <Stack flex>
-              <Text variant="bodyStrong" numberOfLines={2}>
-                {title}
-              </Text>
-              <Text variant="detail" color="muted" numberOfLines={2}>
-                {body}
-              </Text>
-            </Stack>
+            <MaxFontScaleContext value={PINNED_TEXT_MAX_SCALE}>
+              <Stack flex>
+                <Text variant="bodyStrong" numberOfLines={2}>
+                  {title}
+                </Text>
+                <Text variant="detail" color="muted" numberOfLines={2}>
+                  {body}
+                </Text>
+              </Stack>
+            </MaxFontScaleContext>
           </Row>
         </Touchable>
         <IconButton icon={X} label="Dismiss" variant="muted" onPress={onClose} />

@@ -1,6 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Divider } from '../divider.tsx';
+import { MaxFontScaleContext, PINNED_TEXT_MAX_SCALE } from '../font-scale.ts';
 import { IconButton } from '../icon-button.tsx';
 import { ScrollArea, ScrollIntoViewContext } from '../scroll-area.tsx';
 import { Row } from '../stack.tsx';
@@ -68,7 +70,12 @@ export function Sheet({
           <View style={styles.fixedBody}>{children}</View>
         </ScrollIntoViewContext>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <MaxFontScaleContext value={PINNED_TEXT_MAX_SCALE}>
+          <Divider />
+          <View style={styles.footer}>{footer}</View>
+        </MaxFontScaleContext>
+      ) : null}
       {isOpen && <ConfirmOutlet sheetId={sheetId} />}
     </ModalFrame>
   );
@@ -78,5 +85,5 @@ const styles = StyleSheet.create({
   header: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.xs },
   scrollingBody: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
   fixedBody: { flex: 1 },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.md },
 });

@@ -5,7 +5,7 @@ import { Banner } from '../banner.tsx';
 import { Button } from '../button.tsx';
 import { Divider } from '../divider.tsx';
 import { getListKeyboardProps } from '../list-keyboard-props.ts';
-import { space } from '../tokens.ts';
+import { sizes, space } from '../tokens.ts';
 import { flattenPages, type ItemPage } from './flatten-pages.ts';
 import { QueryFailure, StaleBanner } from './query-failure.tsx';
 import { getVisibleData, type QueryState } from './query-state.ts';
@@ -88,6 +88,8 @@ export function QueryList<Item>({
         onEndReached={handleEndReached}
         refreshing={isRefreshing}
         onRefresh={refreshList}
+        // With no rows to focus, a keyboard scrolls a tall header by focusing the list itself.
+        tabIndex={items.length === 0 ? 0 : undefined}
         {...getListKeyboardProps()}
         style={styles.list}
         contentContainerStyle={styles.content}
@@ -118,12 +120,12 @@ function CardGap(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  list: { flex: 1, outlineOffset: -sizes.focusRing },
   // In a browser, LegendList ignores `paddingHorizontal`.
   content: {
     paddingLeft: space.lg,
     paddingRight: space.lg,
-    paddingTop: space.sm,
+    paddingTop: space.md,
     paddingBottom: space.xl,
   },
   banner: { paddingHorizontal: space.lg, paddingVertical: space.xs },

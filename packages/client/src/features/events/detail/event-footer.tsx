@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { EventView } from '@turnout/domain/events/event.ts';
+import { isActiveStatus } from '@turnout/domain/events/spots.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -8,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useOutbox, useOutboxEntries } from '../../../core/outbox/hooks.ts';
 import { Button, type ButtonProps } from '../../../ui/button.tsx';
 import { Icon } from '../../../ui/icon.tsx';
-import { Row } from '../../../ui/stack.tsx';
+import { Row, Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import type { ColorName } from '../../../ui/tokens.ts';
 import { useAction } from '../../../ui/use-action.ts';
@@ -19,6 +20,7 @@ import { useRegistrationEntry } from '../use-registration-entry.ts';
 
 /** The pinned actions of a draft, or of an event that can be joined. */
 export function EventFooter({ event }: { event: EventView }): ReactElement {
+  const entry = useRegistrationEntry(event.id);
   if (event.status === 'draft') {
     return (
       <Row wrap>
@@ -27,11 +29,18 @@ export function EventFooter({ event }: { event: EventView }): ReactElement {
       </Row>
     );
   }
+  // Leaving is not a main action, so the status takes most of the row.
+  const isStatusInline = !event.isHost && !entry && isActiveStatus(event.registration.status);
   return (
     <>
-      <RegistrationStatus event={event} />
+      {!isStatusInline && <RegistrationStatus event={event} />}
       <Row wrap>
-        <JoinButton event={event} flex />
+        {isStatusInline && (
+          <Stack flex>
+            <RegistrationStatus event={event} />
+          </Stack>
+        )}
+        <JoinButton event={event} flex={!isStatusInline} />
         {event.isHost && <EditButton eventId={event.id} />}
       </Row>
     </>

@@ -25,7 +25,7 @@ const REPEAT_OPTIONS = [
 export const BasicsSection = withForm({
   ...eventFormOptions,
   render: ({ form }) => (
-    <Stack gap="lg">
+    <Stack gap="xl">
       <form.AppField name="title">
         {(field) => <field.TextField label="Title" placeholder="Give it a short, clear name" />}
       </form.AppField>
@@ -56,7 +56,7 @@ export const ScheduleSection = withForm({
 
     return (
       <Section title="Where and when">
-        <Stack gap="lg">
+        <Stack gap="xl">
           <form.AppField name="place" listeners={{ onChange: resetTimeZone }}>
             {() => <PlaceField label="Place" />}
           </form.AppField>
@@ -108,7 +108,7 @@ export const DetailsSection = withForm({
   ...eventFormOptions,
   render: ({ form }) => (
     <Section title="Details">
-      <Stack gap="lg">
+      <Stack gap="xl">
         <form.AppField name="description">
           {(field) => (
             <field.TextField
