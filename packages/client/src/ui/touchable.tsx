@@ -58,8 +58,7 @@ export function Touchable({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || (isBusy && !isBusyInBrowser)}
-      onPress={isBusy ? undefined : props.onPress}
-      onPress={() => onPress?.()}
+      onPress={isBusy ? undefined : () => onPress?.()}
       onLongPress={onLongPress && (() => onLongPress())}
       onKeyDown={needsSpaceHandler ? pressOnSpace : undefined}
       onHoverIn={() => setIsHovered(true)}
