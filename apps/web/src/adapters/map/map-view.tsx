@@ -90,6 +90,8 @@ export function MapView({
         attributionControl={{ compact: false }}
         style={{ position: 'absolute', color: colors.muted, fontFamily: fontFamilies.regular }}
         onLoad={handleLoad}
+        onRender={({ target }) => target.getCanvas().setAttribute('aria-busy', 'true')}
+        onIdle={({ target }) => target.getCanvas().setAttribute('aria-busy', 'false')}
         onMoveEnd={reportBounds}
         onError={handleError}
         onClick={handleClick}

@@ -34,14 +34,14 @@ export function HostedEventCard({ event, checkedInCount }: HostedEvent): ReactEl
         event.status !== 'draft' && (
           <Stack gap="md" style={{ paddingVertical: space.xs }}>
             <Divider />
-            <Row wrap align="flex-start">
-              <Stat flex label="Registered" value={`${event.goingCount}/${event.capacity}`} />
+            <Row wrap gap="lg" justify="space-between">
+              <Stat label="Registered" value={`${event.goingCount}/${event.capacity}`} />
               {event.enteredCount > 0 ? (
-                <Stat flex label="In the draw" value={event.enteredCount} />
+                <Stat label="In the draw" value={event.enteredCount} />
               ) : (
-                <Stat flex label="Waitlist" value={event.waitlistCount} />
+                <Stat label="Waitlist" value={event.waitlistCount} />
               )}
-              <Stat flex label="Checked in" value={checkedInCount} />
+              <Stat label="Checked in" value={checkedInCount} />
             </Row>
             <Button
               label="Attendance"

@@ -73,7 +73,7 @@ export function EventEditor({
 function SaveButtons({ isDraft, isSeries }: { isDraft: boolean; isSeries: boolean }): ReactElement {
   if (isDraft) {
     return (
-      <Row>
+      <Row wrap>
         <SubmitButton label="Save draft" variant="tinted" flex />
         <SubmitButton label="Publish" meta={{ shouldPublish: true }} flex />
       </Row>
