@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { createApiClient } from '@turnout/domain/api/client.ts';
 import { afterAll, describe, expect, test } from 'vitest';
-import { createDraftEvent, createPublishedEvent } from '../../support/events.ts';
+import { buildEventFields, createDraftEvent, createPublishedEvent } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createAccount, createUser } from '../../support/users.ts';
 
@@ -62,6 +63,19 @@ describe("an event's place", async () => {
     'is found by "%s" with no origin',
     async (query) => {
       expect(await searchLabels(await createAccount(server), query)).toContain(placeLabel);
+    },
+  );
+
+  test.each([
+    ['in', '20', 'Samplewick Green'],
+    ['outside', '21', 'Restwick Green'],
+  ])(
+    'is found with no origin when its id is %s the sample',
+    async (_relation, lastIdByte, label) => {
+      const params = { id: randomUUID().slice(0, -2) + lastIdByte };
+      await host.api.createEvent({ params, body: buildEventFields({ placeLabel: label }) });
+      await host.api.publishEvent({ params });
+      expect(await searchLabels(await createAccount(server), label)).toEqual([label]);
     },
   );
 

@@ -2,8 +2,9 @@ import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import type { Place } from '@turnout/domain/places/place.ts';
 import { sql } from 'kysely';
 import { selectVisibleCommunities } from '../../access/communities.ts';
-import { selectVisibleEvents } from '../../access/events.ts';
+import { canSeeEvent, selectVisibleEvents } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
+import { hideFromPlanner } from '../../db/expressions.ts';
 import { selectPlanarDistance } from './geometry.ts';
 import { hasWordPrefixes } from './word-prefixes.ts';
 
@@ -33,12 +34,16 @@ function findNearbyEventPlaces(ctx: ReadContext, origin: Coordinates): Promise<P
 }
 
 function findMatchingEventPlaces(ctx: ReadContext, query: string): Promise<Place[]> {
-  const matches = selectVisibleEvents(ctx)
+  const matches = ctx.db
+    .selectFrom('events')
     .select(['placeLabel as label', 'lat', 'lon'])
+    .where(canSeeEvent(hideFromPlanner(ctx.userId, 'uuid')))
     .where(hasWordPrefixes('placeLabel', query));
-  // Each branch has its own index, and the second runs only if the first leaves the limit unfilled.
-  return matches
-    .where('status', '=', sql.lit('published'))
+  const publishedMatches = matches.where('status', '=', sql.lit('published'));
+  // Each branch has its own index, larger than the one before, and runs only until the limit is met.
+  return publishedMatches
+    .where(sql<boolean>`is_in_sample(id)`)
+    .unionAll(publishedMatches.where(sql<boolean>`not is_in_sample(id)`))
     .unionAll(matches.where('status', '<>', sql.lit('published')))
     .limit(sql.lit(MATCHING_CANDIDATE_COUNT))
     .execute();
@@ -55,6 +60,6 @@ function findCommunityAreas(ctx: ReadContext, query: string): Promise<Place[]> {
     .limit(sql.lit(NEARBY_CANDIDATE_COUNT));
   return ctx.db
     .selectFrom(sql<Place>`(${matchingAreas} union all ${nearbyAreas})`.as('areas'))
-    .selectAll()
+    .select(['label', 'lat', 'lon'])
     .execute();
 }

@@ -53,6 +53,7 @@ function forEachMatch(
   const allWordsMask = (1 << queryWords.length) - 1;
 
   for (let nameIndex = 0; nameIndex < prefixMasks.length; nameIndex++) {
+    if (prefixMasks[nameIndex] === 0) continue;
     const aliasIndex = nameIndex - places.rowCount;
     const prefixMask = aliasIndex < 0 ? prefixMasks[nameIndex] : aliasMasks[nameIndex];
     if (!prefixMask) continue;
