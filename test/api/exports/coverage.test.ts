@@ -38,6 +38,7 @@ const OTHER_TABLES_BY_REASON = {
     'map_changes',
     'map_tiles',
     'match_profiles',
+    'member_profiles',
     'series_pace_contributors',
     'shared_routes',
     'shared_stretches',
@@ -45,6 +46,7 @@ const OTHER_TABLES_BY_REASON = {
   credentials: ['invite_links', 'sign_in_codes'],
   'internal state': ['idempotency_keys', 'owed_emails', 'rate_limit_counters', 'read_markers'],
   'owned by no account': [
+    'activity_sets',
     'admin_actions',
     'event_series',
     'guests',

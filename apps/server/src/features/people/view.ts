@@ -10,7 +10,7 @@ import { isAnyOf } from '../../db/expressions.ts';
 import type { DB } from '../../db/tables.ts';
 import { normalizeGoal } from '../users/match-profile.ts';
 import { loadMe, selectInterests, USER_SUMMARY_COLUMNS } from '../users/view.ts';
-import { selectSharedCounts } from './shared-counts.ts';
+import { countSharedCommunities, countSharedEvents } from './shared-counts.ts';
 
 interface OpenRequest {
   userId: string;
@@ -66,20 +66,20 @@ export async function loadProfiles(
   if (userIds.length === 0) return [];
   const rows = await selectPeople(ctx)
     .select((eb) => ['goals', selectInterests(eb).as('interests')])
-    .leftJoin(selectSharedCounts(me.id, userIds).as('shared'), 'shared.userId', 'users.id')
-    .select(['shared.communityCount', 'shared.eventCount'])
+    .select(countSharedCommunities(me.id).as('sharedCommunityCount'))
+    .select(countSharedEvents(me.id).as('sharedEventCount'))
     .where(isAnyOf('users.id', userIds))
     .execute();
 
   const ownActivities = me.interests.map((interest) => interest.activity);
   const ownGoals = uniq(me.goals.map(normalizeGoal));
-  const profiles = rows.map(({ communityCount, eventCount, ...person }) => {
+  const profiles = rows.map(({ sharedCommunityCount, sharedEventCount, ...person }) => {
     const activities = person.interests.map((interest) => interest.activity);
     const reason = formatMatchReason({
       activities,
       sharedActivities: intersection(ownActivities, activities),
-      sharedCommunityCount: communityCount ?? 0,
-      sharedEventCount: eventCount ?? 0,
+      sharedCommunityCount,
+      sharedEventCount,
       sharedGoalCount: intersection(ownGoals, person.goals.map(normalizeGoal)).length,
     });
     return { ...person, reason };
