@@ -45,3 +45,7 @@ export function isSpotFinal(
 export function canChangeRegistration(event: EventView, now: Date): boolean {
   return getClosedReason(event, now) === null && event.registration.status !== 'removed';
 }
+
+export function canTakeAttendance({ status }: { status: EventStatus }): boolean {
+  return status === 'published' || status === 'completed';
+}

@@ -1,6 +1,7 @@
 import { NO_SHOW_PERIOD_DAYS } from '@turnout/domain/events/draw.ts';
 import { getStartTime } from '@turnout/domain/events/event-time.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
+import { canTakeAttendance } from '@turnout/domain/events/lifecycle.ts';
 import type { Registrant } from '@turnout/domain/hosting/register.ts';
 import { formatLocalDate } from '@turnout/domain/time/local-time.ts';
 import { formatPeopleCount } from '@turnout/domain/units/count.ts';
@@ -17,7 +18,7 @@ import { useAction } from '../../ui/use-action.ts';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { setNoShowsCommand } from './door/commands.ts';
-import { canMarkNoShows, canTakeAttendance, isUnaccountedFor } from './register.ts';
+import { canMarkNoShows, isUnaccountedFor } from './register.ts';
 
 interface RegisterMenuProps {
   event: EventView;

@@ -1,6 +1,6 @@
 import { MAX_CAPACITY } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
-import { hasStarted } from '@turnout/domain/events/lifecycle.ts';
+import { canTakeAttendance, hasStarted } from '@turnout/domain/events/lifecycle.ts';
 import {
   REGISTER_STATUS_LABELS,
   REGISTER_STATUSES,
@@ -48,10 +48,6 @@ export function applyUnsentGuests(
 export function formatRegisterStatus({ status, waitlistPosition }: Registrant): string {
   const label = REGISTER_STATUS_LABELS[status];
   return waitlistPosition ? `${label} #${waitlistPosition}` : label;
-}
-
-export function canTakeAttendance({ status }: EventView): boolean {
-  return status === 'published' || status === 'completed';
 }
 
 /** A walk-in adds a spot to a full event, unless that would exceed `MAX_CAPACITY`. */

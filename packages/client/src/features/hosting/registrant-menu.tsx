@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { SeriesScope } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
+import { canTakeAttendance } from '@turnout/domain/events/lifecycle.ts';
 import { isActiveStatus } from '@turnout/domain/events/spots.ts';
 import type { Registrant } from '@turnout/domain/hosting/register.ts';
 import MailX from 'lucide-react-native/icons/mail-x';
@@ -20,12 +21,7 @@ import {
   type RegistrantPayload,
 } from './commands.ts';
 import { addWalkInCommand, setNoShowsCommand } from './door/commands.ts';
-import {
-  canMarkNoShows,
-  canTakeAttendance,
-  hasRoomForWalkIn,
-  isUnaccountedFor,
-} from './register.ts';
+import { canMarkNoShows, hasRoomForWalkIn, isUnaccountedFor } from './register.ts';
 
 const SERIES_WITHDRAW_LABELS: Record<SeriesScope, string> = {
   this: 'Withdraw invitation to this date',

@@ -1,4 +1,5 @@
 import { getStartTime } from '@turnout/domain/events/event-time.ts';
+import { canTakeAttendance } from '@turnout/domain/events/lifecycle.ts';
 import {
   REGISTER_STATUS_LABELS,
   REGISTER_STATUSES,
@@ -17,7 +18,7 @@ import { UnsentDoorChanges } from '../../features/hosting/door/unsent-door-chang
 import { MessageAllButton, UnsentHostMessage } from '../../features/hosting/message-all.tsx';
 import { ProposedCheckIns } from '../../features/hosting/proposed-check-ins.tsx';
 import { RegisterMenu } from '../../features/hosting/register-menu.tsx';
-import { canTakeAttendance, isNameMatch } from '../../features/hosting/register.ts';
+import { isNameMatch } from '../../features/hosting/register.ts';
 import { RegistrantRow } from '../../features/hosting/registrant-row.tsx';
 import { useRegister } from '../../features/hosting/use-register.ts';
 import { Button } from '../../ui/button.tsx';
