@@ -1,4 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
+import { toUserInput } from '../../support/clubs.ts';
+import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createPublishedEvent, joinInOrder } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser, createUsers } from '../../support/users.ts';
@@ -56,6 +58,31 @@ test('a promotion is e-mailed at once, with a link to the event', async () => {
         text: expect.stringContaining(`${server.url}/events/${event.id}`),
       },
     ]);
+});
+
+test('a removal and a readmission are e-mailed', async () => {
+  const user = await createUser(server);
+  const event = await createPublishedEvent(host);
+  await joinInOrder(event, [user]);
+
+  await host.api.removeRegistrant(toUserInput(event, user));
+  await host.api.readmitRegistrant(toUserInput(event, user));
+
+  await expect
+    .poll(() => new Set(listMail(user).map(({ subject }) => subject)))
+    .toEqual(new Set(['Removed: Park run', 'Readmitted: Park run']));
+});
+
+test('an approved request to join is e-mailed', async () => {
+  const user = await createUser(server);
+  const community = await createCommunity(host, { requiresApproval: true });
+  await joinCommunity(community, [user]);
+
+  await host.api.approveMember(toUserInput(community, user));
+
+  await expect
+    .poll(() => listMail(user))
+    .toMatchObject([{ subject: `Welcome to ${community.name}` }]);
 });
 
 test('a title that looks like a mail header stays text', async () => {

@@ -15,6 +15,7 @@ const notificationKindSchema = z.enum([
   'event-no-show',
   'host-message',
   'membership-requested',
+  'membership-approved',
   'membership-changed',
   'direct-message',
   'post-cheered',

@@ -19,7 +19,7 @@ export async function approveMember(
   if (!(await clearStanding(ctx, community, userId, 'requested'))) return;
   await addMembership(ctx, community, userId, 'member');
   await notifyUsers(ctx, [userId], {
-    kind: 'membership-changed',
+    kind: 'membership-approved',
     title: `Welcome to ${community.name}`,
     body: 'A host approved your request to join.',
     path: getCommunityPath(communityId),

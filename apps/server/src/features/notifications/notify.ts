@@ -13,7 +13,11 @@ const EMAILED_KINDS: NotificationKind[] = [
   'event-drawn',
   'event-changed',
   'event-cancelled',
+  'event-removal',
+  'event-readmission',
   'host-message',
+  // Someone who asked to join from a link in a browser has no app that could tell them.
+  'membership-approved',
 ];
 
 export interface NotificationContent extends Pick<

@@ -15,8 +15,9 @@ const querySchema = z.object({ token: z.string() });
 const CONFIRMATION_PAGE: Page = {
   title: 'Stop e-mails about your events?',
   body: html`<p>
-      Turnout e-mails you when you get a spot from a waitlist, when an event moves or is cancelled,
-      and when a host writes to everyone. You'll still see all of these in the app.
+      Turnout e-mails you when you get or lose a spot, when an event moves or is cancelled, when a
+      host writes to everyone, and when a community lets you in. You'll still see all of these in
+      the app.
     </p>
     <form method="post"><button>Stop these e-mails</button></form>`,
 };

@@ -46,6 +46,7 @@ const ICONS_BY_KIND: Record<NotificationKind, LucideIcon> = {
   'event-walk-in': CalendarCheck,
   'event-no-show': UserX,
   'membership-requested': UserPlus,
+  'membership-approved': UsersRound,
   'membership-changed': UsersRound,
   'host-message': Megaphone,
   'direct-message': MessagesSquare,

@@ -25,7 +25,7 @@ export function NotificationSettings(): ReactElement | null {
         {me.email !== null && (
           <SwitchRow
             label="E-mail me about my events"
-            hint="A spot from the waitlist, a new time or place, a cancellation or a host's message."
+            hint="A spot given or taken away, a change of plan, a host's message or a community letting you in."
             value={me.receivesEmail}
             onChange={(receivesEmail) => saveSetting({ receivesEmail })}
           />
