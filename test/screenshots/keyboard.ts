@@ -99,5 +99,5 @@ function startFocusAudit() {
     return faults;
   }
 
-  return { inspectFocus, finishAudit };
+  return { startPass, inspectFocus, finishAudit };
 }

@@ -13,7 +13,7 @@ import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/tokens.ts';
 import { useNow } from '../../ui/use-now.ts';
-import { WellnessBanner } from '../activities/wellness-banner.tsx';
+import { WellnessNotice } from '../activities/wellness-notice.tsx';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { changeWeightCommand } from './commands.ts';
 import { useWeights } from './use-weights.ts';
@@ -41,7 +41,7 @@ export function WeightTab(): ReactElement {
         header={
           <>
             <WeightCard entries={entries} />
-            <WellnessBanner />
+            <WellnessNotice />
           </>
         }
         getKey={(entry) => entry.date}

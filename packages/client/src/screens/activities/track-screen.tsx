@@ -8,7 +8,7 @@ import { ActivityFigures } from '../../features/activities/activity-figures.tsx'
 import { MOVEMENT_OPTIONS } from '../../features/activities/labels.ts';
 import { RecentActivities } from '../../features/activities/recent-activities.tsx';
 import { useRecentActivities } from '../../features/activities/use-recent-activities.ts';
-import { WellnessBanner } from '../../features/activities/wellness-banner.tsx';
+import { WellnessNotice } from '../../features/activities/wellness-notice.tsx';
 import { PermissionNotice } from '../../features/tracking/permission-notice.tsx';
 import { RecordingControls, StartControl } from '../../features/tracking/recorder-controls.tsx';
 import { RecordingPanel } from '../../features/tracking/recording-panel.tsx';
@@ -51,7 +51,7 @@ export function TrackScreen(): ReactElement {
           <PermissionNotice />
           <RecordingNotice status={recording.status} />
           <RecordingPanel recording={recording} />
-          <WellnessBanner />
+          <WellnessNotice />
         </Stack>
       </Screen>
     );
@@ -75,7 +75,7 @@ export function TrackScreen(): ReactElement {
           variant="tinted"
           onPress={() => navigation.navigate('ManualWorkout')}
         />
-        <WellnessBanner />
+        <WellnessNotice />
       </Stack>
       <RecentActivities />
     </Screen>
