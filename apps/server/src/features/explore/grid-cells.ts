@@ -5,7 +5,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { canSeeCommunity, hasPersonalCommunityVisibility } from '../../access/communities.ts';
 import { hasPersonalEventVisibility } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { hideFromPlanner, preventIndexUse } from '../../db/expressions.ts';
+import { preventIndexUse } from '../../db/expressions.ts';
 import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import { isRowInBoxes } from '../places/geometry.ts';
 import { getCellSize, type PointGroup } from './clustering.ts';
@@ -17,7 +17,7 @@ import {
   ROOT_TILE_ID,
   selectAffectedPositions,
 } from './tiles.ts';
-import { isFirstMatch, isUpcomingFor, type Reader } from './upcoming.ts';
+import { hideReaderFromPlanner, isFirstMatch, isUpcomingFor, type Reader } from './upcoming.ts';
 
 export interface GridCell extends PointGroup {
   /** The id of one pin, which identifies a cell that has no other. */
@@ -25,8 +25,7 @@ export interface GridCell extends PointGroup {
 }
 
 interface GridRequest {
-  userId: string;
-  now: Date;
+  reader: { userId: string; now: Date };
   box: BoundingBox | undefined;
   boxBeyondAntimeridian: BoundingBox | undefined;
   cellSize: { width: number; height: number };
@@ -41,18 +40,14 @@ export function loadGridCells(ctx: ReadContext, bounds: BoundingBox): Promise<Gr
   const [box, boxBeyondAntimeridian] = splitAtAntimeridian(bounds);
   const cellSize = getCellSize(bounds);
   const minTileId = getFirstTileId(cellSize.width);
-  const { db, userId, now } = ctx;
-  return queryGridCells(db, { userId, now, box, boxBeyondAntimeridian, cellSize, minTileId });
+  const reader = { userId: ctx.userId, now: ctx.now };
+  return queryGridCells(ctx.db, { reader, box, boxBeyondAntimeridian, cellSize, minTileId });
 }
 
 /** It is one statement so that the summaries, the changes and the rows are from one snapshot. */
 const queryGridCells = defineStatement<GridRequest, GridCell>((_db, request) => {
-  const { cellSize, minTileId } = request;
+  const { reader, cellSize, minTileId } = request;
   const boxes = compact([request.box, request.boxBeyondAntimeridian]);
-  const reader = {
-    userId: hideFromPlanner(request.userId, 'uuid'),
-    now: hideFromPlanner(request.now, 'timestamptz'),
-  };
   return sql`
     with recursive
       inexact_leaves as (${selectInexactLeaves(reader, boxes)}),
@@ -78,7 +73,8 @@ const queryGridCells = defineStatement<GridRequest, GridCell>((_db, request) => 
 const PIN_COLUMNS = sql`pin_count, any_pin_id, lat_sum, lon_sum, west, south, east, north`;
 
 /** The leaves that have changed, and those in which this reader sees other pins than everybody. */
-function selectInexactLeaves({ userId, now }: Reader, boxes: Box[]): RawBuilder<unknown> {
+function selectInexactLeaves(reader: Reader, boxes: Box[]): RawBuilder<unknown> {
+  const { userId, now } = hideReaderFromPlanner(reader);
   return sql`
     with differences as (
       select lat, lon, series_id from map_changes
@@ -129,12 +125,13 @@ function selectVisitedTiles(
 function selectLivePins(reader: Reader, boxes: Box[]): RawBuilder<unknown> {
   const isInLiveLeaf = sql<SqlBool>`to_leaf_tile_id(lat, lon) = any(array(select id from live_leaves))`;
   const isInBounds = preventIndexUse(isRowInBoxes(boxes));
+  const { userId } = hideReaderFromPlanner(reader);
   return sql`
     select id, lat, lon from events
     where ${isFirstMatch(isInLiveLeaf, sql`${isInBounds} and ${isUpcomingFor(reader)}`)}
     union all
     select id, lat, lon from communities
-    where ${isInLiveLeaf} and ${isInBounds} and ${canSeeCommunity(reader.userId)}
+    where ${isInLiveLeaf} and ${isInBounds} and ${canSeeCommunity(userId)}
   `;
 }
 

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { canSeeEvent } from '../../access/events.ts';
 import type { UserIdOperand } from '../../access/users.ts';
-import { preventIndexUse, type Operand } from '../../db/expressions.ts';
+import { hideFromPlanner, preventIndexUse, type Operand } from '../../db/expressions.ts';
 
 /** Reads the row named `events`. */
 export type EventCondition = RawBuilder<SqlBool>;
@@ -11,8 +11,14 @@ export interface Reader {
   now: Operand<Date>;
 }
 
+/** Planning the access rule for each user would take longer than evaluating it. */
+export function hideReaderFromPlanner({ userId, now }: Reader): Reader {
+  return { userId: hideFromPlanner(userId, 'uuid'), now: hideFromPlanner(now, 'timestamptz') };
+}
+
 /** The event is published, has not ended, and is visible to the reader. */
-export function isUpcomingFor({ userId, now }: Reader): EventCondition {
+export function isUpcomingFor(reader: Reader): EventCondition {
+  const { userId, now } = hideReaderFromPlanner(reader);
   // A literal status lets a prepared statement use the partial indexes.
   return sql`(
     events.status = 'published'
