@@ -1,3 +1,5 @@
+import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
+import { range, sortBy } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 import { createCommunity } from '../../support/communities.ts';
 import { listAllItems } from '../../support/paging.ts';
@@ -60,6 +62,22 @@ test('pages cover communities at equal distances exactly once', async () => {
   }
 
   expect((await listNames({}, localUser)).toSorted()).toEqual(names.toSorted());
+});
+
+test('pages are in order of distance where a degree of longitude is short', async () => {
+  const home = { lat: 75, lon: 30 };
+  const localUser = await createUser(server, { homeLat: home.lat, homeLon: home.lon });
+  const communities = range(25).map((index) => ({
+    name: `Polar club ${index}`,
+    lat: home.lat + (index % 2 === 0 ? index / 100 : 0),
+    lon: home.lon + (index % 2 === 0 ? 0 : index / 50),
+  }));
+  for (const community of communities) await createCommunity(localUser, community);
+  const nearestFirst = sortBy(communities, [(community) => computeDistanceM(home, community)]);
+
+  const names = await listNames({ q: 'polar' }, localUser);
+
+  expect(names).toEqual(nearestFirst.map(({ name }) => name));
 });
 
 test('a community has a pin on the map', async () => {

@@ -1,4 +1,4 @@
-import { type Page } from '@turnout/domain/api/page.ts';
+import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
 import type { CommunityView } from '@turnout/domain/communities/community.ts';
 import type { CommunityFilters } from '@turnout/domain/communities/endpoints.ts';
 import { createBoundsAround } from '@turnout/domain/geo/bounding-box.ts';
@@ -6,14 +6,13 @@ import { coordinatesSchema, type Coordinates } from '@turnout/domain/geo/coordin
 import { MAX_DISTANCE_KM } from '@turnout/domain/geo/distance-filter.ts';
 import { EARTH_RADIUS_M } from '@turnout/domain/geo/distance.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
-import { identity } from 'es-toolkit';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { selectVisibleCommunities } from '../../access/communities.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/paging.ts';
 import { preventIndexUse } from '../../db/expressions.ts';
-import { isRowInBounds } from '../places/geometry.ts';
-import { hasNameWords } from '../places/word-prefixes.ts';
+import { isRowInBounds, selectPlanarDistance } from '../places/geometry.ts';
+import { hasNameWords, hasNameWordsUnindexed } from '../places/word-prefixes.ts';
 import { loadCommunityViews } from './view.ts';
 
 /** It holds the last community's position and no distance, which would reveal the user's. */
@@ -21,37 +20,87 @@ const cursorSchema = coordinatesSchema.extend({ id: idSchema });
 
 const ROW_POSITION = { lat: sql.ref<number>('lat'), lon: sql.ref<number>('lon') };
 
+const SCANNED_COMMUNITY_COUNT = 1000;
+const ROUNDING_MARGIN_M = 1;
+
+type Condition = RawBuilder<SqlBool>;
+
 /** Nearest first. */
 export async function searchCommunities(
   ctx: ReadContext,
-  { q, activity, distanceKm, bbox }: CommunityFilters,
+  filters: CommunityFilters,
   cursor: string | undefined,
 ): Promise<Page<CommunityView>> {
-  const distanceM = selectDistanceM(ctx.origin, ROW_POSITION);
-  let query = selectVisibleCommunities(ctx)
+  const rows = await selectVisibleCommunities(ctx)
     .select(['id', 'lat', 'lon'])
-    .orderBy(distanceM)
+    .where(await buildPageCondition(ctx, filters, cursor))
+    .orderBy(selectDistanceM(ctx.origin, ROW_POSITION))
     .orderBy('id')
-    .limit(PAGE_QUERY_LIMIT);
-
-  const radiusKm = distanceKm ?? (q || bbox ? null : MAX_DISTANCE_KM);
-  // Testing each name of an area is far slower than testing the position of each match.
-  const toAreaCondition = q ? preventIndexUse : identity<RawBuilder<SqlBool>>;
-  if (radiusKm !== null) {
-    query = query.where(toAreaCondition(isWithinRadius(ctx.origin, radiusKm * 1000)));
-  }
-  if (q) query = query.where(hasNameWords('name', q));
-  if (activity) query = query.where(sql<SqlBool>`${activity} = any(activities)`);
-  if (bbox) query = query.where(toAreaCondition(isRowInBounds(bbox)));
-  if (cursor) {
-    const last = decodeCursor(cursor, cursorSchema);
-    const lastDistanceM = selectDistanceM(ctx.origin, last);
-    query = query.where(sql<SqlBool>`(${distanceM}, id) > (${lastDistanceM}, ${last.id})`);
-  }
-
-  const { items, nextCursor } = toPage(await query.execute(), (row) => row);
+    .limit(PAGE_QUERY_LIMIT)
+    .execute();
+  const { items, nextCursor } = toPage(rows, (row) => row);
   const communityIds = items.map((row) => row.id);
   return { items: await loadCommunityViews(ctx, communityIds), nextCursor };
+}
+
+/** The planner cannot estimate an area or a word, so this offers it only the narrowest index. */
+async function buildPageCondition(
+  ctx: ReadContext,
+  filters: CommunityFilters,
+  cursor: string | undefined,
+): Promise<Condition> {
+  const { q } = filters;
+  const isListed = isListedAfter(ctx.origin, filters, cursor);
+  const isMatch: Condition = q
+    ? sql`${isListed} and ${hasNameWordsUnindexed('name', q)}`
+    : isListed;
+
+  const pageRadiusM = await findPageRadiusM(ctx, isMatch);
+  if (pageRadiusM)
+    return sql`${isWithinRadius(ctx.origin, pageRadiusM)} and ${preventIndexUse(isMatch)}`;
+  return q ? sql`${hasNameWords('name', q)} and ${preventIndexUse(isListed)}` : isListed;
+}
+
+/** The row follows `cursor` and passes every filter but the name. */
+function isListedAfter(
+  origin: Coordinates | null,
+  { q, activity, distanceKm, bbox }: CommunityFilters,
+  cursor: string | undefined,
+): Condition {
+  const conditions: Condition[] = [sql`true`];
+  if (activity) conditions.push(sql`${activity} = any(activities)`);
+  if (bbox) conditions.push(isRowInBounds(bbox));
+  const radiusKm = distanceKm ?? (q || bbox ? null : MAX_DISTANCE_KM);
+  if (radiusKm !== null) conditions.push(isWithinRadius(origin, radiusKm * 1000));
+  if (cursor) {
+    const last = decodeCursor(cursor, cursorSchema);
+    // The subquery is evaluated once, not for each row.
+    const lastDistanceM = sql`(select ${selectDistanceM(origin, last)})`;
+    conditions.push(
+      sql`(${selectDistanceM(origin, ROW_POSITION)}, id) > (${lastDistanceM}, ${last.id})`,
+    );
+  }
+  return sql`(${sql.join(conditions, sql` and `)})`;
+}
+
+/**
+ * A radius that holds more than a page of matches, found among the nearest communities, so that
+ * common matches need not all be sorted. Null when the matches are rarer.
+ */
+async function findPageRadiusM(ctx: ReadContext, isMatch: Condition): Promise<number | null> {
+  if (!ctx.origin) return null;
+  const nearest = selectVisibleCommunities(ctx)
+    .select(['id', 'name', 'activities', 'lat', 'lon'])
+    .orderBy(selectPlanarDistance(ctx.origin))
+    .limit(sql.lit(SCANNED_COMMUNITY_COUNT));
+  const matches = await ctx.db
+    .selectFrom(nearest.as('nearest'))
+    .select(selectDistanceM(ctx.origin, ROW_POSITION).as('distanceM'))
+    .where(isMatch)
+    .limit(PAGE_QUERY_LIMIT)
+    .execute();
+  if (matches.length <= PAGE_SIZE) return null;
+  return Math.max(...matches.map((match) => match.distanceM)) + ROUNDING_MARGIN_M;
 }
 
 function isWithinRadius(origin: Coordinates | null, radiusM: number): RawBuilder<SqlBool> {

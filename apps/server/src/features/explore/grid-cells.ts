@@ -27,7 +27,7 @@ export interface GridCell extends PointGroup {
 interface GridRequest {
   reader: { userId: string; now: Date };
   box: BoundingBox | undefined;
-  boxBeyondAntimeridian: BoundingBox | undefined;
+  wrappedBox: BoundingBox | undefined;
   cellSize: { width: number; height: number };
   /** A tile with a lower id is larger than a cell. */
   minTileId: number;
@@ -37,17 +37,17 @@ type Box = Placeholders<BoundingBox>;
 
 /** The user's pins in `bounds`, grouped by the cells of a grid. */
 export function loadGridCells(ctx: ReadContext, bounds: BoundingBox): Promise<GridCell[]> {
-  const [box, boxBeyondAntimeridian] = splitAtAntimeridian(bounds);
+  const [box, wrappedBox] = splitAtAntimeridian(bounds);
   const cellSize = getCellSize(bounds);
   const minTileId = getFirstTileId(cellSize.width);
   const reader = { userId: ctx.userId, now: ctx.now };
-  return queryGridCells(ctx.db, { reader, box, boxBeyondAntimeridian, cellSize, minTileId });
+  return queryGridCells(ctx.db, { reader, box, wrappedBox, cellSize, minTileId });
 }
 
 /** It is one statement so that the summaries, the changes and the rows are from one snapshot. */
 const queryGridCells = defineStatement<GridRequest, GridCell>((_db, request) => {
   const { reader, cellSize, minTileId } = request;
-  const boxes = compact([request.box, request.boxBeyondAntimeridian]);
+  const boxes = compact([request.box, request.wrappedBox]);
   return sql`
     with recursive
       inexact_leaves as (${selectInexactLeaves(reader, boxes)}),

@@ -14,9 +14,10 @@ export function isRowInBounds(bounds: BoundingBox): RawBuilder<SqlBool> {
 export function isRowInBoxes(
   boxes: Record<keyof BoundingBox, Operand<number>>[],
 ): RawBuilder<SqlBool> {
+  // The subquery builds the box once, where a prepared statement would build it for each row.
   const conditions = boxes.map(
     ({ west, south, east, north }) =>
-      sql`point(lon, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`,
+      sql`point(lon, lat) <@ (select box(point(${west}, ${south}), point(${east}, ${north})))`,
   );
   return sql`(${sql.join(conditions, sql` or `)})`;
 }
