@@ -1,4 +1,5 @@
 import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
+import { getHome } from '@turnout/domain/users/home.ts';
 import { range, sortBy } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 import { createCommunity } from '../../support/communities.ts';
@@ -65,8 +66,8 @@ test('pages cover communities at equal distances exactly once', async () => {
 });
 
 test('pages are in order of distance where a degree of longitude is short', async () => {
-  const home = { lat: 75, lon: 30 };
-  const localUser = await createUser(server, { homeLat: home.lat, homeLon: home.lon });
+  const localUser = await createUser(server, { homeLat: 75, homeLon: 30 });
+  const home = getHome(await localUser.api.getMe());
   const communities = range(25).map((index) => ({
     name: `Polar club ${index}`,
     lat: home.lat + (index % 2 === 0 ? index / 100 : 0),

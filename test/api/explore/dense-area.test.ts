@@ -47,3 +47,9 @@ test('a search for a rare word finds its event', async () => {
   const { items } = await viewer.api.searchEvents({ query: { q: 'moonlight' } });
   expect(toIds(items)).toEqual([events.at(-1).id]);
 });
+
+test('a search from far away for a common word finds the soonest visible events', async () => {
+  const distantUser = await createUser(server, { homeLat: -33.87, homeLon: 151.21 });
+  const { items } = await distantUser.api.searchEvents({ query: { q: 'run' } });
+  expect(toIds(items)).toEqual(toIds(publicEvents.slice(0, 30)));
+});

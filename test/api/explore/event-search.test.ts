@@ -16,7 +16,7 @@ async function searchEvents(q) {
   return (await searcher.api.searchEvents({ query: { q } })).items;
 }
 
-test.each(['CAFE', 'trail wom', 'womens', 'women’s', 'trailrunning', 'ca'])(
+test.each(['CAFE', 'trail wom', 'womens', 'women’s', 'café’s', 'trailrunning', 'ca'])(
   '"%s" finds the event',
   async (q) => {
     expect(await searchEvents(q)).toMatchObject([{ title: TITLE }]);

@@ -12,7 +12,7 @@ import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/paging.ts';
 import { preventIndexUse } from '../../db/expressions.ts';
 import { isRowInBounds, selectPlanarDistance } from '../places/geometry.ts';
-import { hasNameWords, hasNameWordsUnindexed } from '../places/word-prefixes.ts';
+import { hasNameWords, hasNameWordsUnindexed } from '../places/name-words.ts';
 import { loadCommunityViews } from './view.ts';
 
 /** It holds the last community's position and no distance, which would reveal the user's. */

@@ -8,7 +8,7 @@ import { preventIndexUse } from '../../db/expressions.ts';
 import { loadEventViews } from '../events/view.ts';
 import { listCellsAround } from '../feed/grid.ts';
 import { isRowInBounds } from '../places/geometry.ts';
-import { hasNameWords, hasNameWordsUnindexed } from '../places/word-prefixes.ts';
+import { hasNameWords, hasNameWordsUnindexed } from '../places/name-words.ts';
 import { listSoonestMatches } from './soonest.ts';
 import { isUpcomingFor, selectFirstDate, type EventCondition } from './upcoming.ts';
 

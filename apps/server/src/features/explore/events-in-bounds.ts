@@ -8,7 +8,7 @@ import { isAnyOf, preventIndexUse } from '../../db/expressions.ts';
 import { loadEventPage } from '../events/lists.ts';
 import { isRowInBounds } from '../places/geometry.ts';
 import { listSoonestMatches } from './soonest.ts';
-import { isFirstMatch, isUpcomingFor, type EventCondition } from './upcoming.ts';
+import { isUpcomingFor, selectFirstMatches, type EventCondition } from './upcoming.ts';
 
 /** Two pages, since some can be later dates of a series. An area with 1% of all events has as many. */
 const SOONEST_LIMITS = { scannedCount: 5000, maxMatchCount: 40 };
@@ -22,7 +22,7 @@ export async function listEventsInBounds(
   const isInBounds = isRowInBounds(bounds);
   const isMatch = sql<SqlBool>`${preventIndexUse(isInBounds)} and ${isUpcomingFor(ctx)}`;
   const loadPageAmong = (isCandidate: EventCondition): Promise<Page<EventView>> => {
-    const events = ctx.db.selectFrom('events').where(isFirstMatch(isCandidate, isMatch));
+    const events = ctx.db.selectFrom(selectFirstMatches(isCandidate, isMatch).as('events'));
     return loadEventPage(ctx, events, { cursor, order: 'asc' });
   };
 

@@ -17,7 +17,12 @@ import {
   ROOT_TILE_ID,
   selectAffectedPositions,
 } from './tiles.ts';
-import { hideReaderFromPlanner, isFirstMatch, isUpcomingFor, type Reader } from './upcoming.ts';
+import {
+  hideReaderFromPlanner,
+  isUpcomingFor,
+  selectFirstMatches,
+  type Reader,
+} from './upcoming.ts';
 
 export interface GridCell extends PointGroup {
   /** The id of one pin, which identifies a cell that has no other. */
@@ -126,9 +131,10 @@ function selectLivePins(reader: Reader, boxes: Box[]): RawBuilder<unknown> {
   const isInLiveLeaf = sql<SqlBool>`to_leaf_tile_id(lat, lon) = any(array(select id from live_leaves))`;
   const isInBounds = preventIndexUse(isRowInBoxes(boxes));
   const { userId } = hideReaderFromPlanner(reader);
+  const events = selectFirstMatches(isInLiveLeaf, sql`${isInBounds} and ${isUpcomingFor(reader)}`);
+  // A series whose first date is in another leaf is counted by that leaf's summary.
   return sql`
-    select id, lat, lon from events
-    where ${isFirstMatch(isInLiveLeaf, sql`${isInBounds} and ${isUpcomingFor(reader)}`)}
+    select id, lat, lon from ${events} as events where series_id is null or ${isInLiveLeaf}
     union all
     select id, lat, lon from communities
     where ${isInLiveLeaf} and ${isInBounds} and ${canSeeCommunity(userId)}

@@ -2,6 +2,9 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { canSeeEvent } from '../../access/events.ts';
 import type { UserIdOperand } from '../../access/users.ts';
 import { hideFromPlanner, preventIndexUse, type Operand } from '../../db/expressions.ts';
+import type { Events } from '../../db/tables.ts';
+
+const MATCH_COLUMNS = sql`id, series_id, lat, lon, start_at`;
 
 /** Reads the row named `events`. */
 export type EventCondition = RawBuilder<SqlBool>;
@@ -28,17 +31,23 @@ export function isUpcomingFor(reader: Reader): EventCondition {
 }
 
 /**
- * True for each candidate that is a match, unless an earlier date of its series is a match too.
- * Only `isCandidate` chooses an index, and each series is looked up once.
+ * The candidates that are matches, with each series replaced by its first matching date, which need
+ * not be a candidate. `isMatch` must offer the planner no index. The rows have `MATCH_COLUMNS`.
  */
-export function isFirstMatch(isCandidate: EventCondition, isMatch: EventCondition): EventCondition {
-  const firstDateIds = sql`(
-    select first_date.id
-    from (select distinct series_id from events where ${isCandidate} and status = 'published') as series
-    cross join lateral ${selectFirstDate('series.seriesId', isMatch)} as first_date
-  )`;
+export function selectFirstMatches(
+  isCandidate: EventCondition,
+  isMatch: EventCondition,
+): RawBuilder<Events> {
   return sql`(
-    ${isCandidate} and ${isMatch} and (events.series_id is null or events.id in ${firstDateIds})
+    with candidates as (
+      select ${MATCH_COLUMNS} from events
+      where ${isCandidate} and status = 'published' and ${preventIndexUse(sql`series_id is not null or ${isMatch}`)}
+    )
+    select ${MATCH_COLUMNS} from candidates where series_id is null
+    union all
+    select ${MATCH_COLUMNS}
+    from (select distinct series_id as key from candidates) as series
+    cross join lateral ${selectFirstDate('series.key', isMatch)} as first_date
   )`;
 }
 
@@ -48,7 +57,7 @@ export function selectFirstDate(
   isMatch: EventCondition,
 ): RawBuilder<unknown> {
   return sql`(
-    select id, lat, lon, end_at from events
+    select ${MATCH_COLUMNS}, end_at from events
     where events.series_id = ${sql.ref(seriesIdColumn)} and ${isMatch}
     order by start_at, id
     limit 1

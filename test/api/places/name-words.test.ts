@@ -1,7 +1,4 @@
-import {
-  hasNameWords,
-  hasNameWordsUnindexed,
-} from '@turnout/server/features/places/word-prefixes.ts';
+import { hasNameWords, hasNameWordsUnindexed } from '@turnout/server/features/places/name-words.ts';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';

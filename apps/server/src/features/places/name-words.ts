@@ -1,0 +1,24 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { hideFromPlanner } from '../../db/expressions.ts';
+
+/** It is ignored, so that "women's" finds both "Women" and "Women's". */
+const POSSESSIVE_SUFFIX = /(?<=\p{Letter})['’]s(?!\p{Letter})/giu;
+
+/** True when each word of `searchText` starts a word of the name in `column`. It selects rows by index. */
+export function hasNameWords(column: string, searchText: string): RawBuilder<SqlBool> {
+  return sql`to_name_prefixes(${sql.ref(column)}) @> (select ${toSearchWords(searchText)})`;
+}
+
+/** `hasNameWords` for rows that another index has found. It tests a row several times faster. */
+export function hasNameWordsUnindexed(column: string, searchText: string): RawBuilder<SqlBool> {
+  const name = sql`lower(replace(replace(unaccent(${sql.ref(column)}), '''', ''), '\`', ''))`;
+  const escapedWord = sql`regexp_replace(word, '\\W', '\\\\\\&', 'g')`;
+  return sql`${name} ~ all(array(
+    select '(?:^|[[:space:][:punct:]])' || ${escapedWord} from unnest(${toSearchWords(searchText)}) as word
+  ))`;
+}
+
+/** If it saw a common word, the planner would skip the index and compute every row's prefixes. */
+function toSearchWords(searchText: string): RawBuilder<string[]> {
+  return sql`to_name_words(${hideFromPlanner(searchText.replace(POSSESSIVE_SUFFIX, ''), 'text')})`;
+}
