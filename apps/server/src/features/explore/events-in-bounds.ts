@@ -22,8 +22,8 @@ export async function listEventsInBounds(
   const isInBounds = isRowInBounds(bounds);
   const isMatch = sql<SqlBool>`${preventIndexUse(isInBounds)} and ${isUpcomingFor(ctx)}`;
   const loadPageAmong = (isCandidate: EventCondition): Promise<Page<EventView>> => {
-    const events = ctx.db.selectFrom(selectFirstMatches(isCandidate, isMatch).as('events'));
-    return loadEventPage(ctx, events, { cursor, order: 'asc' });
+    const events = selectFirstMatches(isCandidate, isMatch, ['startAt']).as('events');
+    return loadEventPage(ctx, ctx.db.selectFrom(events), { cursor, order: 'asc' });
   };
 
   const after = cursor ? decodeCursor(cursor, timeAndIdCursorSchema) : undefined;

@@ -24,6 +24,8 @@ import {
   type Reader,
 } from './upcoming.ts';
 
+const PIN_COLUMNS = sql`pin_count, any_pin_id, lat_sum, lon_sum, west, south, east, north`;
+
 export interface GridCell extends PointGroup {
   /** The id of one pin, which identifies a cell that has no other. */
   anyPinId: string;
@@ -74,8 +76,6 @@ const queryGridCells = defineStatement<GridRequest, GridCell>((_db, request) => 
     group by floor(west / ${cellSize.width}), floor(south / ${cellSize.height})
   `;
 });
-
-const PIN_COLUMNS = sql`pin_count, any_pin_id, lat_sum, lon_sum, west, south, east, north`;
 
 /** The leaves that have changed, and those in which this reader sees other pins than everybody. */
 function selectInexactLeaves(reader: Reader, boxes: Box[]): RawBuilder<unknown> {
@@ -131,7 +131,8 @@ function selectLivePins(reader: Reader, boxes: Box[]): RawBuilder<unknown> {
   const isInLiveLeaf = sql<SqlBool>`to_leaf_tile_id(lat, lon) = any(array(select id from live_leaves))`;
   const isInBounds = preventIndexUse(isRowInBoxes(boxes));
   const { userId } = hideReaderFromPlanner(reader);
-  const events = selectFirstMatches(isInLiveLeaf, sql`${isInBounds} and ${isUpcomingFor(reader)}`);
+  const isMatch = sql<SqlBool>`${isInBounds} and ${isUpcomingFor(reader)}`;
+  const events = selectFirstMatches(isInLiveLeaf, isMatch, ['lat', 'lon']);
   // A series whose first date is in another leaf is counted by that leaf's summary.
   return sql`
     select id, lat, lon from ${events} as events where series_id is null or ${isInLiveLeaf}

@@ -4,8 +4,6 @@ import type { UserIdOperand } from '../../access/users.ts';
 import { hideFromPlanner, preventIndexUse, type Operand } from '../../db/expressions.ts';
 import type { Events } from '../../db/tables.ts';
 
-const MATCH_COLUMNS = sql`id, series_id, lat, lon, start_at`;
-
 /** Reads the row named `events`. */
 export type EventCondition = RawBuilder<SqlBool>;
 
@@ -32,20 +30,22 @@ export function isUpcomingFor(reader: Reader): EventCondition {
 
 /**
  * The candidates that are matches, with each series replaced by its first matching date, which need
- * not be a candidate. `isMatch` must offer the planner no index. The rows have `MATCH_COLUMNS`.
+ * not be a candidate. `isMatch` must offer the planner no index.
  */
 export function selectFirstMatches(
   isCandidate: EventCondition,
   isMatch: EventCondition,
+  extraColumns: ('lat' | 'lon' | 'startAt')[],
 ): RawBuilder<Events> {
+  const columns = sql.join(['id', 'seriesId', ...extraColumns].map((column) => sql.ref(column)));
   return sql`(
     with candidates as (
-      select ${MATCH_COLUMNS} from events
+      select ${columns} from events
       where ${isCandidate} and status = 'published' and ${preventIndexUse(sql`series_id is not null or ${isMatch}`)}
     )
-    select ${MATCH_COLUMNS} from candidates where series_id is null
+    select ${columns} from candidates where series_id is null
     union all
-    select ${MATCH_COLUMNS}
+    select ${columns}
     from (select distinct series_id as key from candidates) as series
     cross join lateral ${selectFirstDate('series.key', isMatch)} as first_date
   )`;
@@ -57,7 +57,7 @@ export function selectFirstDate(
   isMatch: EventCondition,
 ): RawBuilder<unknown> {
   return sql`(
-    select ${MATCH_COLUMNS}, end_at from events
+    select id, series_id, lat, lon, start_at, end_at from events
     where events.series_id = ${sql.ref(seriesIdColumn)} and ${isMatch}
     order by start_at, id
     limit 1
