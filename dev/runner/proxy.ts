@@ -47,7 +47,9 @@ export function createBrowserRouter({ getServerUrl, controlUrl, metroUrl }: Targ
       method: 'HEAD',
       redirect: 'manual',
     });
-    return response.status !== 404;
+    // A page such as "Not recognised" also has the status 404. An unknown path is answered in JSON.
+    const isHtml = response.headers.get('content-type')?.startsWith('text/html') ?? false;
+    return isHtml || response.status !== 404;
   }
 
   return async ({ method, url = '/', headers }) => {

@@ -100,7 +100,7 @@ test('a user reports someone who wrote to them and then blocked them', async ({
   await blockUser(ben, ada);
   const page = await openApp({ user: ada, path: '/settings' });
 
-  await pressButton(page, 'Report an ended chat');
+  await pressButton(page, 'Report hidden messages');
   await page.getByRole('button', { name: 'Their last message to you' }).click();
   await sendSpamReport(page);
 

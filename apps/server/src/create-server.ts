@@ -2,6 +2,7 @@ import { openServices } from './core/open-services.ts';
 import type { Dependencies, Services } from './core/services.ts';
 import { runDueWork } from './due-work.ts';
 import { registerStaffPages } from './features/card/staff-routes.ts';
+import { registerDeletionPage } from './features/deletion/deletion-page.ts';
 import { registerAssociationFiles } from './features/links/association-files.ts';
 import { registerSharePages } from './features/links/share-routes.ts';
 import { startImportRunner, type ImportRunner } from './features/imports/runner.ts';
@@ -37,6 +38,7 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
   const app = await createApp(services, createRoutes(services));
   await registerMarkdownPages(app, settings);
   registerUnsubscribePage(app, services);
+  registerDeletionPage(app, services);
   await registerStaffPages(app, services);
   registerSharePages(app, services);
   registerAssociationFiles(app, settings);

@@ -115,6 +115,20 @@ describe('the staff page', () => {
     expect((await openPage(url)).heading).toBe('Valid');
   });
 
+  test.each([
+    ['in lower case', 'ab01-cd23-ef45'],
+    ['without hyphens', 'AB01CD23EF45'],
+    ['with spaces', 'AB01 CD23 EF45'],
+    ['with letters for 0 and 1', 'ABOl-CD23-EF45'],
+  ])('accepts a code typed %s', async (_description, codeText) => {
+    await redeemOffer(member, await createOffer(server));
+    await server.db.updateTable('redemptions').set({ code: 'AB01-CD23-EF45' }).execute();
+
+    const { heading } = await markUsed(`${server.url}/redemptions/${codeText}`);
+
+    expect(heading).toBe('Marked as used');
+  });
+
   test('is never cached', async () => {
     const { url } = await redeemOffer(member, await createOffer(server));
     expect((await openPage(url)).response.headers.get('cache-control')).toBe('no-store');

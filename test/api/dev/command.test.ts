@@ -122,6 +122,10 @@ describe('on a database that does not exist yet', () => {
     expect(await fetchPage('/terms')).toMatch(/<h1[^>]*>Terms/);
   });
 
+  test("an unknown offer code serves the server's own 404 page", async () => {
+    expect(await fetchPage('/redemptions/AAAA-AAAA-AAAA')).toMatch(/<h1[^>]*>Not recognised/);
+  });
+
   test('Ctrl-C stops every process', async () => {
     expect(await interruptDevCommand()).toBe(0);
   });

@@ -117,18 +117,23 @@ describe('no server error comes of', () => {
     );
   });
 
-  test.each(['/cards/', '/redemptions/', '/unsubscribe?token=', '/share/event/', '/share/invite/'])(
-    'a bad token after %s',
-    (prefix) =>
-      assertForAll(
-        fc.tuple(fc.constantFrom('GET', 'POST'), anyBadValue),
-        40,
-        async ([method, token]) => {
-          const response = await fetch(server.url + prefix + encodeValue(token), { method });
+  test.each([
+    '/cards/',
+    '/delete-account/',
+    '/redemptions/',
+    '/unsubscribe?token=',
+    '/share/event/',
+    '/share/invite/',
+  ])('a bad token after %s', (prefix) =>
+    assertForAll(
+      fc.tuple(fc.constantFrom('GET', 'POST'), anyBadValue),
+      40,
+      async ([method, token]) => {
+        const response = await fetch(server.url + prefix + encodeValue(token), { method });
 
-          expect(response.status, await response.text()).toBeLessThan(500);
-        },
-      ),
+        expect(response.status, await response.text()).toBeLessThan(500);
+      },
+    ),
   );
 });
 

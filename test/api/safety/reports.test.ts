@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { createDirectChat, createEventChat, sendMessage } from '../../support/chat.ts';
-import { createCommunity } from '../../support/communities.ts';
+import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
 import { blockUser, removeConnection } from '../../support/people.ts';
 import { listPhotoFiles, uploadPhoto } from '../../support/photos.ts';
@@ -135,15 +135,85 @@ test.each([
     await sendMessage(ben, threadId, 'Goodbye');
     await endChat(ben, ada);
 
-    const [chat] = (await ada.api.listEndedChats()).items;
-    const reportId = await sendReport(ada, 'message', { id: chat.lastMessageId });
-
-    expect(await findReport(reportId)).toMatchObject({
+    expect(await reportEndedChat(ada)).toMatchObject({
       reportedUserId: ben.id,
       text: 'Buy now\nGoodbye',
     });
   },
 );
+
+async function reportEndedChat(reporter) {
+  const [chat] = (await reporter.api.listEndedChats()).items;
+  return findReport(await sendReport(reporter, 'message', { id: chat.lastMessageId }));
+}
+
+test.each([
+  ['the sender', (sender, reader) => blockUser(sender, reader)],
+  ['the reader', (sender, reader) => blockUser(reader, sender)],
+  ['both', (sender, reader) => blockUser(sender, reader).then(() => blockUser(reader, sender))],
+])('group messages are reported after a block by %s', async (_description, createBlock) => {
+  const { ada, ben, threadId } = await createEventChat(server);
+  await sendMessage(ben, threadId, 'Buy now');
+  await sendMessage(ada, threadId, 'No');
+  await sendMessage(ben, threadId, 'Goodbye');
+
+  await createBlock(ben, ada);
+
+  expect(await reportEndedChat(ada)).toMatchObject({
+    reportedUserId: ben.id,
+    text: 'Buy now\nGoodbye',
+  });
+});
+
+test("a host's messages are reported by an attendee whose spot their block released", async () => {
+  const { host, ada, threadId } = await createEventChat(server);
+  await sendMessage(host, threadId, 'Buy now');
+
+  await blockUser(host, ada);
+
+  expect(await reportEndedChat(ada)).toMatchObject({ reportedUserId: host.id, text: 'Buy now' });
+});
+
+test("a host's messages are reported by a member whom they banned and blocked", async () => {
+  const [host, member] = await createUsers(server, 2);
+  const community = await createCommunity(host);
+  await joinCommunity(community, [member]);
+  await sendMessage(host, community.threadId, 'Buy now');
+
+  await host.api.banMember({ params: { id: community.id, userId: member.id } });
+  await blockUser(host, member);
+
+  expect(await reportEndedChat(member)).toMatchObject({ reportedUserId: host.id });
+});
+
+test('a group message sent after the block is not listed', async () => {
+  const { ada, ben, threadId } = await createEventChat(server);
+  await blockUser(ben, ada);
+  await server.advanceClock({ seconds: 1 });
+
+  await sendMessage(ben, threadId, 'Hello');
+
+  expect((await ada.api.listEndedChats()).items).toEqual([]);
+});
+
+test("a blocker's messages in a group that the user was never in are not listed", async () => {
+  const { ben, threadId } = await createEventChat(server);
+  const [outsider] = await createUsers(server, 1);
+  await sendMessage(ben, threadId, 'Hello');
+
+  await blockUser(ben, outsider);
+
+  expect((await outsider.api.listEndedChats()).items).toEqual([]);
+});
+
+test('messages that a blocked host still sees are not listed', async () => {
+  const { host, ben, threadId } = await createEventChat(server);
+  await sendMessage(ben, threadId, 'Hello');
+
+  await blockUser(ben, host);
+
+  expect((await host.api.listEndedChats()).items).toEqual([]);
+});
 
 test('a readable chat is not listed as ended', async () => {
   const { ada, ben, threadId } = await createDirectChat(server);

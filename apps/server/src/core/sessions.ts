@@ -13,6 +13,16 @@ const MAX_IDLE_DAYS = 60;
 /** Limits `last_used_at` to one write an hour instead of one a request. */
 const LAST_USE_PRECISION_HOURS = 1;
 
+export class AccountSuspendedError extends Error {
+  override readonly name = 'AccountSuspendedError';
+  readonly userId: string;
+
+  constructor(userId: string) {
+    super(`Cannot start a session: user ${userId} is suspended`);
+    this.userId = userId;
+  }
+}
+
 export function importTokenKey(jwtSecret: string): Promise<CryptoKey> {
   const algorithm = { name: 'HMAC', hash: 'SHA-256' };
   return crypto.subtle.importKey('raw', Buffer.from(jwtSecret), algorithm, false, [
@@ -40,12 +50,7 @@ async function assertNotSuspended(ctx: SystemContext, userId: string): Promise<v
     .where('id', '=', userId)
     .forShare()
     .executeTakeFirstOrThrow();
-  if (suspendedAt === null) return;
-  const { operatorEmail } = ctx.services.settings;
-  throw new ApiError(
-    'forbidden',
-    `This account is suspended. To appeal, write to ${operatorEmail}.`,
-  );
+  if (suspendedAt !== null) throw new AccountSuspendedError(userId);
 }
 
 export function signSessionToken(

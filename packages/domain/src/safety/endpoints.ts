@@ -9,8 +9,12 @@ import { reportFieldsSchema } from './report.ts';
 const blockedUserSchema = userSummarySchema.omit({ photoUrl: true });
 export type BlockedUser = z.infer<typeof blockedUserSchema>;
 
-/** A direct chat that the user can no longer read, identified by the last message that they received. */
-const endedChatSchema = z.object({ lastMessageId: z.string(), lastMessageAt: z.string() });
+/** One sender's messages in one thread, which the user can no longer read. */
+const endedChatSchema = z.object({
+  lastMessageId: z.string(),
+  lastMessageAt: z.string(),
+  isGroup: z.boolean(),
+});
 export type EndedChat = z.infer<typeof endedChatSchema>;
 
 export const safetyEndpoints = {
@@ -37,7 +41,8 @@ export const safetyEndpoints = {
   listEndedChats: {
     method: 'GET',
     path: '/ended-chats',
-    summary: 'List up to 50 direct chats that I can no longer read but can report, latest first',
+    summary:
+      'List up to 50 chats with messages that I can no longer read but can report, latest first',
     response: createPageSchema(endedChatSchema),
   },
   createReport: {

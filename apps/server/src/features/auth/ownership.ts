@@ -1,7 +1,7 @@
 import { createFieldError } from '@turnout/domain/api/errors.ts';
-import { getOwnAddress, type OwnershipProof } from '@turnout/domain/auth/credentials.ts';
+import type { OwnershipProof } from '@turnout/domain/auth/credentials.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { parseAddress } from './address.ts';
+import { loadUserAddress } from './address.ts';
 import { redeemCode } from './codes.ts';
 import { FAILED_PROOFS_PER_USER, limitFailures } from './limits.ts';
 import { verifyPassword } from './passwords.ts';
@@ -22,12 +22,7 @@ export async function verifyOwnership(
 }
 
 async function verifyOwnCode(ctx: ReadContext, code: string): Promise<void> {
-  const user = await ctx.db
-    .selectFrom('users')
-    .select(['email', 'phone'])
-    .where('id', '=', ctx.userId)
-    .executeTakeFirstOrThrow();
-  const address = parseAddress(getOwnAddress(user));
+  const address = await loadUserAddress(ctx, ctx.userId);
   if (!(await redeemCode(ctx, address, code))) {
     throw createFieldError('code', 'That code is wrong or has expired', 'forbidden');
   }

@@ -4,18 +4,31 @@ import type { SystemContext } from '../../core/context.ts';
 import { consumeRateLimit, refundRateLimit, toNetworkKey } from '../../core/rate-limit.ts';
 import type { Services } from '../../core/services.ts';
 import type { Address } from './address.ts';
-import { deleteCode, generateSecrets, insertCode } from './codes.ts';
+import { deleteCode, generateSecrets, insertCode, type OneTimeSecrets } from './codes.ts';
 import { CODES_PER_ADDRESS, CODES_PER_NETWORK } from './limits.ts';
 
-type MessageSender = (code: string, linkUrl: string) => Promise<void>;
+export interface SecretMessage {
+  subject: string;
+  mailText: string;
+  smsText: string;
+}
 
 /** Never reads `users`, so neither its response nor its duration reveals an account. */
-export async function sendCode(
+export function sendCode(ctx: SystemContext, address: Address, ipAddress: string): Promise<void> {
+  const { publicUrl } = ctx.services.settings;
+  return sendSecrets(ctx, address, ipAddress, ({ code, linkToken }) =>
+    formatCodeMessage(code, `${publicUrl}/sign-in/${linkToken}`),
+  );
+}
+
+/** Stores new one-time secrets for `address`, and sends it the message that holds them. */
+export async function sendSecrets(
   ctx: SystemContext,
   address: Address,
   ipAddress: string,
+  formatMessage: (secrets: OneTimeSecrets) => SecretMessage,
 ): Promise<void> {
-  const { settings, logger } = ctx.services;
+  const { logger } = ctx.services;
   const sendMessage = createMessageSender(ctx.services, address);
   await consumeRateLimit(ctx, CODES_PER_NETWORK, toNetworkKey(ipAddress));
   await consumeRateLimit(ctx, CODES_PER_ADDRESS, address.value);
@@ -23,7 +36,7 @@ export async function sendCode(
   const secrets = generateSecrets();
   const codeId = await insertCode(ctx, address, secrets);
   try {
-    await sendMessage(secrets.code, `${settings.publicUrl}/sign-in/${secrets.linkToken}`);
+    await sendMessage(formatMessage(secrets));
   } catch (error) {
     logger.error({ err: error, addressKind: address.kind }, 'Sending a one-time code failed');
     await deleteCode(ctx, codeId);
@@ -35,26 +48,25 @@ export async function sendCode(
   }
 }
 
-function createMessageSender({ mailer, sms }: Services, address: Address): MessageSender {
+function createMessageSender(
+  { mailer, sms }: Services,
+  address: Address,
+): (message: SecretMessage) => Promise<void> {
   const to = address.value;
   if (address.kind === 'email') {
-    return (code, linkUrl) =>
-      mailer.sendMail({ to, subject: formatHeadline(code), text: formatMailText(code, linkUrl) });
+    return ({ subject, mailText }) => mailer.sendMail({ to, subject, text: mailText });
   }
   if (!sms) throw createFieldError('phone', "Text messages aren't available. Use your e-mail.");
-  return (code, linkUrl) =>
-    sms.sendSms({ to, text: `${formatHeadline(code)}. Or open ${linkUrl}` });
+  return ({ smsText }) => sms.sendSms({ to, text: smsText });
 }
 
-function formatHeadline(code: string): string {
-  return `${code} is your Turnout code`;
-}
-
-function formatMailText(code: string, linkUrl: string): string {
-  return [
-    `${formatHeadline(code)}.`,
+function formatCodeMessage(code: string, linkUrl: string): SecretMessage {
+  const subject = `${code} is your Turnout code`;
+  const mailText = [
+    `${subject}.`,
     `Type it into the app, or open this link to sign in:\n${linkUrl}`,
     `It works once, for ${CODE_LIFETIME_MINUTES} minutes. Don't share the code or the link with anyone.`,
     "If you didn't ask for it, you can ignore this message.",
   ].join('\n\n');
+  return { subject, mailText, smsText: `${subject}. Or open ${linkUrl}` };
 }

@@ -3,7 +3,7 @@ import type { SignInInput } from '@turnout/domain/auth/credentials.ts';
 import { SIGN_IN_FAILED_MESSAGE } from '@turnout/domain/auth/policy.ts';
 import type { SystemContext, SystemWriteContext } from '../../core/context.ts';
 import { toNetworkKey } from '../../core/rate-limit.ts';
-import { startSession } from '../../core/sessions.ts';
+import { AccountSuspendedError, startSession } from '../../core/sessions.ts';
 import { runInTransaction } from '../../core/transaction.ts';
 import { parseAddress, type Address } from './address.ts';
 import { redeemCode, redeemLinkToken } from './codes.ts';
@@ -19,6 +19,7 @@ import {
   replacePassword,
   verifyPassword,
 } from './passwords.ts';
+import { refuseSuspendedUser } from './suspension-notice.ts';
 
 interface NewSession {
   userId: string;
@@ -26,6 +27,19 @@ interface NewSession {
 }
 
 export async function signIn(
+  ctx: SystemContext,
+  input: SignInInput,
+  ipAddress: string,
+): Promise<NewSession> {
+  try {
+    return await signInWithCredential(ctx, input, ipAddress);
+  } catch (error) {
+    if (!(error instanceof AccountSuspendedError)) throw error;
+    return refuseSuspendedUser(ctx, error.userId, ipAddress);
+  }
+}
+
+async function signInWithCredential(
   ctx: SystemContext,
   { linkToken, code, password, ...addressInput }: SignInInput,
   ipAddress: string,

@@ -41,6 +41,12 @@ export async function markRedemptionUsed(ctx: SystemWriteContext, code: string):
   return redemption !== undefined;
 }
 
+/** Reads a code in any case and grouping, with O for 0 and I or L for 1. Null if it cannot be one. */
+export function parseRedemptionCode(text: string): string | null {
+  const symbols = text.toUpperCase().replace(/[\s-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1');
+  return /^(\w{4})(\w{4})(\w{4})$/.exec(symbols)?.slice(1).join('-') ?? null;
+}
+
 function generateCode(): string {
   return CODE_TEMPLATE.replaceAll('#', () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)));
 }

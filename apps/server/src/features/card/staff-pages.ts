@@ -39,7 +39,10 @@ const VERDICTS = {
 export const UNKNOWN_CODE_PAGE: Page = {
   title: 'Not recognised',
   tone: 'danger',
-  body: html`<p>Ask the member to open Card in Turnout while online, then scan again.</p>`,
+  body: html`<p>
+    If you typed the code, check it. Otherwise ask the member to open
+    <strong>Card and offers</strong> while online, then scan again.
+  </p>`,
 };
 
 export function renderMemberPage(memberSince: Date): Page {

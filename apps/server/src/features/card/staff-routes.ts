@@ -6,7 +6,7 @@ import { runInTransaction } from '../../core/transaction.ts';
 import { sendPage, type Page } from '../pages/layout.ts';
 import { MEMBER_PAGE_PATH } from './member-card.ts';
 import { getOfferStatus } from './offer-status.ts';
-import { markRedemptionUsed } from './redemption.ts';
+import { markRedemptionUsed, parseRedemptionCode } from './redemption.ts';
 import {
   renderMemberPage,
   renderRedemptionPage,
@@ -14,8 +14,6 @@ import {
   type ScannedRedemption,
 } from './staff-pages.ts';
 import { REDEMPTION_PAGE_PATH } from './view.ts';
-
-const REDEMPTION_CODE_PATTERN = /^[\dA-Z-]+$/;
 
 const PAGE_ROUTES = [
   { method: 'GET', path: MEMBER_PAGE_PATH, getPage: showMemberCard },
@@ -67,16 +65,17 @@ async function acceptRedemption(ctx: SystemContext, code: string): Promise<Page 
   const redemption = await findRedemption(ctx, code);
   const isAccepted =
     redemption?.status === 'active' &&
-    (await runInTransaction(ctx, (writeCtx) => markRedemptionUsed(writeCtx, code)));
+    (await runInTransaction(ctx, (writeCtx) => markRedemptionUsed(writeCtx, redemption.code)));
   if (!isAccepted) return showRedemption(ctx, code);
   return renderRedemptionPage({ ...redemption, status: 'accepted', usedAt: ctx.now });
 }
 
 async function findRedemption(
   ctx: SystemContext,
-  code: string,
+  codeText: string,
 ): Promise<ScannedRedemption | undefined> {
-  if (!REDEMPTION_CODE_PATTERN.test(code)) return undefined;
+  const code = parseRedemptionCode(codeText);
+  if (code === null) return undefined;
   const row = await ctx.db
     .selectFrom('redemptions')
     .innerJoin('offers', 'offers.id', 'redemptions.offerId')

@@ -4,7 +4,7 @@ import type { EventFields, Recurrence } from '@turnout/domain/events/event-input
 import { listRepeats } from '@turnout/domain/events/schedule.ts';
 import { assertCommunityHost } from '../../access/communities.ts';
 import { claimClientId } from '../../core/client-id.ts';
-import type { WriteContext } from '../../core/context.ts';
+import type { SystemWriteContext, WriteContext } from '../../core/context.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { createThread, deleteThreads } from '../chat/threads.ts';
 import type { EventDetails } from './columns.ts';
@@ -31,6 +31,21 @@ export async function deleteDraft(ctx: WriteContext, eventId: string): Promise<v
     throw new ApiError('conflict', 'Only a draft can be deleted. Cancel this event instead.');
   }
   await deleteSeriesDates(ctx, event.seriesId, dates);
+}
+
+export async function deleteHostedDrafts(ctx: SystemWriteContext, hostId: string): Promise<void> {
+  const drafts = await ctx.db
+    .selectFrom('events')
+    .select(['id', 'threadId', 'seriesId'])
+    .where('hostId', '=', hostId)
+    .where('status', '=', 'draft')
+    .orderBy('startAt')
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  for (const [seriesId, dates] of Map.groupBy(drafts, (draft) => draft.seriesId)) {
+    await deleteSeriesDates(ctx, seriesId, dates);
+  }
 }
 
 /** Makes `event`, with these `details`, the first date of a new series, or a single event. */
@@ -85,9 +100,9 @@ async function insertDraft(
 }
 
 async function deleteSeriesDates(
-  ctx: WriteContext,
+  ctx: SystemWriteContext,
   seriesId: string | null,
-  dates: LockedEvent[],
+  dates: Pick<LockedEvent, 'id' | 'threadId'>[],
 ): Promise<void> {
   const eventIds = dates.map((date) => date.id);
   const threadIds = dates.map((date) => date.threadId);

@@ -1,64 +1,111 @@
 import type { EndedChat } from '@turnout/domain/safety/endpoints.ts';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { canReadThread } from '../../access/threads.ts';
+import { sql, type RawBuilder, type SelectQueryBuilder, type Selectable } from 'kysely';
+import { canReadThread, canSeeMessage } from '../../access/threads.ts';
 import type { ReadContext } from '../../core/context.ts';
 import type { DB } from '../../db/tables.ts';
 
-// A block or a removed connection hides a direct thread. Its messages must stay reportable, or a
-// sender could prevent a report by ending the chat first.
+// A block hides a sender's messages, and a removed connection hides a direct thread. They must stay
+// reportable, or a sender could prevent a report by ending the chat first.
 
 const MAX_ENDED_CHAT_COUNT = 50;
 const MAX_COPIED_MESSAGE_COUNT = 20;
 
-interface ReceivedMessage {
-  senderId: string | null;
-  text: string;
-  photoUrl: string | null;
-  isDeleted: boolean;
-}
+type HiddenMessage = Selectable<DB['messages']> & { isGroup: boolean };
+type CopiedMessage = Pick<HiddenMessage, 'senderId' | 'text' | 'photoUrl' | 'isDeleted'>;
 
-/** Returns neither names nor content, since a block hides both. */
+/** One item for each sender and thread. It has neither names nor content, since a block hides both. */
 export async function listEndedChats(ctx: ReadContext): Promise<EndedChat[]> {
-  const rows = await selectEndedChats(ctx)
-    .innerJoinLateral(
-      (eb) =>
-        eb
-          .selectFrom('messages')
-          .select(['id', 'sentAt'])
-          .whereRef('messages.threadId', '=', 'directParticipants.threadId')
-          .whereRef('senderId', '=', 'directParticipants.peerId')
-          .orderBy('seq', 'desc')
-          .limit(1)
-          .as('lastMessage'),
-      (join) => join.onTrue(),
-    )
-    .select(['lastMessage.id', 'lastMessage.sentAt'])
-    .orderBy('lastMessage.sentAt', 'desc')
+  const lastMessages = selectHiddenMessages(ctx)
+    .select(['id', 'sentAt', 'isGroup'])
+    .distinctOn(['threadId', 'senderId'])
+    .orderBy('threadId')
+    .orderBy('senderId')
+    .orderBy('seq', 'desc');
+  const rows = await ctx.db
+    .selectFrom(lastMessages.as('lastMessages'))
+    .selectAll()
+    .orderBy('sentAt', 'desc')
     .limit(MAX_ENDED_CHAT_COUNT)
     .execute();
-  return rows.map(({ id, sentAt }) => ({ lastMessageId: id, lastMessageAt: sentAt.toISOString() }));
+  return rows.map(({ id, sentAt, isGroup }) => ({
+    lastMessageId: id,
+    lastMessageAt: sentAt.toISOString(),
+    isGroup,
+  }));
 }
 
-/** The newest messages that the user received in the ended chat of `messageId`, oldest first. */
+/** `messageId` after its sender's preceding messages in the thread. Empty unless it is hidden. */
 export async function listEndedChatMessages(
   ctx: ReadContext,
   messageId: string,
-): Promise<ReceivedMessage[]> {
-  const threadId = ctx.db.selectFrom('messages').select('threadId').where('id', '=', messageId);
-  const messages = await selectEndedChats(ctx)
-    .innerJoin('messages', 'messages.threadId', 'directParticipants.threadId')
+): Promise<CopiedMessage[]> {
+  const lastMessage = await selectHiddenMessages(ctx)
+    .select(['threadId', 'senderId', 'seq'])
+    .where('id', '=', messageId)
+    .executeTakeFirst();
+  if (!lastMessage) return [];
+  const messages = await selectHiddenMessages(ctx)
     .select(['senderId', 'text', 'photoUrl', 'isDeleted'])
-    .where('directParticipants.threadId', '=', threadId)
-    .whereRef('senderId', '=', 'directParticipants.peerId')
+    .where('threadId', '=', lastMessage.threadId)
+    .where('senderId', '=', lastMessage.senderId)
+    .where('seq', '<=', lastMessage.seq)
     .orderBy('seq', 'desc')
     .limit(MAX_COPIED_MESSAGE_COUNT)
     .execute();
   return messages.reverse();
 }
 
-function selectEndedChats(ctx: ReadContext): SelectQueryBuilder<DB, 'directParticipants', object> {
-  return ctx.db
-    .selectFrom('directParticipants')
-    .where('directParticipants.userId', '=', ctx.userId)
-    .where((eb) => eb.not(canReadThread(ctx.userId, sql.ref('directParticipants.threadId'))));
+/** The messages that the user received and can no longer read. */
+function selectHiddenMessages({
+  db,
+  userId,
+}: ReadContext): SelectQueryBuilder<DB & { hidden: HiddenMessage }, 'hidden', object> {
+  const messages = sql<HiddenMessage>`(
+    ${selectHiddenDirectMessages(userId)} union all ${selectHiddenGroupMessages(userId)}
+  )`;
+  return db.selectFrom(messages.as('hidden'));
+}
+
+function selectHiddenDirectMessages(userId: string): RawBuilder<HiddenMessage> {
+  return sql`
+    select messages.*, false as is_group
+    from direct_participants as recipient
+    join messages on messages.thread_id = recipient.thread_id and messages.sender_id = recipient.peer_id
+    where recipient.user_id = ${userId} and not ${canReadThread(userId, sql.ref('recipient.threadId'))}
+  `;
+}
+
+/** Omits what was sent after the block, which the user never received. */
+function selectHiddenGroupMessages(userId: string): RawBuilder<HiddenMessage> {
+  const threadId = sql.ref<string>('messages.threadId');
+  return sql`
+    select messages.*, true as is_group
+    from (
+      select
+        case when blocker_id = ${userId} then blocked_id else blocker_id end as peer_id,
+        min(created_at) as created_at
+      from blocks
+      where ${userId} in (blocker_id, blocked_id)
+      group by peer_id
+    ) as block
+    join messages on messages.sender_id = block.peer_id and messages.sent_at <= block.created_at
+    join threads on threads.id = messages.thread_id and threads.kind <> 'direct'
+    where (${canReadThread(userId, threadId)} or ${isFormerThreadMember(userId)})
+      and not ${canSeeMessage(userId, threadId)}
+  `;
+}
+
+/** Reads the row named `messages`. A host can put the user out of a thread as well as block them. */
+function isFormerThreadMember(userId: string): RawBuilder<boolean> {
+  return sql`exists (
+    select from events join registrations on registrations.event_id = events.id
+    where events.thread_id = messages.thread_id
+      and registrations.user_id = ${userId}
+      and registrations.status in ('left', 'removed')
+    union all
+    select from communities join non_members on non_members.community_id = communities.id
+    where communities.thread_id = messages.thread_id
+      and non_members.user_id = ${userId}
+      and non_members.standing = 'banned'
+  )`;
 }

@@ -32,7 +32,7 @@ export async function copySubject(
       return { reportedUserId: authorId, text };
     }
     case 'message':
-      return copyMessage(ctx, id);
+      return (await copyEndedChat(ctx, id)) ?? copyMessage(ctx, id);
     case 'event': {
       const { hostId, title, placeLabel, description, photoUrl } = await loadEventView(ctx, id);
       return {
@@ -53,21 +53,20 @@ export async function copySubject(
 }
 
 /** Ignores blocks, so that a sender cannot prevent the report by blocking its author. */
-async function copyMessage(ctx: ReadContext, messageId: string): Promise<SubjectCopy> {
-  const message = await ctx.db
+function copyMessage(ctx: ReadContext, messageId: string): Promise<SubjectCopy> {
+  return ctx.db
     .selectFrom('messages')
     .select(['senderId as reportedUserId', 'text', 'photoUrl'])
     .where('id', '=', messageId)
     .where('isDeleted', '=', false)
     .where(canReadThread(ctx.userId, sql.ref('messages.threadId')))
-    .executeTakeFirst();
-  return message ?? copyEndedChat(ctx, messageId);
+    .executeTakeFirstOrThrow(() => new ApiError('not-found', "This message isn't available"));
 }
 
 /** The user can no longer choose one message, so the copy has several. */
-async function copyEndedChat(ctx: ReadContext, messageId: string): Promise<SubjectCopy> {
+async function copyEndedChat(ctx: ReadContext, messageId: string): Promise<SubjectCopy | null> {
   const messages = await listEndedChatMessages(ctx, messageId);
-  if (!messages[0]) throw new ApiError('not-found', "This message isn't available");
+  if (!messages[0]) return null;
   return {
     reportedUserId: messages[0].senderId,
     text: messages.map(({ text, isDeleted }) => (isDeleted ? '(deleted)' : text)).join('\n'),

@@ -51,7 +51,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('CalendarSubscription')}
           />
           <ListRow title="Blocked people" onPress={() => navigation.navigate('BlockedPeople')} />
-          <ListRow title="Report an ended chat" onPress={() => navigation.navigate('EndedChats')} />
+          <ListRow
+            title="Report hidden messages"
+            onPress={() => navigation.navigate('EndedChats')}
+          />
           <DownloadDataRow />
           <ListRow
             title="Delete account"

@@ -18,10 +18,10 @@ import { useNow } from '../../ui/use-now.ts';
 export function EndedChatsScreen(): ReactElement {
   const query = useApiQuery('listEndedChats', {});
   return (
-    <Screen header={<ScreenHeader title="Report an ended chat" />}>
+    <Screen header={<ScreenHeader title="Report hidden messages" />}>
       <Text variant="detail" color="muted">
-        A chat disappears when either of you ends it, but you can still report it. Moderators will
-        see who it was with, and the last messages that they sent you.
+        Messages disappear when either of you blocks or disconnects, but you can still report them.
+        Moderators will see who sent them, and what they last wrote.
       </Text>
       <QueryView query={query} skeleton={<RowsSkeleton count={3} />}>
         {({ items }) =>
@@ -34,7 +34,7 @@ export function EndedChatsScreen(): ReactElement {
           ) : (
             <EmptyState
               icon={MessageCircleOff}
-              message="None of your chats has ended"
+              message="No messages are hidden from you"
               hint="To report a message that you can still see, tap it."
             />
           )
@@ -44,14 +44,14 @@ export function EndedChatsScreen(): ReactElement {
   );
 }
 
-function EndedChatRow({ lastMessageId, lastMessageAt }: EndedChat): ReactElement {
+function EndedChatRow({ lastMessageId, lastMessageAt, isGroup }: EndedChat): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   return (
     <ListRow
       leading={<IconTile icon={MessageCircleOff} tone="neutral" />}
       title={`${formatDay(lastMessageAt, now)}, ${formatClockTime(lastMessageAt)}`}
-      subtitle="Their last message to you"
+      subtitle={isGroup ? 'Their last message in a group chat' : 'Their last message to you'}
       onPress={() =>
         navigation.navigate('Report', { subjectKind: 'message', subjectId: lastMessageId })
       }
