@@ -6,7 +6,7 @@ import { consumeRateLimit, type RateLimit } from '../../core/rate-limit.ts';
 import { exportedActivitySchema } from '../activities/gpx-extension.ts';
 import { getPhotoFileName } from '../photos/file-name.ts';
 import { loadMe } from '../users/view.ts';
-import { loadGpx } from './gpx.ts';
+import { formatGpx, loadGpx } from './gpx.ts';
 import { createRecordQueries } from './records.ts';
 
 const EXPORT_LIMIT: RateLimit = {
@@ -20,6 +20,7 @@ const EXPORT_LIMIT: RateLimit = {
 export async function streamDataArchive(ctx: ReadContext): Promise<Readable> {
   await consumeRateLimit(ctx, EXPORT_LIMIT, ctx.userId);
   const activities = await listAllActivities(ctx);
+  const idsWithRoute = await loadIdsWithRoute(ctx);
   const photos = await ctx.db
     .selectFrom('photos')
     .select('id')
@@ -53,7 +54,9 @@ export async function streamDataArchive(ctx: ReadContext): Promise<Readable> {
   addJson('activities', () => Promise.resolve(activities));
   for (const activity of activities) {
     const { id, type, startedAt } = activity;
-    addFile(`activities/${startedAt.slice(0, 10)}-${type}-${id}.gpx`, () => loadGpx(ctx, activity));
+    addFile(`activities/${startedAt.slice(0, 10)}-${type}-${id}.gpx`, async () =>
+      idsWithRoute.has(id) ? loadGpx(ctx, activity) : formatGpx(activity, []),
+    );
   }
   for (const { id } of photos) {
     addFile(`photos/${id}.jpg`, () => ctx.services.photos.readFile(getPhotoFileName(id, 'full')));
@@ -70,4 +73,14 @@ async function listAllActivities(ctx: ReadContext): Promise<Omit<ActivityView, '
     .orderBy('startedAt')
     .execute();
   return rows.map((row) => ({ ...row, startedAt: row.startedAt.toISOString() }));
+}
+
+async function loadIdsWithRoute(ctx: ReadContext): Promise<Set<string>> {
+  const rows = await ctx.db
+    .selectFrom('activities')
+    .innerJoin('activityRoutes', 'activityId', 'id')
+    .select('id')
+    .where('userId', '=', ctx.userId)
+    .execute();
+  return new Set(rows.map((row) => row.id));
 }

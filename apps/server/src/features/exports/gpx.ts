@@ -29,7 +29,10 @@ export async function loadGpx(
   ctx: ReadContext,
   activity: ExportedActivity & { id: string },
 ): Promise<Buffer> {
-  const route = toFilteredRoute(await loadRoute(ctx, activity.id));
+  return formatGpx(activity, toFilteredRoute(await loadRoute(ctx, activity.id)));
+}
+
+export function formatGpx(activity: ExportedActivity, route: RoutePoint[]): Buffer {
   const segments = splitSegments(route).map(
     (points) => `    <trkseg>\n${points.map(formatPoint).join('')}    </trkseg>\n`,
   );

@@ -1,8 +1,9 @@
-import { REGISTER_STATUS_LABELS, type Registrant } from '@turnout/domain/hosting/register.ts';
+import { REGISTER_STATUS_LABELS } from '@turnout/domain/hosting/register.ts';
 import { stringify } from 'csv-stringify/sync';
 import type { ReadContext } from '../../core/context.ts';
+import { findHostedEvent } from '../events/locks.ts';
 import { listGuests } from './guests.ts';
-import { listRegistrants } from './register.ts';
+import { selectRegister } from './register.ts';
 
 const COLUMNS = {
   displayName: 'Name',
@@ -14,7 +15,10 @@ const COLUMNS = {
 };
 
 export async function exportRegister(ctx: ReadContext, eventId: string): Promise<Uint8Array> {
-  const registrants = await listAllRegistrants(ctx, eventId);
+  await findHostedEvent(ctx, eventId);
+  const registrants = await selectRegister(ctx, eventId)
+    .select(['displayName', 'status', 'waitlistPosition', 'checkedIn', 'isWalkIn', 'isNoShow'])
+    .execute();
   const guests = await listGuests(ctx, eventId);
   const rows = [
     ...registrants.map((registrant) => ({
@@ -41,15 +45,4 @@ export async function exportRegister(ctx: ReadContext, eventId: string): Promise
     cast: { boolean: (value) => (value ? 'Yes' : 'No') },
   });
   return Buffer.from(text);
-}
-
-async function listAllRegistrants(ctx: ReadContext, eventId: string): Promise<Registrant[]> {
-  const registrants: Registrant[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await listRegistrants(ctx, eventId, cursor);
-    registrants.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return registrants;
 }

@@ -6,11 +6,13 @@ import {
   REGISTER_STATUSES,
   type Registrant,
 } from '@turnout/domain/hosting/register.ts';
-import { sql } from 'kysely';
+import type { UserSummary } from '@turnout/domain/users/user.ts';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, toPage } from '../../core/paging.ts';
 import { compareRow } from '../../db/expressions.ts';
+import type { DB } from '../../db/tables.ts';
 import { findHostedEvent } from '../events/locks.ts';
 import { loadRegistrationStates } from '../events/registration-view.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
@@ -20,13 +22,38 @@ const REGISTER_PAGE_SIZE = 1000;
 
 const cursorSchema = z.tuple([z.int32(), z.int()]);
 
-interface RegisterRow extends Omit<Registrant, 'cardDigest'> {
-  cardToken: string;
+interface RegisterRow extends Omit<Registrant, keyof UserSummary | 'cardDigest'> {
+  userId: string;
   statusOrder: number;
   queueOrder: number;
 }
 
-/** A host sees the whole register, whatever blocks and privacy settings say. */
+/** A host sees the whole register, whatever blocks and privacy settings say. The caller checks who asks. */
+export function selectRegister(
+  ctx: ReadContext,
+  eventId: string,
+): SelectQueryBuilder<DB & { register: RegisterRow }, 'register' | 'users', object> {
+  // Someone who left keeps their invitation, so they are listed as invited.
+  const listedStatus = sql`case when status = 'left' then 'invited' else status end`;
+  const register = sql<RegisterRow>`(
+    select user_id, checked_in, is_walk_in, is_no_show, queue_order,
+      status = 'going' and not checked_in and user_id in (
+        select user_id from activity_links where event_id = ${eventId} and not is_reviewed
+      ) as is_check_in_proposed,
+      ${listedStatus} as status,
+      array_position(${REGISTER_STATUSES}::registration_status[], ${listedStatus}) as status_order,
+      case when status = 'waitlist'
+        then row_number() over (partition by status order by queue_order) end as waitlist_position
+    from registrations
+    where event_id = ${eventId} and (status <> 'left' or is_invited)
+  )`;
+  return ctx.db
+    .selectFrom('users')
+    .innerJoin(register.as('register'), 'register.userId', 'users.id')
+    .orderBy('statusOrder')
+    .orderBy('queueOrder');
+}
+
 export async function listRegistrants(
   ctx: ReadContext,
   eventId: string,
@@ -34,27 +61,13 @@ export async function listRegistrants(
 ): Promise<Page<Registrant>> {
   await findHostedEvent(ctx, eventId);
   const position = cursor ? decodeCursor(cursor, cursorSchema) : [0, 0];
-  // Someone who left keeps their invitation, so they are listed as invited.
-  const { rows } = await sql<RegisterRow>`
-    select ${sql.join(USER_SUMMARY_COLUMNS.map((column) => sql.ref(column)))}, register.*,
-      status_order, card_token
-    from (
-      select user_id, checked_in, is_walk_in, is_no_show, queue_order,
-        status = 'going' and not checked_in and user_id in (
-          select user_id from activity_links where event_id = ${eventId} and not is_reviewed
-        ) as is_check_in_proposed,
-        case when status = 'left' then 'invited' else status end as status,
-        case when status = 'waitlist'
-          then row_number() over (partition by status order by queue_order) end as waitlist_position
-      from registrations
-      where event_id = ${eventId} and (status <> 'left' or is_invited)
-    ) as register
-    join users on users.id = register.user_id
-    cross join array_position(${REGISTER_STATUSES}::registration_status[], register.status) as status_order
-    where ${compareRow(['statusOrder', 'queueOrder'], '>', position)}
-    order by status_order, queue_order
-    limit ${REGISTER_PAGE_SIZE + 1}
-  `.execute(ctx.db);
+  const rows = await selectRegister(ctx, eventId)
+    .select(USER_SUMMARY_COLUMNS)
+    .select(['status', 'waitlistPosition', 'checkedIn', 'isWalkIn', 'isNoShow'])
+    .select(['isCheckInProposed', 'cardToken', 'statusOrder', 'queueOrder'])
+    .where(compareRow(['statusOrder', 'queueOrder'], '>', position))
+    .limit(sql.lit(REGISTER_PAGE_SIZE + 1))
+    .execute();
   const registrants = rows.map(({ cardToken, ...row }) => ({
     ...row,
     cardDigest: hash('sha256', getCardDigestInput(eventId, cardToken)),
