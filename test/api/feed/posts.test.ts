@@ -49,6 +49,20 @@ test('the posts of more connections than fit a page arrive newest first', async 
   expect(await listFeedTexts(user)).toEqual(expectedTexts);
 });
 
+test('posts that each come from both a connection and a community all arrive', async () => {
+  const [user, ...hosts] = await createUsers(server, 24);
+  const expectedTexts = [];
+  for (const [index, host] of hosts.entries()) {
+    const community = await createCommunity(host);
+    await Promise.all([connectUsers(host, user), joinCommunity(community, [user])]);
+    server.clock.advanceBy(1);
+    const post = await createPost(host, { text: `Post ${index}`, communityId: community.id });
+    expectedTexts.unshift(post.text);
+  }
+
+  expect(await listFeedTexts(user)).toEqual(expectedTexts);
+});
+
 test("a community's update reaches its members", async () => {
   const [host, member] = await createUsers(server, 2);
   const community = await createCommunity(host);

@@ -8,15 +8,15 @@ import { createUser } from '../../support/users.ts';
 
 const USER_COUNT = 10;
 const COMMUNITY_COUNT = 6;
-const SINGLE_EVENT_COUNT = 400;
 const SERIES_COUNT = 60;
 const SERIES_DATE_COUNT = 4;
 
 /** Few activities and coarse start times give long tiers and many ties. */
 export const activityArbitrary = fc.constantFrom('run', 'walk', 'yoga', 'tennis');
 
+/** Multiples of 8 hours, so that some fall on the boundaries of the ranking's time windows. */
 export function createInstantArbitrary(now) {
-  return fc.integer({ min: -2, max: 20 }).map((halfDayCount) => addHours(now, 12 * halfDayCount));
+  return fc.integer({ min: -3, max: 24 }).map((multiplier) => addHours(now, 8 * multiplier));
 }
 
 /** Points at four scales, so that every radius has some inside it and some outside. */
@@ -32,7 +32,7 @@ export function createPointArbitrary(center, scalesM = [1_500, 12_000, 60_000, 3
 }
 
 /** Fills the database with seeded users, communities and events around `center`. Returns the users. */
-export async function insertRandomData(server, { center, now, seed }) {
+export async function insertRandomData(server, { center, now, seed, singleEventCount = 400 }) {
   let nextSeed = seed;
   const drawSamples = (arbitrary, numRuns) =>
     fc.sample(arbitrary, { numRuns, seed: nextSeed++, unbiased: true });
@@ -76,10 +76,7 @@ export async function insertRandomData(server, { center, now, seed }) {
     visibility: fc.constantFrom('public', 'public', 'public', 'public', 'invite'),
     status: fc.option(fc.constant('published'), { freq: 8, nil: 'cancelled' }),
   };
-  const singleEvents = await drawSamples(
-    fc.record({ ...fields, id: fc.uuid() }),
-    SINGLE_EVENT_COUNT,
-  );
+  const singleEvents = await drawSamples(fc.record({ ...fields, id: fc.uuid() }), singleEventCount);
   const seriesList = await drawSamples(createSeriesArbitrary(fields), SERIES_COUNT);
   const events = [...singleEvents, ...seriesList.flat()].map((event) => buildEventRow(event, now));
   const seriesIds = events.flatMap((event) => event.seriesId ?? []);

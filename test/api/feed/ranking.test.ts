@@ -72,3 +72,24 @@ test.each([
   }
   expect(Math.max(...feedLengths)).toBeGreaterThan(8 * PAGE_SIZE);
 });
+
+test('every page equals a brute-force ranking where only the far band is dense', async () => {
+  const server = await startTestServer({ now });
+  onTestFinished(server.close);
+  const center = { lat: 53.8, lon: -1.55 };
+  const origin = { lat: 54.02, lon: -1.55 };
+  const filters = { distanceKm: 40 };
+  const [{ id, token }] = await insertRandomData(server, {
+    center,
+    now,
+    seed: 500,
+    singleEventCount: 1200,
+  });
+  const events = await loadPublishedEvents(server.db);
+  const user = await loadReferenceUser(server.db, id);
+  const api = createApiClient({ serverUrl: server.url, fetch, token, getPosition: () => origin });
+
+  expect(await listAllEventIds(api, filters)).toEqual(
+    computeReferenceFeed(events, { user, origin, now, filters }),
+  );
+});

@@ -8,7 +8,16 @@ import { defineStatement, type Placeholders } from './statement.ts';
  */
 export type DeclareVariable = <Value>(
   value: Expression<Value>,
-  type: 'float8' | 'integer' | 'integer[]' | 'jsonb' | 'text' | 'timestamptz' | 'uuid' | 'uuid[]',
+  type:
+    | 'float8'
+    | 'integer'
+    | 'box[]'
+    | 'jsonb'
+    | 'text'
+    | 'text[]'
+    | 'timestamptz'
+    | 'uuid'
+    | 'uuid[]',
 ) => RawBuilder<Value>;
 
 type JsonBuilder<Input, Result> = (

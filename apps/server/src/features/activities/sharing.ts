@@ -48,6 +48,7 @@ export async function loadSharedActivities(
   ctx: SystemContext,
   activityIds: string[],
 ): Promise<Map<string, SharedViews>> {
+  if (activityIds.length === 0) return new Map();
   const rows = await ctx.db
     .selectFrom('activities')
     .select(['id', 'type', 'distanceM', 'durationSec'])

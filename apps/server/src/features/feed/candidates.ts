@@ -4,10 +4,11 @@ import { defineJsonStatement } from '../../db/json-statement.ts';
 import { selectJsonArray, selectJsonObject } from '../../db/json.ts';
 import type { Placeholders } from '../../db/statement.ts';
 import type { PostKey, PostPosition } from '../posts/lists.ts';
+import { createBands } from './bands.ts';
 import { getRadiusM, toFeedCriteria } from './conditions.ts';
-import type { EventRank } from './event-rank.ts';
+import { TOP_RANK, type EventRank } from './event-rank.ts';
 import { selectFeedPosts } from './posts.ts';
-import { planNearbySearch, selectEventRanks, type RankingInput } from './ranking.ts';
+import { selectEventRanks, type RankingInput } from './ranking.ts';
 
 /** The last event and the last post of the pages so far. */
 export interface FeedPosition {
@@ -56,8 +57,8 @@ export async function loadFeedCandidates(
   const candidates = await selectCandidates(ctx.db, {
     ranking: {
       criteria: toFeedCriteria(ctx, filters),
-      after: after.event,
-      nearby: ctx.origin && planNearbySearch(ctx.origin, getRadiusM(filters)),
+      after: after.event ?? TOP_RANK,
+      bands: ctx.origin && createBands(ctx.origin, getRadiusM(filters)),
     },
     hasPosts: Object.keys(filters).length === 0,
     afterPost: after.post && { createdAt: after.post[0], id: after.post[1] },

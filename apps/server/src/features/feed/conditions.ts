@@ -1,4 +1,5 @@
 import { DEFAULT_DISTANCE_KM, type FeedFilters } from '@turnout/domain/feed/feed.ts';
+import { ACTIVITIES, type Activity } from '@turnout/domain/interests/activity.ts';
 import { NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
 import { mapValues } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
@@ -6,9 +7,10 @@ import { selectOwnCommunityIds } from '../../access/communities.ts';
 import { canSeeEvent, selectInvitedEventIds } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { selectCosine, toCosine, toUnitVector, type UnitVector } from '../../db/distance.ts';
+import { isAnyOf, preventIndexUse } from '../../db/expressions.ts';
 import type { DeclareVariable } from '../../db/json-statement.ts';
 import type { Placeholders } from '../../db/statement.ts';
-import { selectInterestScores } from './activity-scores.ts';
+import { selectInterestScores } from './score.ts';
 
 /** What decides whether an event is in a user's feed. */
 export interface FeedCriteria {
@@ -17,9 +19,10 @@ export interface FeedCriteria {
   origin: UnitVector | null;
   radiusCosine: number;
   isRadiusChosen: boolean;
-  activity: string | null;
-  from: Date | null;
-  to: Date | null;
+  activities: readonly Activity[];
+  /** An absent filter is an infinity, so that every feed shares a few prepared statements. */
+  from: string;
+  to: string;
 }
 
 /** `FeedCriteria` as the variables of a statement, with what is read once about the user. */
@@ -39,9 +42,9 @@ export function toFeedCriteria(
     origin: origin && toUnitVector(origin),
     radiusCosine: toCosine(getRadiusM(filters)),
     isRadiusChosen: filters.distanceKm !== undefined,
-    activity: filters.activity ?? null,
-    from: filters.from ? new Date(filters.from) : null,
-    to: filters.to ? new Date(filters.to) : null,
+    activities: filters.activity ? [filters.activity] : ACTIVITIES,
+    from: filters.from ?? '-infinity',
+    to: filters.to ?? 'infinity',
   };
 }
 
@@ -49,16 +52,16 @@ export function declareCriteria(
   input: Placeholders<FeedCriteria>,
   declareVariable: DeclareVariable,
 ): Criteria {
-  const { userId, origin, activity, from, to } = input;
+  const { userId, origin } = input;
   return {
     userId: declareVariable(userId, 'uuid'),
     now: declareVariable(input.now, 'timestamptz'),
     origin: origin && mapValues(origin, (component) => declareVariable(component, 'float8')),
     radiusCosine: declareVariable(input.radiusCosine, 'float8'),
     isRadiusChosen: input.isRadiusChosen,
-    activity: activity && declareVariable(activity, 'text'),
-    from: from && declareVariable(from, 'timestamptz'),
-    to: to && declareVariable(to, 'timestamptz'),
+    activities: declareVariable(input.activities, 'text[]'),
+    from: declareVariable(input.from, 'timestamptz'),
+    to: declareVariable(input.to, 'timestamptz'),
     interestScores: declareVariable(selectInterestScores(userId), 'jsonb'),
     ownCommunityIds: declareVariable(sql`array${selectOwnCommunityIds(userId)}`, 'uuid[]'),
     invitedEventIds: declareVariable(sql`array${selectInvitedEventIds(userId)}`, 'uuid[]'),
@@ -110,18 +113,24 @@ export function hasNotEnded({ now }: Criteria): RawBuilder<SqlBool> {
   return sql`events.end_at > ${now}`;
 }
 
-/** Every rule for one date except `isInRange`. */
+export function isInDateRange({ from, to }: Criteria): RawBuilder<SqlBool> {
+  return sql`(events.start_at >= ${from} and events.start_at < ${to})`;
+}
+
+/** Every rule and filter for one date. */
 export function isEligible(criteria: Criteria): RawBuilder<SqlBool> {
-  const { userId, activity, from, to } = criteria;
-  const conditions = [IS_PUBLISHED, hasNotEnded(criteria), canSeeEvent(userId)];
-  if (activity) conditions.push(sql`events.activity = ${activity}`);
-  if (from) conditions.push(sql`events.start_at >= ${from}`);
-  if (to) conditions.push(sql`events.start_at < ${to}`);
-  return sql`(${sql.join(conditions, sql` and `)})`;
+  return sql`(
+    ${IS_PUBLISHED}
+    and ${hasNotEnded(criteria)}
+    and ${preventIndexUse(isAnyOf('events.activity', criteria.activities))}
+    and ${isInDateRange(criteria)}
+    and ${isInRange(criteria)}
+    and ${canSeeEvent(criteria.userId)}
+  )`;
 }
 
 /** The radius applies to personal events only when the user chose it. */
-export function isInRange(criteria: Criteria): RawBuilder<SqlBool> {
+function isInRange(criteria: Criteria): RawBuilder<SqlBool> {
   const isPersonal = isPersonalEvent(criteria);
   return criteria.isRadiusChosen
     ? sql`(${isWithinRadius(criteria)} and (${IS_PUBLIC} or ${isPersonal}))`
@@ -129,7 +138,7 @@ export function isInRange(criteria: Criteria): RawBuilder<SqlBool> {
 }
 
 /** False for a date of a series that has an earlier date in the same feed. */
-export function isFirstMatchingDate(criteria: Criteria): RawBuilder<SqlBool> {
+export function isFirstEligibleDate(criteria: Criteria): RawBuilder<SqlBool> {
   // The inner `events` shadows the outer one, so `later` passes the outer row in.
   return sql`(
     events.series_id is null
@@ -139,7 +148,6 @@ export function isFirstMatchingDate(criteria: Criteria): RawBuilder<SqlBool> {
       join events on events.series_id = later.series_id
       where (events.start_at, events.id) < (later.start_at, later.id)
         and ${isEligible(criteria)}
-        and ${isInRange(criteria)}
     )
   )`;
 }

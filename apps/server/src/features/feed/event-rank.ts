@@ -4,20 +4,27 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { DeclareVariable } from '../../db/json-statement.ts';
 import type { Placeholders } from '../../db/statement.ts';
+import { MAX_SCORE } from './score.ts';
 
 /** The feed's sort key: `score` descending, then `startAt`, then `id`. */
 export const eventRankSchema = z.object({
-  score: z.int32().nonnegative(),
+  score: z.int().min(0).max(MAX_SCORE),
   startAt: instantSchema,
   id: idSchema,
 });
 export type EventRank = z.infer<typeof eventRankSchema>;
 
-/** The last event of the previous page, or null on the first page. */
-export type RankCursor = Placeholders<EventRank> | null;
+/** Sorts before every event, so the first page needs no statement of its own. */
+export const TOP_RANK: EventRank = {
+  score: MAX_SCORE,
+  startAt: '-infinity',
+  id: '00000000-0000-0000-0000-000000000000',
+};
+
+/** The rank after which a page starts. */
+export type RankCursor = Placeholders<EventRank>;
 
 export function declareRankCursor(rank: RankCursor, declareVariable: DeclareVariable): RankCursor {
-  if (!rank) return null;
   return {
     score: declareVariable(rank.score, 'integer'),
     startAt: declareVariable(rank.startAt, 'timestamptz'),
@@ -27,6 +34,5 @@ export function declareRankCursor(rank: RankCursor, declareVariable: DeclareVari
 
 /** The keyset condition. It reads the enclosing query's `score`, negated since it sorts descending. */
 export function isRankedAfter(rank: RankCursor): RawBuilder<SqlBool> {
-  if (!rank) return sql`true`;
   return sql`(-score, events.start_at, events.id) > (-${rank.score}, ${rank.startAt}, ${rank.id})`;
 }

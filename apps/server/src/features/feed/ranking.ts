@@ -1,126 +1,142 @@
-import { createBoundsAround, splitAtAntimeridian } from '@turnout/domain/geo/bounding-box.ts';
-import type { BoundingBox, Coordinates } from '@turnout/domain/geo/coordinates.ts';
-import { MATCH_WEIGHTS, NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
-import { compact, mapValues } from 'es-toolkit';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { LEVELS } from '@turnout/domain/interests/skill.ts';
+import { sql, type RawBuilder } from 'kysely';
 import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
 import type { Database } from '../../db/database.ts';
 import type { DeclareVariable } from '../../db/json-statement.ts';
 import type { SelectQuery } from '../../db/json.ts';
 import type { Placeholders } from '../../db/statement.ts';
-import { isRowInBoxes } from '../places/geometry.ts';
-import { selectActivityScore } from './activity-scores.ts';
+import { declareSearchAreas, type Bands, type SearchAreas } from './bands.ts';
 import {
   declareCriteria,
   hasNotEnded,
+  IS_PUBLIC,
   IS_PUBLISHED,
   isEligible,
-  isFirstMatchingDate,
-  isInRange,
+  isFirstEligibleDate,
+  isInDateRange,
   isNear,
   isOfOwnCommunity,
   isPersonalEvent,
+  isWithinRadius,
   type Criteria,
   type FeedCriteria,
 } from './conditions.ts';
 import { declareRankCursor, isRankedAfter, type EventRank, type RankCursor } from './event-rank.ts';
-import { listCellsAround } from './grid.ts';
-import { selectEventsByTier, selectOccupiedCells, type TierCells } from './tiers.ts';
+import { selectScore } from './score.ts';
+import { IS_IN_STEP_WINDOW, selectSteps } from './steps.ts';
 
-/** A circle this small holds so little of its cell that scoring all its events is faster. */
-const SMALL_RADIUS_M = 2_000;
-/** Cells narrow toward the poles, where a circle spans too many to scan one by one. */
-const MAX_CELL_COUNT = 32;
-
+/** Every column that the conditions read. The index `public_events_by_tier` holds them all. */
 const CANDIDATE_COLUMNS = sql`
-  id, host_id, community_id, series_id, activity, level, start_at, end_at, status, visibility,
-  unit_x, unit_y, unit_z
+  id, host_id, community_id, series_id, events.activity, events.level, start_at, end_at, status,
+  visibility, unit_x, unit_y, unit_z
 `;
 
 export interface RankingInput {
   criteria: FeedCriteria;
-  after: EventRank | null;
+  after: EventRank;
   /** Null when the user has no origin. */
-  nearby: NearbySearch | null;
-}
-
-type NearbySearch =
-  | TierCells
-  /** `wrappedBox` is the part beyond the antimeridian. */
-  | { box: BoundingBox | undefined; wrappedBox: BoundingBox | undefined };
-
-export function planNearbySearch(origin: Coordinates, radiusM: number): NearbySearch {
-  const cells = listCellsAround(origin, radiusM);
-  if (radiusM <= SMALL_RADIUS_M || cells.length > MAX_CELL_COUNT) {
-    const [box, wrappedBox] = splitAtAntimeridian(createBoundsAround(origin, radiusM));
-    return { box, wrappedBox };
-  }
-  return radiusM <= NEAR_DISTANCE_M
-    ? { nearCells: cells, farCells: [] }
-    : { nearCells: listCellsAround(origin, NEAR_DISTANCE_M), farCells: cells };
+  bands: Bands | null;
 }
 
 /** A subquery of the events of the feed's next page and one more. */
 export function selectEventRanks(
   db: Database,
-  { nearby, ...input }: Placeholders<RankingInput>,
+  input: Placeholders<RankingInput>,
   declareVariable: DeclareVariable,
 ): SelectQuery<EventRank> {
   const criteria = declareCriteria(input.criteria, declareVariable);
   const after = declareRankCursor(input.after, declareVariable);
-  const isPersonal = sql<SqlBool>`${isPersonalEvent(criteria)} and ${hasNotEnded(criteria)}`;
-  const sources = [selectScoredEvents(criteria, after, isPersonal)];
-  if (nearby && 'box' in nearby) {
-    const isInBoxes = isRowInBoxes(compact([nearby.box, nearby.wrappedBox]));
-    sources.push(selectScoredEvents(criteria, after, sql`${isInBoxes} and ${IS_PUBLISHED}`));
-  } else if (nearby) {
-    const tierCells = mapValues(nearby, (cells) =>
-      declareVariable(selectOccupiedCells(cells), 'integer[]'),
-    );
-    sources.push(selectEventsByTier(criteria, after, tierCells));
-  }
+  const areas = declareSearchAreas(input.bands, declareVariable);
   return db
-    .selectFrom(sql<EventRank>`(${sql.join(sources, sql` union `)})`.as('candidates'))
+    .selectFrom(selectCandidates(criteria, after, areas).as('events'))
     .select(['score', 'startAt', 'id'])
-    .orderBy('score', 'desc')
-    .orderBy('startAt')
-    .orderBy('id')
+    .where(isRankedAfter(after))
+    .where(isEligible(criteria))
+    .where(isFirstEligibleDate(criteria))
     .limit(PAGE_QUERY_LIMIT);
 }
 
 /**
- * Scores every event that satisfies `isCandidate`, which must select few rows through an index.
- * `offset 0` keeps the other conditions out of that scan, so they run only until the page is full.
+ * A superset of the rest of the feed, in rank order. A lateral join is a nested loop, so rows arrive
+ * step by step, and a limit stops it before later steps are read. `offset 0` keeps the enclosing
+ * query's conditions out of the scans, so they too run only until the page is full.
  */
-function selectScoredEvents(
+function selectCandidates(
   criteria: Criteria,
   after: RankCursor,
-  isCandidate: RawBuilder<SqlBool>,
+  areas: SearchAreas,
 ): RawBuilder<EventRank> {
   return sql`(
-    select score, start_at, id
-    from (
-      select ${selectScore(criteria)} as score, ${CANDIDATE_COLUMNS}
-      from events
-      where ${isCandidate}
-      order by score desc, start_at, id
-      offset 0
-    ) as events
-    where ${isRankedAfter(after)}
-      and ${isEligible(criteria)}
-      and ${isInRange(criteria)}
-      and ${isFirstMatchingDate(criteria)}
-    order by score desc, start_at, id
-    limit ${PAGE_QUERY_LIMIT}
+    with
+      scored_events as materialized ${selectScoredEvents(criteria, areas)},
+      tiers as materialized ${selectTiers(criteria)}
+    select step.score, ${CANDIDATE_COLUMNS}
+    from
+      ${selectSteps(criteria, after)} as step,
+      lateral (
+        select distinct on (start_at, id) ${CANDIDATE_COLUMNS}
+        from (
+          select ${CANDIDATE_COLUMNS}
+          from scored_events as events
+          where events.score = step.score and ${IS_IN_STEP_WINDOW}
+          union all
+          ${selectTierEvents(criteria, areas)}
+        ) as events
+        order by start_at, id
+      ) as events
+    offset 0
   )`;
 }
 
-/** `computeMatchScore` for the row named `events`. */
-function selectScore(criteria: Criteria): RawBuilder<number> {
-  const { near, sharedCommunity } = MATCH_WEIGHTS;
+/** Every personal event and every event of a sparse band, which are few, with its score. */
+function selectScoredEvents(criteria: Criteria, { sparseBoxes }: SearchAreas): RawBuilder<unknown> {
+  const score = selectScore(criteria.interestScores, {
+    isNear: isNear(criteria),
+    isOfOwnCommunity: isOfOwnCommunity(criteria),
+  });
+  const isInSparseBand = sql`(point(lon, lat) <@ any(${sparseBoxes}) and ${IS_PUBLISHED})`;
   return sql`(
-    ${selectActivityScore(criteria.interestScores)}
-    + case when ${isNear(criteria)} then ${sql.lit(near)} else 0 end
-    + case when ${isOfOwnCommunity(criteria)} then ${sql.lit(sharedCommunity)} else 0 end
+    select ${score} as score, ${CANDIDATE_COLUMNS}
+    from events
+    where (${isPersonalEvent(criteria)} or ${isInSparseBand}) and ${hasNotEnded(criteria)}
+  )`;
+}
+
+/** Outside the user's communities, a tier (activity, level and band) determines the score. */
+function selectTiers({ activities, interestScores }: Criteria): RawBuilder<unknown> {
+  const score = selectScore(interestScores, { isNear: sql`is_near`, isOfOwnCommunity: sql`false` });
+  return sql`(
+    select activity, level, is_near, ${score} as score
+    from
+      unnest(${activities}) as activity,
+      unnest(${sql.lit(`{${LEVELS.join()}}`)}::event_level[]) as level,
+      unnest(array[true, false]) as is_near
+  )`;
+}
+
+/** The dense bands' events of the row named `step`, with one index scan for each tier and cell. */
+function selectTierEvents(
+  criteria: Criteria,
+  { nearCells, farCells }: SearchAreas,
+): RawBuilder<unknown> {
+  return sql`(
+    select ${CANDIDATE_COLUMNS}
+    from
+      tiers as tier,
+      unnest(case when tier.is_near then ${nearCells} else ${farCells} end) as area (cell),
+      lateral (
+        select ${CANDIDATE_COLUMNS}
+        from events
+        where (events.cell, events.activity, events.level) = (area.cell, tier.activity, tier.level)
+          and ${IS_PUBLISHED}
+          and ${IS_PUBLIC}
+          and ${IS_IN_STEP_WINDOW}
+          and ${isInDateRange(criteria)}
+          and ${isNear(criteria)} = tier.is_near
+          and ${isWithinRadius(criteria)}
+          and ${isOfOwnCommunity(criteria)} is not true
+        offset 0
+      ) as events
+    where tier.score = step.score
   )`;
 }
