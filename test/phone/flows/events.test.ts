@@ -65,6 +65,11 @@ test("the editor's pickers set the local time of the event's place, not of the p
   ]);
 });
 
+test('a multiline field does not scroll itself, so that iOS keeps it above the keyboard', async () => {
+  await launchSignedIn(await createUser(), '/events/new');
+  expect(await screen.findByLabelText(/^Description/)).toHaveProp('scrollEnabled', false);
+});
+
 test('a link that launches the app opens its event', async () => {
   const { user, event } = await createUserNearEvent();
   await launchSignedIn(user, `/events/${event.id}`);
