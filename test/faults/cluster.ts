@@ -3,7 +3,6 @@ import { mkdir, rename, symlink, writeFile } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
 import path from 'node:path';
 import { pipeline } from 'node:stream';
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { noop } from 'es-toolkit';
 import {
   createTemporaryDatabase,
@@ -14,6 +13,7 @@ import { createLocalEnvironment } from '../../dev/support/local-environment.ts';
 import { startMailbox } from '../../dev/support/mailbox.ts';
 import { createPhotoDirectory } from '../../dev/support/photo-directory.ts';
 import { startServerProcess } from '../../dev/support/server-process.ts';
+import { createTestApiClient } from '../support/api-client.ts';
 
 /** Two production processes on loopback, which share a database, a mail server and a photo directory. */
 export async function startCluster() {
@@ -40,7 +40,7 @@ export async function startCluster() {
       return processes[0].url;
     },
     get anonymousApi() {
-      return createApiClient({ serverUrl: this.url, fetch });
+      return createTestApiClient(this);
     },
     queryRows: async (text, values) => (await runQuery(database.url, text, values)).rows,
     killProcess: () => processes.shift().stop('SIGKILL'),

@@ -1,9 +1,9 @@
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { CLOSE_CODES, USER_SOCKET_PATH } from '@turnout/domain/realtime/protocol.ts';
 import { importTokenKey, signSessionToken } from '@turnout/server/core/sessions.ts';
 import { createUnsubscribeUrl } from '@turnout/server/features/notifications/unsubscribe.ts';
 import { milliseconds } from 'date-fns/milliseconds';
 import { afterAll, describe, expect, test } from 'vitest';
+import { createTestApiClient } from '../../support/api-client.ts';
 import { openRawSocket } from '../../support/sockets.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createAccount } from '../../support/users.ts';
@@ -31,7 +31,7 @@ describe.each([
   ['from an unsubscribe link', unsubscribeUrl.split(/[/=]/).at(-1)],
 ])('a token %s', (_description, token) => {
   test('is refused by the API', async () => {
-    const api = createApiClient({ serverUrl: server.url, fetch, token });
+    const api = createTestApiClient(server, token);
 
     await expect(api.getMe()).rejects.toMatchObject({ code: 'unauthenticated' });
   });

@@ -1,7 +1,7 @@
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { countBy, range } from 'es-toolkit';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startServerProcess } from '../../../dev/support/server-process.ts';
+import { createTestApiClient } from '../../support/api-client.ts';
 import {
   createEmailAddress,
   readSecrets,
@@ -19,7 +19,7 @@ afterAll(async () => {
   await server.close();
 });
 
-const apis = [server.anonymousApi, createApiClient({ serverUrl: secondProcess.url, fetch })];
+const apis = [server.anonymousApi, createTestApiClient(secondProcess)];
 
 function signIn(body) {
   return server.anonymousApi.signIn({ body });

@@ -1,6 +1,6 @@
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { afterAll, expect, test } from 'vitest';
 import { startServerProcess } from '../../../dev/support/server-process.ts';
+import { createTestApiClient } from '../../support/api-client.ts';
 import { createPublishedEvent, joinInOrder } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser, createUsers } from '../../support/users.ts';
@@ -14,9 +14,7 @@ afterAll(async () => {
 const host = await createUser(server);
 
 function connectToBothProcesses({ token }) {
-  return [server.url, secondProcess.url].map((serverUrl) =>
-    createApiClient({ serverUrl, fetch, token }),
-  );
+  return [server, secondProcess].map((target) => createTestApiClient(target, token));
 }
 
 async function countRowsByStatus(event) {

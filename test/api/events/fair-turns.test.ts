@@ -1,10 +1,10 @@
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { DRAW_REASONS } from '@turnout/domain/events/draw.ts';
 import { addHours } from 'date-fns/addHours';
 import { milliseconds } from 'date-fns/milliseconds';
 import { subDays } from 'date-fns/subDays';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startServerProcess } from '../../../dev/support/server-process.ts';
+import { createTestApiClient } from '../../support/api-client.ts';
 import { createClub, getRegistration, setNoShows, toUserInput } from '../../support/clubs.ts';
 import { joinInOrder } from '../../support/events.ts';
 import { listNotificationsOfKind } from '../../support/notifications.ts';
@@ -45,7 +45,7 @@ async function runDraw(date, users) {
 }
 
 function joinOnSecondProcess({ token }, params) {
-  return createApiClient({ serverUrl: secondProcess.url, fetch, token }).joinEvent({ params });
+  return createTestApiClient(secondProcess, token).joinEvent({ params });
 }
 
 describe('over two processes', () => {

@@ -2,6 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 import { createDraftEvent, createPublishedEvent } from '../../support/events.ts';
 import { createConnection } from '../../support/hosting.ts';
 import { listNotificationsOfKind } from '../../support/notifications.ts';
+import { setRateLimitUsage } from '../../support/rate-limits.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
 
@@ -111,11 +112,7 @@ test('withdrawing an invitation hides an invite-only event again', async () => {
 test('invitations beyond the daily limit are refused', async () => {
   const { host, friend, params } = await createPrivateEvent();
   await inviteUser(host, params, friend);
-  await server.db
-    .updateTable('rateLimitCounters')
-    .set({ usedCount: 1000 })
-    .where('key', '=', host.id)
-    .execute();
+  await setRateLimitUsage(server, host, 1000);
 
   await expect(inviteUser(host, params, friend)).rejects.toThrow('The limit is 1000 in 1 day');
 });

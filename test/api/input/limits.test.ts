@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { contract } from '@turnout/domain/api/contract.ts';
 import { MAX_ROUTE_POINT_COUNT } from '@turnout/domain/activities/route.ts';
 import { range } from 'es-toolkit';
@@ -15,6 +14,7 @@ import { createPhotoDirectory } from '../../../dev/support/photo-directory.ts';
 import { startServerProcess } from '../../../dev/support/server-process.ts';
 import { buildZip } from '../../../dev/support/track-files.ts';
 import { buildFixes } from '../../support/activities.ts';
+import { createTestApiClient } from '../../support/api-client.ts';
 import { importFile } from '../../support/imports.ts';
 import { createImage } from '../../support/photos.ts';
 import { createEmailAddress, signInByCode } from '../../support/sign-in.ts';
@@ -41,7 +41,7 @@ afterAll(async () => {
   await cappedProcess.stop('SIGKILL');
   await Promise.all([mailbox.close(), photoDirectory.remove(), database.drop()]);
 });
-const anonymousApi = createApiClient({ serverUrl: cappedProcess.url, fetch });
+const anonymousApi = createTestApiClient(cappedProcess);
 const user = await signInByCode(
   { url: cappedProcess.url, anonymousApi, mailbox },
   createEmailAddress(),

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { afterAll, expect, test } from 'vitest';
 import { startServerProcess } from '../../../dev/support/server-process.ts';
+import { createTestApiClient } from '../../support/api-client.ts';
 import { countBlockedQueries } from '../../support/database-locks.ts';
 import { createPublishedEvent } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -15,7 +15,7 @@ test('SIGTERM lets a request in flight finish before the process exits', async (
   const user = await createUser(server);
   const { id } = await createPublishedEvent(user);
   const serverProcess = await startServerProcess(server.environment);
-  const api = createApiClient({ serverUrl: serverProcess.url, fetch, token: user.token });
+  const api = createTestApiClient(serverProcess, user.token);
   const lockHolder = await server.db.startTransaction().execute();
   await lockHolder.selectFrom('events').select('id').forUpdate().execute();
   const joinResponse = api.joinEvent({ params: { id } });

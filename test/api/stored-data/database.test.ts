@@ -1,9 +1,9 @@
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { PHOTO_SIZES } from '@turnout/domain/photos/photo.ts';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createTemporaryDatabase, runQuery } from '../../../dev/support/databases.ts';
 import { countRowsByTable, readSnapshots, restoreServer } from '../../stored-data/snapshot.ts';
+import { createTestApiClient } from '../../support/api-client.ts';
 import { downloadPhoto } from '../../support/photos.ts';
 
 const SCHEMA_QUERY = `
@@ -25,7 +25,7 @@ describe.each(readSnapshots())('the database of release $version, once migrated'
   let server, api;
   beforeAll(async () => {
     server = await restoreServer(snapshot);
-    api = createApiClient({ serverUrl: server.url, fetch, token: snapshot.phone.token });
+    api = createTestApiClient(server, snapshot.phone.token);
   });
   afterAll(() => server.close());
 
