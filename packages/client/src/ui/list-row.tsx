@@ -61,7 +61,7 @@ export function ListRow({
 
   return (
     <ActionRow actions={actions}>
-      {onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content}
+      {onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}
     </ActionRow>
   );
 }

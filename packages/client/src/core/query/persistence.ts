@@ -1,5 +1,5 @@
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
-import { hasErrorCode } from '@turnout/domain/api/errors.ts';
+import { isAccessError } from '@turnout/domain/api/errors.ts';
 import type { KeyValueStorage } from '../../platform/storage.ts';
 import { clearStorage, readAllJson } from '../scoped-storage.ts';
 
@@ -38,8 +38,7 @@ export function persistQueries(queryClient: QueryClient, storage: KeyValueStorag
     const query = event.query as Query;
     if (query.meta?.isTransient) return;
     const action = event.type === 'updated' ? event.action : undefined;
-    const isAccessLost =
-      action?.type === 'error' && hasErrorCode(action.error, 'not-found', 'forbidden');
+    const isAccessLost = action?.type === 'error' && isAccessError(action.error);
 
     if (action?.type === 'success') {
       storage.setItem(query.queryHash, JSON.stringify(toStoredQuery(query))).catch(console.warn);
