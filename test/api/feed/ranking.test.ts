@@ -1,4 +1,3 @@
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
 import * as fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
@@ -7,6 +6,7 @@ import {
   loadPublishedEvents,
   loadReferenceUser,
 } from '../../../dev/support/reference-feed.ts';
+import { createTestApiClient } from '../../support/api-client.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import {
   activityArbitrary,
@@ -63,7 +63,7 @@ test.each([
 
   for (const { account, origin, ...filters } of await drawCases(center, users, seed)) {
     const { id, token } = account;
-    const api = createApiClient({ serverUrl: server.url, fetch, token, getPosition: () => origin });
+    const api = createTestApiClient(server, token, origin);
     const user = await loadReferenceUser(server.db, id);
     const expectedIds = computeReferenceFeed(events, { user, origin, now, filters });
 
@@ -87,7 +87,7 @@ test('every page equals a brute-force ranking where only the far band is dense',
   });
   const events = await loadPublishedEvents(server.db);
   const user = await loadReferenceUser(server.db, id);
-  const api = createApiClient({ serverUrl: server.url, fetch, token, getPosition: () => origin });
+  const api = createTestApiClient(server, token, origin);
 
   expect(await listAllEventIds(api, filters)).toEqual(
     computeReferenceFeed(events, { user, origin, now, filters }),

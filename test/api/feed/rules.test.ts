@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { createTestApiClient } from '../../support/api-client.ts';
 import { createDraftEvent, createPublishedEvent } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createAccount, createUser } from '../../support/users.ts';
@@ -24,12 +24,7 @@ async function listTitles(user, query) {
 }
 
 function createApiAt(user, position) {
-  return createApiClient({
-    serverUrl: server.url,
-    fetch,
-    token: user.token,
-    getPosition: () => position,
-  });
+  return createTestApiClient(server, user.token, position);
 }
 
 async function createCommunityEvent(member, fields) {
