@@ -34,7 +34,7 @@ interface EventCardProps {
 export function EventCard({ event, showsCommunity = true }: EventCardProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const isWaiting = useRegistrationEntry(event.id)?.refusal === null;
+  const isWaiting = isWaitingEntry(useRegistrationEntry(event.id));
   const statusTag = isWaiting ? null : getStatusTag(event, now);
 
   return (

@@ -1,6 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { WeightEntry } from '@turnout/domain/progress/weight.ts';
 import { useMemo } from 'react';
+import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import type { ListData } from '../../core/query/cache.ts';
 import { useApiList } from '../../core/query/hooks.ts';
@@ -19,7 +20,7 @@ export function useWeights(): Weights {
   const entries = useMemo(() => {
     // A refused deletion leaves its row in place, where the refusal is shown.
     const changes = unsentEntries
-      .filter(({ payload, refusal }) => payload.kg !== null || refusal === null)
+      .filter((entry) => entry.payload.kg !== null || isWaitingEntry(entry))
       .map(({ payload }) => payload);
     return applyWeightChanges(query.data?.pages.flatMap((page) => page.items) ?? [], changes);
   }, [query.data, unsentEntries]);
