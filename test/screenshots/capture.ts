@@ -23,8 +23,7 @@ export async function captureScreen(page, name) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await page.evaluate(setFontScale, fontScale);
-    await page.evaluate(waitForStableLayout);
-    await expect(page.locator('.maplibregl-canvas[aria-busy=true]:visible')).toHaveCount(0);
+    await waitForRendering(page);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
 
     expect.soft(await page.evaluate(findHorizontalOverflow), `${fileName}: overflow`).toEqual([]);
@@ -34,6 +33,11 @@ export async function captureScreen(page, name) {
     }
   }
   expect.soft(await findKeyboardFaults(page), `${name}: keyboard`).toEqual([]);
+}
+
+export async function waitForRendering(page) {
+  await page.evaluate(waitForStableLayout);
+  await expect(page.locator('.maplibregl-canvas:not([aria-busy=false]):visible')).toHaveCount(0);
 }
 
 /** Runs in the page. The app scales its text with the root font size, as with a phone's setting. */

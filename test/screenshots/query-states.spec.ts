@@ -13,7 +13,8 @@ test('a first load that is pending, then fails', async ({ server, openApp }) => 
   await page.getByRole('heading', { name: 'Near' }).waitFor();
   await captureScreen(page, 'state-loading');
 
-  await page.route('**/api/feed*', (route) => route.fulfill({ status: 500 }));
+  const json = { code: 'internal', message: 'Something went wrong on our side. Try again.' };
+  await page.route('**/api/feed*', (route) => route.fulfill({ status: 500, json }));
   await page.reload();
   await page.getByText('Failed to load').waitFor();
   await captureScreen(page, 'state-failed');

@@ -45,6 +45,7 @@ test("a newcomer's empty lists", async ({ server, openApp }) => {
   const page = await openApp({ user: await createUser(server) });
 
   await capturePath(page, '/posts', 'posts-empty');
+  await expect(page.getByText('No moments yet')).toBeVisible();
   await capturePath(page, '/people', 'people-empty');
   await capturePath(page, '/progress', 'progress-empty');
   await capturePath(page, '/hosting', 'host-dashboard-empty');

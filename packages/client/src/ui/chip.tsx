@@ -69,7 +69,8 @@ export function Chip({
 const useStyles = makeStyles(({ colors }) => ({
   target: {
     maxWidth: '100%',
-    paddingVertical: space.xs,
+    padding: space.xs,
+    marginHorizontal: -space.xs,
     borderRadius: radius.full,
     // A scrolling row would clip a ring outside the target.
     outlineOffset: -sizes.focusRing,

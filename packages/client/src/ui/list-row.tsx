@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { ActionRow } from './action-row.tsx';
+import { useIsLargeText } from './font-scale.ts';
 import { Icon } from './icon.tsx';
 import { Row, Stack } from './stack.tsx';
 import { Text } from './text.tsx';
@@ -14,11 +15,13 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Static content inside the pressable area, such as a time or a `CountBadge`. */
   trailing?: ReactNode;
+  /** A `Tag`, drawn after the text, or below large text. */
+  tag?: ReactNode;
   /** Controls beside the pressable area. */
   actions?: ReactNode;
   /** Makes the row a button, whose accessible name is its text. */
   onPress?: () => void;
-  /** Defaults to true for a pressable row with no `trailing` or `actions`. */
+  /** Defaults to true for a pressable row with no `trailing`, `tag` or `actions`. */
   hasChevron?: boolean;
   /** The line limit of the title, and of the subtitle. The default is no limit. */
   numberOfLines?: number;
@@ -31,12 +34,14 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  tag,
   actions,
   onPress,
-  hasChevron = onPress !== undefined && !trailing && !actions,
+  hasChevron = onPress !== undefined && !trailing && !tag && !actions,
   numberOfLines,
   isDestructive = false,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <Row gap="md" style={{ minHeight: sizes.row, paddingVertical: space.md }}>
       {leading}
@@ -53,7 +58,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && tag ? <Row>{tag}</Row> : null}
       </Stack>
+      {!isLargeText && tag}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="muted" />}
     </Row>

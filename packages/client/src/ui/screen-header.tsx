@@ -85,7 +85,13 @@ function BackButton({ onPress }: { onPress?: () => void }): ReactElement {
 
 const useStyles = makeStyles(({ colors }) => ({
   bordered: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
-  bar: { ...columnStyle, minHeight: sizes.header, paddingLeft: space.xs, paddingRight: space.sm },
+  bar: {
+    ...columnStyle,
+    minHeight: sizes.header,
+    paddingVertical: space.xs,
+    paddingLeft: space.xs,
+    paddingRight: space.sm,
+  },
   largeBar: {
     paddingLeft: space.lg,
     paddingRight: space.lg,

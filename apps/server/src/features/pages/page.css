@@ -89,7 +89,7 @@ ul {
 }
 
 ul {
-  padding-left: 20px;
+  padding-left: 1.25em;
 }
 
 li + li {
@@ -154,6 +154,11 @@ h1.danger::before {
 
 .card h2 {
   margin: 0;
+}
+
+.card + form {
+  position: sticky;
+  bottom: 16px;
 }
 
 .card + form button {

@@ -40,7 +40,7 @@
   border-color: color-mix(in srgb, CanvasText 15%, transparent);
 }
 
-.maplibregl-map .maplibregl-ctrl-group button:focus-visible,
+.maplibregl-map .maplibregl-ctrl-group button:focus:focus-visible,
 .maplibregl-map .maplibregl-canvas:focus-visible {
   outline: 2px solid CanvasText;
   outline-offset: -4px;

@@ -74,7 +74,7 @@ export function CommunityEditor({
   return (
     <form.AppForm>
       <Screen header={header} footer={footer}>
-        <Stack gap="lg">
+        <Stack gap="xl">
           <form.AppField name="name">
             {(field) => <field.TextField label="Name" placeholder="Your club, group or studio" />}
           </form.AppField>

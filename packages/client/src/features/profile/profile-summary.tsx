@@ -39,7 +39,7 @@ export function InterestsSection({ interests }: Pick<Me, 'interests'>): ReactEle
             key={activity}
             leading={<ActivityIcon activity={activity} size="small" />}
             title={ACTIVITY_LABELS[activity]}
-            trailing={<Tag label={LEVEL_LABELS[skill]} />}
+            tag={<Tag label={LEVEL_LABELS[skill]} />}
           />
         ))}
       </RowGroup>

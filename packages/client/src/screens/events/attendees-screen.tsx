@@ -31,7 +31,7 @@ export function AttendeesScreen({ route, navigation }: ScreenProps<'Attendees'>)
           <ListRow
             leading={<UserAvatar user={user} />}
             title={user.displayName}
-            trailing={user.id === event?.hostId && <Tag label="Host" tone="accent" />}
+            tag={user.id === event?.hostId && <Tag label="Host" tone="accent" />}
             onPress={() => navigation.navigate('Person', { userId: user.id })}
           />
         )}

@@ -2,6 +2,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
+import { useMe } from '../../core/session/me.ts';
 import { POST_KIND_LABELS } from '../../features/posts/labels.ts';
 import { PostCard } from '../../features/posts/post-card.tsx';
 import { applyChangesToPosts, useUnsentPostChanges } from '../../features/posts/unsent-posts.ts';
@@ -11,9 +12,10 @@ import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { CardsSkeleton } from '../../ui/skeleton.tsx';
 
-/** Every post of an author, a community or an event. */
+/** Every post of an author, a community or an event. The default is the user's own. */
 export function PostsScreen({ route }: ScreenProps<'Posts'>): ReactElement {
-  const filter = route.params ?? {};
+  const me = useMe();
+  const filter = route.params ?? { authorId: me.id };
   const query = useApiList('listPosts', { query: filter });
   const postChanges = useUnsentPostChanges(filter);
   const labels = POST_KIND_LABELS[filter.kind === 'update' ? 'update' : 'moment'];

@@ -67,9 +67,7 @@ function DateRow({ date, now }: { date: EventView; now: Date }): ReactElement {
     <ListRow
       title={title}
       subtitle={subtitle}
-      trailing={
-        <Tag {...(unsentTag ?? statusTag ?? { label: formatShortAvailability(date, now) })} />
-      }
+      tag={<Tag {...(unsentTag ?? statusTag ?? { label: formatShortAvailability(date, now) })} />}
       onPress={() => navigation.dispatch(StackActions.push('EventDetail', { eventId: date.id }))}
     />
   );
