@@ -100,7 +100,6 @@ test("a linked run is previewed and shared as only the event's part", async ({
   await expect(page.getByRole('switch', { name: "Only the event's part" })).toBeChecked();
   await expect(getFigure(page, 'Distance: 3.96 km')).toBeVisible();
   await page.getByRole('switch', { name: 'Show the map' }).click();
-  await page.getByRole('textbox', { name: 'Your moment' }).fill('Club night');
   await pressButton(page, 'Post');
 
   await expect

@@ -56,6 +56,31 @@ test('the list replaces a map that cannot load', async ({ server, openApp }) => 
   await expect(page.getByRole('button', { name: 'Join Moor run' })).toBeVisible();
 });
 
+test('the list replaces a map whose worker fails, and Retry loads the map', async ({
+  server,
+  openApp,
+}) => {
+  await createPublishedEvent(await createUser(server), { title: 'Moor run' });
+  const page = await openApp({ user: await createUser(server) });
+  await page
+    .context()
+    .route('**/maplibre-gl-worker.mjs', (route) => route.abort('internetdisconnected'), {
+      times: 1,
+    });
+  const failure = page
+    .context()
+    .waitForEvent('requestfailed', (request) => request.url().includes('worker'));
+
+  await page.getByRole('tab', { name: 'Explore' }).click();
+  await failure;
+
+  // A map that never loads gives the same notice after 20 s.
+  await expect(page.getByText('Map unavailable')).toBeVisible({ timeout: 10_000 });
+  const labelsResponse = page.waitForResponse('**/api/map/labels*');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  expect((await labelsResponse).ok()).toBe(true);
+});
+
 test('a place that search cannot find is set by dropping a pin', async ({ server, openApp }) => {
   const page = await openApp({ user: await createUser(server), path: '/events/new' });
 

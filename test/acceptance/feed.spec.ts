@@ -58,6 +58,19 @@ test('an event joined from its card appears above the list', async ({ server, op
   await expect(page.getByRole('button', { name: /^Up next.*Park run/ })).toBeVisible();
 });
 
+test('a joined event that has started reads "On now"', async ({ server, openApp }) => {
+  const event = await createPublishedEvent(await createUser(server));
+  const user = await createUser(server);
+  await user.api.joinEvent({ params: { id: event.id } });
+
+  const page = await openApp({
+    user,
+    beforeLoad: (newPage) => newPage.clock.install({ time: event.startAt }),
+  });
+
+  await expect(page.getByRole('button', { name: /^On now.*Park run/ })).toBeVisible();
+});
+
 test('scrolling to the end loads the next page', async ({ server, openApp }) => {
   const host = await createUser(server);
   for (let number = 1; number <= 21; number++) {

@@ -34,6 +34,22 @@ test('check 9: 80 kg logged twice on one day is one entry, shown as 176.4 lb', a
   await expect.poll(() => listKilograms(user)).toEqual([80]);
 });
 
+test('choosing pounds says that distances change too', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createUser(server), path: '/progress' });
+
+  await page.getByRole('radio', { name: 'lb' }).click();
+
+  await expect(page.getByText('Now using pounds and miles')).toBeVisible();
+});
+
+test('Progress opens from Track on the history', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createUser(server), path: '/track' });
+
+  await pressButton(page, 'Progress');
+
+  await expect(page.getByRole('radio', { name: 'History' })).toBeChecked();
+});
+
 test('the chart draws and describes the chosen range', async ({ server, openApp }) => {
   const user = await createUser(server);
   await createWeightEntry(user, 2, 80);

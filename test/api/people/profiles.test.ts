@@ -54,7 +54,7 @@ test('a fellow member is suggested at any distance', async () => {
   await joinCommunity(await createCommunity(user), [reader]);
   await joinCommunity(await createCommunity(user), [reader]);
 
-  expect(await findSuggestion(user)).toMatchObject({ reason: 'Both run · 2 shared clubs' });
+  expect(await findSuggestion(user)).toMatchObject({ reason: 'Both run · 2 shared communities' });
 });
 
 test('a neighbour across the antimeridian is suggested', async () => {

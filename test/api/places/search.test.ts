@@ -29,6 +29,15 @@ describe('the gazetteer', () => {
     });
   });
 
+  test.each([
+    ['Europe/London', 'Headingley, Leeds, United Kingdom'],
+    ['America/Winnipeg', 'Headingley, Manitoba, Canada'],
+  ])('prefers a place in the time zone %s before onboarding', async (timeZone, expectedLabel) => {
+    const account = await createAccount(server);
+    const { items } = await account.api.searchPlaces({ query: { q: 'headingley', timeZone } });
+    expect(items[0].label).toBe(expectedLabel);
+  });
+
   test('ranks by distance from home', async () => {
     const user = await createUser(server, { homeLat: -31.95, homeLon: 115.86, homeLabel: 'Perth' });
     expect((await searchLabels(user, 'hyde park'))[0]).toBe('Hyde Park, Perth, Australia');

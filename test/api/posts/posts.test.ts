@@ -150,7 +150,42 @@ test("another user's activity cannot be linked", async () => {
   await expect(createPost(author, { activityId: id })).rejects.toMatchObject({ code: 'not-found' });
 });
 
-test('deleting a linked activity keeps the post', async () => {
+test('an activity is shared with no text or photo', async () => {
+  const { id } = await createManualActivity(author);
+
+  const post = await createPost(author, { text: '', activityId: id });
+
+  expect(await getPost(stranger, post)).toMatchObject({ text: '', activityId: id });
+});
+
+test('a cheer for an activity with no text is announced as "Your activity"', async () => {
+  const { id } = await createManualActivity(author);
+  const post = await createPost(author, { text: '', activityId: id });
+
+  await stranger.api.setCheer({ params: { id: post.id }, body: { hasCheered: true } });
+
+  expect((await author.api.listNotifications()).items[0].body).toBe('Your activity');
+});
+
+test('deleting an activity deletes a post that holds nothing else', async () => {
+  const { id } = await createManualActivity(author);
+  const post = await createPost(author, { text: '', activityId: id });
+
+  await author.api.deleteActivity({ params: { id } });
+
+  await expect(getPost(author, post)).rejects.toMatchObject({ code: 'not-found' });
+});
+
+test("a stranger's request to delete an activity leaves its post", async () => {
+  const { id } = await createManualActivity(author);
+  const post = await createPost(author, { text: '', activityId: id });
+
+  await stranger.api.deleteActivity({ params: { id } });
+
+  expect(await getPost(author, post)).toEqual(post);
+});
+
+test('deleting a linked activity keeps a post that has text', async () => {
   const { id } = await createManualActivity(author);
   const post = await createPost(author, { activityId: id });
 

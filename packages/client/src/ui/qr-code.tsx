@@ -34,7 +34,7 @@ export function QrCode({ value, label }: QrCodeProps): ReactElement {
     <View style={styles.tile}>
       {isError ? (
         <Text variant="detail" align="center" style={styles.message}>
-          The QR code will appear when you’re back online
+          The QR code will appear when you&apos;re back online
         </Text>
       ) : (
         <ActivityIndicator accessibilityLabel="Loading" color={colors.accent} />

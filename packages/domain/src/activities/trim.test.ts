@@ -30,3 +30,8 @@ test("cutting half of the climb halves the device's elevation gain", () => {
 test("a trim never lengthens a device's time that left unmarked pauses out", () => {
   expect(trimTo(990, { durationSec: 700 }).durationSec).toBeLessThanOrEqual(700);
 });
+
+test('cutting nothing keeps totals that differ from the route', () => {
+  const totals = { distanceM: 4000, durationSec: 1300 };
+  expect(trimTo(1000, totals)).toMatchObject(totals);
+});

@@ -25,6 +25,7 @@ export function computeTrimmedFigures(
   const [whole, kept] = [measureRoute(route), measureRoute(keptRoute)];
   // A device's total shrinks in proportion. Replacing it could make a trimmed activity longer.
   const scaleTotal = (total: keyof typeof whole): number => {
+    if (keptRoute.length === route.length) return activity[total];
     const scaledTotal = (activity[total] * kept[total]) / whole[total];
     return Math.min(activity[total], chooseTotal(scaledTotal, kept[total]));
   };

@@ -21,7 +21,7 @@ export type Person = z.infer<typeof personSchema>;
 export const personProfileSchema = personSchema.extend({
   interests: z.array(interestSchema),
   goals: z.array(z.string()),
-  /** What they share with the reader, such as "Both run · 2 shared clubs". */
+  /** What they share with the reader, such as "Both run · 2 shared communities". */
   reason: z.string(),
 });
 export type PersonProfile = z.infer<typeof personProfileSchema>;

@@ -10,7 +10,7 @@ const NOTHING_SHARED = {
 };
 
 test.each([
-  ['Both run · 2 shared clubs', { sharedActivities: ['run'], sharedCommunityCount: 2 }],
+  ['Both run · 2 shared communities', { sharedActivities: ['run'], sharedCommunityCount: 2 }],
   ['Both play tennis and do yoga', { sharedActivities: ['yoga', 'tennis'] }],
   ['Both run, walk and more', { sharedActivities: ['run', 'walk', 'hiking'] }],
   ['1 shared event · 3 shared goals', { sharedEventCount: 1, sharedGoalCount: 3 }],

@@ -33,7 +33,7 @@ interface MatchFacts {
 export function formatMatchReason(facts: MatchFacts): string {
   const parts = [
     facts.sharedActivities.length > 0 ? `Both ${formatActivities(facts.sharedActivities)}` : null,
-    formatSharedCount(facts.sharedCommunityCount, 'club'),
+    formatSharedCount(facts.sharedCommunityCount, 'community', 'communities'),
     formatSharedCount(facts.sharedEventCount, 'event'),
     formatSharedCount(facts.sharedGoalCount, 'goal'),
   ].filter((part) => part !== null);
@@ -50,6 +50,10 @@ function formatActivities(activities: Activity[]): string {
   return `${phrases.slice(0, MAX_NAMED_ACTIVITY_COUNT).join(', ')} and more`;
 }
 
-function formatSharedCount(count: number, noun: string): string | null {
-  return count > 0 ? formatQuantity(count, `shared ${noun}`) : null;
+function formatSharedCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string | null {
+  return count > 0 ? formatQuantity(count, `shared ${singular}`, `shared ${plural}`) : null;
 }

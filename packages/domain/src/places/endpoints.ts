@@ -13,6 +13,9 @@ export const placeEndpoints = {
     summary: 'Search the gazetteer and the places of events that I may see',
     query: z.object({
       q: createTextSchema({ label: 'Search', maxLength: MAX_PLACE_LABEL_LENGTH }),
+      timeZone: createTextSchema({ label: 'Time zone', maxLength: 100 })
+        .optional()
+        .describe("The device's IANA time zone, whose places rank higher until I have a home"),
     }),
     response: createPageSchema(placeResultSchema),
   },

@@ -28,7 +28,7 @@ export const postFieldsSchema = z
     /** Limits the linked activity to its event stretch, if it has one. */
     isEventStretch: z.boolean().default(false),
   })
-  .refine(({ text, photoUrl }) => text !== '' || Boolean(photoUrl), {
+  .refine(({ text, photoUrl, activityId }) => [text, photoUrl, activityId].some(Boolean), {
     path: ['text'],
     error: 'Write something or add a photo',
   })

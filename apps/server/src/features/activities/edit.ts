@@ -66,7 +66,15 @@ export async function updateActivity(
   await awardAchievements(ctx, ctx.userId);
 }
 
+/** Also deletes the posts that would be left empty. */
 export async function deleteActivity(ctx: WriteContext, id: string): Promise<void> {
+  await ctx.db
+    .deleteFrom('posts')
+    .where('activityId', '=', id)
+    .where('authorId', '=', ctx.userId)
+    .where('text', '=', '')
+    .where('photoUrl', 'is', null)
+    .execute();
   await ctx.db
     .deleteFrom('activities')
     .where('id', '=', id)

@@ -39,7 +39,6 @@ export async function deleteHostedDrafts(ctx: SystemWriteContext, hostId: string
     .select(['id', 'threadId', 'seriesId'])
     .where('hostId', '=', hostId)
     .where('status', '=', 'draft')
-    .orderBy('startAt')
     .orderBy('id')
     .forUpdate()
     .execute();

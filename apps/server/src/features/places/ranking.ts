@@ -1,4 +1,6 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
 import type { PlaceKind, PlaceResult } from '@turnout/domain/places/place.ts';
+import { findTimeZone } from '@turnout/domain/time/time-zone.ts';
 
 export interface ScoredPlace extends PlaceResult {
   /** The sum of the name, prominence and proximity scores. One point is a tenfold population. */
@@ -38,4 +40,17 @@ export function scoreProminence(kind: PlaceKind, population: number): number {
 /** 3 at the origin, 1.5 at 45 km, and 0 from about 500 km. */
 export function scoreProximity(distanceM: number): number {
   return Math.max(0, 1.5 * Math.log10(500_000 / (distanceM + 5000)));
+}
+
+const SAME_TIME_ZONE_SCORE = 2;
+
+/** Replaces the proximity score for a searcher who has neither a home nor a position. */
+export function addTimeZoneScores(places: ScoredPlace[], timeZone: string): ScoredPlace[] {
+  // A zone can have several names, such as Asia/Calcutta and Asia/Kolkata.
+  const canonicalName = findTimeZone(timeZone);
+  return places.map((place) =>
+    findTimeZone(lookUpTimeZone(place.lat, place.lon)) === canonicalName
+      ? { ...place, score: place.score + SAME_TIME_ZONE_SCORE }
+      : place,
+  );
 }

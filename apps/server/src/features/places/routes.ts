@@ -10,7 +10,7 @@ const MAX_MAP_LABEL_COUNT = 100;
 
 export const placeRoutes: Route[] = [
   defineRoute(contract.searchPlaces, async (ctx, { query }) =>
-    toSinglePage(await searchPlaces(ctx, query.q)),
+    toSinglePage(await searchPlaces(ctx, query.q, query.timeZone)),
   ),
   defineRoute(contract.findNearestArea, async (_ctx, { body }) => ({
     area: findNearestArea(await getGazetteer(), body),

@@ -6,7 +6,13 @@ import type { ReadContext } from '../../core/context.ts';
 import { getGazetteer } from './gazetteer/load.ts';
 import { searchGazetteer } from './gazetteer/search.ts';
 import { findImportedCandidates } from './imported.ts';
-import { scoreNameMatch, scoreProminence, scoreProximity, type ScoredPlace } from './ranking.ts';
+import {
+  addTimeZoneScores,
+  scoreNameMatch,
+  scoreProminence,
+  scoreProximity,
+  type ScoredPlace,
+} from './ranking.ts';
 import { tokenizeText } from './tokenize.ts';
 import { findVenueCandidates } from './venues.ts';
 
@@ -20,7 +26,11 @@ interface Candidate extends Place {
   population?: number;
 }
 
-export async function searchPlaces(ctx: ReadContext, query: string): Promise<PlaceResult[]> {
+export async function searchPlaces(
+  ctx: ReadContext,
+  query: string,
+  timeZone?: string,
+): Promise<PlaceResult[]> {
   const queryWords = tokenizeText(query);
   if (queryWords.length === 0) return [];
   const [gazetteer, importedPlaces, venues] = await Promise.all([
@@ -39,7 +49,8 @@ export async function searchPlaces(ctx: ReadContext, query: string): Promise<Pla
     if (results.length === maxResultCount) break;
     if (!results.some((result) => isSamePlace(result, venue))) results.push(venue);
   }
-  return sortByScore(results).slice(0, MAX_RESULT_COUNT);
+  const scoredResults = timeZone && !ctx.origin ? addTimeZoneScores(results, timeZone) : results;
+  return sortByScore(scoredResults).slice(0, MAX_RESULT_COUNT);
 }
 
 /** Applies the gazetteer's matching rule to a label. Returns null when it does not match. */

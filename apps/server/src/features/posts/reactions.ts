@@ -11,12 +11,12 @@ import { loadMe } from '../users/view.ts';
 
 const MAX_EXCERPT_LENGTH = 80;
 
-type LockedPost = Pick<PostView, 'id' | 'kind' | 'authorId' | 'text'>;
+type LockedPost = Pick<PostView, 'id' | 'kind' | 'authorId' | 'text' | 'photoUrl'>;
 
 /** The lock only prevents deletion, so concurrent reactions do not wait for each other. */
 export async function lockVisiblePost(ctx: WriteContext, postId: string): Promise<LockedPost> {
   const { canReact, ...post } = await selectVisiblePosts(ctx)
-    .select(['id', 'kind', 'authorId', 'text'])
+    .select(['id', 'kind', 'authorId', 'text', 'photoUrl'])
     .select(isNotBlocked(ctx.userId, 'posts.authorId').as('canReact'))
     .where('id', '=', postId)
     .forKeyShare()
@@ -74,6 +74,7 @@ async function listOtherCommenterIds(ctx: WriteContext, post: LockedPost): Promi
   return rows.map((row) => row.authorId);
 }
 
-function formatExcerpt({ text }: LockedPost): string {
-  return text === '' ? 'Your photo' : `“${toExcerpt(text, MAX_EXCERPT_LENGTH)}”`;
+function formatExcerpt({ text, photoUrl }: LockedPost): string {
+  if (text !== '') return `“${toExcerpt(text, MAX_EXCERPT_LENGTH)}”`;
+  return photoUrl ? 'Your photo' : 'Your activity';
 }

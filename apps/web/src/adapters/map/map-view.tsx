@@ -24,6 +24,8 @@ import { PlaceLabels } from './place-labels.tsx';
 import { Polylines } from './polylines.tsx';
 
 const MAX_ZOOM = 18;
+/** MapLibre gives this error no class or code. */
+const WORKER_ERROR_PREFIX = 'Worker failed to load';
 
 export function MapView({
   label,
@@ -62,9 +64,9 @@ export function MapView({
     reportBounds(event);
   }
 
-  function handleError({ target }: ErrorEvent): void {
-    // With no target, the library or WebGL failed to start. Other errors, such as one missing tile, are not fatal.
-    if (!target) onUnavailable();
+  function handleError({ target, error }: ErrorEvent): void {
+    // With no target, the library or WebGL failed to start. An error such as one missing tile is not fatal.
+    if (!target || error.message.startsWith(WORKER_ERROR_PREFIX)) onUnavailable();
   }
 
   function handleClick({ originalEvent, lngLat }: MapLayerMouseEvent): void {

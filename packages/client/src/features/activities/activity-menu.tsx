@@ -32,7 +32,7 @@ export function ActivityMenu({
   const deleteAction = useConfirmedAction(
     {
       title: 'Delete this activity?',
-      message: "It leaves your history and totals. This can't be undone.",
+      message: "It leaves your history, totals and moments. This can't be undone.",
       confirmLabel: 'Delete',
       isDestructive: true,
     },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { appendTimeZone, formatShortStart } from '@turnout/domain/events/event-time.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
-import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
+import { getClosedReason, hasStarted } from '@turnout/domain/events/lifecycle.ts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -25,7 +25,8 @@ export function useNextEvent(now: Date): EventView | undefined {
 export function NextEventCard({ event, now }: { event: EventView; now: Date }): ReactElement {
   const navigation = useNavigation();
   const { solid, tint } = useActivityStyle(event.activity);
-  const caption = `Up next · ${appendTimeZone(formatShortStart(event, now), event)}`;
+  const phaseLabel = hasStarted(event, now) ? 'On now' : 'Up next';
+  const caption = `${phaseLabel} · ${appendTimeZone(formatShortStart(event, now), event)}`;
 
   return (
     <Touchable

@@ -27,8 +27,8 @@ export function PeopleFilterChips({ filters, onChange }: PeopleFilterChipsProps)
         onChange={(activity) => onChange({ ...filters, activity: activity ?? undefined })}
       />
       <FilterChip
-        label="Skill"
-        options={[{ value: null, label: 'Any skill' }, ...SKILL_OPTIONS]}
+        label="Level"
+        options={[{ value: null, label: 'Any level' }, ...SKILL_OPTIONS]}
         value={filters.skill ?? null}
         onChange={(skill) => onChange({ ...filters, skill: skill ?? undefined })}
       />

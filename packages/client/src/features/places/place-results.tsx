@@ -30,9 +30,10 @@ interface PlaceResultsProps {
 }
 
 export function PlaceResults({ searchText, onSelect }: PlaceResultsProps): ReactElement {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const query = useApiQuery(
     'searchPlaces',
-    { query: { q: searchText.trim() } },
+    { query: { q: searchText.trim(), timeZone } },
     { isTransient: true, keepsPreviousData: true },
   );
   return (

@@ -32,7 +32,11 @@ export function GoalsField(): ReactElement {
 
   return (
     <>
-      <FieldFrame {...frameProps} label="Goals">
+      <FieldFrame
+        {...frameProps}
+        label="Goals"
+        hint="Anyone on Turnout can see these on your profile."
+      >
         <MultiChoiceChips
           label="Goals"
           options={offeredGoals.map((goal) => ({ value: goal, label: goal }))}

@@ -5,6 +5,7 @@ import { useMe } from '../../core/session/me.ts';
 import { Button } from '../../ui/button.tsx';
 import type { Option } from '../../ui/option.ts';
 import { Sheet } from '../../ui/overlay/sheet.tsx';
+import { useToast } from '../../ui/overlay/toast.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { useSaveSetting } from '../profile/use-save-setting.ts';
@@ -16,19 +17,32 @@ const UNIT_OPTIONS: Option<Units>[] = [
   { value: 'imperial', label: WEIGHT_UNITS.imperial.symbol },
 ];
 
+/** One setting covers weights and distances, and this control names only the first. */
+const UNITS_CHANGED_MESSAGES: Record<Units, string> = {
+  metric: 'Now using kilograms and kilometres',
+  imperial: 'Now using pounds and miles',
+};
+
 export function WeightFooter(): ReactElement {
   const me = useMe();
   const saveSetting = useSaveSetting();
+  const showToast = useToast();
   const { entries } = useWeights();
   const [isFormOpen, setIsFormOpen] = useState(false);
   const closeForm = (): void => setIsFormOpen(false);
+
+  function changeUnits(units: Units): void {
+    saveSetting({ units });
+    showToast(UNITS_CHANGED_MESSAGES[units]);
+  }
+
   return (
     <Row wrap gap="md" align="stretch">
       <SegmentedControl
         label="Units"
         options={UNIT_OPTIONS}
         value={me.units}
-        onChange={(units) => saveSetting({ units })}
+        onChange={changeUnits}
       />
       <Button label="Log weight" flex onPress={() => setIsFormOpen(true)} />
       <Sheet title="Log weight" isOpen={isFormOpen} onClose={closeForm}>

@@ -38,7 +38,7 @@ export function TrackScreen(): ReactElement {
           icon={ChartLine}
           variant="tinted"
           size="compact"
-          onPress={() => navigation.navigate('Progress')}
+          onPress={() => navigation.navigate('Progress', { tab: 'history' })}
         />
       }
     />

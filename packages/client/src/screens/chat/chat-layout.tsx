@@ -48,7 +48,7 @@ export function ChatLayout({ chat, thread, query, fallbackTitle }: ChatLayoutPro
   const footer =
     thread?.canWrite === false ? (
       <Text variant="detail" color="muted" align="center">
-        You can’t send messages in this chat any more
+        You can&apos;t send messages in this chat any more
       </Text>
     ) : (
       <Composer chat={chat} onQueued={handleQueued} />

@@ -93,9 +93,9 @@ function EventBody({ event }: { event: EventView }): ReactElement {
           <EventMatches filter={{ eventId: event.id }} />
         )}
         <EventFacts event={event} />
+        <EventChatActions event={event} />
         <PaceCard event={event} />
         <AttendanceCard event={event} />
-        <EventChatActions event={event} />
       </Stack>
       <AboutSection description={event.description} />
       <Section title="Location">

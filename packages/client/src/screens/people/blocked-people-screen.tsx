@@ -19,7 +19,7 @@ export function BlockedPeopleScreen(): ReactElement {
       {users.length > 0 ? (
         <Stack gap="md">
           <Text variant="detail" color="muted">
-            You and these people can’t see or contact each other. They aren’t told.
+            You and these people can&apos;t see or contact each other. They aren&apos;t told.
           </Text>
           <RowGroup>
             {users.map((user) => (
