@@ -62,11 +62,9 @@ test('the list replaces a map whose worker fails, and Retry loads the map', asyn
 }) => {
   await createPublishedEvent(await createUser(server), { title: 'Moor run' });
   const page = await openApp({ user: await createUser(server) });
-  await page
-    .context()
-    .route('**/maplibre-gl-worker.mjs', (route) => route.abort('internetdisconnected'), {
-      times: 1,
-    });
+  await page.context().route('**/maplibre-gl-worker.mjs', (route) => route.abort(), {
+    times: 1,
+  });
   const failure = page
     .context()
     .waitForEvent('requestfailed', (request) => request.url().includes('worker'));

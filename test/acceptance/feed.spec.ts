@@ -63,10 +63,8 @@ test('a joined event that has started reads "On now"', async ({ server, openApp 
   const user = await createUser(server);
   await user.api.joinEvent({ params: { id: event.id } });
 
-  const page = await openApp({
-    user,
-    beforeLoad: (newPage) => newPage.clock.install({ time: event.startAt }),
-  });
+  server.clock.advanceBy(Date.parse(event.startAt) - server.clock.getNow() + 60_000);
+  const page = await openApp({ user });
 
   await expect(page.getByRole('button', { name: /^On now.*Park run/ })).toBeVisible();
 });
