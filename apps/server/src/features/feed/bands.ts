@@ -4,7 +4,7 @@ import { NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { DeclareVariable } from '../../db/json-statement.ts';
 import type { Placeholders } from '../../db/statement.ts';
-import { IS_PUBLISHED } from './conditions.ts';
+import { IS_PUBLIC, IS_PUBLISHED } from './conditions.ts';
 import { listCellsAround } from './grid.ts';
 
 /**
@@ -80,8 +80,22 @@ export function declareSearchAreas(
       end
     `,
     nearCells: sql`case when ${sparseBands} = 'none' then ${near.cells}::integer[] end`,
-    farCells: sql`case when ${sparseBands} <> 'both' then ${far.cells}::integer[] end`,
+    farCells: sql`case when ${sparseBands} <> 'both' then ${selectOccupiedCells(far)} end`,
   };
+}
+
+/** Around a town most cells are empty, and each would cost an index scan for each tier and step. */
+function selectOccupiedCells({ cells }: Placeholders<Band>): RawBuilder<number[]> {
+  // The `order by` keeps the planner from searching the table for a first match.
+  return sql`array(
+    select area.cell
+    from unnest(${cells}::integer[]) as area (cell), lateral (
+      select from events
+      where events.cell = area.cell and ${IS_PUBLISHED} and ${IS_PUBLIC}
+      order by activity
+      limit 1
+    ) as first_event
+  )`;
 }
 
 function hasMoreEventsThan({ boxes }: Placeholders<Band>, eventCount: number): RawBuilder<SqlBool> {

@@ -8,7 +8,7 @@ import { MAX_SCORE } from './score.ts';
 
 /** The feed's sort key: `score` descending, then `startAt`, then `id`. */
 export const eventRankSchema = z.object({
-  score: z.int().min(0).max(MAX_SCORE),
+  score: z.int().min(-1).max(MAX_SCORE),
   startAt: instantSchema,
   id: idSchema,
 });
@@ -19,6 +19,13 @@ export const TOP_RANK: EventRank = {
   score: MAX_SCORE,
   startAt: '-infinity',
   id: '00000000-0000-0000-0000-000000000000',
+};
+
+/** Sorts after every event, so pages that hold only posts search for no events. */
+export const BOTTOM_RANK: EventRank = {
+  ...TOP_RANK,
+  score: -1,
+  startAt: new Date(0).toISOString(),
 };
 
 /** The rank after which a page starts. */

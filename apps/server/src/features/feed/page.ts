@@ -11,7 +11,7 @@ import { findNearestArea } from '../places/gazetteer/spatial.ts';
 import { toPostPosition, type PostKey } from '../posts/lists.ts';
 import { loadPostViews } from '../posts/view.ts';
 import { loadFeedCandidates, type FeedPosition } from './candidates.ts';
-import { eventRankSchema, type EventRank } from './event-rank.ts';
+import { BOTTOM_RANK, eventRankSchema, type EventRank } from './event-rank.ts';
 
 /** `PAGE_SIZE` is a multiple of this plus one, so the pattern continues across pages. */
 const EVENTS_PER_POST = 3;
@@ -32,11 +32,9 @@ export async function loadFeedPage(
   const { ranks, postKeys, homeLabel } = await loadFeedCandidates(ctx, filters, after);
 
   const keys = interleaveKeys(ranks, postKeys);
-  const pageKeys = keys.slice(0, PAGE_SIZE);
   return {
-    items: await loadFeedItems(ctx, pageKeys),
-    nextCursor:
-      keys.length > PAGE_SIZE ? encodeCursor(pageKeys.reduce(advancePosition, after)) : null,
+    items: await loadFeedItems(ctx, keys.slice(0, PAGE_SIZE)),
+    nextCursor: keys.length > PAGE_SIZE ? encodeCursor(getNextPosition(after, keys)) : null,
     centerName: await findCenterName(ctx.origin, homeLabel),
   };
 }
@@ -50,6 +48,12 @@ function interleaveKeys(ranks: EventRank[], postKeys: PostKey[]): FeedKey[] {
     keys.push(...events.splice(0, EVENTS_PER_POST), ...posts.splice(0, 1));
   }
   return keys;
+}
+
+function getNextPosition(after: FeedPosition, keys: FeedKey[]): FeedPosition {
+  const position = keys.slice(0, PAGE_SIZE).reduce(advancePosition, after);
+  const hasMoreEvents = keys.slice(PAGE_SIZE).some(({ kind }) => kind === 'event');
+  return hasMoreEvents ? position : { ...position, event: BOTTOM_RANK };
 }
 
 function advancePosition(position: FeedPosition, { kind, key }: FeedKey): FeedPosition {
