@@ -4,13 +4,15 @@ import { defineStatement, type Placeholders } from './statement.ts';
 
 /**
  * Evaluates `value` once for each execution, and returns a reference to the result. It hides the
- * value as `hideFromPlanner` does, without a parameter and a subquery for each use.
+ * value as `hideFromPlanner` does, without a parameter and a subquery for each use. `value` cannot
+ * refer to another variable.
  */
 export type DeclareVariable = <Value>(
   value: Expression<Value>,
   type:
     | 'float8'
     | 'integer'
+    | 'integer[]'
     | 'box[]'
     | 'jsonb'
     | 'text'

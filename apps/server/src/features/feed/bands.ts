@@ -2,6 +2,7 @@ import { createBoundsAround, splitAtAntimeridian } from '@turnout/domain/geo/bou
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { hideFromPlanner } from '../../db/expressions.ts';
 import type { DeclareVariable } from '../../db/json-statement.ts';
 import type { Placeholders } from '../../db/statement.ts';
 import { IS_PUBLIC, IS_PUBLISHED } from './conditions.ts';
@@ -72,6 +73,8 @@ export function declareSearchAreas(
         end`,
     'text',
   );
+  const nearCells = declareVariable(near.cells, 'integer[]');
+  const farCells = declareVariable(far.cells, 'integer[]');
   return {
     sparseBoxes: sql`
       case ${sparseBands}
@@ -79,17 +82,17 @@ export function declareSearchAreas(
         when 'both' then ${declareVariable(far.boxes, 'box[]')}
       end
     `,
-    nearCells: sql`case when ${sparseBands} = 'none' then ${near.cells}::integer[] end`,
-    farCells: sql`case when ${sparseBands} <> 'both' then ${selectOccupiedCells(far)} end`,
+    nearCells: sql`case when ${sparseBands} = 'none' then ${nearCells} end`,
+    farCells: sql`case when ${sparseBands} <> 'both' then ${selectOccupiedCells(farCells)} end`,
   };
 }
 
 /** Around a town most cells are empty, and each would cost an index scan for each tier and step. */
-function selectOccupiedCells({ cells }: Placeholders<Band>): RawBuilder<number[]> {
+function selectOccupiedCells(cells: RawBuilder<number[]>): RawBuilder<number[]> {
   // The `order by` keeps the planner from searching the table for a first match.
   return sql`array(
     select area.cell
-    from unnest(${cells}::integer[]) as area (cell), lateral (
+    from unnest(${cells}) as area (cell), lateral (
       select from events
       where events.cell = area.cell and ${IS_PUBLISHED} and ${IS_PUBLIC}
       order by activity
@@ -101,7 +104,7 @@ function selectOccupiedCells({ cells }: Placeholders<Band>): RawBuilder<number[]
 function hasMoreEventsThan({ boxes }: Placeholders<Band>, eventCount: number): RawBuilder<SqlBool> {
   return sql`exists (
     select
-    from unnest(${boxes}::box[]) as area, lateral (
+    from unnest(${hideFromPlanner(boxes, 'text')}::box[]) as area, lateral (
       select from events where point(lon, lat) <@ area and ${IS_PUBLISHED}
       offset ${sql.lit(eventCount)}
     ) as excess

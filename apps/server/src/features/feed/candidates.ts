@@ -36,7 +36,10 @@ const selectCandidates = defineJsonStatement(
     const posts = selectFeedPosts(
       db,
       userId,
-      afterPost && [declareVariable(afterPost.createdAt, 'timestamptz'), afterPost.id],
+      afterPost && [
+        declareVariable(afterPost.createdAt, 'timestamptz'),
+        declareVariable(afterPost.id, 'uuid'),
+      ],
     );
     return selectJsonObject(
       db

@@ -7,7 +7,7 @@ import { selectOwnCommunityIds } from '../../access/communities.ts';
 import { canSeeEvent, selectInvitedEventIds } from '../../access/events.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { selectCosine, toCosine, toUnitVector, type UnitVector } from '../../db/distance.ts';
-import { isAnyOf, preventIndexUse } from '../../db/expressions.ts';
+import { hideFromPlanner, isAnyOf, preventIndexUse } from '../../db/expressions.ts';
 import type { DeclareVariable } from '../../db/json-statement.ts';
 import type { Placeholders } from '../../db/statement.ts';
 import { selectInterestScores } from './score.ts';
@@ -52,9 +52,10 @@ export function declareCriteria(
   input: Placeholders<FeedCriteria>,
   declareVariable: DeclareVariable,
 ): Criteria {
-  const { userId, origin } = input;
+  const { origin } = input;
+  const userId = hideFromPlanner(input.userId, 'uuid');
   return {
-    userId: declareVariable(userId, 'uuid'),
+    userId: declareVariable(input.userId, 'uuid'),
     now: declareVariable(input.now, 'timestamptz'),
     origin: origin && mapValues(origin, (component) => declareVariable(component, 'float8')),
     radiusCosine: declareVariable(input.radiusCosine, 'float8'),
