@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
-import { pick } from 'es-toolkit';
+import { at, compact, pick, uniq } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { selectBlockedIds, selectConnectedIds } from '../../access/users.ts';
@@ -21,6 +21,8 @@ import {
 } from './neighbours.ts';
 
 export const MAX_SAMPLE_SIZE = 1500;
+/** A large city has at least a page of people who match as well as the fifth best of its sample. */
+const OPTIMISTIC_SCORE_INDEX = 4;
 
 export const rankSchema = z.object({
   score: z.int(),
@@ -41,26 +43,28 @@ interface NeighbourSample {
   size: number;
   /** How many match the filters `q`, `area` and `goal`. */
   textMatchCount: number;
-  /** The score at which the sample alone would fill the page, or 0 if it would not. */
-  minScore: number;
+  /** The scores on the page that the sample alone would give, best first. */
+  pageScores: number[];
 }
 
 /**
- * The people of the next page and one more. A sample of the neighbours chooses how to find them,
- * which affects the time taken and never the result.
+ * The people of the next page and one more. If those who reach a threshold fill the page, no one
+ * below it belongs there, so the sample affects the time taken and never the result.
  */
 export async function rankPeople(db: Database, input: RankingInput): Promise<Rank[]> {
   const sample = await sampleNeighbours(db, input);
-  const ranks = await rankCandidates(db, input, chooseNeighbours(input, sample), sample.minScore);
-  if (ranks.length > PAGE_SIZE || sample.minScore === 0) return ranks;
-  // The sample ignores communities and events, which put some of its people on earlier pages.
-  return rankCandidates(db, input, selectAllNeighbours(input.origin), 0);
+  for (const minScore of listThresholds(sample)) {
+    const ranks = await rankCandidates(db, input, sample, minScore);
+    if (ranks.length > PAGE_SIZE) return ranks;
+  }
+  return rankCandidates(db, input, sample, 0);
 }
 
-function chooseNeighbours(criteria: MatchCriteria, sample: NeighbourSample): RawBuilder<unknown> {
-  if (sample.size < MAX_SAMPLE_SIZE) return selectAllNeighbours(criteria.origin);
-  if (sample.textMatchCount <= PAGE_SIZE) return selectNeighboursByText(criteria);
-  return selectNeighboursByScore(criteria, sample.minScore);
+/** Positive estimates of the page's lowest score, highest first. */
+function listThresholds({ size, pageScores }: NeighbourSample): number[] {
+  if (pageScores.length <= PAGE_SIZE) return [];
+  const indexes = size < MAX_SAMPLE_SIZE ? [PAGE_SIZE] : [OPTIMISTIC_SCORE_INDEX, PAGE_SIZE];
+  return uniq(compact(at(pageScores, indexes)));
 }
 
 function sampleNeighbours(db: Database, input: RankingInput): Promise<NeighbourSample> {
@@ -70,26 +74,27 @@ function sampleNeighbours(db: Database, input: RankingInput): Promise<NeighbourS
     select
       count(*) as size,
       count(*) filter (where ${matchesText}) as text_match_count,
-      coalesce((
+      array(
         select score from ${selectNeighbourRanks(input, sql`sample`)} as ranks
         where ${isEligible(input)}
-        order by score desc offset ${sql.lit(PAGE_SIZE)} limit 1
-      ), 0) as min_score
+        order by score desc limit ${PAGE_QUERY_LIMIT}
+      ) as page_scores
     from sample as match_profiles
   )`;
   return db
     .selectFrom(summary.as('summary'))
-    .select(['size', 'textMatchCount', 'minScore'])
+    .select(['size', 'textMatchCount', 'pageScores'])
     .executeTakeFirstOrThrow();
 }
 
-/** Acquaintances are scored apart from `neighbours`, so that the larger scan needs no join. */
+/** Acquaintances are scored apart from neighbours, so that the larger scan needs no join. */
 async function rankCandidates(
   db: Database,
   input: RankingInput,
-  neighbours: RawBuilder<unknown>,
+  sample: NeighbourSample,
   minScore: number,
 ): Promise<Rank[]> {
+  const neighbours = selectNeighbours(input, sample, minScore);
   const { rows } = await sql<Rank>`
     with acquaintances as ${selectAcquaintanceRanks(input, minScore)}
     select ${RANK_COLUMNS}
@@ -104,6 +109,17 @@ async function rankCandidates(
     limit ${PAGE_QUERY_LIMIT}
   `.execute(db);
   return rows;
+}
+
+/** Chooses the index that finds the neighbours who can reach `minScore` in the least time. */
+function selectNeighbours(
+  criteria: MatchCriteria,
+  sample: NeighbourSample,
+  minScore: number,
+): RawBuilder<unknown> {
+  if (sample.size < MAX_SAMPLE_SIZE) return selectAllNeighbours(criteria.origin);
+  if (sample.textMatchCount <= PAGE_SIZE) return selectNeighboursByText(criteria);
+  return selectNeighboursByScore(criteria, minScore);
 }
 
 /** The ranks of `profiles` if they share no community or event with the reader. */
