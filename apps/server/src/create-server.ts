@@ -1,6 +1,8 @@
+import { createSystemContext } from './core/context.ts';
 import { openServices } from './core/open-services.ts';
 import type { Dependencies, Services } from './core/services.ts';
 import { runDueWork } from './due-work.ts';
+import { refreshMapTiles } from './features/explore/tile-refresh.ts';
 import { registerStaffPages } from './features/card/staff-routes.ts';
 import { registerDeletionPage } from './features/deletion/deletion-page.ts';
 import { registerAssociationFiles } from './features/links/association-files.ts';
@@ -51,6 +53,8 @@ export async function createServer({ webRoot, ...dependencies }: ServerOptions):
   return {
     services,
     listen: async () => {
+      // After a migration or a long stop, the map is slow until this has run.
+      await refreshMapTiles(createSystemContext(services));
       worker = await startWorker(services, () => runDueWork(services));
       emailSender = startEmailSender(services);
       importRunner = startImportRunner(services);

@@ -119,6 +119,6 @@ function selectDistanceM(
   if (!origin) return sql`0::float8`;
   return sql`(2 * ${sql.lit(EARTH_RADIUS_M)} * asin(least(1, sqrt(
     sind((${lat} - ${origin.lat}::float8) / 2) ^ 2
-    + cosd(${origin.lat}) * cosd(${lat}) * sind((${lon} - ${origin.lon}::float8) / 2) ^ 2
+    + (select cosd(${origin.lat})) * cosd(${lat}) * sind((${lon} - ${origin.lon}::float8) / 2) ^ 2
   ))))`;
 }

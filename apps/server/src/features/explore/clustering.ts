@@ -32,14 +32,15 @@ export function mergeOverlappingGroups<Group extends PointGroup>(
   const largestFirst = groups.toSorted(
     (left, right) => right.count - left.count || left.lon - right.lon || left.lat - right.lat,
   );
-  const clusters: { group: Group; y: number }[] = [];
+  const clusters: { group: Group; x: number; y: number }[] = [];
   for (const group of largestFirst) {
+    const x = group.lon;
     const y = toMercatorY(group.lat);
     const cluster = clusters.find(
-      (other) => Math.hypot(wrapLongitude(other.group.lon - group.lon), other.y - y) < spacing,
+      (other) => wrapLongitude(other.x - x) ** 2 + (other.y - y) ** 2 < spacing ** 2,
     );
     if (cluster) cluster.group = mergeGroups(cluster.group, group);
-    else clusters.push({ group, y });
+    else clusters.push({ group, x, y });
   }
   return clusters.map(({ group }) => group);
 }
