@@ -1,21 +1,20 @@
 import { sql } from 'kysely';
 import { vi } from 'vitest';
 
-/** A refused request can change these too, as can the e-mail sender, and the triggers that a revert fires. */
-const BOOKKEEPING_TABLES = [
-  'idempotency_keys',
-  'map_changes',
-  'owed_emails',
-  'rate_limit_counters',
-];
+/** A refused request can change these too, as can the e-mail sender at any time. */
+const BOOKKEEPING_TABLES = ['idempotency_keys', 'owed_emails', 'rate_limit_counters'];
 
-/** Copies every table, so that many requests can each start from the same data. */
+/**
+ * Copies the tables, so that many requests can each start from the same data. It omits the map's,
+ * which triggers and due work keep in step with the others.
+ */
 export async function createDatabaseSnapshot(db) {
   const runSql = async (text) => (await sql.raw(text).execute(db)).rows;
   const tables = await runSql(`
     select table_name as name, string_agg(quote_ident(column_name), ', ') as columns
     from information_schema.columns join information_schema.tables using (table_schema, table_name)
     where table_schema = 'public' and table_type = 'BASE TABLE' and is_generated = 'NEVER'
+      and table_name not in ('map_changes', 'map_tiles')
     group by table_name`);
   const copies = tables.map(({ name }) => `create table snapshot.${name} as table ${name};`);
   await runSql(`create schema snapshot; ${copies.join('')}`);
