@@ -150,3 +150,19 @@ test('a report keeps the text of a comment that the operator then removes', asyn
     await server.db.selectFrom('reports').select(['text', 'reportedUserId']).execute(),
   ).toEqual([{ text: 'Buy my shoes', reportedUserId: commenter.id }]);
 });
+
+test.each([
+  ['the commenter', ({ commenter, author }) => blockUser(commenter, author)],
+  ["the post's author", ({ commenter, author }) => blockUser(author, commenter)],
+])(
+  "a block by %s deletes only that commenter's comments, for everyone",
+  async (_name, createBlock) => {
+    const { author, commenter, member, post } = await createMembersPost();
+    for (const user of [commenter, author, member]) await createComment(user, post);
+
+    await createBlock({ commenter, author });
+
+    const { items } = await member.api.listComments({ params: { id: post.id } });
+    expect(items.map(({ authorId }) => authorId)).toEqual([author.id, member.id]);
+  },
+);

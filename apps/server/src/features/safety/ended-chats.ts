@@ -77,34 +77,42 @@ function selectHiddenDirectMessages(userId: string): RawBuilder<HiddenMessage> {
 
 /** Omits what was sent after the block, which the user never received. */
 function selectHiddenGroupMessages(userId: string): RawBuilder<HiddenMessage> {
-  const threadId = sql.ref<string>('messages.threadId');
-  return sql`
+  // The array has PostgreSQL check membership once for each thread, not once for each message.
+  return sql`(
+    with blocked_messages as (
+      select messages.*
+      from (
+        select
+          case when blocker_id = ${userId} then blocked_id else blocker_id end as peer_id,
+          min(created_at) as created_at
+        from blocks
+        where ${userId} in (blocker_id, blocked_id)
+        group by peer_id
+      ) as block
+      join messages on messages.sender_id = block.peer_id and messages.sent_at <= block.created_at
+    )
     select messages.*, true as is_group
-    from (
-      select
-        case when blocker_id = ${userId} then blocked_id else blocker_id end as peer_id,
-        min(created_at) as created_at
-      from blocks
-      where ${userId} in (blocker_id, blocked_id)
-      group by peer_id
-    ) as block
-    join messages on messages.sender_id = block.peer_id and messages.sent_at <= block.created_at
-    join threads on threads.id = messages.thread_id and threads.kind <> 'direct'
-    where (${canReadThread(userId, threadId)} or ${isFormerThreadMember(userId)})
-      and not ${canSeeMessage(userId, threadId)}
-  `;
+    from blocked_messages as messages
+    where not ${canSeeMessage(userId, sql.ref('messages.threadId'))}
+      and messages.thread_id = any(array(
+        select id from threads
+        where id = any(array(select distinct thread_id from blocked_messages))
+          and kind <> 'direct'
+          and (${canReadThread(userId, sql.ref('threads.id'))} or ${isFormerThreadMember(userId)})
+      ))
+  )`;
 }
 
-/** Reads the row named `messages`. A host can put the user out of a thread as well as block them. */
+/** Reads the row named `threads`. A host can put the user out of a thread as well as block them. */
 function isFormerThreadMember(userId: string): RawBuilder<boolean> {
   return sql`exists (
     select from events join registrations on registrations.event_id = events.id
-    where events.thread_id = messages.thread_id
+    where events.thread_id = threads.id
       and registrations.user_id = ${userId}
       and registrations.status in ('left', 'removed')
     union all
     select from communities join non_members on non_members.community_id = communities.id
-    where communities.thread_id = messages.thread_id
+    where communities.thread_id = threads.id
       and non_members.user_id = ${userId}
       and non_members.standing = 'banned'
   )`;
