@@ -60,7 +60,7 @@ test('a series saved as a draft is published later from My events', async ({ ser
   const host = await createUser(server);
   const page = await openApp({ user: host, path: '/my-events' });
 
-  await pressButton(page, 'Create event');
+  await pressButton(page, 'Host an event');
   await fillRequiredEventFields(page, 'Lakeside 5K');
   await page.getByRole('radio', { name: 'Every 2 weeks' }).click();
   await page.getByRole('textbox', { name: 'Number of dates' }).fill('3');

@@ -52,3 +52,9 @@ test('signing out warns of unsent changes', async ({ server, openApp }) => {
 
   await expect(page.getByRole('dialog')).toContainText("1 change hasn't been sent yet");
 });
+
+test('the goals field says who can see it', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createUser(server), path: '/profile/edit' });
+
+  await expect(page.getByText('Anyone on Turnout can see these')).toBeVisible();
+});

@@ -92,7 +92,7 @@ test('Event Detail for the host', async ({ server, openApp }) => {
 test('the Event Editor', async ({ server, openApp }) => {
   const page = await openApp({ user: await createUser(server), path: '/my-events' });
   await captureWithText(page, 'You have nothing coming up', 'my-events-empty');
-  await pressButton(page, 'Create event');
+  await pressButton(page, 'Host an event');
   await captureWithText(page, 'Title', 'event-editor');
 
   await pressButton(page, 'Change time zone');

@@ -140,3 +140,11 @@ test.each([
 
   expect(results).toMatchObject([{ reason: expect.stringContaining(cause) }]);
 });
+
+test('a manual entry with no name is listed by its date', async () => {
+  const row = '3,2022-02-01 10:00,,Run,,600,1,,600,600,1000';
+
+  const { results } = await importArchive({ 'activities.csv': `${ENGLISH_HEADER}\n${row}` });
+
+  expect(results).toMatchObject([{ name: 'Manual entry (2022-02-01 10:00)' }]);
+});

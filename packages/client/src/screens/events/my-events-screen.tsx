@@ -34,7 +34,7 @@ export function MyEventsScreen({ navigation }: ScreenProps<'MyEvents'>): ReactEl
   const unsentEntries = useOutboxEntries(createEventCommand);
   const hasUnsentEvents = unsentEntries.length > 0;
   const createAction: Action = {
-    label: 'Create event',
+    label: 'Host an event',
     onPress: () => navigation.navigate('NewEvent'),
   };
   const findAction: Action = {

@@ -23,7 +23,7 @@ const EMPTY_MESSAGES: Record<HostedEventsList, string> = {
 export function HostDashboardScreen({ navigation }: ScreenProps<'HostDashboard'>): ReactElement {
   const [list, setList] = useState<HostedEventsList>('upcoming');
   const query = useApiList('listHostedEvents', { query: { list } });
-  const createAction = { label: 'Create event', onPress: () => navigation.navigate('NewEvent') };
+  const createAction = { label: 'Host an event', onPress: () => navigation.navigate('NewEvent') };
 
   return (
     <Screen

@@ -106,10 +106,14 @@ function matchRowsToFiles(
     ),
     ...manualRows.map((stravaRow): ImportItem => ({
       kind: 'manual',
-      name: `${stravaRow.name} (${stravaRow.date})`,
+      name: formatManualEntryName(stravaRow),
       stravaRow,
     })),
   ];
+}
+
+function formatManualEntryName({ name, date }: StravaRow): string {
+  return `${name || 'Manual entry'} (${date || 'no date'})`;
 }
 
 function toFileItem(file: ArchiveFile): ImportItem {
