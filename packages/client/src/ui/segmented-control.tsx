@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useIsLargeText } from './font-scale.ts';
 import type { OptionValue, SingleChoiceProps } from './option.ts';
 import { Text } from './text.tsx';
 import { makeStyles } from './theme.ts';
@@ -17,13 +16,8 @@ export function SegmentedControl<Value extends OptionValue>({
   onChange,
 }: SingleChoiceProps<Value>): ReactElement {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.track, isLargeText && styles.wrapping]}
-    >
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -48,13 +42,18 @@ export function SegmentedControl<Value extends OptionValue>({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.fill },
-  wrapping: { flexWrap: 'wrap' },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    borderRadius: radius.control,
+    backgroundColor: colors.fill,
+  },
   target: { flexGrow: 1, flexShrink: 1, padding: SEGMENT_INSET },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xs / 2,
     borderRadius: radius.control - SEGMENT_INSET,
     borderWidth: 1,
     borderColor: 'transparent',
