@@ -72,3 +72,18 @@ test("a sender who is deleted in the middle of a batch fails no other sender's m
 
   expect(await listAllTexts(host, threadId)).toEqual(['Hana', 'Ada', 'Hana']);
 });
+
+test('a repeated message in a batch leaves no gap in the numbers', async () => {
+  const { ada, threadId } = await createEventChat(server);
+  const sendInBatch = createMessageSender(server.services);
+  const repeatedId = randomUUID();
+
+  // The first message runs alone, and the other two share the next batch.
+  await Promise.all(
+    [repeatedId, repeatedId, randomUUID()].map((id) =>
+      sendInBatch(threadId, { id, senderId: ada.id, text: 'here' }),
+    ),
+  );
+
+  expect((await listAllMessages(ada, threadId)).map(({ seq }) => seq)).toEqual([1, 2]);
+});

@@ -1,7 +1,8 @@
 import { createSystemContext } from '@turnout/server/core/context.ts';
 import { runInTransaction } from '@turnout/server/core/transaction.ts';
 import { suspendAccount } from '@turnout/server/features/moderation/suspension.ts';
-import { afterAll, expect, test } from 'vitest';
+import { noop } from 'es-toolkit';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { countBlockedQueries } from '../../support/database-locks.ts';
 import { deleteAccount } from '../../support/deletion.ts';
@@ -99,4 +100,28 @@ test('becoming discoverable during a departure adds no suggestion', async () => 
   );
 
   expect(await listSuggestedIds()).not.toContain(member.id);
+});
+
+test('a change of interests during a suspension leaves the user out of People', async () => {
+  const member = await createMember();
+  const interests = [{ activity: 'run', skill: 'advanced' }];
+
+  await updateDuringTransaction(member, { interests }, (db) =>
+    suspendAccount(
+      { ...createSystemContext(server.services), db, runAfterCommit: noop },
+      member.id,
+    ),
+  );
+
+  expect(await listSuggestedIds()).not.toContain(member.id);
+});
+
+test("a join does not wait for the user's removal from another community", async () => {
+  const member = await createMember();
+  const otherCommunity = await createCommunity(reader);
+  const removal = await server.db.startTransaction().execute();
+  onTestFinished(() => removal.rollback().execute());
+  await removal.deleteFrom('memberships').where('userId', '=', member.id).execute();
+
+  await expect(joinCommunity(otherCommunity, [member])).resolves.toBeUndefined();
 });

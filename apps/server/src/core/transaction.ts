@@ -9,13 +9,29 @@ const MAX_ATTEMPT_COUNT = 3;
  * Runs `work` in a READ COMMITTED transaction. `work` runs again when PostgreSQL aborts it to
  * break a deadlock, so its side effects outside the database belong in `runAfterCommit`.
  */
-export async function runInTransaction<Context extends Pick<SystemContext, 'db'>, Result>(
+export function runInTransaction<Context extends Pick<SystemContext, 'db'>, Result>(
   ctx: Context,
   work: (ctx: Context & InTransaction) => Promise<Result>,
 ): Promise<Result> {
+  return retryOnDeadlock(() => attemptTransaction(ctx, work));
+}
+
+/**
+ * `runInTransaction` without the round trips of `begin` and `commit`. `work` must write with one
+ * statement, and call `runAfterCommit` only after it.
+ */
+export function runInAutocommit<Context extends Pick<SystemContext, 'db'>, Result>(
+  ctx: Context,
+  work: (ctx: Context & InTransaction) => Promise<Result>,
+): Promise<Result> {
+  const runAfterCommit = (callback: () => void): void => callback();
+  return retryOnDeadlock(() => work({ ...ctx, runAfterCommit }));
+}
+
+async function retryOnDeadlock<Result>(runAttempt: () => Promise<Result>): Promise<Result> {
   for (let attempt = 1; ; attempt += 1) {
     try {
-      return await attemptTransaction(ctx, work);
+      return await runAttempt();
     } catch (error) {
       const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
       if (!isDeadlock || attempt === MAX_ATTEMPT_COUNT) throw error;

@@ -71,12 +71,27 @@ begin
 end
 $$;
 
-create trigger memberships_inserted after insert on memberships
-referencing new table as changed_rows for each statement execute function refresh_member_profiles();
-
 -- A match profile is never updated: it is deleted and inserted again.
 create trigger match_profiles_inserted after insert on match_profiles
 referencing new table as changed_rows for each statement execute function refresh_member_profiles();
 
 create trigger match_profiles_deleted after delete on match_profiles
 referencing old table as changed_rows for each statement execute function refresh_member_profiles();
+
+-- A join touches no other membership, so it does not wait for a change to another community.
+create function add_member_profiles() returns trigger language plpgsql as $$
+begin
+  -- The lock that `refresh_member_profiles` takes.
+  perform from users where id = any(array(select user_id from new_memberships))
+  order by id for no key update;
+
+  insert into member_profiles
+  select community_id, user_id, skill_bits, unit_x, unit_y, unit_z, goals, name_words, area_words
+  from new_memberships join match_profiles using (user_id)
+  where is_discoverable;
+  return null;
+end
+$$;
+
+create trigger memberships_inserted after insert on memberships
+referencing new table as new_memberships for each statement execute function add_member_profiles();

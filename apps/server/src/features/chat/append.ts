@@ -84,12 +84,14 @@ export function buildIncomingCte(batch: Placeholders<MessageBatch>): RawBuilder<
  */
 export function buildStoredCtes(condition: RawBuilder<unknown>): RawBuilder<unknown> {
   const seq = sql`last_seq + row_number() over (order by position)`;
+  // A conflict uses up a number, and a gap makes every device fetch. So it is left to resolve only
+  // an id that was stored after this statement began.
   return sql`
     stored as (
       insert into messages (id, thread_id, seq, changed_seq, kind, sender_id, text, photo_url, sent_at)
       select id, thread_id, ${seq}, ${seq}, kind, sender_id, text, photo_url, sent_at
       from incoming
-      where ${condition}
+      where ${condition} and not exists (select from messages where messages.id = incoming.id)
       on conflict (id) do nothing
       returning id, thread_id, seq, changed_seq, kind, sender_id, text, photo_url, sent_at, is_deleted
     ),

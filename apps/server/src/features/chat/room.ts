@@ -29,19 +29,25 @@ export interface Room {
   uncheckedSockets: Set<RoomSocket>;
   /** The last `changedSeq` that was delivered. Undefined until a socket has been admitted. */
   cursor?: number;
-  isRefreshing?: boolean;
+  isRefreshing: boolean;
 }
 
 /** Brings `room` up to date with the tables. Calls for one room must not overlap. */
 export async function refreshRoom(ctx: SystemContext, room: Room): Promise<void> {
   room.isRefreshing = true;
-  let hasMore = true;
-  while (hasMore) {
-    await checkSockets(ctx, room);
-    hasMore = await deliverChanges(ctx, room);
+  try {
+    let hasMore = true;
+    while (hasMore) {
+      await checkSockets(ctx, room);
+      hasMore = await deliverChanges(ctx, room);
+    }
+  } catch (error) {
+    // The failed query may have been a check of rights.
+    room.uncheckedSockets = new Set(room.sockets);
+    throw error;
+  } finally {
+    room.isRefreshing = false;
   }
-  // After a failure it stays set, since some rights may be unchecked.
-  room.isRefreshing = false;
 }
 
 /** Delivers `message` if `room` lacks nothing else. Otherwise the next refresh delivers it. */

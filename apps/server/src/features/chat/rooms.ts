@@ -67,6 +67,7 @@ export function createRooms(services: Services, signal: AbortSignal): Rooms {
         threadId,
         sockets: new Set(),
         uncheckedSockets: new Set(),
+        isRefreshing: false,
       };
       roomsByThreadId.set(threadId, room);
       room.sockets.add(socket);

@@ -2,7 +2,6 @@ import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { MessageContent } from '@turnout/domain/chat/message.ts';
 import { uniqBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
-import { runInAutocommit } from '../../core/autocommit.ts';
 import { createIdTakenError } from '../../core/client-id.ts';
 import {
   createSystemContext,
@@ -10,7 +9,7 @@ import {
   type WriteContext,
 } from '../../core/context.ts';
 import type { Services } from '../../core/services.ts';
-import { runInTransaction } from '../../core/transaction.ts';
+import { runInAutocommit, runInTransaction } from '../../core/transaction.ts';
 import { createWriteBatcher } from '../../core/write-batcher.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { ThreadKind } from '../../db/tables.ts';

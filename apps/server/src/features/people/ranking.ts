@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
-import { at, compact, pick, uniq } from 'es-toolkit';
+import { at, pick, uniq } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { selectBlockedIds, selectConnectedIds } from '../../access/users.ts';
@@ -64,7 +64,7 @@ export async function rankPeople(db: Database, input: RankingInput): Promise<Ran
 function listThresholds({ size, pageScores }: NeighbourSample): number[] {
   if (pageScores.length <= PAGE_SIZE) return [];
   const indexes = size < MAX_SAMPLE_SIZE ? [PAGE_SIZE] : [OPTIMISTIC_SCORE_INDEX, PAGE_SIZE];
-  return uniq(compact(at(pageScores, indexes)));
+  return uniq(at(pageScores, indexes)).filter((score) => score > 0);
 }
 
 function sampleNeighbours(db: Database, input: RankingInput): Promise<NeighbourSample> {

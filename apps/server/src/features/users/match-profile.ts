@@ -11,7 +11,10 @@ import { selectInterests } from './view.ts';
 /** Normalising can lengthen text, and an index row that also has the goals must fit 2,704 bytes. */
 const MAX_SEARCH_WORDS_LENGTH = 100;
 
-/** Derives these users' rows of `match_profiles` again. Calls for one user must not overlap. */
+/**
+ * Derives these users' rows of `match_profiles` again. The lock on `users` orders concurrent calls,
+ * so that a change of interests cannot restore the row that a suspension deletes.
+ */
 export async function refreshMatchProfiles(
   { db }: Pick<SystemContext, 'db'>,
   userIds: string[],
@@ -24,6 +27,8 @@ export async function refreshMatchProfiles(
     .where(isAnyOf('id', userIds))
     .where('homeLat', 'is not', null)
     .where('suspendedAt', 'is', null)
+    .orderBy('id')
+    .forNoKeyUpdate()
     .$narrowType<{ lat: NotNull; lon: NotNull }>()
     .execute();
   await db.deleteFrom('matchProfiles').where(isAnyOf('userId', userIds)).execute();
