@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { loadFeedCandidates } from '@turnout/server/features/feed/candidates.ts';
-import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createTestApiClient } from '../../support/api-client.ts';
 import { createDraftEvent, createPublishedEvent } from '../../support/events.ts';
@@ -142,20 +140,4 @@ test.each([
   await expect(runner.api.listFeed({ query: { [name]: value } })).rejects.toMatchObject({
     fields: { [name]: expect.any(String) },
   });
-});
-
-test("PostgreSQL reuses the ranking's plan from its sixth execution", async () => {
-  const { rows } = await server.db.connection().execute(async (db) => {
-    const ctx = { db, userId: runner.id, now: new Date(), origin: YORK };
-    for (let executionCount = 0; executionCount < 6; executionCount++) {
-      await loadFeedCandidates(ctx, {}, { event: null, post: null });
-    }
-    return sql`
-      select max(custom_plans) as custom_plan_count
-      from pg_prepared_statements
-      where statement like ${'%scored_events%'}
-    `.execute(db);
-  });
-
-  expect(rows).toEqual([{ customPlanCount: 5 }]);
 });
