@@ -1,16 +1,14 @@
 import { describe, expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { fillField, launchSignedIn, openLink } from '../support/app.tsx';
 import { createUser } from '../support/server.ts';
-
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
 
 function pressHardwareBack() {
   return act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
-describeOnAndroid("Android's Back button", () => {
+describe("Android's Back button", () => {
   test("closes Explore's search results", async () => {
     await launchSignedIn(await createUser(), '/explore');
     await fillField('Search places', 'Leeds');
