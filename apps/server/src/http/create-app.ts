@@ -17,6 +17,8 @@ import { compileSerializer } from './serializer.ts';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const PREFLIGHT_MAX_AGE_SEC = 7200;
+/** On large JSON, the default level 6 takes twice as long for about a tenth fewer bytes. */
+const GZIP_LEVEL = 3;
 
 export async function createApp(services: Services, routes: Route[]): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = services.logger;
@@ -43,7 +45,11 @@ export async function createApp(services: Services, routes: Route[]): Promise<Fa
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: PREFLIGHT_MAX_AGE_SEC,
   });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: GZIP_LEVEL },
+    globalDecompression: false,
+  });
   await registerOpenApi(app);
   bindRoutes(app, services, drainOnClose(app, routes));
   return app;

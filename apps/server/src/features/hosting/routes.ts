@@ -25,11 +25,14 @@ export const hostingRoutes: Route[] = [
   defineRoute(contract.listHostedEvents, (ctx, { query }) =>
     listHostedEvents(ctx, query.list, query.cursor),
   ),
-  defineRoute(contract.listRegistrants, async (ctx, { params, query }) => ({
-    ...(await listRegistrants(ctx, params.id, query.cursor)),
-    event: await loadEventView(ctx, params.id),
-    guests: await listGuests(ctx, params.id),
-  })),
+  defineRoute(contract.listRegistrants, async (ctx, { params, query }) => {
+    const [page, event, guests] = await Promise.all([
+      listRegistrants(ctx, params.id, query.cursor),
+      loadEventView(ctx, params.id),
+      listGuests(ctx, params.id),
+    ]);
+    return { ...page, event, guests };
+  }),
   defineRoute(contract.exportRegister, (ctx, { params }) => exportRegister(ctx, params.id)),
   defineWriteRoute(contract.addWalkIn, {
     apply: (ctx, { params, body }) => addWalkIn(ctx, params.id, body),

@@ -3,7 +3,7 @@ import type { Activity } from '@turnout/domain/interests/activity.ts';
 import { MATCH_WEIGHTS } from '@turnout/domain/matching/score.ts';
 import { compact } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { preventIndexUse } from '../../db/expressions.ts';
+import { hideFromPlanner, preventIndexUse } from '../../db/expressions.ts';
 import { tokenizeText } from '../places/tokenize.ts';
 import { normalizeGoal } from '../users/match-profile.ts';
 import { getActivityMask } from '../users/skill-bits.ts';
@@ -38,7 +38,7 @@ export function selectNeighboursByText({ origin, filters }: MatchCriteria): RawB
   const goals = filters.goal ? [normalizeGoal(filters.goal)] : [];
   return selectProfiles(sql`
     to_word_prefixes(name_words || area_words, 1) || goals
-      @> (select to_word_prefixes(${words}, 5) || ${goals}::text[])
+      @> (select to_word_prefixes(${hideFromPlanner(words, 'text')}, 5) || ${goals}::text[])
     and ${preventIndexUse(isInRegion(origin))}
   `);
 }

@@ -10,7 +10,11 @@ import type { DB } from '../../db/tables.ts';
 const MAX_ENDED_CHAT_COUNT = 50;
 const MAX_COPIED_MESSAGE_COUNT = 20;
 
-type HiddenMessage = Selectable<DB['messages']> & { isGroup: boolean };
+const MESSAGE_COLUMNS = sql`
+  messages.id, messages.thread_id, sender_id, seq, sent_at, text, photo_url, is_deleted
+`;
+
+type HiddenMessage = Omit<Selectable<DB['messages']>, 'kind' | 'changedSeq'> & { isGroup: boolean };
 type CopiedMessage = Pick<HiddenMessage, 'senderId' | 'text' | 'photoUrl' | 'isDeleted'>;
 
 /** One item for each sender and thread. It has neither names nor content, since a block hides both. */
@@ -23,9 +27,9 @@ export async function listEndedChats(ctx: ReadContext): Promise<EndedChat[]> {
     .orderBy('seq', 'desc');
   const rows = await ctx.db
     .selectFrom(lastMessages.as('lastMessages'))
-    .selectAll()
+    .select(['id', 'sentAt', 'isGroup'])
     .orderBy('sentAt', 'desc')
-    .limit(MAX_ENDED_CHAT_COUNT)
+    .limit(sql.lit(MAX_ENDED_CHAT_COUNT))
     .execute();
   return rows.map(({ id, sentAt, isGroup }) => ({
     lastMessageId: id,
@@ -68,7 +72,7 @@ function selectHiddenMessages({
 
 function selectHiddenDirectMessages(userId: string): RawBuilder<HiddenMessage> {
   return sql`
-    select messages.*, false as is_group
+    select ${MESSAGE_COLUMNS}, false as is_group
     from direct_participants as recipient
     join messages on messages.thread_id = recipient.thread_id and messages.sender_id = recipient.peer_id
     where recipient.user_id = ${userId} and not ${canReadThread(userId, sql.ref('recipient.threadId'))}
@@ -80,7 +84,7 @@ function selectHiddenGroupMessages(userId: string): RawBuilder<HiddenMessage> {
   // The array has PostgreSQL check membership once for each thread, not once for each message.
   return sql`(
     with blocked_messages as (
-      select messages.*
+      select ${MESSAGE_COLUMNS}
       from (
         select
           case when blocker_id = ${userId} then blocked_id else blocker_id end as peer_id,
@@ -91,7 +95,7 @@ function selectHiddenGroupMessages(userId: string): RawBuilder<HiddenMessage> {
       ) as block
       join messages on messages.sender_id = block.peer_id and messages.sent_at <= block.created_at
     )
-    select messages.*, true as is_group
+    select ${MESSAGE_COLUMNS}, true as is_group
     from blocked_messages as messages
     where not ${canSeeMessage(userId, sql.ref('messages.threadId'))}
       and messages.thread_id = any(array(
