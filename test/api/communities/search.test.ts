@@ -81,6 +81,22 @@ test('pages are in order of distance where a degree of longitude is short', asyn
   expect(names).toEqual(nearestFirst.map(({ name }) => name));
 });
 
+test('pages are in order of distance across the antimeridian', async () => {
+  const localUser = await createUser(server, { homeLat: -17, homeLon: 179.9 });
+  const home = getHome(await localUser.api.getMe());
+  const communities = range(25).map((index) => ({
+    name: `Island club ${index}`,
+    lat: home.lat,
+    lon: index < 23 ? home.lon - index : -180 + index / 100,
+  }));
+  for (const community of communities) await createCommunity(localUser, community);
+  const nearestFirst = sortBy(communities, [(community) => computeDistanceM(home, community)]);
+
+  const names = await listNames({ q: 'island' }, localUser);
+
+  expect(names).toEqual(nearestFirst.map(({ name }) => name));
+});
+
 test('a community has a pin on the map', async () => {
   const { items } = await user.api.listMapPins({ query: { bbox: MUNICH_BBOX } });
 

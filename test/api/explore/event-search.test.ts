@@ -43,3 +43,11 @@ test('a series is found once, as its next date that is not cancelled', async () 
 
   expect(await searchEvents('hill')).toMatchObject([{ id: dates[1].id }]);
 });
+
+test('long series far away do not crowd one another out', async () => {
+  const fields = { title: 'Fartlek', recurrence: { everyWeeks: 1, count: 26 }, ...IN_LONDON };
+  const hosts = await createUsers(server, 10);
+  for (const seriesHost of hosts) await createPublishedEvent(seriesHost, fields);
+
+  expect(await searchEvents('fartlek')).toHaveLength(hosts.length);
+});

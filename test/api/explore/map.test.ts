@@ -1,6 +1,7 @@
 import { createBoundsAround, toBboxParameter } from '@turnout/domain/geo/bounding-box.ts';
 import { addHours } from 'date-fns/addHours';
 import { afterAll, describe, expect, test } from 'vitest';
+import { createCommunity } from '../../support/communities.ts';
 import { createDraftEvent, createPublishedEvent } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
@@ -129,4 +130,9 @@ test("events at the same coordinates are listed by their cluster's bounds", asyn
   const [cluster] = await listPins(bbox);
   const query = { bbox: toBboxParameter(cluster.bounds) };
   expect((await viewer.api.listEventsInBounds({ query })).items).toHaveLength(2);
+});
+
+test('a subnormal coordinate does not break the map of the world', async () => {
+  const { id } = await createCommunity(host, { lat: Number.MIN_VALUE, lon: -120 });
+  expect(await listPins('-180,-85,180,85')).toContainEqual(expect.objectContaining({ id }));
 });

@@ -93,8 +93,3 @@ drop index published_events_by_start;
 create index published_events_by_start on events (start_at, id)
 include (lat, lon, end_at, host_id, community_id, series_id, status, visibility, title)
 where status = 'published';
-
--- With the cell, a search near the user reads no match from elsewhere.
-drop index published_events_by_title_words;
-create index published_events_by_title_words on events
-using gin (to_word_prefixes(title, 1), (array[cell])) with (fastupdate = off) where status = 'published';

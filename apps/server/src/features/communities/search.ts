@@ -2,15 +2,26 @@ import { PAGE_SIZE, type Page } from '@turnout/domain/api/page.ts';
 import type { CommunityView } from '@turnout/domain/communities/community.ts';
 import type { CommunityFilters } from '@turnout/domain/communities/endpoints.ts';
 import { createBoundsAround } from '@turnout/domain/geo/bounding-box.ts';
-import { coordinatesSchema, type Coordinates } from '@turnout/domain/geo/coordinates.ts';
+import {
+  coordinatesSchema,
+  type BoundingBox,
+  type Coordinates,
+} from '@turnout/domain/geo/coordinates.ts';
 import { MAX_DISTANCE_KM } from '@turnout/domain/geo/distance-filter.ts';
 import { EARTH_RADIUS_M } from '@turnout/domain/geo/distance.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import { selectVisibleCommunities } from '../../access/communities.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/paging.ts';
-import { preventIndexUse } from '../../db/expressions.ts';
+import type { Communities, DB } from '../../db/tables.ts';
 import { isRowInBounds, selectPlanarDistance } from '../places/geometry.ts';
 import { hasNameWords, hasNameWordsUnindexed } from '../places/name-words.ts';
 import { loadCommunityViews } from './view.ts';
@@ -25,16 +36,31 @@ const ROUNDING_MARGIN_M = 1;
 
 type Condition = RawBuilder<SqlBool>;
 
+interface SearchPlan {
+  /** Selects the candidates by index. */
+  isCandidate: Condition;
+  /** Keeps the candidates that are results. */
+  isResult: Condition;
+}
+
+type SearchRow = Pick<Selectable<Communities>, 'id' | 'name' | 'activities' | 'lat' | 'lon'> & {
+  distanceM: number;
+};
+
 /** Nearest first. */
 export async function searchCommunities(
   ctx: ReadContext,
   filters: CommunityFilters,
   cursor: string | undefined,
 ): Promise<Page<CommunityView>> {
-  const rows = await selectVisibleCommunities(ctx)
+  const { isCandidate, isResult } = await planSearch(ctx, filters, cursor);
+  // With `offset 0`, the cursor and the sort share one computation of each distance.
+  const candidates = selectSearchRows(ctx).where(isCandidate).offset(sql.lit(0));
+  const rows = await ctx.db
+    .selectFrom(candidates.as('candidates'))
     .select(['id', 'lat', 'lon'])
-    .where(await buildPageCondition(ctx, filters, cursor))
-    .orderBy(selectDistanceM(ctx.origin, ROW_POSITION))
+    .where(isResult)
+    .orderBy('distanceM')
     .orderBy('id')
     .limit(PAGE_QUERY_LIMIT)
     .execute();
@@ -43,64 +69,70 @@ export async function searchCommunities(
   return { items: await loadCommunityViews(ctx, communityIds), nextCursor };
 }
 
-/** The planner cannot estimate an area or a word, so this offers it only the narrowest index. */
-async function buildPageCondition(
+function selectSearchRows(ctx: ReadContext): SelectQueryBuilder<DB, 'communities', SearchRow> {
+  return selectVisibleCommunities(ctx)
+    .select(['id', 'name', 'activities', 'lat', 'lon'])
+    .select(selectDistanceM(ctx.origin, ROW_POSITION).as('distanceM'));
+}
+
+/** PostgreSQL cannot estimate an area or a word, so this offers it only the narrowest index. */
+async function planSearch(
   ctx: ReadContext,
   filters: CommunityFilters,
   cursor: string | undefined,
-): Promise<Condition> {
+): Promise<SearchPlan> {
   const { q } = filters;
-  const isListed = isListedAfter(ctx.origin, filters, cursor);
-  const isMatch: Condition = q
-    ? sql`${isListed} and ${hasNameWordsUnindexed('name', q)}`
-    : isListed;
+  const isOnLaterPage = isAfterCursor(ctx.origin, cursor);
+  const isInFilters = hasActivityAndArea(ctx.origin, filters);
+  const hasName = q ? hasNameWordsUnindexed('name', q) : sql`true`;
+  const isResult: Condition = sql`${isOnLaterPage} and ${isInFilters} and ${hasName}`;
 
-  const pageRadiusM = await findPageRadiusM(ctx, isMatch);
-  if (pageRadiusM)
-    return sql`${isWithinRadius(ctx.origin, pageRadiusM)} and ${preventIndexUse(isMatch)}`;
-  return q ? sql`${hasNameWords('name', q)} and ${preventIndexUse(isListed)}` : isListed;
+  const pageBounds = await findPageBounds(ctx, isResult);
+  if (pageBounds) return { isCandidate: isRowInBounds(pageBounds), isResult };
+  return q
+    ? { isCandidate: hasNameWords('name', q), isResult: sql`${isOnLaterPage} and ${isInFilters}` }
+    : { isCandidate: isInFilters, isResult: isOnLaterPage };
 }
 
-/** The row follows `cursor` and passes every filter but the name. */
-function isListedAfter(
+/** The keyset condition on a `SearchRow`. */
+function isAfterCursor(origin: Coordinates | null, cursor: string | undefined): Condition {
+  if (!cursor) return sql`true`;
+  const last = decodeCursor(cursor, cursorSchema);
+  // The subquery is evaluated once, not for each row.
+  return sql`(distance_m, id) > ((select ${selectDistanceM(origin, last)}), ${last.id})`;
+}
+
+/** Every filter but the name. */
+function hasActivityAndArea(
   origin: Coordinates | null,
   { q, activity, distanceKm, bbox }: CommunityFilters,
-  cursor: string | undefined,
 ): Condition {
   const conditions: Condition[] = [sql`true`];
   if (activity) conditions.push(sql`${activity} = any(activities)`);
   if (bbox) conditions.push(isRowInBounds(bbox));
   const radiusKm = distanceKm ?? (q || bbox ? null : MAX_DISTANCE_KM);
   if (radiusKm !== null) conditions.push(isWithinRadius(origin, radiusKm * 1000));
-  if (cursor) {
-    const last = decodeCursor(cursor, cursorSchema);
-    // The subquery is evaluated once, not for each row.
-    const lastDistanceM = sql`(select ${selectDistanceM(origin, last)})`;
-    conditions.push(
-      sql`(${selectDistanceM(origin, ROW_POSITION)}, id) > (${lastDistanceM}, ${last.id})`,
-    );
-  }
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
 /**
- * A radius that holds more than a page of matches, found among the nearest communities, so that
- * common matches need not all be sorted. Null when the matches are rarer.
+ * The box around a circle that holds more than a page of results, found among the nearest
+ * communities, so that common results need not all be sorted. Null when the results are rarer.
  */
-async function findPageRadiusM(ctx: ReadContext, isMatch: Condition): Promise<number | null> {
+async function findPageBounds(ctx: ReadContext, isResult: Condition): Promise<BoundingBox | null> {
   if (!ctx.origin) return null;
-  const nearest = selectVisibleCommunities(ctx)
-    .select(['id', 'name', 'activities', 'lat', 'lon'])
+  const nearest = selectSearchRows(ctx)
     .orderBy(selectPlanarDistance(ctx.origin))
     .limit(sql.lit(SCANNED_COMMUNITY_COUNT));
-  const matches = await ctx.db
+  const results = await ctx.db
     .selectFrom(nearest.as('nearest'))
-    .select(selectDistanceM(ctx.origin, ROW_POSITION).as('distanceM'))
-    .where(isMatch)
+    .select('distanceM')
+    .where(isResult)
     .limit(PAGE_QUERY_LIMIT)
     .execute();
-  if (matches.length <= PAGE_SIZE) return null;
-  return Math.max(...matches.map((match) => match.distanceM)) + ROUNDING_MARGIN_M;
+  if (results.length <= PAGE_SIZE) return null;
+  const radiusM = Math.max(...results.map((result) => result.distanceM));
+  return createBoundsAround(ctx.origin, radiusM + ROUNDING_MARGIN_M);
 }
 
 function isWithinRadius(origin: Coordinates | null, radiusM: number): RawBuilder<SqlBool> {

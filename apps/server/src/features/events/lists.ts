@@ -21,12 +21,25 @@ const IS_FIRST_DATE = sql<boolean>`not exists (
   where earlier.series_id = events.series_id and earlier.start_at < events.start_at
 )`;
 
-/** Pages any selection of events by start time and then id. */
+interface PageRequest {
+  cursor: string | undefined;
+  order: 'asc' | 'desc';
+}
+
 export async function loadEventPage(
   ctx: ReadContext,
   events: SelectQueryBuilder<DB, 'events', object>,
-  { cursor, order }: { cursor: string | undefined; order: 'asc' | 'desc' },
+  request: PageRequest,
 ): Promise<Page<EventView>> {
+  const { items: eventIds, nextCursor } = await loadEventIdPage(events, request);
+  return { items: await loadEventViews(ctx, eventIds), nextCursor };
+}
+
+/** Pages any selection of events by start time and then id. */
+export async function loadEventIdPage(
+  events: SelectQueryBuilder<DB, 'events', object>,
+  { cursor, order }: PageRequest,
+): Promise<Page<string>> {
   let query = events
     .select(['events.id', 'events.startAt'])
     .orderBy('events.startAt', order)
@@ -39,8 +52,7 @@ export async function loadEventPage(
     );
   }
   const { items, nextCursor } = toPage(await query.execute(), (row) => [row.startAt, row.id]);
-  const eventIds = items.map((row) => row.id);
-  return { items: await loadEventViews(ctx, eventIds), nextCursor };
+  return { items: items.map((row) => row.id), nextCursor };
 }
 
 export function listMyEvents(

@@ -1,3 +1,4 @@
+import { MAX_SERIES_DATE_COUNT } from '@turnout/domain/events/event-input.ts';
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { createBoundsAround } from '@turnout/domain/geo/bounding-box.ts';
 import { MAX_DISTANCE_KM } from '@turnout/domain/geo/distance-filter.ts';
@@ -17,8 +18,8 @@ const NEARBY_RADIUS_M = MAX_DISTANCE_KM * 1000;
 const NEARBY_SCANNED_COUNT = 4000;
 /** Lower, because every scanned event has its title tested. */
 const DISTANT_SCANNED_COUNT = 300;
-/** Bounds the work for a word that matches events all over the world. */
-const MAX_DISTANT_MATCH_COUNT = 200;
+/** Bounds the work for a word that matches all over the world. Each date of a series is a match. */
+const MAX_DISTANT_MATCH_COUNT = MAX_RESULT_COUNT * MAX_SERIES_DATE_COUNT;
 const WORD_CHARACTER = /[\p{Letter}\p{Number}]/u;
 
 /** Upcoming events by title: the nearby ones and then the others, each soonest first. */
@@ -51,20 +52,22 @@ async function listDistantIds(ctx: ReadContext, searchText: string): Promise<str
   const soonestIds = await findFullListAmongSoonest(ctx, hasTitle, DISTANT_SCANNED_COUNT);
   if (soonestIds) return soonestIds;
 
-  const sample = sql`(
-    select id, series_id from events
-    where ${hasNameWords('title', searchText)} and ${isUpcomingFor(ctx)}
-    limit ${sql.lit(MAX_DISTANT_MATCH_COUNT)}
-  )`;
   // The sample can hold a later date of a series without its next one.
-  const nextDate = selectFirstDate('sample.seriesId', sql`${hasTitle} and ${isUpcomingFor(ctx)}`);
-  return listNextDateIds(
-    ctx,
-    sql`id = any(array(
-      select coalesce(next_date.id, sample.id)
-      from ${sample} as sample left join lateral ${nextDate} as next_date on true
-    ))`,
-  );
+  const nextDate = selectFirstDate('series.id', sql`${hasTitle} and ${isUpcomingFor(ctx)}`);
+  const { rows } = await sql<{ id: string }>`
+    with sample as (
+      select id, series_id, start_at from events
+      where ${hasNameWords('title', searchText)} and ${isUpcomingFor(ctx)}
+      limit ${sql.lit(MAX_DISTANT_MATCH_COUNT)}
+    )
+    select id, start_at from sample where series_id is null
+    union all
+    select next_date.id, next_date.start_at
+    from (select distinct series_id as id from sample) as series, lateral ${nextDate} as next_date
+    order by start_at, id
+    limit ${sql.lit(MAX_RESULT_COUNT)}
+  `.execute(ctx.db);
+  return rows.map((row) => row.id);
 }
 
 /** For a common word, the index of titles is slow and the soonest events suffice. Otherwise null. */

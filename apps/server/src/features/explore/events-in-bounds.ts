@@ -5,7 +5,8 @@ import { sql, type SqlBool } from 'kysely';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, timeAndIdCursorSchema } from '../../core/paging.ts';
 import { isAnyOf, preventIndexUse } from '../../db/expressions.ts';
-import { loadEventPage } from '../events/lists.ts';
+import { loadEventIdPage } from '../events/lists.ts';
+import { loadEventViews } from '../events/view.ts';
 import { isRowInBounds } from '../places/geometry.ts';
 import { listSoonestMatches } from './soonest.ts';
 import { isUpcomingFor, selectFirstMatches, type EventCondition } from './upcoming.ts';
@@ -19,11 +20,21 @@ export async function listEventsInBounds(
   bounds: BoundingBox,
   cursor: string | undefined,
 ): Promise<Page<EventView>> {
+  const { items: eventIds, nextCursor } = await listIdsInBounds(ctx, bounds, cursor);
+  return { items: await loadEventViews(ctx, eventIds), nextCursor };
+}
+
+/** A dense area fills a page from the soonest events anywhere. Any other is read whole. */
+async function listIdsInBounds(
+  ctx: ReadContext,
+  bounds: BoundingBox,
+  cursor: string | undefined,
+): Promise<Page<string>> {
   const isInBounds = isRowInBounds(bounds);
   const isMatch = sql<SqlBool>`${preventIndexUse(isInBounds)} and ${isUpcomingFor(ctx)}`;
-  const loadPageAmong = (isCandidate: EventCondition): Promise<Page<EventView>> => {
+  const loadPageAmong = (isCandidate: EventCondition): Promise<Page<string>> => {
     const events = selectFirstMatches(isCandidate, isMatch, ['startAt']).as('events');
-    return loadEventPage(ctx, ctx.db.selectFrom(events), { cursor, order: 'asc' });
+    return loadEventIdPage(ctx.db.selectFrom(events), { cursor, order: 'asc' });
   };
 
   const after = cursor ? decodeCursor(cursor, timeAndIdCursorSchema) : undefined;

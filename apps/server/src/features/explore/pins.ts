@@ -12,6 +12,8 @@ export async function listPins(ctx: ReadContext, bounds: BoundingBox): Promise<P
   const groups = mergeOverlappingGroups(await loadGridCells(ctx, bounds), bounds);
   const singleIds = groups.filter(({ count }) => count === 1).map(({ anyPinId }) => anyPinId);
   const clusters = groups.filter(({ count }) => count > 1).map(toCluster);
+  if (singleIds.length === 0) return clusters;
+
   const singlePins = await Promise.all([
     loadEventPins(ctx, singleIds),
     loadCommunityPins(ctx, singleIds),

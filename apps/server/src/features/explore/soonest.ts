@@ -1,7 +1,22 @@
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import type { SystemContext } from '../../core/context.ts';
-import { compareRow, preventIndexUse } from '../../db/expressions.ts';
+import { compareRow } from '../../db/expressions.ts';
 import type { EventCondition } from './upcoming.ts';
+
+/** The columns of the index `published_events_by_start`, which are all that `isMatch` may read. */
+const INDEXED_COLUMNS = [
+  'startAt',
+  'id',
+  'lat',
+  'lon',
+  'endAt',
+  'hostId',
+  'communityId',
+  'seriesId',
+  'status',
+  'visibility',
+  'title',
+] as const;
 
 interface SoonestRequest {
   isMatch: EventCondition;
@@ -18,18 +33,21 @@ export function listSoonestMatches(
   ctx: SystemContext,
   { isMatch, after, scannedCount, maxMatchCount }: SoonestRequest,
 ): Promise<{ id: string; seriesId: string | null }[]> {
-  let events = ctx.db
+  let soonest = ctx.db
     .selectFrom('events')
+    .select(INDEXED_COLUMNS)
     .where('status', '=', sql.lit('published'))
     .orderBy('startAt')
-    .orderBy('id');
-  if (after) events = events.where(compareRow(['startAt', 'id'], '>', after));
-  const lastStartAt = events.select('startAt').offset(sql.lit(scannedCount)).limit(sql.lit(1));
+    .orderBy('id')
+    .limit(sql.lit(scannedCount));
+  if (after) soonest = soonest.where(compareRow(['startAt', 'id'], '>', after));
 
-  return events
+  return ctx.db
+    .selectFrom(soonest.as('events'))
     .select(['id', 'seriesId'])
-    .where(sql<SqlBool>`start_at <= coalesce(${lastStartAt}, 'infinity')`)
-    .where(preventIndexUse(isMatch))
+    .where(isMatch)
+    .orderBy('startAt')
+    .orderBy('id')
     .limit(sql.lit(maxMatchCount))
     .execute();
 }

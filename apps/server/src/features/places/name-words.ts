@@ -1,8 +1,8 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { hideFromPlanner } from '../../db/expressions.ts';
 
-/** It is ignored, so that "women's" finds both "Women" and "Women's". */
-const POSSESSIVE_SUFFIX = /(?<=\p{Letter})['’]s(?!\p{Letter})/giu;
+/** It is ignored, so that "women's" finds both "Women" and "Women's". "O'S" is the start of a name. */
+const POSSESSIVE_SUFFIX = /(?<=\p{Letter}{2})['’]s(?!\p{Letter})/giu;
 
 /** True when each word of `searchText` starts a word of the name in `column`. It selects rows by index. */
 export function hasNameWords(column: string, searchText: string): RawBuilder<SqlBool> {
@@ -11,9 +11,8 @@ export function hasNameWords(column: string, searchText: string): RawBuilder<Sql
 
 /** `hasNameWords` for rows that another index has found. It tests a row several times faster. */
 export function hasNameWordsUnindexed(column: string, searchText: string): RawBuilder<SqlBool> {
-  const name = sql`lower(replace(replace(unaccent(${sql.ref(column)}), '''', ''), '\`', ''))`;
   const escapedWord = sql`regexp_replace(word, '\\W', '\\\\\\&', 'g')`;
-  return sql`${name} ~ all(array(
+  return sql`normalize_name(${sql.ref(column)}) ~ all(array(
     select '(?:^|[[:space:][:punct:]])' || ${escapedWord} from unnest(${toSearchWords(searchText)}) as word
   ))`;
 }
