@@ -1,6 +1,7 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
 import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
 import { ACTIVITIES } from '@turnout/domain/interests/activity.ts';
+import { SKILLS } from '@turnout/domain/interests/skill.ts';
 import { computeMatchScore } from '@turnout/domain/matching/score.ts';
 import { intersection, orderBy, range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
@@ -102,7 +103,10 @@ test.each(Object.entries(readers))(
 
 test.each([
   [{ activity: 'other' }, (user) => user.interests.some(({ activity }) => activity === 'other')],
-  [{ skill: 'beginner' }, (user) => user.interests.some(({ skill }) => skill === 'beginner')],
+  ...SKILLS.map((skill) => [
+    { skill },
+    (user) => user.interests.some((interest) => interest.skill === skill),
+  ]),
   [
     { activity: 'run', skill: 'advanced' },
     (user) =>

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { ACTIVITIES, type Activity } from '@turnout/domain/interests/activity.ts';
 import type { Interest } from '@turnout/domain/interests/interest.ts';
-import { SKILLS } from '@turnout/domain/interests/skill.ts';
+import type { Skill } from '@turnout/domain/interests/skill.ts';
 import { MATCH_WEIGHTS, NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
 import type { PeopleFilters } from '@turnout/domain/people/person.ts';
 import type { Me } from '@turnout/domain/users/user.ts';
@@ -9,7 +9,7 @@ import { uniq } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { selectCosine, toCosine, toUnitVector } from '../../db/distance.ts';
 import { normalizeGoal, toWordPatterns } from '../users/match-profile.ts';
-import { encodeSkillBits, getActivityMask } from '../users/skill-bits.ts';
+import { encodeActivityBits, encodeSkillBits, getActivityMask } from '../users/skill-bits.ts';
 
 // Each expression here reads the row named `match_profiles` in the enclosing query.
 
@@ -50,24 +50,28 @@ export function countSharedGoals(goals: string[]): RawBuilder<number> {
   return sql`(${sql.join([sql`0`, ...matches], sql` + `)})`;
 }
 
-export function matchesFilters({ q, area, goal, ...filters }: PeopleFilters): RawBuilder<SqlBool> {
+export function matchesFilters({
+  q,
+  area,
+  goal,
+  activity,
+  skill,
+}: PeopleFilters): RawBuilder<SqlBool> {
   const conditions = [sql`true`];
   if (q) conditions.push(sql`match_profiles.name_words like all (${toWordPatterns(q)})`);
   if (area) conditions.push(sql`match_profiles.area_words like all (${toWordPatterns(area)})`);
   if (goal) conditions.push(sql`${normalizeGoal(goal)} = any(match_profiles.goals)`);
-  if (filters.activity ?? filters.skill) conditions.push(hasInterest(filters));
+  if (skill) conditions.push(hasSkill(skill, activity ? [activity] : ACTIVITIES));
+  else if (activity) conditions.push(sql`${selectSkillBits(activity)} <> 0`);
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
-function hasInterest({ activity, skill }: PeopleFilters): RawBuilder<SqlBool> {
-  const skills = skill ? [skill] : SKILLS;
-  const conditions = (activity ? [activity] : ACTIVITIES).map((candidateActivity) => {
-    const acceptedBits = skills.map((acceptedSkill) =>
-      encodeSkillBits([{ activity: candidateActivity, skill: acceptedSkill }]),
-    );
-    return sql`${selectSkillBits(candidateActivity)} in (${sql.join(acceptedBits)})`;
-  });
-  return sql`(${sql.join(conditions, sql` or `)})`;
+/** Tests all `activities` at once: the exclusive or clears the pair of bits of each that has `skill`. */
+function hasSkill(skill: Skill, activities: Activity[]): RawBuilder<SqlBool> {
+  const expectedBits = encodeSkillBits(activities.map((activity) => ({ activity, skill })));
+  const differences = sql`(match_profiles.skill_bits # ${expectedBits})`;
+  const lowBits = encodeActivityBits(activities);
+  return sql`((${differences} | (${differences} >> 1)) & ${lowBits}) <> ${lowBits}`;
 }
 
 function selectSkillBits(activity: Activity): RawBuilder<number> {

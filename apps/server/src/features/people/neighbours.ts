@@ -6,7 +6,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { hideFromPlanner, preventIndexUse } from '../../db/expressions.ts';
 import { tokenizeText } from '../places/tokenize.ts';
 import { normalizeGoal } from '../users/match-profile.ts';
-import { getActivityMask } from '../users/skill-bits.ts';
+import { encodeActivityBits } from '../users/skill-bits.ts';
 import { PROFILE_COLUMNS, type MatchCriteria } from './matching.ts';
 import { isInNearBox, isInOuterRegion, isInRegion } from './region.ts';
 
@@ -49,20 +49,24 @@ export function selectNeighboursByScore(
   minScore: number,
 ): RawBuilder<unknown> {
   const { origin } = criteria;
+  const nearSharedCount = Math.ceil((minScore - MATCH_WEIGHTS.near) / MAX_SCORE_PER_ACTIVITY);
+  const outerSharedCount = Math.ceil(minScore / MAX_SCORE_PER_ACTIVITY);
+  if (nearSharedCount === outerSharedCount) {
+    return selectProfilesByActivities(criteria, isInRegion(origin), outerSharedCount);
+  }
   return sql`(
-    ${selectProfilesByActivities(criteria, isInNearBox(origin), minScore - MATCH_WEIGHTS.near)}
+    ${selectProfilesByActivities(criteria, isInNearBox(origin), nearSharedCount)}
     union all
-    ${selectProfilesByActivities(criteria, isInOuterRegion(origin), minScore)}
+    ${selectProfilesByActivities(criteria, isInOuterRegion(origin), outerSharedCount)}
   )`;
 }
 
-/** Scans one index range for each set of activities that can earn `minActivityScore`. */
+/** Scans one index range for each set of activities that has `minSharedCount` of the reader's. */
 function selectProfilesByActivities(
   { me, filters }: MatchCriteria,
   isInArea: RawBuilder<SqlBool>,
-  minActivityScore: number,
+  minSharedCount: number,
 ): RawBuilder<unknown> {
-  const minSharedCount = Math.ceil(minActivityScore / MAX_SCORE_PER_ACTIVITY);
   const ownActivities = me.interests.map((interest) => interest.activity);
   const setConditions = compact([
     minSharedCount > 0 && hasActivities(ownActivities, minSharedCount),
@@ -83,7 +87,7 @@ function selectProfilesByActivities(
 
 /** Whether the row named `activity_sets` has at least `minCount` of `activities`. */
 function hasActivities(activities: Activity[], minCount: number): RawBuilder<SqlBool> {
-  const mask = activities.reduce((bits, activity) => bits | getActivityMask(activity), 0n);
+  const mask = encodeActivityBits(activities);
   return sql`bit_count((activity_sets.activity_bits & ${mask})::bit(64)) >= ${minCount}`;
 }
 

@@ -16,6 +16,11 @@ export function encodeSkillBits(interests: readonly Interest[]): bigint {
   );
 }
 
+/** The low bit of each activity's pair, as in `match_profiles.activity_bits`. */
+export function encodeActivityBits(activities: readonly Activity[]): bigint {
+  return activities.reduce((bits, activity) => bits | (1n << getBitOffset(activity)), 0n);
+}
+
 export function getActivityMask(activity: Activity): bigint {
   return 0b11n << getBitOffset(activity);
 }
