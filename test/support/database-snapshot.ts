@@ -32,6 +32,13 @@ export async function createDatabaseSnapshot(db) {
       `insert into ${name} (${columns}) overriding system value select ${columns} from snapshot.${name}`,
   );
 
+  // PostgreSQL runs a script as one transaction. The trigger would insert rows that the copy holds.
+  const restoreScript = `
+    alter table memberships disable trigger memberships_inserted;
+    ${toOneStatement(deletions)};
+    ${toOneStatement(insertions)};
+    alter table memberships enable trigger memberships_inserted`;
+
   const hasNoRunningImport = async () =>
     (await runSql(`select from activity_imports where status = 'running'`)).length === 0;
 
@@ -41,9 +48,7 @@ export async function createDatabaseSnapshot(db) {
       // An import keeps writing after its request has been answered.
       await vi.waitUntil(hasNoRunningImport, { interval: 5, timeout: 20_000 });
       const changedRows = [...initialRows.symmetricDifference(await dumpRows())];
-      if (changedRows.length > 0) {
-        await runSql(`begin; ${toOneStatement(deletions)}; ${toOneStatement(insertions)}; commit`);
-      }
+      if (changedRows.length > 0) await runSql(restoreScript);
       return changedRows;
     },
   };
