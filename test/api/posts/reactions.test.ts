@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createSystemContext } from '@turnout/server/core/context.ts';
 import { runInTransaction } from '@turnout/server/core/transaction.ts';
 import { removeContent } from '@turnout/server/features/moderation/removal.ts';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { deleteAccount } from '../../support/deletion.ts';
 import { listNotificationsOfKind } from '../../support/notifications.ts';
@@ -151,18 +151,38 @@ test('a report keeps the text of a comment that the operator then removes', asyn
   ).toEqual([{ text: 'Buy my shoes', reportedUserId: commenter.id }]);
 });
 
-test.each([
-  ['the commenter', ({ commenter, author }) => blockUser(commenter, author)],
-  ["the post's author", ({ commenter, author }) => blockUser(author, commenter)],
-])(
-  "a block by %s deletes only that commenter's comments, for everyone",
-  async (_name, createBlock) => {
-    const { author, commenter, member, post } = await createMembersPost();
-    for (const user of [commenter, author, member]) await createComment(user, post);
+describe.each([
+  ['the commenter', 'commenter', 'author'],
+  ["the post's author", 'author', 'commenter'],
+])('after a block by %s', (_name, blockerRole, blockedRole) => {
+  async function createHiddenComment() {
+    const fixture = await createMembersPost();
+    await createComment(fixture.commenter, fixture.post);
+    await blockUser(fixture[blockerRole], fixture[blockedRole]);
+    return fixture;
+  }
 
-    await createBlock({ commenter, author });
+  test("others read every comment but that commenter's", async () => {
+    const { author, member, post } = await createHiddenComment();
+    await createComment(author, post);
 
-    const { items } = await member.api.listComments({ params: { id: post.id } });
-    expect(items.map(({ authorId }) => authorId)).toEqual([author.id, member.id]);
-  },
-);
+    expect(await listComments(member, post)).toMatchObject([{ authorId: author.id }]);
+    expect(await member.api.getPost({ params: post })).toMatchObject({ commentCount: 1 });
+  });
+
+  test("the community's host can still moderate the comment", async () => {
+    const { commenter, host, post } = await createHiddenComment();
+
+    expect(await listComments(host, post)).toMatchObject([
+      { authorId: commenter.id, canDelete: true },
+    ]);
+  });
+
+  test('lifting the block shows the comment again', async () => {
+    const { member, post, ...users } = await createHiddenComment();
+
+    await users[blockerRole].api.unblockUser({ params: { userId: users[blockedRole].id } });
+
+    expect(await listComments(member, post)).toHaveLength(1);
+  });
+});

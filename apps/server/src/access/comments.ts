@@ -3,11 +3,17 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kys
 import type { ReadContext } from '../core/context.ts';
 import type { DB } from '../db/tables.ts';
 import { canModeratePost, selectVisiblePosts } from './posts.ts';
-import { canSeeAuthor, type UserIdOperand } from './users.ts';
+import { canSeeAuthor, isNotBlocked, type UserIdOperand } from './users.ts';
 
 /** Reads the rows named `comments` and `posts`. The caller checks that the post is visible. */
 export function canSeeComment(userId: UserIdOperand): RawBuilder<SqlBool> {
-  return canSeeAuthor(userId, 'comments.authorId', canModeratePost(userId));
+  const isModerator = canModeratePost(userId);
+  // Otherwise others would read a comment that the post's author can neither see nor delete.
+  const isVisibleToPostAuthor = isNotBlocked(sql.ref('posts.authorId'), 'comments.authorId');
+  return sql`(
+    ${canSeeAuthor(userId, 'comments.authorId', isModerator)}
+    and (${isVisibleToPostAuthor} or ${isModerator})
+  )`;
 }
 
 /** The start of every read of comments. Each is joined to its post. */

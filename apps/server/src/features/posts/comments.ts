@@ -91,16 +91,3 @@ export async function deleteComment(ctx: WriteContext, commentId: string): Promi
   if (!comment.canDelete) throw new ApiError('forbidden', "You can't delete this comment");
   await ctx.db.deleteFrom('comments').where('id', '=', commentId).execute();
 }
-
-/** Deletes what each of two users commented on the other's posts. */
-export async function deleteMutualComments(ctx: WriteContext, otherUserId: string): Promise<void> {
-  const userIds = [ctx.userId, otherUserId];
-  await ctx.db
-    .deleteFrom('comments')
-    .using('posts')
-    .whereRef('posts.id', '=', 'comments.postId')
-    .where('comments.authorId', 'in', userIds)
-    .where('posts.authorId', 'in', userIds)
-    .whereRef('comments.authorId', '<>', 'posts.authorId')
-    .execute();
-}

@@ -7,7 +7,6 @@ import { signalUserAccessChanged, signalUsers } from '../../realtime/signals.ts'
 import { lockUpcomingHostedEvents } from '../events/locks.ts';
 import { releaseSpot } from '../events/waitlist.ts';
 import { disconnectUsers, lockUserPair } from '../people/connections.ts';
-import { deleteMutualComments } from '../posts/comments.ts';
 
 const MAX_BLOCK_COUNT = 1000;
 
@@ -32,8 +31,6 @@ export async function blockUser(ctx: WriteContext, userId: string): Promise<void
     .execute();
   await disconnectUsers(ctx, userId);
   await releaseSpotsInHostedEvents(ctx, userId);
-  // Others would still read them, while the post's author could neither see nor delete them.
-  await deleteMutualComments(ctx, userId);
   signalUsers(ctx, 'people', [ctx.userId]);
 }
 

@@ -43,7 +43,7 @@ function useBlockAction(author: BlockedUser | null): MenuAction | null {
     const isConfirmed = await confirm({
       title: `Block ${displayName}?`,
       message:
-        "You won't see each other's profiles, posts or messages. Comments on each other's posts are deleted, and they lose their spot at your events. They won't be told, but they still see what you write in an event or community that they host.",
+        "You won't see each other's profiles, posts or messages. Comments on each other's posts are hidden, and they lose their spot at your events. They won't be told, but they still see what you write in an event or community that they host.",
       confirmLabel: 'Block',
       isDestructive: true,
     });
