@@ -60,3 +60,7 @@ export async function listAllMessages(reader, threadId) {
 export async function listAllTexts(reader, threadId) {
   return (await listAllMessages(reader, threadId)).map((message) => message.text);
 }
+
+export async function getUnreadCount(user, threadId) {
+  return (await user.api.getThread({ params: { id: threadId } })).unreadCount;
+}

@@ -2,6 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 import {
   createEventChat,
   createNumberedTexts,
+  getUnreadCount,
   listAllTexts,
   markThreadRead,
   seedMessages,
@@ -18,10 +19,6 @@ const server = await startTestServer();
 afterAll(server.close);
 
 const NOT_FOUND = { code: 'not-found', message: "This chat isn't available" };
-
-async function getUnreadCount(user, threadId) {
-  return (await user.api.getThread({ params: { id: threadId } })).unreadCount;
-}
 
 async function listTitles(user) {
   return (await user.api.listThreads()).items.map((thread) => thread.title);

@@ -5,6 +5,7 @@ import { acquireAdvisoryLock } from '../../core/transaction.ts';
 import type { MembershipRole } from '../../db/tables.ts';
 import { signalThreadAccessChanged } from '../../realtime/signals.ts';
 import { awardAchievements } from '../achievements/award.ts';
+import { markHistoryRead } from '../chat/new-members.ts';
 import { endMembership } from './departure.ts';
 import { lockCommunity } from './locks.ts';
 import { clearStanding, findStanding, requestMembership } from './standing.ts';
@@ -43,6 +44,7 @@ export async function addMembership(
   role: MembershipRole,
 ): Promise<void> {
   await acquireAdvisoryLock(ctx, `memberships:${userId}`);
+  await markHistoryRead(ctx, [community.threadId], [userId]);
   const { numInsertedOrUpdatedRows } = await ctx.db
     .insertInto('memberships')
     .values({ communityId: community.id, userId, role, joinedAt: ctx.now })

@@ -4,6 +4,7 @@ import { getCommunityPath } from '@turnout/domain/links/screen-paths.ts';
 import type { WriteContext } from '../../core/context.ts';
 import type { MembershipRole } from '../../db/tables.ts';
 import { signalUserAccessChanged, signalUsers } from '../../realtime/signals.ts';
+import { markHistoryRead } from '../chat/new-members.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 import { transferCommunity } from './closure.ts';
 import { transferEventsToOwner } from './departure.ts';
@@ -59,6 +60,8 @@ async function updateRole(
     .where((eb) => eb.and(key))
     .executeTakeFirstOrThrow(() => new ApiError('not-found', "This person isn't a member"));
   if (membership.role === role) return false;
+  if (role === 'host')
+    await markHistoryRead(ctx, await listEventThreadIds(ctx, community.id), [userId]);
   await ctx.db
     .updateTable('memberships')
     .set({ role, appointedAt: role === 'host' ? ctx.now : null })
@@ -67,4 +70,13 @@ async function updateRole(
   signalUserAccessChanged(ctx, [userId]);
   signalUsers(ctx, 'hosting', [userId]);
   return true;
+}
+
+async function listEventThreadIds(ctx: WriteContext, communityId: string): Promise<string[]> {
+  const events = await ctx.db
+    .selectFrom('events')
+    .select('threadId')
+    .where('communityId', '=', communityId)
+    .execute();
+  return events.map((event) => event.threadId);
 }

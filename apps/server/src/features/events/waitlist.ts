@@ -2,7 +2,9 @@ import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import { countSpotsLeft } from '@turnout/domain/events/spots.ts';
 import { sql } from 'kysely';
 import type { SystemWriteContext } from '../../core/context.ts';
+import { isAnyOf } from '../../db/expressions.ts';
 import { signalThreadAccessChanged, signalUsers } from '../../realtime/signals.ts';
+import { markHistoryRead } from '../chat/new-members.ts';
 import { announcePromotions, type Promotion } from './announcements.ts';
 import type { LockedEvent } from './locks.ts';
 import { signalRegisterChanged } from './register-signal.ts';
@@ -32,6 +34,8 @@ export async function admitUsers(
   if (userIds.length === 0) return;
   const freeSpotCount = await countFreeSpots(ctx, event);
   const statuses = userIds.map((_userId, index) => (index < freeSpotCount ? 'going' : 'waitlist'));
+  const goingIds = userIds.slice(0, freeSpotCount);
+  await markHistoryRead(ctx, [event.threadId], goingIds);
   await sql`
     insert into registrations (event_id, user_id, status, created_at)
     select ${event.id}, user_id, status, ${ctx.now}
@@ -39,7 +43,7 @@ export async function admitUsers(
     on conflict (event_id, user_id)
     do update set status = excluded.status, queue_order = excluded.queue_order
   `.execute(ctx.db);
-  signalUsers(ctx, 'threads', userIds.slice(0, freeSpotCount));
+  signalUsers(ctx, 'threads', goingIds);
   signalRegisterChanged(ctx, event);
 }
 
@@ -91,21 +95,22 @@ export async function promoteFromWaitlist(
 /** Returns the ids of the promoted users. */
 async function fillFreeSpots(ctx: SystemWriteContext, event: LockedEvent): Promise<string[]> {
   if (getClosedReason(event, ctx.now)) return [];
-  const firstInLine = ctx.db
+  const firstInLine = await ctx.db
     .selectFrom('registrations')
     .select('userId')
     .where('eventId', '=', event.id)
     .where('status', '=', 'waitlist')
     .orderBy('queueOrder')
-    .limit(await countFreeSpots(ctx, event));
-  const promotedRows = await ctx.db
+    .limit(await countFreeSpots(ctx, event))
+    .execute();
+  const promotedIds = firstInLine.map((row) => row.userId);
+  await markHistoryRead(ctx, [event.threadId], promotedIds);
+  await ctx.db
     .updateTable('registrations')
     .set({ status: 'going' })
     .where('eventId', '=', event.id)
-    .where('userId', 'in', firstInLine)
-    .returning('userId')
+    .where(isAnyOf('userId', promotedIds))
     .execute();
-  const promotedIds = promotedRows.map((row) => row.userId);
   signalUsers(ctx, 'threads', promotedIds);
   signalRegisterChanged(ctx, event);
   return promotedIds;
