@@ -12,7 +12,7 @@ import { listNotificationsOfKind } from '../../support/notifications.ts';
 import { blockUser } from '../../support/people.ts';
 import { openSocket } from '../../support/sockets.ts';
 import { startTestServer } from '../../support/test-server.ts';
-import { createUser } from '../../support/users.ts';
+import { createUser, createUsers } from '../../support/users.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -161,6 +161,31 @@ test('readmission cannot register someone who was never removed', async () => {
   expect(await readmitUser(host, event, await createUser(server))).toMatchObject({
     status: 'none',
   });
+});
+
+test('readmission does not sign up someone who had left before the removal', async () => {
+  const { host, event, users } = await createHostedEvent(server, { userCount: 1 });
+  await users[0].api.leaveEvent({ params: event });
+  await removeUser(host, event, users[0]);
+
+  expect(await readmitUser(host, event, users[0])).toMatchObject({ status: 'left' });
+});
+
+test('readmission gives someone who was only invited their invitation back', async () => {
+  const [host, guest] = await createUsers(server, 2);
+  const event = await createPublishedEvent(host, { visibility: 'invite' });
+  await guest.api.acceptInviteLink({ params: await host.api.createInviteLink({ params: event }) });
+  await removeUser(host, event, guest);
+
+  expect(await readmitUser(host, event, guest)).toMatchObject({ status: 'invited' });
+});
+
+test('readmission gives back a spot after a repeated removal', async () => {
+  const { host, event, users } = await createHostedEvent(server, { userCount: 1 });
+  await removeUser(host, event, users[0]);
+  await removeUser(host, event, users[0]);
+
+  expect(await readmitUser(host, event, users[0])).toMatchObject({ status: 'going' });
 });
 
 test('a block prevents readmission', async () => {

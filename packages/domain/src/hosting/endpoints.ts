@@ -105,7 +105,8 @@ export const hostingEndpoints = {
   readmitRegistrant: {
     method: 'DELETE',
     path: '/events/{id}/removals/{userId}',
-    summary: 'Give a removed person a free spot, or else the last place on the waitlist',
+    summary:
+      'Lift a removal. Someone who was signed up gets a free spot, or else the last place on the waitlist',
     params: registrantParamsSchema,
     response: registrationStateSchema,
   },
