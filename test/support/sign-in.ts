@@ -7,9 +7,9 @@ export function createEmailAddress() {
   return `${randomUUID()}@example.com`;
 }
 
-/** Extracts the one-time code and link from the text of an e-mail or SMS. */
+/** Extracts the one-time code, and any sign-in link, from the text of an e-mail or SMS. */
 export function parseSecrets(text) {
-  const [linkUrl, linkToken] = text.match(/http\S+\/sign-in\/(\S+)/);
+  const [linkUrl, linkToken] = text.match(/http\S+\/sign-in\/(\S+)/) ?? [];
   return { code: text.match(/^\d{6}/)[0], linkUrl, linkToken };
 }
 

@@ -67,6 +67,7 @@ function createAccountRows({ users, offer, unattachedPhotoUrl }) {
     ['requestCode', EVERYONE, { body: { email: 'new@example.com' } }],
     ['signIn', EVERYONE, { body: pick(users.host, ['email', 'code']) }],
     ['signOut', SIGNED_IN],
+    ['requestOwnCode', SIGNED_IN, { body: { purpose: 'set-password' } }],
     ['changePassword', SIGNED_IN, ({ code }) => ({ body: { code, newPassword } })],
     ['changePassword', OWNER, { body: { code: users.host.code, newPassword } }],
     ['deleteMe', SIGNED_IN, ({ code }) => ({ body: { code } })],

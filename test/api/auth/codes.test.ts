@@ -137,3 +137,15 @@ test('a phone number is refused when the server has no SMS sender', async () => 
     server.anonymousApi.requestCode({ body: { phone: '+44 7700 900123' } }),
   ).rejects.toMatchObject({ fields: { phone: expect.stringContaining("aren't available") } });
 });
+
+test.each([
+  ['set-password', 'is your code to set a new Turnout password'],
+  ['delete-account', 'is your code to delete your Turnout account'],
+])('a code for %s names its purpose, and has no sign-in link', async (purpose, expectedText) => {
+  const { api, email } = await signInByCode(server, createEmailAddress());
+
+  await api.requestOwnCode({ body: { purpose } });
+
+  expect(server.mailbox.messages.at(-1).subject).toContain(expectedText);
+  expect(readSecrets(server, email).linkUrl).toBeUndefined();
+});

@@ -1,5 +1,6 @@
 import { createSystemContext } from '@turnout/server/core/context.ts';
 import { runInTransaction } from '@turnout/server/core/transaction.ts';
+import { CODES_PER_ADDRESS } from '@turnout/server/features/auth/limits.ts';
 import { suspendAccount } from '@turnout/server/features/moderation/suspension.ts';
 import { afterAll, expect, test } from 'vitest';
 import {
@@ -63,6 +64,14 @@ test('a wrong password sends no link', async () => {
   });
 
   expect(findDeletionUrl(user)).toBeUndefined();
+});
+
+test('the refusal still names the suspension once the limit on messages is reached', async () => {
+  const user = await createSuspendedUser();
+  for (let count = 0; count < CODES_PER_ADDRESS.maxCount; count += 1)
+    await requestDeletionUrl(user);
+
+  await expect(signInByPassword(user.email)).rejects.toThrow(/is suspended.*try again later/);
 });
 
 test('opening the link deletes nothing', async () => {

@@ -69,6 +69,9 @@ export const signInInputSchema = addressInputSchema.extend({
 });
 export type SignInInput = z.infer<typeof signInInputSchema>;
 
+export const codePurposeSchema = z.enum(['set-password', 'delete-account']);
+export type CodePurpose = z.infer<typeof codePurposeSchema>;
+
 /** Proof that a signed-in user owns the account: a fresh code, or the current password. */
 export const ownershipProofSchema = z.object({
   code: codeSchema.optional(),

@@ -3,6 +3,7 @@ import { emptyResponseSchema, type EndpointGroup } from '../api/endpoint.ts';
 import { meSchema } from '../users/user.ts';
 import {
   addressInputSchema,
+  codePurposeSchema,
   newPasswordSchema,
   ownershipProofSchema,
   signInInputSchema,
@@ -29,6 +30,13 @@ export const authEndpoints = {
     method: 'DELETE',
     path: '/auth/sessions/current',
     summary: 'End the session that makes this request',
+    response: emptyResponseSchema,
+  },
+  requestOwnCode: {
+    method: 'POST',
+    path: '/me/codes',
+    summary: 'Send me a one-time code to set my password or delete my account',
+    body: z.object({ purpose: codePurposeSchema }),
     response: emptyResponseSchema,
   },
   changePassword: {

@@ -4,7 +4,7 @@ import { definePublicRoute, defineRoute, defineWriteRoute, type Route } from '..
 import { loadMe } from '../users/view.ts';
 import { parseAddress } from './address.ts';
 import { changePassword } from './change-password.ts';
-import { sendCode } from './send-code.ts';
+import { sendCode, sendOwnCode } from './send-code.ts';
 import { signIn } from './sign-in.ts';
 
 export const authRoutes: Route[] = [
@@ -19,6 +19,10 @@ export const authRoutes: Route[] = [
   defineWriteRoute(contract.signOut, {
     apply: (ctx) => endSession(ctx, ctx.sessionId),
     respond: () => ({}),
+  }),
+  defineRoute(contract.requestOwnCode, async (ctx, { body, ipAddress }) => {
+    await sendOwnCode(ctx, body.purpose, ipAddress);
+    return {};
   }),
   defineRoute(contract.changePassword, async (ctx, { body: { newPassword, ...proof } }) => {
     await changePassword(ctx, newPassword, proof);

@@ -1,11 +1,17 @@
 import { ApiError, createFieldError } from '@turnout/domain/api/errors.ts';
+import type { CodePurpose } from '@turnout/domain/auth/credentials.ts';
 import { CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/policy.ts';
-import type { SystemContext } from '../../core/context.ts';
+import type { ReadContext, SystemContext } from '../../core/context.ts';
 import { consumeRateLimit, refundRateLimit, toNetworkKey } from '../../core/rate-limit.ts';
 import type { Services } from '../../core/services.ts';
-import type { Address } from './address.ts';
+import { loadUserAddress, type Address } from './address.ts';
 import { deleteCode, generateSecrets, insertCode, type OneTimeSecrets } from './codes.ts';
 import { CODES_PER_ADDRESS, CODES_PER_NETWORK } from './limits.ts';
+
+const ACTIONS_BY_PURPOSE: Record<CodePurpose, string> = {
+  'set-password': 'set a new Turnout password',
+  'delete-account': 'delete your Turnout account',
+};
 
 export interface SecretMessage {
   subject: string;
@@ -17,8 +23,18 @@ export interface SecretMessage {
 export function sendCode(ctx: SystemContext, address: Address, ipAddress: string): Promise<void> {
   const { publicUrl } = ctx.services.settings;
   return sendSecrets(ctx, address, ipAddress, ({ code, linkToken }) =>
-    formatCodeMessage(code, `${publicUrl}/sign-in/${linkToken}`),
+    formatSignInMessage(code, `${publicUrl}/sign-in/${linkToken}`),
   );
+}
+
+/** Needs a session, or a stranger could use up the address's limit on messages that have no link. */
+export async function sendOwnCode(
+  ctx: ReadContext,
+  purpose: CodePurpose,
+  ipAddress: string,
+): Promise<void> {
+  const address = await loadUserAddress(ctx, ctx.userId);
+  await sendSecrets(ctx, address, ipAddress, ({ code }) => formatOwnCodeMessage(code, purpose));
 }
 
 /** Stores new one-time secrets for `address`, and sends it the message that holds them. */
@@ -60,7 +76,7 @@ function createMessageSender(
   return ({ smsText }) => sms.sendSms({ to, text: smsText });
 }
 
-function formatCodeMessage(code: string, linkUrl: string): SecretMessage {
+function formatSignInMessage(code: string, linkUrl: string): SecretMessage {
   const subject = `${code} is your Turnout code`;
   const mailText = [
     `${subject}.`,
@@ -69,4 +85,14 @@ function formatCodeMessage(code: string, linkUrl: string): SecretMessage {
     "If you didn't ask for it, you can ignore this message.",
   ].join('\n\n');
   return { subject, mailText, smsText: `${subject}. Or open ${linkUrl}` };
+}
+
+function formatOwnCodeMessage(code: string, purpose: CodePurpose): SecretMessage {
+  const subject = `${code} is your code to ${ACTIONS_BY_PURPOSE[purpose]}`;
+  const mailText = [
+    `${subject}.`,
+    `Type it into the app. It works once, for ${CODE_LIFETIME_MINUTES} minutes. Don't share it with anyone.`,
+    "It was asked for on a device where you're signed in. If that wasn't you, set a new password in Settings, which signs out your other devices.",
+  ].join('\n\n');
+  return { subject, mailText, smsText: `${subject}. Don't share it.` };
 }

@@ -14,9 +14,16 @@ export async function refuseSuspendedUser(
 ): Promise<never> {
   const { operatorEmail, publicUrl } = ctx.services.settings;
   const notice = `Your Turnout account is suspended. To appeal, write to ${operatorEmail}.`;
-  await sendSecrets(ctx, await loadUserAddress(ctx, userId), ipAddress, ({ linkToken }) =>
-    formatDeletionMessage(notice, `${publicUrl}${DELETION_PAGE_PATH}/${linkToken}`),
-  );
+  const address = await loadUserAddress(ctx, userId);
+  try {
+    await sendSecrets(ctx, address, ipAddress, ({ linkToken }) =>
+      formatDeletionMessage(notice, `${publicUrl}${DELETION_PAGE_PATH}/${linkToken}`),
+    );
+  } catch (error) {
+    // A rate limit or a failed delivery must not hide the reason for the refusal.
+    if (!(error instanceof ApiError)) throw error;
+    throw new ApiError('forbidden', `${notice} For a link to delete it, try again later.`);
+  }
   throw new ApiError('forbidden', `${notice} To delete it, use the link we've just sent you.`);
 }
 

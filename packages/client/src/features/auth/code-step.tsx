@@ -16,7 +16,7 @@ import { Text } from '../../ui/text.tsx';
 import { useHardwareBack } from '../../ui/use-hardware-back.ts';
 import { CodeIntro } from './code-intro.tsx';
 import { CodeField, NewPasswordField } from './credential-fields.tsx';
-import { useSignIn } from './requests.ts';
+import { useRequestCode, useSignIn } from './requests.ts';
 import { SendCodeButton } from './send-code-button.tsx';
 
 const codeOnlySchema = z.object({ code: codeSchema });
@@ -30,6 +30,7 @@ interface CodeStepProps {
 
 export function CodeStep({ address, isPasswordReset, onBack }: CodeStepProps): ReactElement {
   const signIn = useSignIn();
+  const requestCode = useRequestCode();
   const [hasPasswordField, setHasPasswordField] = useState(isPasswordReset);
   const schema = hasPasswordField ? codeAndPasswordSchema : codeOnlySchema;
   const form = useAppForm({
@@ -63,7 +64,11 @@ export function CodeStep({ address, isPasswordReset, onBack }: CodeStepProps): R
           <form.FormError />
           <form.SubmitButton label={hasPasswordField ? 'Save password and sign in' : 'Sign in'} />
           <Row wrap gap="none" justify="space-evenly">
-            <SendCodeButton label="Send a new code" size="compact" address={address} />
+            <SendCodeButton
+              label="Send a new code"
+              size="compact"
+              sendCode={() => requestCode(address)}
+            />
             {!isPasswordReset && (
               <Button
                 label={hasPasswordField ? 'Skip the password' : 'Also set a password'}

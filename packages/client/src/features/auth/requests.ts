@@ -1,5 +1,5 @@
 import type { InputOf } from '@turnout/domain/api/contract.ts';
-import type { AddressInput, SignInInput } from '@turnout/domain/auth/credentials.ts';
+import type { AddressInput, CodePurpose, SignInInput } from '@turnout/domain/auth/credentials.ts';
 import { requireConnection } from '../../core/require-connection.ts';
 import { useAuth, useSession } from '../../core/session/context.ts';
 
@@ -9,6 +9,13 @@ export function useRequestCode(): (address: AddressInput) => Promise<void> {
   const { publicApi } = useAuth();
   return async (body) => {
     await requireConnection('get a code', publicApi.requestCode({ body }));
+  };
+}
+
+export function useRequestOwnCode(): (purpose: CodePurpose) => Promise<void> {
+  const { api } = useSession();
+  return async (purpose) => {
+    await requireConnection('get a code', api.requestOwnCode({ body: { purpose } }));
   };
 }
 

@@ -49,6 +49,7 @@ export function DeleteAccountScreen(): ReactElement {
         ))}
       </RowGroup>
       <OwnershipSteps
+        purpose="delete-account"
         intro={
           <Text color="muted">First we&apos;ll send a code, to check that it&apos;s you.</Text>
         }

@@ -19,6 +19,7 @@ export function PasswordScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title="Password" />}>
       <OwnershipSteps
+        purpose="set-password"
         intro={
           <Intro title="Set a password">
             With a password you can sign in without waiting for a code. First we&apos;ll send one,
