@@ -31,6 +31,11 @@ export interface SessionServices extends SessionDependencies {
   meStore: StoreApi<Me>;
   connection: Connection;
   api: ApiClient;
+  /**
+   * Sends a request that ends the session on the server. Later requests wait for it, and fail
+   * unsent if it succeeds, so that their refusal is not taken for an expired session.
+   */
+  sendFinalRequest: (sendRequest: (api: ApiClient) => Promise<unknown>) => Promise<void>;
   queryClient: QueryClient;
   connectivity: Connectivity;
   position: PositionTracker;
@@ -51,9 +56,14 @@ export function createSessionServices(
     () => meStore.getState().sharesLocation,
   );
   const connectivity = createConnectivity(() => probeServer(api), signal);
+  const fetchNow = addClockSync(platform.network.fetch);
+  let hasEnded = Promise.resolve(false);
   const connection: Connection = {
     serverUrl: platform.serverUrl,
-    fetch: addClockSync(platform.network.fetch),
+    fetch: async (url, init) => {
+      if (await hasEnded) throw new Error('The session was ended by sendFinalRequest');
+      return fetchNow(url, init);
+    },
     token,
     getPosition: () => position.store.getState().position,
     onSettled: (error) => {
@@ -71,6 +81,14 @@ export function createSessionServices(
     meStore,
     connection,
     api,
+    async sendFinalRequest(sendRequest) {
+      const request = sendRequest(createApiClient({ ...connection, fetch: fetchNow }));
+      hasEnded = request.then(
+        () => true,
+        () => false,
+      );
+      await request;
+    },
     queryClient: createQueryClient(),
     connectivity,
     position,

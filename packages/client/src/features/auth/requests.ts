@@ -37,7 +37,8 @@ export function useDeleteAccount(): (body: InputOf<'deleteMe'>['body']) => Promi
   const auth = useAuth();
   const session = useSession();
   return async (body) => {
-    await requireConnection('delete your account', session.api.deleteMe({ body }));
+    const request = session.sendFinalRequest((api) => api.deleteMe({ body }));
+    await requireConnection('delete your account', request);
     await auth.signOut(session);
   };
 }
