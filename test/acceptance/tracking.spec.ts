@@ -143,6 +143,20 @@ test('an interrupted recording is marked on the Track tab when the app opens on 
   await expect(page.getByRole('tab', { name: 'Track, activity not saved yet' })).toBeVisible();
 });
 
+test('notes typed on the Summary survive a reload', async ({ server, openApp }) => {
+  const page = await openTrack(openApp, await createUser(server));
+  await startWalk(page);
+  await pressButton(page, 'Stop');
+  await page.getByRole('textbox', { name: 'Notes' }).fill('Windy on the ridge');
+  // The recorder's actions run in order, so the notes are stored once the new type shows.
+  await page.getByRole('radio', { name: 'Run' }).click();
+  await expect(page.getByRole('radio', { name: 'Run' })).toBeChecked();
+
+  await restartApp(page);
+
+  await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Windy on the ridge');
+});
+
 test('discarding in the Summary returns to an idle Track', async ({ server, openApp }) => {
   const page = await openTrack(openApp, await createUser(server));
   await startWalk(page);

@@ -12,6 +12,8 @@ export interface Recording {
   status: 'recording' | 'paused' | 'stopped' | 'interrupted';
   /** The periods between pauses, in Unix ms. The last is open while `status` is `recording`. */
   intervals: { startMs: number; endMs: number | null }[];
+  /** As typed so far on the Summary. */
+  notes?: string;
 }
 
 export function openInterval(recording: Recording, nowMs: number): Recording {

@@ -33,6 +33,7 @@ export interface Recorder {
   /** Keeps the recording, which can still be resumed, until `discard`. */
   stop: () => Promise<void>;
   setType: (type: MovementType) => Promise<void>;
+  setNotes: (notes: string) => Promise<void>;
   discard: () => Promise<void>;
 }
 
@@ -144,6 +145,14 @@ export function createRecorder(
     setType: (type) =>
       enqueueAction(async (recording) => {
         if (recording) await updateRecording({ ...recording, type });
+      }),
+    setNotes: (notes) =>
+      enqueueAction(async (recording) => {
+        if (!recording) return;
+        // `updateRecording` would filter the whole route again for each keystroke.
+        const newRecording = { ...recording, notes };
+        store.setState({ recording: newRecording });
+        await recordings.writeRecording(newRecording).catch(console.warn);
       }),
     discard: () =>
       enqueueAction(async () => {

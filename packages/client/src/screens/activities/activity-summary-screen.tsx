@@ -12,7 +12,6 @@ import { useDiscardRecording } from '../../features/tracking/use-discard-recordi
 import { useRecorder, useRecorderState } from '../../features/tracking/use-recorder.ts';
 import { FieldFrame } from '../../ui/field-frame.tsx';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
-import { useUnsavedChangesGuard } from '../../ui/form/use-unsaved-changes-guard.ts';
 import { validateWith } from '../../ui/form/validation.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
@@ -55,7 +54,7 @@ function SummaryForm({
   const recorder = useRecorder();
   const discardAction = useDiscardRecording();
   const form = useAppForm({
-    defaultValues: { notes: '' },
+    defaultValues: { notes: recording.notes ?? '' },
     ...validateWith(activityFieldsSchema.pick({ notes: true })),
     onSubmitMeta: { shouldShare: false },
     onSubmit: async ({ value, meta }) => {
@@ -65,7 +64,6 @@ function SummaryForm({
       await recorder.discard();
     },
   });
-  useUnsavedChangesGuard(form);
 
   return (
     <form.AppForm>
@@ -91,7 +89,12 @@ function SummaryForm({
         }
       >
         <RecordingPanel recording={recording} />
-        <form.AppField name="notes">{() => <NotesField />}</form.AppField>
+        <form.AppField
+          name="notes"
+          listeners={{ onChange: ({ value }) => void recorder.setNotes(value) }}
+        >
+          {() => <NotesField />}
+        </form.AppField>
         <FieldFrame label="Type">
           <SegmentedControl
             label="Type"
