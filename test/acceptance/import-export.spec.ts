@@ -83,6 +83,17 @@ test('dragging the end back trims an activity', async ({ server, openApp }) => {
   expect(await user.api.getActivity({ params: activity })).toMatchObject({ durationSec: 45 });
 });
 
+test('the keyboard moves a trim slider', async ({ server, openApp }) => {
+  const user = await createUser(server);
+  const activity = await createRecordedActivity(user, buildRun(400).route);
+  const page = await openApp({ user, path: `/activities/${activity.id}/trim` });
+  const slider = page.getByRole('slider', { name: 'Start' });
+
+  for (const key of ['End', 'Home', 'ArrowLeft', 'ArrowRight', 'ArrowUp']) await slider.press(key);
+
+  await expect(slider).toHaveAttribute('aria-valuenow', '2');
+});
+
 test('an activity downloads as GPX', async ({ server, openApp }) => {
   const user = await createUser(server);
   const activity = await createRecordedActivity(user, buildRun(400).route);

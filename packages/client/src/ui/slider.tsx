@@ -1,8 +1,9 @@
 import NativeSlider from '@react-native-community/slider';
+import { clamp } from 'es-toolkit/math/clamp';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type ViewProps } from 'react-native';
 import { IconButton } from './icon-button.tsx';
 import { Row, Stack } from './stack.tsx';
 import { Text } from './text.tsx';
@@ -19,9 +20,19 @@ interface SliderProps {
   onChange: (value: number) => void;
 }
 
-/** The buttons at its ends move by one, which is finer than a thumb can, and work by keyboard. */
+/** The buttons at its ends move by one, which is finer than a thumb can. */
 export function Slider({ label, value, max, valueText, onChange }: SliderProps): ReactElement {
   const { colors } = useTheme();
+
+  const moveByKey: ViewProps['onKeyDown'] = (event) => {
+    const step = getKeyStep(event.nativeEvent.key, max);
+    if (step === undefined) return;
+    event.preventDefault();
+    onChange(clamp(value + step, 0, max));
+  };
+  // A phone's own slider handles keys.
+  const keyboardProps = Platform.OS === 'web' && { tabIndex: 0 as const, onKeyDown: moveByKey };
+
   return (
     <Stack gap="none">
       <Row justify="space-between">
@@ -38,6 +49,7 @@ export function Slider({ label, value, max, valueText, onChange }: SliderProps):
           onPress={() => onChange(value - 1)}
         />
         <NativeSlider
+          {...keyboardProps}
           // The native slider ignores `aria-*`, and a browser ignores `accessibilityValue`.
           accessibilityLabel={label}
           accessibilityValue={{ text: valueText }}
@@ -62,6 +74,22 @@ export function Slider({ label, value, max, valueText, onChange }: SliderProps):
       </Row>
     </Stack>
   );
+}
+
+/** The keys of WAI-ARIA's slider pattern. */
+function getKeyStep(key: string, max: number): number | undefined {
+  const pageStep = Math.ceil(max / 10);
+  const stepsByKey: Record<string, number> = {
+    ArrowLeft: -1,
+    ArrowDown: -1,
+    ArrowRight: 1,
+    ArrowUp: 1,
+    PageDown: -pageStep,
+    PageUp: pageStep,
+    Home: -max,
+    End: max,
+  };
+  return stepsByKey[key];
 }
 
 const styles = StyleSheet.create({
