@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { readGeoNames } from '@turnout/server/admin/places/geonames.ts';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { runAdminOnFile } from '../../support/admin.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -16,8 +18,8 @@ async function searchLabels(q, user = searcher) {
   return items.map(({ label }) => label);
 }
 
-function buildGeoNamesLine(name, featureCode, lat, lon) {
-  return `1\t${name}\t\t\t${lat}\t${lon}\tL\t${featureCode}\tGB\t\t\t\t\t\t0\t\t0\tEurope/London\t2020-01-01\n`;
+function buildGeoNamesLine(name, featureCode, lat, lon, { country = 'GB', population = 0 } = {}) {
+  return `1\t${name}\t\t\t${lat}\t${lon}\tL\t${featureCode}\t${country}\t\t\t\t\t\t${population}\t\t0\tEurope/London\t2020-01-01\n`;
 }
 
 function buildFeature(properties, geometry = { type: 'Point', coordinates: [-1.56, 53.81] }) {
@@ -73,6 +75,31 @@ describe('a GeoNames dump', () => {
   test('names a truncated line', async () => {
     const { stderr } = await importPlaces('GB.txt', `${dump}5\tCut off`);
     expect(stderr).toContain('Line 5 has 2 of the 19');
+  });
+});
+
+describe('a GeoNames cell that a spreadsheet reformatted', () => {
+  function readTown(cells) {
+    const line = buildGeoNamesLine('Otley', 'PPL', 53.9, -1.69, cells);
+    return Array.fromAsync(readGeoNames(Readable.from([line])));
+  }
+
+  test.each(['12,000', '12.000', '12\u202f000', "12'000", '12000.0', '12.000,00', '1.20E+04'])(
+    'gives the population %s as 12000',
+    async (population) => {
+      expect(await readTown({ population })).toMatchObject([{ population: 12_000 }]);
+    },
+  );
+
+  test('gives a lower-case country code in capitals', async () => {
+    expect(await readTown({ country: 'gb' })).toMatchObject([{ countryCode: 'GB' }]);
+  });
+
+  test.each([
+    [{ population: '12k' }, 'Line 1: population "12k"'],
+    [{ country: 'GBR' }, 'Line 1: country code "GBR"'],
+  ])('is named when it is %o', async (cells, expectedMessage) => {
+    await expect(readTown(cells)).rejects.toThrow(expectedMessage);
   });
 });
 

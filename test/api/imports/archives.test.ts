@@ -110,6 +110,18 @@ test.each([
     `${ENGLISH_HEADER.replaceAll(',', ';')}\n2;9 mai 2022, 15:53:35;Gym;Run;;1600;5,01;;1600;1500;5012,5`,
   ],
   [
+    'thousands grouped by commas',
+    `${ENGLISH_HEADER}\n2,2022-05-09 15:53:35,Gym,Run,,"1,600",5.01,,"1,600","1,500","5,012.5"`,
+  ],
+  [
+    'thousands grouped by points',
+    `${ENGLISH_HEADER}\n2,2022-05-09 15:53:35,Gym,Run,,1.600,"5,01",,1.600,1.500,"5.012,5"`,
+  ],
+  [
+    'full-width characters',
+    `${ENGLISH_HEADER}\n2,２０２２-05-09 15:53:35,Gym,Ｒｕｎ,,1600,5.01,,1600,１５００,５０１２．５`,
+  ],
+  [
     'another column order',
     `${ENGLISH_HEADER}\n2,2022-05-09 15:53:35,Gym,Run,,1600,5012.5,,1600,1500,5.01`,
   ],
@@ -133,6 +145,8 @@ test.each([
     '3,01/02/2022 10:00,Gym,Run,,600,1,,600,600,1000',
     '"01/02/2022 10:00" is unclear',
   ],
+  ['an ambiguous number', '3,2022-02-01 10:00,Gym,Run,,600,1,,600,600,1.000', '"1.000" is unclear'],
+  ['an ambiguous unit', '3,2022-02-01 10:00,Pool,Swim,,600.0,"1,500"', 'may be in metres'],
   ['a missing file', '3,,Gym,Run,,600,1,activities/3.gpx,600,600,1000', 'missing from the archive'],
   ['20,001 rows', '3,,Gym,Run,,600\n'.repeat(20_001), 'limit is 20,000'],
 ])('a Strava table with %s says so', async (_description, rows, cause) => {

@@ -50,7 +50,8 @@ function parseRecord(cells: string[], lineNumber: number): SourcePlace | null {
         'GeoNames dump. The name of a GeoJSON file must end in .geojson or .json',
     );
   }
-  const [, name = '', , , lat, lon, , featureCode = '', countryCode = ''] = cells;
+  const [, name = '', , , lat, lon] = cells;
+  const featureCode = normalizeCode(cells[7]);
   const { data: coordinates } = coordinatesSchema.safeParse({
     lat: parseDegrees(lat),
     lon: parseDegrees(lon),
@@ -62,13 +63,19 @@ function parseRecord(cells: string[], lineNumber: number): SourcePlace | null {
     ? 'town'
     : KINDS_BY_FEATURE_CODE.get(featureCode);
   if (!kind) return null;
-  return {
-    name,
-    kind,
-    ...coordinates,
-    population: parsePopulation(cells[14]),
-    countryCode: /^[A-Z]{2}$/.test(countryCode) ? countryCode : undefined,
-  };
+  const countryCode = normalizeCode(cells[8]) || undefined;
+  if (countryCode && !/^[A-Z]{2}$/.test(countryCode)) {
+    throw new Error(`Line ${lineNumber}: country code "${cells[8]}" is not two letters`);
+  }
+  const population = parsePopulation(cells[14]);
+  if (population === null) {
+    throw new Error(`Line ${lineNumber}: population "${cells[14]}" is not a whole number`);
+  }
+  return { name, kind, ...coordinates, population, countryCode };
+}
+
+function normalizeCode(cell = ''): string {
+  return cell.normalize('NFKC').toUpperCase();
 }
 
 /** A dump that a spreadsheet has saved again can have quoted cells. */
@@ -79,5 +86,5 @@ function unquoteCell(cell: string): string {
 
 /** A coordinate has no thousands separator, so a comma is a decimal mark. */
 function parseDegrees(text: string | undefined): number | undefined {
-  return text ? Number(text.replace(',', '.').replace('−', '-')) : undefined;
+  return text ? Number(text.normalize('NFKC').replace(',', '.').replace('−', '-')) : undefined;
 }

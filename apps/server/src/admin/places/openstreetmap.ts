@@ -82,7 +82,8 @@ function parseFeature(value: unknown, featureNumber: number): SourcePlace | null
       `Feature ${featureNumber} (${name}) has no valid geometry in WGS 84 longitude and latitude`,
     );
   }
-  const population = parsePopulation(tags.get('population'));
+  // The tag can be free text, such as "about 300", and only affects ranking.
+  const population = parsePopulation(tags.get('population')) ?? 0;
   return { name, kind: rule.kind, ...coordinates, population };
 }
 

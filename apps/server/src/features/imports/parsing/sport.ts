@@ -19,8 +19,9 @@ const MAX_WALK_SPEED_MPS = 1.8;
 const MAX_RUN_SPEED_MPS = 4.5;
 
 export function getMovementType(route: RoutePoint[], sport = ''): MovementType {
-  if (!UNNAMED_SPORT.test(sport)) {
-    return SPORT_PATTERNS.find(([, pattern]) => pattern.test(sport))?.[0] ?? 'other';
+  const name = sport.normalize('NFKC');
+  if (!UNNAMED_SPORT.test(name)) {
+    return SPORT_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? 'other';
   }
   // A day of walking and driving must not pass for a run, which would set personal bests.
   const type = inferTypeFromSpeed(route);

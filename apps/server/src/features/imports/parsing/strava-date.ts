@@ -19,7 +19,7 @@ const MAX_TEXT_LENGTH = 60;
 /** Reads a UTC time such as "May 29, 2022, 3:53:35 PM" or "29.05.2022, 15:53:35", as Unix ms. */
 export function parseStravaDate(cell: string): number {
   const text = cell.slice(0, MAX_TEXT_LENGTH);
-  const lowerText = text.normalize().toLowerCase();
+  const lowerText = text.normalize('NFKC').toLowerCase();
   const time = TIME.exec(lowerText)?.groups;
   const [year, monthIndex, day] = parseDay(lowerText.replace(TIME, ' ')) ?? [NaN, NaN, NaN];
   const hour = time?.period
