@@ -80,6 +80,21 @@ test('new dates take the weekday to which the series moved, not that of a cancel
   expect((await listDates(event)).at(-1).startAt).toBe('2027-03-28T08:00:00.000Z');
 });
 
+test('new dates follow an exception that moved with its series', async () => {
+  const event = await createPublishedEvent(host, TWO_SATURDAYS);
+  const [, lastDate] = await listDates(event);
+  await host.api.updateEvent({
+    params: lastDate,
+    body: { title: 'Easter special', scope: 'this' },
+  });
+  const body = { startAt: '2027-03-09T09:00', endAt: '2027-03-09T10:00', scope: 'later' };
+  await host.api.updateEvent({ params: event, body });
+
+  await extendSeries(event, 1);
+
+  expect((await listDates(event)).at(-1).startAt).toBe('2027-03-23T09:00:00.000Z');
+});
+
 test('a new date keeps the invitations and none of the sign-ups', async () => {
   const event = await createPublishedEvent(host, { ...TWO_SATURDAYS, visibility: 'invite' });
   await guest.api.acceptInviteLink({ params: await host.api.createInviteLink({ params: event }) });

@@ -43,6 +43,7 @@ export async function editEvent(
   if (event.status === 'draft') return;
 
   if (event.seriesId) await updateExceptionState(ctx, firstEdit, scope);
+  for (const edit of laterEdits) await shiftOriginalStart(ctx, edit);
   const edits = [firstEdit, ...laterEdits];
   await announceEdits(ctx, edits);
   const editedDates = edits.map(({ after }) => after);
@@ -76,6 +77,14 @@ async function updateExceptionState(
 ): Promise<void> {
   if (scope === 'this' && isEqual(before, after)) return;
   const originalStartAt = scope === 'this' ? (before.originalStartAt ?? before.startAt) : null;
+  await ctx.db.updateTable('events').set({ originalStartAt }).where('id', '=', before.id).execute();
+}
+
+/** An exception moves with its series, so that `extendSeries` neither repeats nor skips its week. */
+async function shiftOriginalStart(ctx: WriteContext, { before, after }: DateEdit): Promise<void> {
+  if (!before.originalStartAt) return;
+  const shiftMs = after.startAt.getTime() - before.startAt.getTime();
+  const originalStartAt = new Date(before.originalStartAt.getTime() + shiftMs);
   await ctx.db.updateTable('events').set({ originalStartAt }).where('id', '=', before.id).execute();
 }
 
