@@ -1,10 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { findFreePort } from '../../../dev/runner/network.ts';
 import { createTemporaryDatabase } from '../../../dev/support/databases.ts';
+import { createTestApiClient } from '../../support/api-client.ts';
 
 // A start runs the server and Metro, and loads the sample data.
 vi.setConfig({ testTimeout: 180_000, hookTimeout: 180_000 });
@@ -75,7 +75,7 @@ describe('on a database that does not exist yet', () => {
   async function startDevCommand() {
     const port = await findFreePort();
     serverUrl = `http://127.0.0.1:${port}`;
-    api = createApiClient({ serverUrl, fetch });
+    api = createTestApiClient({ url: serverUrl });
     command = spawnDevCommand(['--port', port], { DATABASE_URL: database.url });
     await new Promise((resolve, reject) => {
       command.child.stdout.on('data', () => command.output.includes('is running') && resolve());

@@ -1,10 +1,13 @@
 import { afterAll, expect, test } from 'vitest';
 import { createClub, setRole } from '../../support/clubs.ts';
 import { createDraftEvent, createPublishedEvent } from '../../support/events.ts';
+import { startIsolatedServer } from '../../support/isolated-server.ts';
 import { startTestServer } from '../../support/test-server.ts';
-import { createUsers } from '../../support/users.ts';
+import { createUser, createUsers } from '../../support/users.ts';
 
-const server = await startTestServer({ now: '2027-03-01T12:00:00Z' });
+const NOW = '2027-03-01T12:00:00Z';
+
+const server = await startTestServer({ now: NOW });
 afterAll(server.close);
 const [host, guest] = await createUsers(server, 2);
 
@@ -127,22 +130,22 @@ test('a draft series is not extended', async () => {
   await expect(extendSeries(draft, 1)).rejects.toMatchObject({ code: 'conflict' });
 });
 
-// These move the clock, so they run last.
-
 test('a series that has run out resumes on its next weekday in the future', async () => {
+  const server = await startIsolatedServer({ now: NOW });
+  const host = await createUser(server);
   const event = await createPublishedEvent(host, TWO_SATURDAYS);
   await server.advanceClock({ days: 42 });
 
-  await extendSeries(event, 1);
+  await host.api.extendSeries({ params: event, body: { count: 1 } });
 
-  expect((await listDates(event)).at(-1).startAt).toBe('2027-04-17T08:00:00.000Z');
+  expect((await listDates(event, host)).at(-1).startAt).toBe('2027-04-17T08:00:00.000Z');
 });
 
 test("the new dates of a former co-host's series belong to the host who adds them", async () => {
+  const server = await startIsolatedServer({ now: NOW });
   const { owner, cohost, community, publishEvent } = await createClub(server);
-  const schedule = { ...TWO_SATURDAYS, startAt: '2027-04-17T09:00', endAt: '2027-04-17T10:00' };
-  const event = await publishEvent(schedule, cohost);
-  await server.advanceClock({ days: 56 });
+  const event = await publishEvent(TWO_SATURDAYS, cohost);
+  await server.advanceClock({ days: 42 });
   await setRole(owner, community, cohost, 'member');
 
   await owner.api.extendSeries({ params: event, body: { count: 1 } });

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { afterAll, expect, test } from 'vitest';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
+import { startIsolatedServer } from '../../support/isolated-server.ts';
 import { uploadPhoto } from '../../support/photos.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createUser } from '../../support/users.ts';
@@ -173,8 +174,9 @@ test('the association files name the app from the settings', async () => {
   });
 });
 
-// It moves the clock, so it runs last.
 test("the link of a series' past date leads to the next date", async () => {
+  const server = await startIsolatedServer();
+  const host = await createUser(server);
   const event = await createPublishedEvent(host, { recurrence: { everyWeeks: 1, count: 3 } });
   const { items: dates } = await host.api.listEventDates({ params: event });
   await server.advanceClock({ days: 3 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient } from '@turnout/domain/api/client.ts';
 import { afterAll, describe, expect, test } from 'vitest';
+import { createTestApiClient } from '../../support/api-client.ts';
 import { buildEventFields, createDraftEvent, createPublishedEvent } from '../../support/events.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createAccount, createUser } from '../../support/users.ts';
@@ -45,7 +45,7 @@ describe('the gazetteer', () => {
 
   test('ranks by distance from the position when there is one', async () => {
     const { token } = await createUser(server, { sharesLocation: true });
-    const api = createApiClient({ serverUrl: server.url, fetch, token, getPosition: () => SYDNEY });
+    const api = createTestApiClient(server, token, SYDNEY);
     expect((await searchLabels({ api }, 'hyde park'))[0]).toBe('Hyde Park, Sydney, Australia');
   });
 

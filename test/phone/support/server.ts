@@ -1,4 +1,5 @@
 import { createApiClient } from '@turnout/domain/api/client.ts';
+import { REQUEST_TIMEOUT_MS } from '../../support/api-client.ts';
 import { createPublishedEvent } from '../../support/events.ts';
 import { nodeFetch } from './node-fetch.ts';
 
@@ -17,7 +18,10 @@ async function callFixture(path, body = {}) {
 function addApiClient(account) {
   return {
     ...account,
-    api: createApiClient({ serverUrl, fetch: nodeFetch, token: account.token }),
+    api: createApiClient(
+      { serverUrl, fetch: nodeFetch, token: account.token },
+      { timeoutMs: REQUEST_TIMEOUT_MS },
+    ),
   };
 }
 
