@@ -149,3 +149,12 @@ test.each([
   expect(server.mailbox.messages.at(-1).subject).toContain(expectedText);
   expect(readSecrets(server, email).linkUrl).toBeUndefined();
 });
+
+test('a session that uses up its codes does not prevent signing in', async () => {
+  const { api, email } = await signInByCode(server, createEmailAddress());
+  const requestOwnCode = () => api.requestOwnCode({ body: { purpose: 'set-password' } });
+  for (let count = 0; count < 5; count += 1) await requestOwnCode();
+  await expect(requestOwnCode()).rejects.toMatchObject({ code: 'rate-limited' });
+
+  expect(await signInByCode(server, email)).toMatchObject({ email });
+});

@@ -14,6 +14,13 @@ export const CODES_PER_ADDRESS: RateLimit = {
   advice: 'Open the link in the latest message instead.',
 };
 
+/** Counted apart, because these messages hold no link. */
+export const OWN_CODES_PER_ADDRESS: RateLimit = {
+  ...CODES_PER_ADDRESS,
+  name: 'own-codes-per-address',
+  advice: undefined,
+};
+
 /** Allows a club of 300 on one Wi-Fi network three codes each. */
 export const CODES_PER_NETWORK: RateLimit = {
   name: 'codes-per-network',

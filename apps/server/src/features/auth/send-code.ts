@@ -2,11 +2,16 @@ import { ApiError, createFieldError } from '@turnout/domain/api/errors.ts';
 import type { CodePurpose } from '@turnout/domain/auth/credentials.ts';
 import { CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/policy.ts';
 import type { ReadContext, SystemContext } from '../../core/context.ts';
-import { consumeRateLimit, refundRateLimit, toNetworkKey } from '../../core/rate-limit.ts';
+import {
+  consumeRateLimit,
+  refundRateLimit,
+  toNetworkKey,
+  type RateLimit,
+} from '../../core/rate-limit.ts';
 import type { Services } from '../../core/services.ts';
 import { loadUserAddress, type Address } from './address.ts';
 import { deleteCode, generateSecrets, insertCode, type OneTimeSecrets } from './codes.ts';
-import { CODES_PER_ADDRESS, CODES_PER_NETWORK } from './limits.ts';
+import { CODES_PER_ADDRESS, CODES_PER_NETWORK, OWN_CODES_PER_ADDRESS } from './limits.ts';
 
 const ACTIONS_BY_PURPOSE: Record<CodePurpose, string> = {
   'set-password': 'set a new Turnout password',
@@ -27,14 +32,19 @@ export function sendCode(ctx: SystemContext, address: Address, ipAddress: string
   );
 }
 
-/** Needs a session, or a stranger could use up the address's limit on messages that have no link. */
 export async function sendOwnCode(
   ctx: ReadContext,
   purpose: CodePurpose,
   ipAddress: string,
 ): Promise<void> {
   const address = await loadUserAddress(ctx, ctx.userId);
-  await sendSecrets(ctx, address, ipAddress, ({ code }) => formatOwnCodeMessage(code, purpose));
+  await sendSecrets(
+    ctx,
+    address,
+    ipAddress,
+    ({ code }) => formatOwnCodeMessage(code, purpose),
+    OWN_CODES_PER_ADDRESS,
+  );
 }
 
 /** Stores new one-time secrets for `address`, and sends it the message that holds them. */
@@ -43,11 +53,12 @@ export async function sendSecrets(
   address: Address,
   ipAddress: string,
   formatMessage: (secrets: OneTimeSecrets) => SecretMessage,
+  addressLimit: RateLimit = CODES_PER_ADDRESS,
 ): Promise<void> {
   const { logger } = ctx.services;
   const sendMessage = createMessageSender(ctx.services, address);
   await consumeRateLimit(ctx, CODES_PER_NETWORK, toNetworkKey(ipAddress));
-  await consumeRateLimit(ctx, CODES_PER_ADDRESS, address.value);
+  await consumeRateLimit(ctx, addressLimit, address.value);
 
   const secrets = generateSecrets();
   const codeId = await insertCode(ctx, address, secrets);
@@ -56,7 +67,7 @@ export async function sendSecrets(
   } catch (error) {
     logger.error({ err: error, addressKind: address.kind }, 'Sending a one-time code failed');
     await deleteCode(ctx, codeId);
-    await refundRateLimit(ctx, CODES_PER_ADDRESS, address.value);
+    await refundRateLimit(ctx, addressLimit, address.value);
     throw new ApiError(
       'unavailable',
       "We couldn't send your code. Check the address and try again.",
