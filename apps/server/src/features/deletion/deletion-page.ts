@@ -15,9 +15,11 @@ const CONFIRMATION_PAGE: Page = {
   title: 'Delete your account for good?',
   body: html`<p>
       Your profile, activities, weight, moments, photos and connections are erased. Your messages
-      stay, from “Deleted user”. You won't be able to get the account back.
+      stay, from “Deleted user”. Communities you own pass to another host or close, and events left
+      with no host are cancelled.
     </p>
-    <form method="post"><button>Delete for good</button></form>`,
+    <p>You won't be able to get the account back.</p>
+    <form method="post"><button class="danger">Delete for good</button></form>`,
 };
 
 const DELETED_PAGE: Page = {

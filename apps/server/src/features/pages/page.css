@@ -161,6 +161,10 @@ h1.danger::before {
   bottom: 16px;
 }
 
+button.danger {
+  background: var(--danger);
+}
+
 .card + form button {
   width: 100%;
 }

@@ -32,7 +32,8 @@ export function ActivityMenu({
   const deleteAction = useConfirmedAction(
     {
       title: 'Delete this activity?',
-      message: "It leaves your history, totals and moments. This can't be undone.",
+      message:
+        "It's removed from your history, totals and moments. A moment with nothing else in it is deleted, with its comments. This can't be undone.",
       confirmLabel: 'Delete',
       isDestructive: true,
     },
