@@ -3,7 +3,7 @@ import { createCommunity, joinCommunity } from '../support/communities.ts';
 import { goOffline } from '../support/offline.ts';
 import { answerDialog, getVisibleText, pressButton } from '../support/page.ts';
 import { choosePlace } from '../support/places.ts';
-import { createUser } from '../support/users.ts';
+import { createUser, createUsers } from '../support/users.ts';
 
 test('a host starts a community, renames it and publishes an event in its name', async ({
   server,
@@ -70,4 +70,19 @@ test('a member opens a community from its pin and leaves while offline', async (
 
   await expect(getVisibleText(page, '1 member')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Open chat' })).toBeHidden();
+});
+
+test('a list that another screen covers fetches no further page', async ({ server, openApp }) => {
+  const [owner, ...members] = await createUsers(server, 21);
+  const community = await createCommunity(owner);
+  await joinCommunity(community, members);
+  const page = await openApp({ user: owner, path: `/communities/${community.id}/members` });
+  const requestUrls = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+
+  await page.getByRole('button', { name: /Owner/ }).click();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Members' })).toBeVisible();
+
+  expect(requestUrls.filter((url) => url.includes('/members?cursor='))).toEqual([]);
 });

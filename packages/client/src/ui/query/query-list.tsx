@@ -9,10 +9,12 @@ import { sizes, space } from '../tokens.ts';
 import { flattenPages, type ItemPage } from './flatten-pages.ts';
 import { QueryFailure, StaleBanner } from './query-failure.tsx';
 import { getVisibleData, type QueryState } from './query-state.ts';
+import { useLastDisplayedValue } from './use-last-displayed-value.ts';
 
 const VARIANTS = {
   cards: { estimatedItemSize: 176, ItemSeparatorComponent: CardGap },
-  rows: { estimatedItemSize: 68, ItemSeparatorComponent: Divider },
+  // Below a row's height, because LegendList sizes a short list's pool of containers by it.
+  rows: { estimatedItemSize: 36, ItemSeparatorComponent: Divider },
 };
 
 interface InfiniteQueryState<Item> extends QueryState<{ pages: readonly ItemPage<Item>[] }> {
@@ -56,6 +58,10 @@ export function QueryList<Item>({
     const loadedItems = flattenPages(pages ?? [], getKey);
     return transformItems ? transformItems(loadedItems) : loadedItems;
   }, [pages, getKey, transformItems]);
+  // A change of either makes LegendList measure its rows. Hidden rows have no height, so it would
+  // mount them all and fetch the next page.
+  const data = useLastDisplayedValue(items);
+  const extraData = useLastDisplayedValue(renderItem);
   const hasContent = pages !== undefined || items.length > 0;
   const placeholder = error ? <QueryFailure query={query} error={error} /> : skeleton;
 
@@ -76,11 +82,11 @@ export function QueryList<Item>({
       <LegendList
         {...VARIANTS[variant]}
         ref={ref}
-        data={items}
+        data={data}
         keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}
         // Rows are memoised, and must be redrawn when a value captured by `renderItem` changes.
-        extraData={renderItem}
+        extraData={extraData}
         recycleItems={false}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={hasContent ? empty : placeholder}
