@@ -1,6 +1,7 @@
 import type { Coordinates } from '../geo/coordinates.ts';
 import type { BinaryBody, Operation } from './endpoint.ts';
 import { ApiError, NetworkError } from './errors.ts';
+import { operations } from './operations.ts';
 import { API_PREFIX, IDEMPOTENCY_KEY_HEADER, POSITION_HEADER, toAuthHeaders } from './protocol.ts';
 
 const READ_TIMEOUT_MS = 8_000;
@@ -46,7 +47,16 @@ export async function sendRequest(
       body: content?.body,
       signal: controller.signal,
     });
-    const body = await readResponse(operation, response);
+    const body = await readResponse(operation, response).catch(async (error: unknown) => {
+      if (error instanceof ApiError || response.status < 500) throw error;
+      // A proxy's error page means offline only if the health check fails too.
+      const healthUrl = connection.serverUrl + buildPath(operations.getHealth, {});
+      await readResponse(
+        operations.getHealth,
+        await fetch(healthUrl, { signal: controller.signal }),
+      );
+      throw new ApiError('internal', 'Something went wrong on our side. Try again.');
+    });
     connection.onSettled?.(null);
     return body;
   } catch (cause) {
