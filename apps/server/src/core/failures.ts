@@ -1,4 +1,4 @@
-import { ApiError } from '@turnout/domain/api/errors.ts';
+import { ApiError, createInternalError } from '@turnout/domain/api/errors.ts';
 import type { Logger } from 'pino';
 import { DatabaseOutageError } from '../db/outages.ts';
 
@@ -9,5 +9,5 @@ export function reportFailure(error: unknown, logger: Pick<Logger, 'warn' | 'err
     return new ApiError('unavailable', "Turnout isn't available right now. Try again in a moment.");
   }
   logger.error({ err: error }, 'Request failed');
-  return new ApiError('internal', 'Something went wrong on our side. Try again.');
+  return createInternalError();
 }

@@ -47,6 +47,10 @@ export function createFieldError(
   return new ApiError(code, message, { [field]: message });
 }
 
+export function createInternalError(): ApiError {
+  return new ApiError('internal', 'Something went wrong on our side. Try again.');
+}
+
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }

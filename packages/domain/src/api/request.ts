@@ -1,6 +1,6 @@
 import type { Coordinates } from '../geo/coordinates.ts';
 import type { BinaryBody, Operation } from './endpoint.ts';
-import { ApiError, NetworkError } from './errors.ts';
+import { ApiError, createInternalError, NetworkError } from './errors.ts';
 import { operations } from './operations.ts';
 import { API_PREFIX, IDEMPOTENCY_KEY_HEADER, POSITION_HEADER, toAuthHeaders } from './protocol.ts';
 
@@ -55,7 +55,7 @@ export async function sendRequest(
         operations.getHealth,
         await fetch(healthUrl, { signal: controller.signal }),
       );
-      throw new ApiError('internal', 'Something went wrong on our side. Try again.');
+      throw createInternalError();
     });
     connection.onSettled?.(null);
     return body;
