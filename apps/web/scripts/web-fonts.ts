@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { fontFamilies } from '@turnout/client/ui/font-families.ts';
+import { fontFamilies } from '@turnout/client/ui/theme/font-families.ts';
 
 const STYLESHEET_URL = new URL(import.meta.resolve('@fontsource-variable/figtree/index.css'));
 const LATIN_FONT_FILE = './files/figtree-latin-wght-normal.woff2';

@@ -1,5 +1,5 @@
 import { App } from '@turnout/client/app.tsx';
-import { setFontScale } from '@turnout/client/ui/theme.ts';
+import { setFontScale } from '@turnout/client/ui/theme/theme.ts';
 import { registerRootComponent } from 'expo';
 import { watchFontScale } from './adapters/font-scale.ts';
 import { createWebPlatform } from './platform.ts';

@@ -9,7 +9,7 @@
     <title>Turnout</title>
     <meta name="description" content="Find, host and join runs, games and gatherings near you." />
     <meta name="color-scheme" content="light dark" />
-    <!-- These colours repeat `background` in ui/tokens.ts, because they apply before any script runs. -->
+    <!-- These colours repeat `background` in ui/theme/tokens.ts, because they apply before any script runs. -->
     <meta name="theme-color" content="#F5F7F6" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0E1412" media="(prefers-color-scheme: dark)" />
     <link rel="icon" href="/favicon.png" type="image/png" />

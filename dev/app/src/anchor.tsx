@@ -1,4 +1,4 @@
-import { useTheme } from '@turnout/client/ui/theme.ts';
+import { useTheme } from '@turnout/client/ui/theme/theme.ts';
 import type { ReactElement } from 'react';
 
 interface AnchorProps {

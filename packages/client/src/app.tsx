@@ -10,9 +10,9 @@ import { Navigation } from './navigation/navigation.tsx';
 import { ScreenBoundary } from './navigation/screen-boundary.tsx';
 import { PlatformContext } from './platform/context.ts';
 import type { Platform } from './platform/platform.ts';
-import { EmptyState } from './ui/empty-state.tsx';
+import { Screen } from './ui/layout/screen.tsx';
 import { OverlayProvider } from './ui/overlay/overlay-provider.tsx';
-import { Screen } from './ui/screen.tsx';
+import { EmptyState } from './ui/status/empty-state.tsx';
 
 export function App({ platform }: { platform: Platform }): ReactElement {
   const [auth] = useState(() => createAuth({ platform, commands, createId: platform.createUuid }));

@@ -7,7 +7,7 @@ import { NotificationPresenter } from './features/notifications/notification-pre
 import { useRestoreRecording } from './features/tracking/use-recorder.ts';
 import { useChunkState } from './navigation/chunk-loader.ts';
 import { ENDPOINTS_BY_TOPIC } from './topics.ts';
-import { imageLibraryQuery } from './ui/image.tsx';
+import { imageLibraryQuery } from './ui/graphics/image.tsx';
 
 /** What runs while a user is signed in, on every screen. It is inside the navigation container. */
 export function SessionEffects(): ReactElement {

@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { DateTimeInputProps } from '@turnout/client/platform/date-time-input.ts';
 import { Text } from '@turnout/client/ui/text.tsx';
-import { makeStyles, useTheme } from '@turnout/client/ui/theme.ts';
-import { opacity, radius, sizes, space } from '@turnout/client/ui/tokens.ts';
+import { makeStyles, useTheme } from '@turnout/client/ui/theme/theme.ts';
+import { opacity, radius, sizes, space } from '@turnout/client/ui/theme/tokens.ts';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useCalendars } from 'expo-localization';

@@ -1,7 +1,7 @@
 import { CAMERA_ANIMATION_MS, useCameraChange } from '@turnout/client/platform/map-camera.ts';
 import { useMapLoadTimeout } from '@turnout/client/platform/map-load-timeout.ts';
 import { POLYLINE_WIDTH, type MapMarker, type MapViewProps } from '@turnout/client/platform/map.ts';
-import { useTheme } from '@turnout/client/ui/theme.ts';
+import { useTheme } from '@turnout/client/ui/theme/theme.ts';
 import Constants from 'expo-constants';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { createRecordingStore } from '@turnout/client/platform/recording-store.ts';
 import type { TrackingAdapter } from '@turnout/client/platform/tracking.ts';
-import { palettes } from '@turnout/client/ui/tokens.ts';
+import { palettes } from '@turnout/client/ui/theme/tokens.ts';
 import { toElevationM } from '@turnout/domain/activities/elevation.ts';
 import { FIX_INTERVAL_MS } from '@turnout/domain/activities/route-points.ts';
 import type { Fix } from '@turnout/domain/activities/route.ts';

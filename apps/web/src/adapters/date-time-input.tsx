@@ -1,7 +1,7 @@
 import type { DateTimeInputProps } from '@turnout/client/platform/date-time-input.ts';
-import { getScaledFont } from '@turnout/client/ui/font-scale.ts';
-import { useTheme } from '@turnout/client/ui/theme.ts';
-import { radius, sizes, space, typography } from '@turnout/client/ui/tokens.ts';
+import { getScaledFont } from '@turnout/client/ui/theme/font-scale.ts';
+import { useTheme } from '@turnout/client/ui/theme/theme.ts';
+import { radius, sizes, space, typography } from '@turnout/client/ui/theme/tokens.ts';
 import { useState, type ChangeEvent, type ReactElement } from 'react';
 
 /** `min` makes a half-typed year such as 0020 invalid, and `max` limits the year to four digits. */

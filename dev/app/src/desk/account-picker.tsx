@@ -1,9 +1,9 @@
-import { Avatar } from '@turnout/client/ui/avatar.tsx';
-import { IconTile } from '@turnout/client/ui/icon-tile.tsx';
-import { Icon } from '@turnout/client/ui/icon.tsx';
-import { ListRow } from '@turnout/client/ui/list-row.tsx';
+import { Avatar } from '@turnout/client/ui/graphics/avatar.tsx';
+import { IconTile } from '@turnout/client/ui/graphics/icon-tile.tsx';
+import { Icon } from '@turnout/client/ui/graphics/icon.tsx';
+import { ListRow } from '@turnout/client/ui/layout/list-row.tsx';
+import { Stack } from '@turnout/client/ui/layout/stack.tsx';
 import { Sheet } from '@turnout/client/ui/overlay/sheet.tsx';
-import { Stack } from '@turnout/client/ui/stack.tsx';
 import { Text } from '@turnout/client/ui/text.tsx';
 import type { Me } from '@turnout/domain/users/user.ts';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';

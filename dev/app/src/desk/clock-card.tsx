@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { Banner } from '@turnout/client/ui/banner.tsx';
-import { Button } from '@turnout/client/ui/button.tsx';
-import { Card } from '@turnout/client/ui/card.tsx';
-import { Row, Stack } from '@turnout/client/ui/stack.tsx';
-import { Tag } from '@turnout/client/ui/tag.tsx';
+import { Button } from '@turnout/client/ui/controls/button.tsx';
+import { Card } from '@turnout/client/ui/layout/card.tsx';
+import { Row, Stack } from '@turnout/client/ui/layout/stack.tsx';
+import { Banner } from '@turnout/client/ui/status/banner.tsx';
+import { Tag } from '@turnout/client/ui/status/tag.tsx';
 import { Text } from '@turnout/client/ui/text.tsx';
 import {
   millisecondsInDay,

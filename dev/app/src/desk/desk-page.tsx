@@ -1,5 +1,5 @@
-import { ScrollArea } from '@turnout/client/ui/scroll-area.tsx';
-import { Row, Stack } from '@turnout/client/ui/stack.tsx';
+import { ScrollArea } from '@turnout/client/ui/layout/scroll-area.tsx';
+import { Row, Stack } from '@turnout/client/ui/layout/stack.tsx';
 import { Text } from '@turnout/client/ui/text.tsx';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';

@@ -1,6 +1,6 @@
-import { IconButton } from '@turnout/client/ui/icon-button.tsx';
-import { Row, Stack } from '@turnout/client/ui/stack.tsx';
-import { SwitchRow } from '@turnout/client/ui/switch-row.tsx';
+import { IconButton } from '@turnout/client/ui/controls/icon-button.tsx';
+import { SwitchRow } from '@turnout/client/ui/controls/switch-row.tsx';
+import { Row, Stack } from '@turnout/client/ui/layout/stack.tsx';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactElement } from 'react';
 import { isDeviceOffline, setDeviceOffline } from '../platform/offline-switch.ts';

@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { Banner } from '@turnout/client/ui/banner.tsx';
-import { Row, Stack } from '@turnout/client/ui/stack.tsx';
-import { makeStyles } from '@turnout/client/ui/theme.ts';
-import { floatingShadow, radius } from '@turnout/client/ui/tokens.ts';
+import { Row, Stack } from '@turnout/client/ui/layout/stack.tsx';
+import { Banner } from '@turnout/client/ui/status/banner.tsx';
+import { makeStyles } from '@turnout/client/ui/theme/theme.ts';
+import { floatingShadow, radius } from '@turnout/client/ui/theme/tokens.ts';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DevState, SampleAccount } from '../control-contract.ts';

@@ -1,7 +1,7 @@
-import { ScrollArea } from '@turnout/client/ui/scroll-area.tsx';
-import { Stack } from '@turnout/client/ui/stack.tsx';
+import { ScrollArea } from '@turnout/client/ui/layout/scroll-area.tsx';
+import { Stack } from '@turnout/client/ui/layout/stack.tsx';
 import { Text } from '@turnout/client/ui/text.tsx';
-import { sizes } from '@turnout/client/ui/tokens.ts';
+import { sizes } from '@turnout/client/ui/theme/tokens.ts';
 import type { ReactElement } from 'react';
 import { Anchor } from '../anchor.tsx';
 import { PAGE_PATHS } from '../control-contract.ts';

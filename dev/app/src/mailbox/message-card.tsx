@@ -1,8 +1,8 @@
-import { Button } from '@turnout/client/ui/button.tsx';
-import { Card } from '@turnout/client/ui/card.tsx';
-import { IconTile } from '@turnout/client/ui/icon-tile.tsx';
+import { Button } from '@turnout/client/ui/controls/button.tsx';
+import { IconTile } from '@turnout/client/ui/graphics/icon-tile.tsx';
+import { Card } from '@turnout/client/ui/layout/card.tsx';
+import { Row, Stack } from '@turnout/client/ui/layout/stack.tsx';
 import { useToast } from '@turnout/client/ui/overlay/toast.tsx';
-import { Row, Stack } from '@turnout/client/ui/stack.tsx';
 import { Text } from '@turnout/client/ui/text.tsx';
 import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { Banner } from '@turnout/client/ui/banner.tsx';
-import { Card } from '@turnout/client/ui/card.tsx';
-import { EmptyState } from '@turnout/client/ui/empty-state.tsx';
-import { Stack } from '@turnout/client/ui/stack.tsx';
+import { Card } from '@turnout/client/ui/layout/card.tsx';
+import { Stack } from '@turnout/client/ui/layout/stack.tsx';
+import { Banner } from '@turnout/client/ui/status/banner.tsx';
+import { EmptyState } from '@turnout/client/ui/status/empty-state.tsx';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { fetchMessages } from '../control-client.ts';

@@ -7,10 +7,10 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
-import { EmptyState } from '../ui/empty-state.tsx';
-import { ScreenHeader } from '../ui/screen-header.tsx';
-import { Screen } from '../ui/screen.tsx';
-import { RowsSkeleton } from '../ui/skeleton.tsx';
+import { ScreenHeader } from '../ui/layout/screen-header.tsx';
+import { Screen } from '../ui/layout/screen.tsx';
+import { EmptyState } from '../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../ui/status/skeleton.tsx';
 import { loadChunk, useChunkState, type Chunk } from './chunk-loader.ts';
 
 type PropsByName = { [Name in keyof Chunk]: ComponentProps<Chunk[Name]> & object };

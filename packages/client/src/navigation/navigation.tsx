@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { Session } from '../core/session/session.ts';
 import { usePlatform } from '../platform/context.ts';
 import { SessionEffects } from '../session-effects.tsx';
-import { useTheme } from '../ui/theme.ts';
+import { useTheme } from '../ui/theme/theme.ts';
 import { ChunkPrefetcher } from './chunk-loader.ts';
 import { createLinking } from './linking.ts';
 import { RootStack } from './root-stack.tsx';

@@ -3,9 +3,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { use, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { SessionContext } from '../core/session/context.ts';
-import { EmptyState } from '../ui/empty-state.tsx';
-import { ScreenHeader } from '../ui/screen-header.tsx';
-import { Screen } from '../ui/screen.tsx';
+import { ScreenHeader } from '../ui/layout/screen-header.tsx';
+import { Screen } from '../ui/layout/screen.tsx';
+import { EmptyState } from '../ui/status/empty-state.tsx';
 
 /** Contains a rendering error. The outbox and the recorder live outside React, and keep running. */
 export function ScreenBoundary({ children }: PropsWithChildren): ReactElement {

@@ -6,15 +6,15 @@ import { MemberPass } from '../features/card/member-pass.tsx';
 import { OfferCard } from '../features/card/offer-card.tsx';
 import { useOffers } from '../features/card/queries.ts';
 import { RedemptionSheet } from '../features/card/redemption-sheet.tsx';
-import { EmptyState } from '../ui/empty-state.tsx';
+import { useNow } from '../ui/hooks/use-now.ts';
+import { ScreenHeader } from '../ui/layout/screen-header.tsx';
+import { Screen } from '../ui/layout/screen.tsx';
+import { Section } from '../ui/layout/section.tsx';
+import { Stack } from '../ui/layout/stack.tsx';
 import { QueryList } from '../ui/query/query-list.tsx';
-import { ScreenHeader } from '../ui/screen-header.tsx';
-import { Screen } from '../ui/screen.tsx';
-import { Section } from '../ui/section.tsx';
-import { CardsSkeleton } from '../ui/skeleton.tsx';
-import { Stack } from '../ui/stack.tsx';
-import { space } from '../ui/tokens.ts';
-import { useNow } from '../ui/use-now.ts';
+import { EmptyState } from '../ui/status/empty-state.tsx';
+import { CardsSkeleton } from '../ui/status/skeleton.tsx';
+import { space } from '../ui/theme/tokens.ts';
 
 export function CardScreen(): ReactElement {
   const query = useOffers();

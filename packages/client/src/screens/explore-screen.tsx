@@ -14,13 +14,13 @@ import { ExploreMap } from '../features/explore/explore-map.tsx';
 import { SearchOverlay } from '../features/explore/search-overlay.tsx';
 import { useViewport } from '../features/explore/viewport.ts';
 import { MapUnavailable } from '../features/places/map-unavailable.tsx';
-import { Button } from '../ui/button.tsx';
-import { IconButton } from '../ui/icon-button.tsx';
-import { ScreenHeader } from '../ui/screen-header.tsx';
-import { Screen } from '../ui/screen.tsx';
-import { SearchField } from '../ui/search-field.tsx';
-import { Row, Stack } from '../ui/stack.tsx';
-import { useHardwareBack } from '../ui/use-hardware-back.ts';
+import { Button } from '../ui/controls/button.tsx';
+import { IconButton } from '../ui/controls/icon-button.tsx';
+import { SearchField } from '../ui/fields/search-field.tsx';
+import { useHardwareBack } from '../ui/hooks/use-hardware-back.ts';
+import { ScreenHeader } from '../ui/layout/screen-header.tsx';
+import { Screen } from '../ui/layout/screen.tsx';
+import { Row, Stack } from '../ui/layout/stack.tsx';
 
 /** With no map to zoom out, the list covers a wider area. */
 const MAPLESS_LIST_RADIUS_M = 25_000;

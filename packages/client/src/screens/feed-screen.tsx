@@ -14,13 +14,13 @@ import { NextEventCard, useNextEvent } from '../features/feed/next-event.tsx';
 import { NotificationBell } from '../features/notifications/notification-bell.tsx';
 import { PostCard } from '../features/posts/post-card.tsx';
 import { applyChangesToFeed, useUnsentPostChanges } from '../features/posts/unsent-posts.ts';
-import { Banner } from '../ui/banner.tsx';
-import { EmptyState } from '../ui/empty-state.tsx';
+import { useNow } from '../ui/hooks/use-now.ts';
+import { ScreenHeader } from '../ui/layout/screen-header.tsx';
+import { Screen } from '../ui/layout/screen.tsx';
 import { QueryList } from '../ui/query/query-list.tsx';
-import { ScreenHeader } from '../ui/screen-header.tsx';
-import { Screen } from '../ui/screen.tsx';
-import { CardsSkeleton } from '../ui/skeleton.tsx';
-import { useNow } from '../ui/use-now.ts';
+import { Banner } from '../ui/status/banner.tsx';
+import { EmptyState } from '../ui/status/empty-state.tsx';
+import { CardsSkeleton } from '../ui/status/skeleton.tsx';
 
 export function FeedScreen(): ReactElement {
   const navigation = useNavigation();

@@ -5,11 +5,11 @@ import type { ScreenProps } from '../core/routes.ts';
 import { markNotificationsReadCommand } from '../features/notifications/commands.ts';
 import { NotificationRow } from '../features/notifications/notification-row.tsx';
 import { useNotifications } from '../features/notifications/queries.ts';
-import { EmptyState } from '../ui/empty-state.tsx';
+import { ScreenHeader } from '../ui/layout/screen-header.tsx';
+import { Screen } from '../ui/layout/screen.tsx';
 import { QueryList } from '../ui/query/query-list.tsx';
-import { ScreenHeader } from '../ui/screen-header.tsx';
-import { Screen } from '../ui/screen.tsx';
-import { RowsSkeleton } from '../ui/skeleton.tsx';
+import { EmptyState } from '../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../ui/status/skeleton.tsx';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactElement {
   const outbox = useOutbox();

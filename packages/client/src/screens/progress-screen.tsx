@@ -5,11 +5,11 @@ import { MilestonesTab } from '../features/achievements/milestones-tab.tsx';
 import { HistoryTab } from '../features/progress/history-tab.tsx';
 import { WeightFooter } from '../features/progress/weight-footer.tsx';
 import { WeightTab } from '../features/progress/weight-tab.tsx';
-import { Button } from '../ui/button.tsx';
-import type { Option } from '../ui/option.ts';
-import { ScreenHeader } from '../ui/screen-header.tsx';
-import { Screen } from '../ui/screen.tsx';
-import { SegmentedControl } from '../ui/segmented-control.tsx';
+import { Button } from '../ui/controls/button.tsx';
+import type { Option } from '../ui/controls/option.ts';
+import { SegmentedControl } from '../ui/controls/segmented-control.tsx';
+import { ScreenHeader } from '../ui/layout/screen-header.tsx';
+import { Screen } from '../ui/layout/screen.tsx';
 
 const TAB_OPTIONS: Option<ProgressTab>[] = [
   { value: 'weight', label: 'Weight' },

@@ -8,11 +8,11 @@ import { useAuthState, useSession } from '../core/session/context.ts';
 import { LinkIntro } from '../features/links/link-intro.tsx';
 import { useLinkTarget } from '../features/links/use-link-target.ts';
 import { Deferred } from '../navigation/deferred.tsx';
-import { Button } from '../ui/button.tsx';
+import { Button } from '../ui/controls/button.tsx';
+import { Screen } from '../ui/layout/screen.tsx';
 import { QueryFailure } from '../ui/query/query-failure.tsx';
 import type { QueryState } from '../ui/query/query-state.ts';
-import { Screen } from '../ui/screen.tsx';
-import { DetailSkeleton } from '../ui/skeleton.tsx';
+import { DetailSkeleton } from '../ui/status/skeleton.tsx';
 import { SignInFlow } from './account/sign-in-screen.tsx';
 
 /** It exists at every stage, so a link outlasts sign-in and onboarding. */

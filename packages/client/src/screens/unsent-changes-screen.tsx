@@ -4,14 +4,14 @@ import { useStore } from 'zustand';
 import { isRefusedEntry } from '../core/outbox/entry.ts';
 import { useOutbox } from '../core/outbox/hooks.ts';
 import { EntryStatus } from '../features/sync/entry-status.tsx';
-import { Button } from '../ui/button.tsx';
-import { Card } from '../ui/card.tsx';
-import { EmptyState } from '../ui/empty-state.tsx';
-import { ScreenHeader } from '../ui/screen-header.tsx';
-import { Screen } from '../ui/screen.tsx';
-import { Stack } from '../ui/stack.tsx';
+import { Button } from '../ui/controls/button.tsx';
+import { useGoBack } from '../ui/hooks/use-go-back.ts';
+import { Card } from '../ui/layout/card.tsx';
+import { ScreenHeader } from '../ui/layout/screen-header.tsx';
+import { Screen } from '../ui/layout/screen.tsx';
+import { Stack } from '../ui/layout/stack.tsx';
+import { EmptyState } from '../ui/status/empty-state.tsx';
 import { Text } from '../ui/text.tsx';
-import { useGoBack } from '../ui/use-go-back.ts';
 
 export function UnsentChangesScreen(): ReactElement {
   const outbox = useOutbox();

@@ -1,8 +1,8 @@
 import { use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { getScaledFont, MaxFontScaleContext } from './font-scale.ts';
-import { useTheme } from './theme.ts';
-import { typography, type ColorName, type TextVariant } from './tokens.ts';
+import { getScaledFont, MaxFontScaleContext } from './theme/font-scale.ts';
+import { useTheme } from './theme/theme.ts';
+import { typography, type ColorName, type TextVariant } from './theme/tokens.ts';
 
 /** As in the systems' own text styles, type that is already large grows less than body text. */
 const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {

@@ -1,5 +1,5 @@
 import type { MapMarker } from '@turnout/client/platform/map.ts';
-import { opacity, radius, sizes } from '@turnout/client/ui/tokens.ts';
+import { opacity, radius, sizes } from '@turnout/client/ui/theme/tokens.ts';
 import { Marker } from '@vis.gl/react-maplibre';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { ColorScheme } from '@turnout/client/ui/tokens.ts';
+import type { ColorScheme } from '@turnout/client/ui/theme/tokens.ts';
 import type { StyleSpecification } from 'maplibre-gl';
 import { MAP_COLORS } from './map-colors.ts';
 import { MAX_TILE_ZOOM, TILES_PATH } from './map-files.ts';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMapLoadTimeout } from '@turnout/client/platform/map-load-timeout.ts';
 import type { MapViewProps } from '@turnout/client/platform/map.ts';
-import { createLibraryQuery } from '@turnout/client/ui/library-query.ts';
+import { createLibraryQuery } from '@turnout/client/ui/query/library-query.ts';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 const mapLibraryQuery = createLibraryQuery('map', async () => ({

@@ -1,10 +1,10 @@
-import { fontFamilies } from '@turnout/client/ui/font-families.ts';
+import { fontFamilies } from '@turnout/client/ui/theme/font-families.ts';
 import './controls.css';
 import { useServerConfig } from '@turnout/client/core/server-config.ts';
 import { CAMERA_ANIMATION_MS, useCameraChange } from '@turnout/client/platform/map-camera.ts';
 import { useMapLoadTimeout } from '@turnout/client/platform/map-load-timeout.ts';
 import type { MapViewProps } from '@turnout/client/platform/map.ts';
-import { useTheme } from '@turnout/client/ui/theme.ts';
+import { useTheme } from '@turnout/client/ui/theme/theme.ts';
 import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
 import {
   Map as MapLibreMap,

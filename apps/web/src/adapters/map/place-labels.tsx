@@ -1,6 +1,6 @@
 import { useMapLabels } from '@turnout/client/features/places/map-labels.ts';
-import { fontFamilies } from '@turnout/client/ui/font-families.ts';
-import { useTheme } from '@turnout/client/ui/theme.ts';
+import { fontFamilies } from '@turnout/client/ui/theme/font-families.ts';
+import { useTheme } from '@turnout/client/ui/theme/theme.ts';
 import type { BoundingBox, Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { Layer, Source } from '@vis.gl/react-maplibre';
 import type { ExpressionSpecification, SymbolLayerSpecification } from 'maplibre-gl';

@@ -1,5 +1,5 @@
 import { POLYLINE_WIDTH } from '@turnout/client/platform/map.ts';
-import { useTheme } from '@turnout/client/ui/theme.ts';
+import { useTheme } from '@turnout/client/ui/theme/theme.ts';
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { Layer, Source } from '@vis.gl/react-maplibre';
 import type { MultiLineString } from 'geojson';

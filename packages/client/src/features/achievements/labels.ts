@@ -8,7 +8,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Route from 'lucide-react-native/icons/route';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
-import { HUES, type Hue } from '../../ui/hues.ts';
+import { HUES, type Hue } from '../../ui/theme/hues.ts';
 
 export const ACHIEVEMENT_STYLES: Record<AchievementCode, { icon: LucideIcon; hue: Hue }> = {
   'first-activity': { icon: Footprints, hue: HUES.green },

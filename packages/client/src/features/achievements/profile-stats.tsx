@@ -1,13 +1,13 @@
 import type { ProfileStats } from '@turnout/domain/achievements/profile-stats.ts';
 import type { ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
-import type { Action } from '../../ui/action.ts';
-import { Card } from '../../ui/card.tsx';
-import { Divider } from '../../ui/divider.tsx';
-import { Medal } from '../../ui/medal.tsx';
-import { Section } from '../../ui/section.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
-import { Stat } from '../../ui/stat.tsx';
+import type { Action } from '../../ui/controls/action.ts';
+import { Medal } from '../../ui/graphics/medal.tsx';
+import { Card } from '../../ui/layout/card.tsx';
+import { Divider } from '../../ui/layout/divider.tsx';
+import { Section } from '../../ui/layout/section.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
+import { Stat } from '../../ui/status/stat.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ACHIEVEMENT_STYLES, getAchievementTitle } from './labels.ts';
 

@@ -8,8 +8,8 @@ import type { MovementType } from '@turnout/domain/activities/movement-type.ts';
 import type { Measures } from '@turnout/domain/activities/route.ts';
 import type { ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
-import { Row, Stack } from '../../ui/stack.tsx';
-import { Stat } from '../../ui/stat.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
+import { Stat } from '../../ui/status/stat.tsx';
 
 const NO_VALUE = '–';
 

@@ -11,10 +11,10 @@ import { downloadFile } from '../../core/download.ts';
 import { isRefusedEntry } from '../../core/outbox/entry.ts';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { useConfirmedAction } from '../../ui/hooks/use-confirmed-action.ts';
+import { useGoBack } from '../../ui/hooks/use-go-back.ts';
 import { MenuButton } from '../../ui/overlay/action-menu.tsx';
-import { useAction } from '../../ui/use-action.ts';
-import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
-import { useGoBack } from '../../ui/use-go-back.ts';
 import { deleteActivityCommand } from './commands.ts';
 import { useActivityEntries } from './unsent-activities.ts';
 

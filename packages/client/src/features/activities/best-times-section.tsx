@@ -10,10 +10,10 @@ import { format } from 'date-fns/format';
 import { useMemo, type ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import { useMe } from '../../core/session/me.ts';
-import { ListRow } from '../../ui/list-row.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { Section } from '../../ui/section.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { Section } from '../../ui/layout/section.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 
 export function BestTimesSection({

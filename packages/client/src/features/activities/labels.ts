@@ -7,7 +7,7 @@ import {
 import type { Activity } from '@turnout/domain/interests/activity.ts';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
-import type { Option } from '../../ui/option.ts';
+import type { Option } from '../../ui/controls/option.ts';
 
 /** The interest category whose icon and hue a movement type uses. */
 export function toInterestCategory(type: MovementType): Activity {

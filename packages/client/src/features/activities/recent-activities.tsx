@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { Section } from '../../ui/section.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { Section } from '../../ui/layout/section.tsx';
 import { ActivityRow } from './activity-row.tsx';
 import { useRecentActivities } from './use-recent-activities.ts';
 

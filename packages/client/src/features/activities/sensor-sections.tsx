@@ -5,11 +5,11 @@ import { buildProfile } from '@turnout/domain/activities/sensors.ts';
 import { formatDistance } from '@turnout/domain/units/distance.ts';
 import { useMemo, type ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
-import { Card } from '../../ui/card.tsx';
 import { AreaChart } from '../../ui/chart/area-chart.tsx';
-import { Section } from '../../ui/section.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
-import { Stat } from '../../ui/stat.tsx';
+import { Card } from '../../ui/layout/card.tsx';
+import { Section } from '../../ui/layout/section.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
+import { Stat } from '../../ui/status/stat.tsx';
 import { toInterestCategory } from './labels.ts';
 
 const CHART_POINT_COUNT = 300;

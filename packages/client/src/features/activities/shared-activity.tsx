@@ -2,12 +2,12 @@ import type { SharedActivityView } from '@turnout/domain/activities/activity.ts'
 import { MOVEMENT_LABELS } from '@turnout/domain/activities/movement-type.ts';
 import { useState, type ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
-import { ActivityIcon } from '../../ui/activity-icon.tsx';
-import { RouteSketch } from '../../ui/route-sketch.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
-import { Stat } from '../../ui/stat.tsx';
+import { Touchable } from '../../ui/controls/touchable.tsx';
+import { ActivityIcon } from '../../ui/graphics/activity-icon.tsx';
+import { RouteSketch } from '../../ui/graphics/route-sketch.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
+import { Stat } from '../../ui/status/stat.tsx';
 import { Text } from '../../ui/text.tsx';
-import { Touchable } from '../../ui/touchable.tsx';
 import { listCompactFigures } from './figures.ts';
 import { toInterestCategory } from './labels.ts';
 import { RouteMapSheet } from './route-map.tsx';

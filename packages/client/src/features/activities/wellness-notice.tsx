@@ -1,6 +1,6 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
-import { IconText } from '../../ui/icon-text.tsx';
+import { IconText } from '../../ui/graphics/icon-text.tsx';
 
 export function WellnessNotice(): ReactElement {
   return (

@@ -7,12 +7,12 @@ import type { ReactElement } from 'react';
 import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useOutbox, useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useApiQuery } from '../../core/query/hooks.ts';
-import { ActivityIcon } from '../../ui/activity-icon.tsx';
-import { Button } from '../../ui/button.tsx';
-import { Card } from '../../ui/card.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import { ActivityIcon } from '../../ui/graphics/activity-icon.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { Card } from '../../ui/layout/card.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useAction } from '../../ui/use-action.ts';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { setActivityLinkCommand } from './commands.ts';
 

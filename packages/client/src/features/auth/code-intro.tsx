@@ -1,7 +1,7 @@
 import type { AddressInput } from '@turnout/domain/auth/credentials.ts';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@turnout/domain/auth/policy.ts';
 import type { ReactElement } from 'react';
-import { Intro } from '../../ui/intro.tsx';
+import { Intro } from '../../ui/layout/intro.tsx';
 import { Text } from '../../ui/text.tsx';
 
 /** Says where a one-time code was sent. */

@@ -2,9 +2,9 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { usePlatform } from '../../platform/context.ts';
-import { Icon } from '../../ui/icon.tsx';
-import { LinkText } from '../../ui/link-text.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { LinkText } from '../../ui/controls/link-text.tsx';
+import { Icon } from '../../ui/graphics/icon.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 
 const MINIMUM_AGE = 18;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Button, type ButtonProps } from '../../ui/button.tsx';
+import { Button, type ButtonProps } from '../../ui/controls/button.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
 import { useToast } from '../../ui/overlay/toast.tsx';
-import { useAction } from '../../ui/use-action.ts';
 
 interface SendCodeButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'size'> {
   sendCode: () => Promise<void>;

@@ -1,14 +1,14 @@
 import type { Activity } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIcon } from '../../ui/activity-icon.tsx';
-import { columnStyle } from '../../ui/column.ts';
-import type { TileSize } from '../../ui/icon-tile.tsx';
-import { Intro } from '../../ui/intro.tsx';
-import { Logo } from '../../ui/logo.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { Stack } from '../../ui/stack.tsx';
-import { sizes } from '../../ui/tokens.ts';
+import { ActivityIcon } from '../../ui/graphics/activity-icon.tsx';
+import type { TileSize } from '../../ui/graphics/icon-tile.tsx';
+import { Logo } from '../../ui/graphics/logo.tsx';
+import { columnStyle } from '../../ui/layout/column.ts';
+import { Intro } from '../../ui/layout/intro.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
+import { sizes } from '../../ui/theme/tokens.ts';
 import { LegalNotice } from './legal.tsx';
 
 /** `x` and `y` are offsets from the logo's centre. The whole fits a 320-point screen. */

@@ -4,14 +4,14 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useApiQuery } from '../../core/query/hooks.ts';
-import { IconButton } from '../../ui/icon-button.tsx';
-import { IconTile } from '../../ui/icon-tile.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { IconButton } from '../../ui/controls/icon-button.tsx';
+import { IconTile } from '../../ui/graphics/icon-tile.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { Sheet } from '../../ui/overlay/sheet.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
-import { Stack } from '../../ui/stack.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function AddToCalendarButton({ eventId }: { eventId: string }): ReactElement {
   const navigation = useNavigation();

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { setCachedResponse } from '../../core/query/cache.ts';
 import { requireConnection } from '../../core/require-connection.ts';
 import { useSession } from '../../core/session/context.ts';
+import { useConfirmedAction } from '../../ui/hooks/use-confirmed-action.ts';
 import { MenuButton } from '../../ui/overlay/action-menu.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
-import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 
 export function CardMenu(): ReactElement {
   const { api, queryClient } = useSession();

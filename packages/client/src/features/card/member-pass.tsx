@@ -2,11 +2,11 @@ import { formatMemberSince } from '@turnout/domain/card/format.ts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMe } from '../../core/session/me.ts';
-import { Pass } from '../../ui/pass.tsx';
-import { QrCode } from '../../ui/qr-code.tsx';
+import { Pass } from '../../ui/graphics/pass.tsx';
+import { QrCode } from '../../ui/graphics/qr-code.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { Skeleton, SkeletonBlock } from '../../ui/skeleton.tsx';
-import { sizes } from '../../ui/tokens.ts';
+import { Skeleton, SkeletonBlock } from '../../ui/status/skeleton.tsx';
+import { sizes } from '../../ui/theme/tokens.ts';
 import { UserAvatar } from '../users/user-avatar.tsx';
 import { useMemberCard } from './queries.ts';
 

@@ -2,7 +2,7 @@ import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tan
 import type { MemberCard } from '@turnout/domain/card/card.ts';
 import type { ListData } from '../../core/query/cache.ts';
 import { useApiList, useApiQuery } from '../../core/query/hooks.ts';
-import { qrLibraryQuery } from '../../ui/qr-code.tsx';
+import { qrLibraryQuery } from '../../ui/graphics/qr-code.tsx';
 
 export function useMemberCard(): UseQueryResult<MemberCard> {
   return useApiQuery('getMemberCard', {});

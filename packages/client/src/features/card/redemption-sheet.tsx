@@ -2,11 +2,11 @@ import type { Offer, Redemption } from '@turnout/domain/card/card.ts';
 import { format } from 'date-fns/format';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { Banner } from '../../ui/banner.tsx';
-import { Divider } from '../../ui/divider.tsx';
+import { QrCode } from '../../ui/graphics/qr-code.tsx';
+import { Divider } from '../../ui/layout/divider.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
 import { Sheet } from '../../ui/overlay/sheet.tsx';
-import { QrCode } from '../../ui/qr-code.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
+import { Banner } from '../../ui/status/banner.tsx';
 import { Text } from '../../ui/text.tsx';
 import { OfferExpiry } from './offer-expiry.tsx';
 

@@ -3,9 +3,9 @@ import type { EventView } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { Button } from '../../ui/button.tsx';
-import { Row } from '../../ui/stack.tsx';
-import { useNow } from '../../ui/use-now.ts';
+import { Button } from '../../ui/controls/button.tsx';
+import { useNow } from '../../ui/hooks/use-now.ts';
+import { Row } from '../../ui/layout/stack.tsx';
 
 /** "Open chat" for the host and those going, and "Ask the host" while the event is upcoming. */
 export function EventChatActions({ event }: { event: EventView }): ReactElement | null {

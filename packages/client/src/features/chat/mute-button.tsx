@@ -3,9 +3,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
-import { IconButton } from '../../ui/icon-button.tsx';
+import { IconButton } from '../../ui/controls/icon-button.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
 import { useToast } from '../../ui/overlay/toast.tsx';
-import { useAction } from '../../ui/use-action.ts';
 import { setThreadMutedCommand } from './commands.ts';
 import { useIsThreadMuted } from './mute.ts';
 

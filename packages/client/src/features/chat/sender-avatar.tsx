@@ -1,6 +1,6 @@
 import type { UserSummary } from '@turnout/domain/users/user.ts';
 import type { ReactElement } from 'react';
-import { Avatar, type AvatarProps } from '../../ui/avatar.tsx';
+import { Avatar, type AvatarProps } from '../../ui/graphics/avatar.tsx';
 import { UserAvatar } from '../users/user-avatar.tsx';
 
 interface SenderAvatarProps extends Pick<AvatarProps, 'size'> {

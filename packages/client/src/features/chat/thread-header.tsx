@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ThreadView } from '@turnout/domain/chat/thread.ts';
 import Info from 'lucide-react-native/icons/info';
 import { memo, type ReactElement } from 'react';
-import type { Action } from '../../ui/action.ts';
-import { IconButton } from '../../ui/icon-button.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { useNow } from '../../ui/use-now.ts';
+import type { Action } from '../../ui/controls/action.ts';
+import { IconButton } from '../../ui/controls/icon-button.tsx';
+import { useNow } from '../../ui/hooks/use-now.ts';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
 import { formatThreadSubtitle } from './labels.ts';
 import { MuteButton } from './mute-button.tsx';
 

@@ -4,10 +4,10 @@ import type { BoundingBox } from '@turnout/domain/geo/coordinates.ts';
 import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
-import { ChipRow } from '../../ui/chip-row.tsx';
-import { Chip } from '../../ui/chip.tsx';
+import { ChipRow } from '../../ui/controls/chip-row.tsx';
+import { Chip } from '../../ui/controls/chip.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { flattenPages } from '../../ui/query/flatten-pages.ts';
-import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 
 /** One scrolling line of the communities in `bounds`. It draws nothing when there are none. */

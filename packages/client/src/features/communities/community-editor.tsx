@@ -6,12 +6,12 @@ import {
 import { placeSchema, type Place } from '@turnout/domain/places/place.ts';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { ACTIVITY_OPTIONS } from '../../ui/activity-style.ts';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
 import { useUnsavedChangesGuard } from '../../ui/form/use-unsaved-changes-guard.ts';
 import { validateWith } from '../../ui/form/validation.ts';
-import { Screen } from '../../ui/screen.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
+import { ACTIVITY_OPTIONS } from '../../ui/theme/activity-style.ts';
 import { PlaceField } from '../places/place-field.tsx';
 
 interface FormValues extends Pick<

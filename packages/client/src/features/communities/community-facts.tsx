@@ -4,9 +4,9 @@ import { formatPeopleCount, formatQuantity } from '@turnout/domain/units/count.t
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { IconTile } from '../../ui/icon-tile.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
+import { IconTile } from '../../ui/graphics/icon-tile.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
 import { DirectionsRow } from '../places/directions-row.tsx';
 
 /** Where the community meets, and who is in it. */

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { CommunityView } from '@turnout/domain/communities/community.ts';
 import type { ReactElement } from 'react';
-import { Banner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
-import { Row } from '../../ui/stack.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import { Row } from '../../ui/layout/stack.tsx';
+import { Banner } from '../../ui/status/banner.tsx';
 import { MembershipButton, MembershipStatus } from './membership-button.tsx';
 
 const STANDING_MESSAGES = {

@@ -1,10 +1,10 @@
 import type { CommunityFields } from '@turnout/domain/communities/community.ts';
 import { ACTIVITY_LABELS, getMainActivity } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
-import { ACTIVITY_STYLES } from '../../ui/activity-style.ts';
-import { Hero } from '../../ui/hero.tsx';
-import { Row } from '../../ui/stack.tsx';
-import { Tag } from '../../ui/tag.tsx';
+import { Hero } from '../../ui/layout/hero.tsx';
+import { Row } from '../../ui/layout/stack.tsx';
+import { Tag } from '../../ui/status/tag.tsx';
+import { ACTIVITY_STYLES } from '../../ui/theme/activity-style.ts';
 import { CoverPhoto } from '../photos/cover-photo.tsx';
 
 interface CommunityHeroProps {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { CommunityView } from '@turnout/domain/communities/community.ts';
 import type { ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
+import { Section } from '../../ui/layout/section.tsx';
 import { QueryPreview } from '../../ui/query/query-preview.tsx';
-import { Section } from '../../ui/section.tsx';
 import { EventCard } from '../events/event-card.tsx';
 
 export function UpcomingEventsSection({ community }: { community: CommunityView }): ReactElement {

@@ -5,10 +5,10 @@ import { countSpotsLeft, isActiveStatus } from '@turnout/domain/events/spots.ts'
 import type { ReactElement } from 'react';
 import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useIsOnline, useSession } from '../../core/session/context.ts';
-import { Button, type ButtonProps } from '../../ui/button.tsx';
+import { Button, type ButtonProps } from '../../ui/controls/button.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { useNow } from '../../ui/hooks/use-now.ts';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
-import { useAction } from '../../ui/use-action.ts';
-import { useNow } from '../../ui/use-now.ts';
 import { requestNotificationPermissionOnce } from '../notifications/permission.ts';
 import { setRegistrationCommand } from './commands.ts';
 import { useRegistrationEntry } from './use-registration-entry.ts';

@@ -4,7 +4,7 @@ import { hasEnded } from '@turnout/domain/events/lifecycle.ts';
 import type { SignUpPhase } from '@turnout/domain/events/sign-up.ts';
 import { countSpotsLeft } from '@turnout/domain/events/spots.ts';
 import { formatQuantity } from '@turnout/domain/units/count.ts';
-import type { Tone } from '../../ui/tones.ts';
+import type { Tone } from '../../ui/theme/tones.ts';
 
 export const RECURRENCE_LABELS = { 1: 'Weekly', 2: 'Every 2 weeks' };
 export const VISIBILITY_LABELS = {

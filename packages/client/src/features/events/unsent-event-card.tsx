@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { OutboxEntry } from '../../core/outbox/entry.ts';
-import { ActivityIcon } from '../../ui/activity-icon.tsx';
-import { Card } from '../../ui/card.tsx';
-import { Row } from '../../ui/stack.tsx';
+import { ActivityIcon } from '../../ui/graphics/activity-icon.tsx';
+import { Card } from '../../ui/layout/card.tsx';
+import { Row } from '../../ui/layout/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import type { CreateEventPayload } from './commands.ts';

@@ -1,10 +1,10 @@
 import type { PlaceResult } from '@turnout/domain/places/place.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { columnStyle } from '../../ui/column.ts';
-import { ScrollArea } from '../../ui/scroll-area.tsx';
-import { makeStyles } from '../../ui/theme.ts';
-import { floatingShadow, radius, sizes, space } from '../../ui/tokens.ts';
+import { columnStyle } from '../../ui/layout/column.ts';
+import { ScrollArea } from '../../ui/layout/scroll-area.tsx';
+import { makeStyles } from '../../ui/theme/theme.ts';
+import { floatingShadow, radius, sizes, space } from '../../ui/theme/tokens.ts';
 import { PlaceResults } from '../places/place-results.tsx';
 
 interface SearchOverlayProps {

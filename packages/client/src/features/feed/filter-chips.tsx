@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
-import { ChipRow } from '../../ui/chip-row.tsx';
-import { Chip } from '../../ui/chip.tsx';
-import { FilterChip } from '../../ui/filter-chip.tsx';
-import type { Option } from '../../ui/option.ts';
+import { ChipRow } from '../../ui/controls/chip-row.tsx';
+import { Chip } from '../../ui/controls/chip.tsx';
+import { FilterChip } from '../../ui/controls/filter-chip.tsx';
+import type { Option } from '../../ui/controls/option.ts';
 import { ActivityChip, DistanceChip } from '../filters/chips.tsx';
 import type { DateChoice } from './date-range.ts';
 import type { FilterChoices } from './filter-choices.ts';

@@ -6,13 +6,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useApiList } from '../../core/query/hooks.ts';
-import { ActivityIcon } from '../../ui/activity-icon.tsx';
-import { useActivityStyle } from '../../ui/activity-style.ts';
-import { Icon } from '../../ui/icon.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
+import { Touchable } from '../../ui/controls/touchable.tsx';
+import { ActivityIcon } from '../../ui/graphics/activity-icon.tsx';
+import { Icon } from '../../ui/graphics/icon.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { radius, space } from '../../ui/tokens.ts';
-import { Touchable } from '../../ui/touchable.tsx';
+import { useActivityStyle } from '../../ui/theme/activity-style.ts';
+import { radius, space } from '../../ui/theme/tokens.ts';
 
 /** The soonest event that the user is going to. A cached list can hold ones since left or ended. */
 export function useNextEvent(now: Date): EventView | undefined {

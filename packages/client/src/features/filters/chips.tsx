@@ -3,8 +3,8 @@ import { formatDistance } from '@turnout/domain/units/distance.ts';
 import type { Units } from '@turnout/domain/users/user.ts';
 import type { ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
-import { ACTIVITY_OPTIONS } from '../../ui/activity-style.ts';
-import { FilterChip } from '../../ui/filter-chip.tsx';
+import { FilterChip } from '../../ui/controls/filter-chip.tsx';
+import { ACTIVITY_OPTIONS } from '../../ui/theme/activity-style.ts';
 
 /** The imperial values are 1, 2, 5, 10, 15 and 30 miles. */
 const DISTANCES_KM: Record<Units, number[]> = {

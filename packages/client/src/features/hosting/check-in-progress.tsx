@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ProgressBar } from '../../ui/progress-bar.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
+import { ProgressBar } from '../../ui/status/progress-bar.tsx';
 import { Text } from '../../ui/text.tsx';
 import type { Register } from './use-register.ts';
 

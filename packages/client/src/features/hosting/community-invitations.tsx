@@ -5,11 +5,11 @@ import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import { formatQuantity } from '@turnout/domain/units/count.ts';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
-import { ActivityIcon } from '../../ui/activity-icon.tsx';
-import { Button } from '../../ui/button.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import { ActivityIcon } from '../../ui/graphics/activity-icon.tsx';
+import { useConfirmedAction } from '../../ui/hooks/use-confirmed-action.ts';
+import { ListRow } from '../../ui/layout/list-row.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
-import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useHostedCommunities } from '../users/my-communities.ts';
 import { inviteCommunityCommand } from './commands.ts';
 

@@ -3,9 +3,9 @@ import type { EventView } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactElement } from 'react';
-import { Button } from '../../ui/button.tsx';
-import { Row } from '../../ui/stack.tsx';
-import { useNow } from '../../ui/use-now.ts';
+import { Button } from '../../ui/controls/button.tsx';
+import { useNow } from '../../ui/hooks/use-now.ts';
+import { Row } from '../../ui/layout/stack.tsx';
 import { InviteButton } from './invite-button.tsx';
 import { useRegister } from './use-register.ts';
 

@@ -4,7 +4,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState, type ReactElement } from 'react';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
-import { Button } from '../../ui/button.tsx';
+import { Button } from '../../ui/controls/button.tsx';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
 import { useUnsavedChangesGuard } from '../../ui/form/use-unsaved-changes-guard.ts';
 import { validateWith } from '../../ui/form/validation.ts';

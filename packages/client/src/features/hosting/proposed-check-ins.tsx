@@ -4,8 +4,8 @@ import { formatPeopleCount } from '@turnout/domain/units/count.ts';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
-import { Banner } from '../../ui/banner.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { Banner } from '../../ui/status/banner.tsx';
 import { setCheckInCommand } from './commands.ts';
 
 interface ProposedCheckInsProps {

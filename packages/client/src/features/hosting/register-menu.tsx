@@ -13,10 +13,10 @@ import { downloadFile } from '../../core/download.ts';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { useSession } from '../../core/session/context.ts';
 import { useMe } from '../../core/session/me.ts';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { useConfirmedAction } from '../../ui/hooks/use-confirmed-action.ts';
+import { useNow } from '../../ui/hooks/use-now.ts';
 import { MenuButton, type MenuAction } from '../../ui/overlay/action-menu.tsx';
-import { useAction } from '../../ui/use-action.ts';
-import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
-import { useNow } from '../../ui/use-now.ts';
 import { setNoShowsCommand } from './door/commands.ts';
 import { canMarkNoShows, isUnaccountedFor } from './register.ts';
 

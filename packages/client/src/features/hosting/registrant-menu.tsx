@@ -11,10 +11,10 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../core/outbox/hooks.ts';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { useConfirmedAction } from '../../ui/hooks/use-confirmed-action.ts';
+import { useNow } from '../../ui/hooks/use-now.ts';
 import { MenuButton, type MenuAction } from '../../ui/overlay/action-menu.tsx';
-import { useAction } from '../../ui/use-action.ts';
-import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
-import { useNow } from '../../ui/use-now.ts';
 import {
   setRemovalCommand,
   withdrawInvitationCommand,

@@ -6,9 +6,9 @@ import type { OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries, useWaitingPayloads } from '../../core/outbox/hooks.ts';
 import type { ListData } from '../../core/query/cache.ts';
 import { useApiList } from '../../core/query/hooks.ts';
+import { useScannerComponent } from '../../ui/graphics/scanner.tsx';
 import { flattenPages } from '../../ui/query/flatten-pages.ts';
 import { getVisibleData } from '../../ui/query/query-state.ts';
-import { useScannerComponent } from '../../ui/scanner.tsx';
 import {
   setCheckInCommand,
   setRemovalCommand,

@@ -4,8 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { IconTile } from '../../ui/icon-tile.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { IconTile } from '../../ui/graphics/icon-tile.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
 import { describeOutcome, describeProgress } from './labels.ts';
 
 export function ImportRow({ job }: { job: ActivityImport }): ReactElement {

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ImportResult } from '@turnout/domain/imports/activity-import.ts';
 import { useState, type ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
-import { Button } from '../../ui/button.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { Section } from '../../ui/section.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { Section } from '../../ui/layout/section.tsx';
 import { describeResult, OUTCOME_LABELS } from './labels.ts';
 
 const INITIAL_ROW_COUNT = 10;

@@ -5,12 +5,12 @@ import { setCachedResponse } from '../../core/query/cache.ts';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import { requireConnection } from '../../core/require-connection.ts';
 import { useSession } from '../../core/session/context.ts';
-import { Button } from '../../ui/button.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { useConfirmedAction } from '../../ui/hooks/use-confirmed-action.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useAction } from '../../ui/use-action.ts';
-import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { LinkPanel } from './link-panel.tsx';
 
 /** For the host of an invite-only event. Neither change is queued: each needs the server's answer. */

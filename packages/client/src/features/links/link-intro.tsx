@@ -1,12 +1,12 @@
 import type { LinkTarget, ShareLink } from '@turnout/domain/links/link.ts';
 import type { ReactElement } from 'react';
 import { useAuth } from '../../core/session/context.ts';
-import { ActivityIcon } from '../../ui/activity-icon.tsx';
-import { Intro } from '../../ui/intro.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { Logo } from '../../ui/logo.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { ActivityIcon } from '../../ui/graphics/activity-icon.tsx';
+import { Logo } from '../../ui/graphics/logo.tsx';
+import { Intro } from '../../ui/layout/intro.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { useLinkTarget } from './use-link-target.ts';
 
 /** Replaces the sign-in screen's welcome for a visitor who came through `link`. */

@@ -4,12 +4,12 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { Platform, Share } from 'react-native';
 import { usePlatform } from '../../platform/context.ts';
-import { Button } from '../../ui/button.tsx';
-import { QrCode } from '../../ui/qr-code.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import { QrCode } from '../../ui/graphics/qr-code.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { useCopyText } from '../../ui/hooks/use-copy-text.ts';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useAction } from '../../ui/use-action.ts';
-import { useCopyText } from '../../ui/use-copy-text.ts';
 
 /** Read in a browser only. The phone's type definitions do not declare it. */
 declare const navigator: object;

@@ -3,9 +3,9 @@ import type { EventView } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { IconButton } from '../../ui/icon-button.tsx';
+import { IconButton } from '../../ui/controls/icon-button.tsx';
+import { useNow } from '../../ui/hooks/use-now.ts';
 import { Sheet } from '../../ui/overlay/sheet.tsx';
-import { useNow } from '../../ui/use-now.ts';
 import { InviteLinkPanel } from './invite-link-panel.tsx';
 import { LinkPanel } from './link-panel.tsx';
 

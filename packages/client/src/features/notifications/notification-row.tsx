@@ -15,8 +15,8 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import PartyPopper from 'lucide-react-native/icons/party-popper';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -24,10 +24,10 @@ import UserX from 'lucide-react-native/icons/user-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { getNow } from '../../platform/clock.ts';
-import { IconTile } from '../../ui/icon-tile.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { Stack } from '../../ui/stack.tsx';
-import { Tag } from '../../ui/tag.tsx';
+import { IconTile } from '../../ui/graphics/icon-tile.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
+import { Tag } from '../../ui/status/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 
 const ICONS_BY_KIND: Record<NotificationKind, LucideIcon> = {

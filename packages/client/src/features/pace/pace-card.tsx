@@ -13,10 +13,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ComponentProps, ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import { useMe } from '../../core/session/me.ts';
-import { Card } from '../../ui/card.tsx';
-import { IconText } from '../../ui/icon-text.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
-import { Tag } from '../../ui/tag.tsx';
+import { IconText } from '../../ui/graphics/icon-text.tsx';
+import { Card } from '../../ui/layout/card.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
+import { Tag } from '../../ui/status/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 
 const SOURCE_LABELS: Record<GroupPace['source'], string> = {

@@ -3,12 +3,12 @@ import { union } from 'es-toolkit/array/union';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
-import { Button } from '../../ui/button.tsx';
-import { ChipRow } from '../../ui/chip-row.tsx';
-import { Chip } from '../../ui/chip.tsx';
-import { FilterChip } from '../../ui/filter-chip.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import { ChipRow } from '../../ui/controls/chip-row.tsx';
+import { Chip } from '../../ui/controls/chip.tsx';
+import { FilterChip } from '../../ui/controls/filter-chip.tsx';
+import { SearchField } from '../../ui/fields/search-field.tsx';
 import { Sheet } from '../../ui/overlay/sheet.tsx';
-import { SearchField } from '../../ui/search-field.tsx';
 import { ActivityChip } from '../filters/chips.tsx';
 import { SKILL_OPTIONS, SUGGESTED_GOALS } from '../profile/options.ts';
 

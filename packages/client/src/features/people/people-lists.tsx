@@ -4,10 +4,10 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
-import type { Action } from '../../ui/action.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import type { Action } from '../../ui/controls/action.ts';
 import { QueryList } from '../../ui/query/query-list.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 import { useConnectionSearch } from '../users/use-connection-search.ts';
 import { PersonRow } from './person-row.tsx';
 

@@ -3,8 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
-import { IconText } from '../../ui/icon-text.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
+import { IconText } from '../../ui/graphics/icon-text.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { UserAvatar } from '../users/user-avatar.tsx';
 

@@ -3,14 +3,14 @@ import { formatStartDate } from '@turnout/domain/events/event-time.ts';
 import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
-import { ActivityIcon } from '../../ui/activity-icon.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { ActivityIcon } from '../../ui/graphics/activity-icon.tsx';
+import { useNow } from '../../ui/hooks/use-now.ts';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { Section } from '../../ui/layout/section.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { Section } from '../../ui/section.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useNow } from '../../ui/use-now.ts';
 
 const MAX_EVENT_COUNT = 5;
 

@@ -2,10 +2,10 @@ import type { ConnectionStatus, Person } from '@turnout/domain/people/person.ts'
 import { isWaitingEntry, type OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutbox, useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { useIsOnline } from '../../core/session/context.ts';
-import type { ButtonProps } from '../../ui/button.tsx';
+import type { ButtonProps } from '../../ui/controls/button.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
 import type { ConfirmOptions } from '../../ui/overlay/confirm-store.ts';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
-import { useAction } from '../../ui/use-action.ts';
 import { setConnectionCommand } from './commands.ts';
 
 const DISCONNECT_QUESTIONS: Record<Exclude<ConnectionStatus, 'none'>, ConfirmOptions> = {

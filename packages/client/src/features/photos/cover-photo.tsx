@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { CoverFrame } from '../../ui/photo-frame.tsx';
+import { CoverFrame } from '../../ui/graphics/photo-frame.tsx';
 import { PhotoImage } from './photo-image.tsx';
 
 /** The cover of an event or community. It is decorative: the title beside it names the subject. */

@@ -3,7 +3,7 @@ import type { ImageProps, ImageSource } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../core/session/context.ts';
-import { Image } from '../../ui/image.tsx';
+import { Image } from '../../ui/graphics/image.tsx';
 import { usePhotoSource } from './use-photo-source.ts';
 
 interface PhotoImageProps extends Pick<ImageProps, 'contentFit'> {

@@ -1,10 +1,10 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
-import { Banner } from '../../ui/banner.tsx';
-import { Icon } from '../../ui/icon.tsx';
+import { Icon } from '../../ui/graphics/icon.tsx';
+import { PhotoFrame, type PhotoFrameProps } from '../../ui/graphics/photo-frame.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { Lightbox } from '../../ui/overlay/lightbox.tsx';
-import { PhotoFrame, type PhotoFrameProps } from '../../ui/photo-frame.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { Banner } from '../../ui/status/banner.tsx';
 import { Text } from '../../ui/text.tsx';
 import { PhotoImage } from './photo-image.tsx';
 

@@ -1,7 +1,7 @@
 import { isRefusedEntry, type OutboxEntry } from '../../core/outbox/entry.ts';
 import { useSession } from '../../core/session/context.ts';
+import { useConfirmedAction } from '../../ui/hooks/use-confirmed-action.ts';
 import type { ConfirmOptions } from '../../ui/overlay/confirm-store.ts';
-import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { saveUnsentPhoto } from './upload.ts';
 import { usePhotoPicker, type PhotoPicker } from './use-photo-picker.tsx';
 

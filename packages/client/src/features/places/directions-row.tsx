@@ -5,10 +5,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-import { IconButton } from '../../ui/icon-button.tsx';
-import { IconTile } from '../../ui/icon-tile.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { IconButton } from '../../ui/controls/icon-button.tsx';
+import { IconTile } from '../../ui/graphics/icon-tile.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { ListRow } from '../../ui/layout/list-row.tsx';
 import { useDistanceText } from './use-distance-text.ts';
 
 export function DirectionsRow({ place }: { place: Place }): ReactElement {

@@ -3,8 +3,8 @@ import type { Place } from '@turnout/domain/places/place.ts';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePlatform } from '../../platform/context.ts';
-import { Card } from '../../ui/card.tsx';
-import { sizes } from '../../ui/tokens.ts';
+import { Card } from '../../ui/layout/card.tsx';
+import { sizes } from '../../ui/theme/tokens.ts';
 import { MapUnavailable } from './map-unavailable.tsx';
 import { toPlaceMarker } from './place-marker.tsx';
 

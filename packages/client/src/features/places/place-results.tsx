@@ -9,13 +9,13 @@ import Trees from 'lucide-react-native/icons/trees';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useApiQuery } from '../../core/query/hooks.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
-import { IconTile } from '../../ui/icon-tile.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { IconTile } from '../../ui/graphics/icon-tile.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
-import { space } from '../../ui/tokens.ts';
+import { space } from '../../ui/theme/tokens.ts';
 
 const PLACE_ICONS: Record<PlaceKind, LucideIcon> = {
   town: Building,

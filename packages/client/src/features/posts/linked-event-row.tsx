@@ -1,9 +1,9 @@
 import { appendTimeZone, formatShortStart } from '@turnout/domain/events/event-time.ts';
 import type { LinkedEvent } from '@turnout/domain/posts/post.ts';
 import type { ComponentProps, ReactElement } from 'react';
-import { ActivityIcon } from '../../ui/activity-icon.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { useNow } from '../../ui/use-now.ts';
+import { ActivityIcon } from '../../ui/graphics/activity-icon.tsx';
+import { useNow } from '../../ui/hooks/use-now.ts';
+import { ListRow } from '../../ui/layout/list-row.tsx';
 
 interface LinkedEventRowProps extends Pick<
   ComponentProps<typeof ListRow>,

@@ -7,9 +7,9 @@ import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import { getQueryKey } from '../../core/query/cache.ts';
 import { useSession } from '../../core/session/context.ts';
-import { Button } from '../../ui/button.tsx';
-import { Row } from '../../ui/stack.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { Button } from '../../ui/controls/button.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { Row } from '../../ui/layout/stack.tsx';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { setCheerCommand } from './commands.ts';
 

@@ -2,9 +2,9 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { downloadFile } from '../../core/download.ts';
 import { useSession } from '../../core/session/context.ts';
-import { Button } from '../../ui/button.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { Button } from '../../ui/controls/button.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { ListRow } from '../../ui/layout/list-row.tsx';
 
 export function DownloadDataRow(): ReactElement {
   const session = useSession();

@@ -2,15 +2,15 @@ import { ACTIVITY_LABELS, type Activity } from '@turnout/domain/interests/activi
 import type { Interest } from '@turnout/domain/interests/interest.ts';
 import type { Skill } from '@turnout/domain/interests/skill.ts';
 import type { ReactElement } from 'react';
-import { ActivityIcon } from '../../ui/activity-icon.tsx';
-import { ACTIVITY_OPTIONS } from '../../ui/activity-style.ts';
-import { Card } from '../../ui/card.tsx';
-import { MultiChoiceChips } from '../../ui/chip-row.tsx';
-import { FieldFrame } from '../../ui/field-frame.tsx';
+import { MultiChoiceChips } from '../../ui/controls/chip-row.tsx';
+import { SegmentedControl } from '../../ui/controls/segmented-control.tsx';
+import { FieldFrame } from '../../ui/fields/field-frame.tsx';
 import { useFormField } from '../../ui/form/use-form-field.ts';
-import { SegmentedControl } from '../../ui/segmented-control.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
+import { ActivityIcon } from '../../ui/graphics/activity-icon.tsx';
+import { Card } from '../../ui/layout/card.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { ACTIVITY_OPTIONS } from '../../ui/theme/activity-style.ts';
 import { SKILL_OPTIONS } from './options.ts';
 
 /** For an `Interest[]` value. */

@@ -4,11 +4,11 @@ import { Linking } from 'react-native';
 import { useSession } from '../../core/session/context.ts';
 import { useMe } from '../../core/session/me.ts';
 import type { NotificationAdapter } from '../../platform/notifications.ts';
-import { ListRow } from '../../ui/list-row.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { Section } from '../../ui/section.tsx';
-import { SwitchRow } from '../../ui/switch-row.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { SwitchRow } from '../../ui/controls/switch-row.tsx';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { Section } from '../../ui/layout/section.tsx';
 import { requestNotificationPermission } from '../notifications/permission.ts';
 import { useSaveSetting } from './use-save-setting.ts';
 

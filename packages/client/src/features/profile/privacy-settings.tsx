@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useLocationPermissionQuery } from '../../core/location-permission.ts';
 import { useMe } from '../../core/session/me.ts';
-import { Banner } from '../../ui/banner.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { Section } from '../../ui/section.tsx';
-import { SwitchRow } from '../../ui/switch-row.tsx';
+import { SwitchRow } from '../../ui/controls/switch-row.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { Section } from '../../ui/layout/section.tsx';
+import { Banner } from '../../ui/status/banner.tsx';
 import { DISCOVERABILITY_LABELS } from './profile-fields.tsx';
 import { useRequestLocation } from './use-request-location.ts';
 import { useSaveSetting } from './use-save-setting.ts';

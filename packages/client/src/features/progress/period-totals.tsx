@@ -8,10 +8,10 @@ import {
 import { formatQuantity } from '@turnout/domain/units/count.ts';
 import type { ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
-import { ActivityIcon } from '../../ui/activity-icon.tsx';
 import { BarStrip } from '../../ui/chart/bar-strip.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
-import { Stat } from '../../ui/stat.tsx';
+import { ActivityIcon } from '../../ui/graphics/activity-icon.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
+import { Stat } from '../../ui/status/stat.tsx';
 import { Text } from '../../ui/text.tsx';
 import { toInterestCategory } from '../activities/labels.ts';
 import type { PeriodWindow } from './periods.ts';

@@ -5,12 +5,12 @@ import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useMe } from '../../core/session/me.ts';
-import { Card } from '../../ui/card.tsx';
 import { LineChart } from '../../ui/chart/line-chart.tsx';
-import { SegmentedControl } from '../../ui/segmented-control.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { SegmentedControl } from '../../ui/controls/segmented-control.tsx';
+import { useNow } from '../../ui/hooks/use-now.ts';
+import { Card } from '../../ui/layout/card.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useNow } from '../../ui/use-now.ts';
 import { toWeightDate } from './weights.ts';
 
 const RANGE_OPTIONS = [30, 90, 365].map((value) => ({ value, label: `${value} days` }));

@@ -9,12 +9,12 @@ import { z } from 'zod';
 import { useOutbox } from '../../core/outbox/hooks.ts';
 import { useMe } from '../../core/session/me.ts';
 import { getNow } from '../../platform/clock.ts';
-import { Button } from '../../ui/button.tsx';
+import { Button } from '../../ui/controls/button.tsx';
 import { submitForm } from '../../ui/form/submit-form.ts';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
 import { validateWith } from '../../ui/form/validation.ts';
-import { Row } from '../../ui/stack.tsx';
-import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
+import { useConfirmedAction } from '../../ui/hooks/use-confirmed-action.ts';
+import { Row } from '../../ui/layout/stack.tsx';
 import { changeWeightCommand } from './commands.ts';
 import { computeLoggedAt, toWeightDate } from './weights.ts';
 

@@ -1,12 +1,12 @@
 import type { BlockedUser } from '@turnout/domain/safety/endpoints.ts';
 import type { ReactElement } from 'react';
 import { useOutbox, useOutboxEntries } from '../../core/outbox/hooks.ts';
-import { Avatar } from '../../ui/avatar.tsx';
-import { Button } from '../../ui/button.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { Stack } from '../../ui/stack.tsx';
-import { space } from '../../ui/tokens.ts';
-import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
+import { Button } from '../../ui/controls/button.tsx';
+import { Avatar } from '../../ui/graphics/avatar.tsx';
+import { useConfirmedAction } from '../../ui/hooks/use-confirmed-action.ts';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
+import { space } from '../../ui/theme/tokens.ts';
 import { EntryStatus } from '../sync/entry-status.tsx';
 import { setBlockCommand } from './commands.ts';
 

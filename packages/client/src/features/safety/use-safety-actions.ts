@@ -4,10 +4,10 @@ import type { SubjectKind } from '@turnout/domain/safety/report.ts';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import { useSession } from '../../core/session/context.ts';
+import { useAction } from '../../ui/hooks/use-action.ts';
 import type { MenuAction } from '../../ui/overlay/action-menu.tsx';
 import { useConfirm } from '../../ui/overlay/confirm.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
-import { useAction } from '../../ui/use-action.ts';
 import { setBlockCommand } from './commands.ts';
 import { removeUserFromCache } from './remove-user-from-cache.ts';
 

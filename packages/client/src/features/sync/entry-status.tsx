@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { OutboxEntry } from '../../core/outbox/entry.ts';
 import { useOutbox } from '../../core/outbox/hooks.ts';
-import { WaitingLine, RefusedLine } from '../../ui/change-status.tsx';
+import { WaitingLine, RefusedLine } from '../../ui/status/change-status.tsx';
 
 /** The one way to draw an unsent change: a clock, or the refusal with Retry and Discard. */
 export function EntryStatus({

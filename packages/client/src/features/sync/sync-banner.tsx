@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { isWaitingEntry } from '../../core/outbox/entry.ts';
 import { useIsOnline, useSession } from '../../core/session/context.ts';
 import { probeServer } from '../../core/session/services.ts';
-import { Banner } from '../../ui/banner.tsx';
-import { ScreenBannerContext } from '../../ui/screen-banner.tsx';
+import { ScreenBannerContext } from '../../ui/layout/screen-banner.tsx';
+import { Banner } from '../../ui/status/banner.tsx';
 import { describeSyncState, type SyncState } from './sync-status.ts';
 
 /** Online, most changes are sent within a moment, and a banner for each would only flicker. */

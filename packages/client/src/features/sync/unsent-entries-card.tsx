@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { OutboxEntry } from '../../core/outbox/entry.ts';
-import { Card } from '../../ui/card.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { Card } from '../../ui/layout/card.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { EntryStatus } from './entry-status.tsx';
 

@@ -2,7 +2,7 @@ import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { usePlatform } from '../../platform/context.ts';
-import { Banner } from '../../ui/banner.tsx';
+import { Banner } from '../../ui/status/banner.tsx';
 import { useLocationPermission } from './use-location-permission.ts';
 
 const BLOCKED_MESSAGES = {

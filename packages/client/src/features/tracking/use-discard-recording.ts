@@ -1,5 +1,5 @@
-import type { Action } from '../../ui/action.ts';
-import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
+import type { Action } from '../../ui/controls/action.ts';
+import { useConfirmedAction } from '../../ui/hooks/use-confirmed-action.ts';
 import { useRecorder } from './use-recorder.ts';
 
 /** An action that deletes the unsaved recording after a confirmation. */

@@ -1,7 +1,7 @@
 import type { CommunityView } from '@turnout/domain/communities/community.ts';
 import { getMainActivity } from '@turnout/domain/interests/activity.ts';
 import { useApiList } from '../../core/query/hooks.ts';
-import type { Option } from '../../ui/option.ts';
+import type { Option } from '../../ui/controls/option.ts';
 
 /** Every community of the user, for a form's choices. Empty until the list has loaded. */
 export function useMyCommunities(): CommunityView[] {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { UserSummary } from '@turnout/domain/users/user.ts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { space } from '../../ui/tokens.ts';
-import { Touchable } from '../../ui/touchable.tsx';
+import { Touchable } from '../../ui/controls/touchable.tsx';
+import { space } from '../../ui/theme/tokens.ts';
 import { UserAvatar } from './user-avatar.tsx';
 
 /** A small avatar that opens the user's profile. Its target extends beyond the space that it takes. */

@@ -1,7 +1,7 @@
 import type { UserSummary } from '@turnout/domain/users/user.ts';
 import type { ComponentProps, ReactElement } from 'react';
-import { AvatarStack } from '../../ui/avatar-stack.tsx';
-import { Avatar, type AvatarProps } from '../../ui/avatar.tsx';
+import { AvatarStack } from '../../ui/graphics/avatar-stack.tsx';
+import { Avatar, type AvatarProps } from '../../ui/graphics/avatar.tsx';
 import { PhotoImage } from '../photos/photo-image.tsx';
 
 interface UserAvatarProps extends Pick<AvatarProps, 'size'> {

@@ -5,11 +5,11 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { DeleteAccountForm } from '../../features/auth/delete-account-form.tsx';
 import { OwnershipSteps } from '../../features/auth/ownership-steps.tsx';
-import { IconTile } from '../../ui/icon-tile.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
+import { IconTile } from '../../ui/graphics/icon-tile.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 
 const CONSEQUENCES = [

@@ -13,10 +13,10 @@ import { ProfilePhotoEditor } from '../../features/profile/profile-photo-editor.
 import { useAppForm } from '../../ui/form/use-app-form.ts';
 import { useUnsavedChangesGuard } from '../../ui/form/use-unsaved-changes-guard.ts';
 import { validateWith } from '../../ui/form/validation.ts';
+import { useGoBack } from '../../ui/hooks/use-go-back.ts';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { useGoBack } from '../../ui/use-go-back.ts';
 
 export function EditProfileScreen(): ReactElement {
   const me = useMe();

@@ -18,8 +18,8 @@ import {
   type ProfileFormValues,
 } from '../../features/profile/profile-form.ts';
 import { useRequestLocation } from '../../features/profile/use-request-location.ts';
-import { Banner } from '../../ui/banner.tsx';
-import { useGoBack } from '../../ui/use-go-back.ts';
+import { useGoBack } from '../../ui/hooks/use-go-back.ts';
+import { Banner } from '../../ui/status/banner.tsx';
 
 const QUEUED_MESSAGE = "Your answers are saved. We'll carry on as soon as you're connected.";
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { OwnershipSteps } from '../../features/auth/ownership-steps.tsx';
 import { PasswordForm } from '../../features/auth/password-form.tsx';
-import { Intro } from '../../ui/intro.tsx';
+import { useGoBack } from '../../ui/hooks/use-go-back.ts';
+import { Intro } from '../../ui/layout/intro.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { useGoBack } from '../../ui/use-go-back.ts';
 
 export function PasswordScreen(): ReactElement {
   const showToast = useToast();

@@ -20,12 +20,12 @@ import {
   InterestsSection,
   ProfileHeader,
 } from '../../features/profile/profile-summary.tsx';
-import { IconButton } from '../../ui/icon-button.tsx';
-import { IconTile } from '../../ui/icon-tile.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
+import { IconButton } from '../../ui/controls/icon-button.tsx';
+import { IconTile } from '../../ui/graphics/icon-tile.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 
 const MENU_ITEMS = [
   { screen: 'MyEvents', title: 'My events', icon: CalendarDays },

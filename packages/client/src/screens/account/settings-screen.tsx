@@ -8,14 +8,14 @@ import { DownloadDataRow } from '../../features/profile/download-data-row.tsx';
 import { NotificationSettings } from '../../features/profile/notification-settings.tsx';
 import { PrivacySettings } from '../../features/profile/privacy-settings.tsx';
 import { useSaveSetting } from '../../features/profile/use-save-setting.ts';
-import { Button } from '../../ui/button.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import type { Option } from '../../ui/option.ts';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { Section } from '../../ui/section.tsx';
-import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import type { Option } from '../../ui/controls/option.ts';
+import { SegmentedControl } from '../../ui/controls/segmented-control.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Section } from '../../ui/layout/section.tsx';
 
 const UNIT_OPTIONS: Option<Units>[] = [
   { value: 'metric', label: 'Metric (km, kg)' },

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
 import { useSignIn } from '../../features/auth/requests.ts';
 import { WelcomeLayout } from '../../features/auth/welcome-layout.tsx';
-import { Banner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import { useAnnouncement } from '../../ui/hooks/use-announcement.ts';
+import { Banner } from '../../ui/status/banner.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useAnnouncement } from '../../ui/use-announcement.ts';
 
 /** It waits for a press, because a mail scanner that opens the link would otherwise use it up. */
 export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'>): ReactElement {

@@ -20,17 +20,17 @@ import { useActivityEntries } from '../../features/activities/unsent-activities.
 import { useActivity } from '../../features/activities/use-activity.ts';
 import { EventMatches } from '../../features/activity-links/event-matches.tsx';
 import { EntryStatus } from '../../features/sync/entry-status.tsx';
-import { Button } from '../../ui/button.tsx';
-import { Card } from '../../ui/card.tsx';
-import { IconText } from '../../ui/icon-text.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import { IconText } from '../../ui/graphics/icon-text.tsx';
+import { Card } from '../../ui/layout/card.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Section } from '../../ui/layout/section.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { Section } from '../../ui/section.tsx';
-import { DetailSkeleton } from '../../ui/skeleton.tsx';
-import { Stack } from '../../ui/stack.tsx';
-import { Stat } from '../../ui/stat.tsx';
+import { DetailSkeleton } from '../../ui/status/skeleton.tsx';
+import { Stat } from '../../ui/status/stat.tsx';
 import { Text } from '../../ui/text.tsx';
 
 const MAP_POINT_COUNT = 4000;

@@ -10,15 +10,15 @@ import { enqueueRecording } from '../../features/tracking/enqueue-recording.ts';
 import { RecordingPanel } from '../../features/tracking/recording-panel.tsx';
 import { useDiscardRecording } from '../../features/tracking/use-discard-recording.ts';
 import { useRecorder, useRecorderState } from '../../features/tracking/use-recorder.ts';
-import { FieldFrame } from '../../ui/field-frame.tsx';
+import { IconButton } from '../../ui/controls/icon-button.tsx';
+import { SegmentedControl } from '../../ui/controls/segmented-control.tsx';
+import { FieldFrame } from '../../ui/fields/field-frame.tsx';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
 import { validateWith } from '../../ui/form/validation.ts';
-import { IconButton } from '../../ui/icon-button.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { SegmentedControl } from '../../ui/segmented-control.tsx';
-import { DetailSkeleton } from '../../ui/skeleton.tsx';
-import { Row } from '../../ui/stack.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Row } from '../../ui/layout/stack.tsx';
+import { DetailSkeleton } from '../../ui/status/skeleton.tsx';
 
 type Navigation = ScreenProps<'ActivitySummary'>['navigation'];
 

@@ -7,12 +7,12 @@ import { ActivityEditor } from '../../features/activities/activity-editor.tsx';
 import { updateActivityCommand } from '../../features/activities/commands.ts';
 import { getActivityChanges } from '../../features/activities/form-values.ts';
 import { useActivity } from '../../features/activities/use-activity.ts';
+import { useGoBack } from '../../ui/hooks/use-go-back.ts';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { DetailSkeleton } from '../../ui/skeleton.tsx';
-import { useGoBack } from '../../ui/use-go-back.ts';
+import { DetailSkeleton } from '../../ui/status/skeleton.tsx';
 
 const TITLE = 'Edit activity';
 

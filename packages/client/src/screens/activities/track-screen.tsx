@@ -14,13 +14,13 @@ import { RecordingControls, StartControl } from '../../features/tracking/recorde
 import { RecordingPanel } from '../../features/tracking/recording-panel.tsx';
 import { useRecorderState } from '../../features/tracking/use-recorder.ts';
 import { usePlatform } from '../../platform/context.ts';
-import { Banner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
-import { Card } from '../../ui/card.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { SegmentedControl } from '../../ui/segmented-control.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import { SegmentedControl } from '../../ui/controls/segmented-control.tsx';
+import { Card } from '../../ui/layout/card.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
+import { Banner } from '../../ui/status/banner.tsx';
 
 export function TrackScreen(): ReactElement {
   const navigation = useNavigation();

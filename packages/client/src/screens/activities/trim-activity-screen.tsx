@@ -4,12 +4,12 @@ import { useMemo, type ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
 import { TrimEditor } from '../../features/activities/trim-editor.tsx';
 import { useActivity } from '../../features/activities/use-activity.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { DetailSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { DetailSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function TrimActivityScreen({ route }: ScreenProps<'TrimActivity'>): ReactElement {
   const query = useActivity(route.params.activityId);

@@ -13,13 +13,13 @@ import { savePeerName } from '../../features/chat/unlisted-chats.ts';
 import { useMarkThreadRead } from '../../features/chat/unread.ts';
 import type { ThreadLogQuery } from '../../features/chat/use-thread.ts';
 import { requestNotificationPermissionOnce } from '../../features/notifications/permission.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { QueryFailure, StaleBanner } from '../../ui/query/query-failure.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
-import { space } from '../../ui/tokens.ts';
+import { space } from '../../ui/theme/tokens.ts';
 
 interface ChatLayoutProps {
   chat: ChatReference;

@@ -4,12 +4,12 @@ import { useCallback, type ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
 import { ThreadRow, UnlistedChatRow } from '../../features/chat/thread-row.tsx';
 import { usePrependUnlistedChats, type ChatListItem } from '../../features/chat/unlisted-chats.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import { useNow } from '../../ui/hooks/use-now.ts';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
-import { useNow } from '../../ui/use-now.ts';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function ChatsScreen(): ReactElement {
   const navigation = useNavigation();

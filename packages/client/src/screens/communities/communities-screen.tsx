@@ -7,14 +7,14 @@ import { useApiList } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { CommunityCard } from '../../features/communities/community-card.tsx';
 import { ActivityChip, DistanceChip } from '../../features/filters/chips.tsx';
-import { ChipRow } from '../../ui/chip-row.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
-import { IconButton } from '../../ui/icon-button.tsx';
+import { ChipRow } from '../../ui/controls/chip-row.tsx';
+import { IconButton } from '../../ui/controls/icon-button.tsx';
+import { SearchField } from '../../ui/fields/search-field.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { SearchField } from '../../ui/search-field.tsx';
-import { CardsSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { CardsSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function CommunitiesScreen({ navigation }: ScreenProps<'Communities'>): ReactElement {
   const [searchText, setSearchText] = useState('');

@@ -17,14 +17,14 @@ import { useCover } from '../../features/covers/use-cover.ts';
 import { CommunityShareButton } from '../../features/links/share-buttons.tsx';
 import { PostsSection } from '../../features/posts/posts-section.tsx';
 import { UnsentEntriesCard } from '../../features/sync/unsent-entries-card.tsx';
-import { AboutSection } from '../../ui/about-section.tsx';
-import { Banner } from '../../ui/banner.tsx';
+import { AboutSection } from '../../ui/layout/about-section.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { DetailSkeleton } from '../../ui/skeleton.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { Banner } from '../../ui/status/banner.tsx';
+import { DetailSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function CommunityDetailScreen({ route }: ScreenProps<'CommunityDetail'>): ReactElement {
   const { communityId } = route.params;

@@ -4,12 +4,12 @@ import { useApiList } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { useCommunity } from '../../features/communities/queries.ts';
 import { EventCard } from '../../features/events/event-card.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { CardsSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { CardsSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function CommunityEventsScreen({ route }: ScreenProps<'CommunityEvents'>): ReactElement {
   const { communityId } = route.params;

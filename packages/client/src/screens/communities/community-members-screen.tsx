@@ -4,13 +4,13 @@ import type { ScreenProps } from '../../core/routes.ts';
 import { useCommunity } from '../../features/communities/queries.ts';
 import { MemberList } from '../../features/communities/team/member-list.tsx';
 import { NonMemberList } from '../../features/communities/team/non-member-list.tsx';
+import { SegmentedControl } from '../../ui/controls/segmented-control.tsx';
+import { SearchField } from '../../ui/fields/search-field.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { SearchField } from '../../ui/search-field.tsx';
-import { SegmentedControl } from '../../ui/segmented-control.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 
 const LIST_OPTIONS = [
   { value: 'members', label: 'Members' },

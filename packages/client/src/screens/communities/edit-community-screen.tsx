@@ -9,11 +9,11 @@ import type { ScreenProps } from '../../core/routes.ts';
 import { updateCommunityCommand } from '../../features/communities/commands.ts';
 import { CommunityEditor } from '../../features/communities/community-editor.tsx';
 import { useCommunity, useCommunityEntries } from '../../features/communities/queries.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { DetailSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { DetailSkeleton } from '../../ui/status/skeleton.tsx';
 
 const HEADER = <ScreenHeader title="Edit community" />;
 

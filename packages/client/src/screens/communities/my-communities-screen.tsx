@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { CommunityCard, UnsentCommunityCards } from '../../features/communities/community-card.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
-import { IconButton } from '../../ui/icon-button.tsx';
+import { IconButton } from '../../ui/controls/icon-button.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { CardsSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { CardsSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function MyCommunitiesScreen({ navigation }: ScreenProps<'MyCommunities'>): ReactElement {
   const query = useApiList('listMyCommunities', {});

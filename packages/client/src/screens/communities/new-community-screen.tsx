@@ -4,7 +4,7 @@ import type { ScreenProps } from '../../core/routes.ts';
 import { useSession } from '../../core/session/context.ts';
 import { createCommunityCommand } from '../../features/communities/commands.ts';
 import { CommunityEditor } from '../../features/communities/community-editor.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
 
 export function NewCommunityScreen({ navigation }: ScreenProps<'NewCommunity'>): ReactElement {
   const { createId, outbox } = useSession();

@@ -4,14 +4,14 @@ import { useApiList } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { useEvent } from '../../features/events/use-event.ts';
 import { UserAvatar } from '../../features/users/user-avatar.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
-import { Tag } from '../../ui/tag.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
+import { Tag } from '../../ui/status/tag.tsx';
 
 export function AttendeesScreen({ route, navigation }: ScreenProps<'Attendees'>): ReactElement {
   const { eventId } = route.params;

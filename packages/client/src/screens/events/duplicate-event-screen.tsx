@@ -6,12 +6,12 @@ import { setCoverCommand } from '../../features/covers/commands.ts';
 import { createDuplicateValues } from '../../features/events/editor/duplicate-values.ts';
 import { EventEditor } from '../../features/events/editor/event-editor.tsx';
 import { useEvent } from '../../features/events/use-event.ts';
+import { useAction } from '../../ui/hooks/use-action.ts';
+import { useNow } from '../../ui/hooks/use-now.ts';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryFailure } from '../../ui/query/query-failure.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { DetailSkeleton } from '../../ui/skeleton.tsx';
-import { useAction } from '../../ui/use-action.ts';
-import { useNow } from '../../ui/use-now.ts';
+import { DetailSkeleton } from '../../ui/status/skeleton.tsx';
 
 const HEADER = <ScreenHeader title="Duplicate event" />;
 

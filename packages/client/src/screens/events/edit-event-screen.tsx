@@ -4,12 +4,12 @@ import type { ScreenProps } from '../../core/routes.ts';
 import { EventEditor } from '../../features/events/editor/event-editor.tsx';
 import { useEditorSnapshot } from '../../features/events/editor/use-editor-snapshot.ts';
 import { useEvent } from '../../features/events/use-event.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { DetailSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { DetailSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function EditEventScreen({ route, navigation }: ScreenProps<'EditEvent'>): ReactElement {
   const { eventId } = route.params;

@@ -25,15 +25,15 @@ import { MapPreview } from '../../features/places/map-preview.tsx';
 import { PostsSection } from '../../features/posts/posts-section.tsx';
 import { EntryStatus } from '../../features/sync/entry-status.tsx';
 import { UnsentEntriesCard } from '../../features/sync/unsent-entries-card.tsx';
-import { AboutSection } from '../../ui/about-section.tsx';
+import { useNow } from '../../ui/hooks/use-now.ts';
+import { AboutSection } from '../../ui/layout/about-section.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Section } from '../../ui/layout/section.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { Section } from '../../ui/section.tsx';
-import { DetailSkeleton } from '../../ui/skeleton.tsx';
-import { Stack } from '../../ui/stack.tsx';
-import { useNow } from '../../ui/use-now.ts';
+import { DetailSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
   const { eventId } = route.params;

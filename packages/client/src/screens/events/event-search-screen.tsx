@@ -4,12 +4,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useApiList } from '../../core/query/hooks.ts';
 import { EventCard } from '../../features/events/event-card.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import { SearchField } from '../../ui/fields/search-field.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { SearchField } from '../../ui/search-field.tsx';
-import { CardsSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { CardsSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function EventSearchScreen(): ReactElement {
   const [typedText, setTypedText] = useState('');

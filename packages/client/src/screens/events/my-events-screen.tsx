@@ -11,14 +11,14 @@ import { createEventCommand } from '../../features/events/commands.ts';
 import { EventCard } from '../../features/events/event-card.tsx';
 import { EVENT_LIST_OPTIONS } from '../../features/events/labels.ts';
 import { UnsentEventCard } from '../../features/events/unsent-event-card.tsx';
-import type { Action } from '../../ui/action.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
-import { IconButton } from '../../ui/icon-button.tsx';
+import type { Action } from '../../ui/controls/action.ts';
+import { IconButton } from '../../ui/controls/icon-button.tsx';
+import { SegmentedControl } from '../../ui/controls/segmented-control.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { SegmentedControl } from '../../ui/segmented-control.tsx';
-import { CardsSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { CardsSkeleton } from '../../ui/status/skeleton.tsx';
 
 type ListName = Exclude<MyEventsList, 'going'>;
 

@@ -7,8 +7,8 @@ import { useSession } from '../../core/session/context.ts';
 import { useMe } from '../../core/session/me.ts';
 import { EventEditor } from '../../features/events/editor/event-editor.tsx';
 import { createDefaultValues } from '../../features/events/editor/form-values.ts';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { useNow } from '../../ui/use-now.ts';
+import { useNow } from '../../ui/hooks/use-now.ts';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
 
 export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): ReactElement {
   const [eventId] = useState(useSession().createId);

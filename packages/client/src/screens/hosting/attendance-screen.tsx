@@ -21,16 +21,16 @@ import { RegisterMenu } from '../../features/hosting/register-menu.tsx';
 import { isNameMatch } from '../../features/hosting/register.ts';
 import { RegistrantRow } from '../../features/hosting/registrant-row.tsx';
 import { useRegister } from '../../features/hosting/use-register.ts';
-import { Button } from '../../ui/button.tsx';
-import { ChoiceChips } from '../../ui/chip-row.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
-import type { Option } from '../../ui/option.ts';
+import { Button } from '../../ui/controls/button.tsx';
+import { ChoiceChips } from '../../ui/controls/chip-row.tsx';
+import type { Option } from '../../ui/controls/option.ts';
+import { SearchField } from '../../ui/fields/search-field.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Row } from '../../ui/layout/stack.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { SearchField } from '../../ui/search-field.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
-import { Row } from '../../ui/stack.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 
 const EMPTY_MESSAGES: Record<RegisterStatus, string> = {
   going: 'No one has a spot yet',

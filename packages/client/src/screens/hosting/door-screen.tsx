@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { isRefusedEntry } from '../../core/outbox/entry.ts';
 import { useOutboxEntries } from '../../core/outbox/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
-import { useIsScreenFocused } from '../../platform/screen-focus.ts';
 import { CheckInProgress } from '../../features/hosting/check-in-progress.tsx';
 import { setCheckInCommand } from '../../features/hosting/commands.ts';
 import { GuestSheet } from '../../features/hosting/door/guest-sheet.tsx';
@@ -11,13 +10,14 @@ import { UnsentDoorChanges } from '../../features/hosting/door/unsent-door-chang
 import { useCardScanning } from '../../features/hosting/door/use-card-scanning.ts';
 import { useRegister } from '../../features/hosting/use-register.ts';
 import { UnsentEntriesCard } from '../../features/sync/unsent-entries-card.tsx';
-import { Button } from '../../ui/button.tsx';
+import { useIsScreenFocused } from '../../platform/screen-focus.ts';
+import { Button } from '../../ui/controls/button.tsx';
+import { Scanner } from '../../ui/graphics/scanner.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Row, Stack } from '../../ui/layout/stack.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { Scanner } from '../../ui/scanner.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { DetailSkeleton } from '../../ui/skeleton.tsx';
-import { Row, Stack } from '../../ui/stack.tsx';
+import { DetailSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function DoorScreen({ route }: ScreenProps<'Door'>): ReactElement {
   const { eventId } = route.params;

@@ -6,13 +6,13 @@ import { useApiList } from '../../core/query/hooks.ts';
 import type { ScreenProps } from '../../core/routes.ts';
 import { EVENT_LIST_OPTIONS } from '../../features/events/labels.ts';
 import { HostedEventCard } from '../../features/hosting/hosted-event-card.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
-import { IconButton } from '../../ui/icon-button.tsx';
+import { IconButton } from '../../ui/controls/icon-button.tsx';
+import { SegmentedControl } from '../../ui/controls/segmented-control.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { SegmentedControl } from '../../ui/segmented-control.tsx';
-import { CardsSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { CardsSkeleton } from '../../ui/status/skeleton.tsx';
 
 const EMPTY_MESSAGES: Record<HostedEventsList, string> = {
   upcoming: "You aren't hosting anything soon",

@@ -2,13 +2,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { BlockedUserRow } from '../../features/safety/blocked-user-row.tsx';
 import { useBlockedUsers, useBlocksQuery } from '../../features/safety/use-blocked-users.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
 
 export function BlockedPeopleScreen(): ReactElement {

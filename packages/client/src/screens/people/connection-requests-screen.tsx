@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../core/routes.ts';
 import { RequestList } from '../../features/people/people-lists.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 
 export function ConnectionRequestsScreen({
   navigation,

@@ -4,16 +4,16 @@ import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../core/query/hooks.ts';
 import { formatClockTime, formatDay } from '../../features/chat/labels.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
-import { IconTile } from '../../ui/icon-tile.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { IconTile } from '../../ui/graphics/icon-tile.tsx';
+import { useNow } from '../../ui/hooks/use-now.ts';
+import { ListRow } from '../../ui/layout/list-row.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useNow } from '../../ui/use-now.ts';
 
 export function EndedChatsScreen(): ReactElement {
   const query = useApiQuery('listEndedChats', {});

@@ -5,11 +5,11 @@ import type { ScreenProps } from '../../core/routes.ts';
 import { PeopleFilterChips } from '../../features/people/filter-chips.tsx';
 import { ConnectionList, SuggestionList } from '../../features/people/people-lists.tsx';
 import { useRequestCount } from '../../features/people/use-request-count.ts';
-import { Button } from '../../ui/button.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { SearchField } from '../../ui/search-field.tsx';
-import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { Button } from '../../ui/controls/button.tsx';
+import { SegmentedControl } from '../../ui/controls/segmented-control.tsx';
+import { SearchField } from '../../ui/fields/search-field.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 
 const LIST_OPTIONS = [
   { value: 'suggested', label: 'Suggested' },

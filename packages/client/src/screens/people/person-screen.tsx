@@ -16,13 +16,13 @@ import { PostsSection } from '../../features/posts/posts-section.tsx';
 import { GoalsSection, InterestsSection } from '../../features/profile/profile-summary.tsx';
 import { BlockedUserRow } from '../../features/safety/blocked-user-row.tsx';
 import { useBlockedUsers } from '../../features/safety/use-blocked-users.ts';
-import { Banner } from '../../ui/banner.tsx';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { getVisibleData } from '../../ui/query/query-state.ts';
 import { QueryView } from '../../ui/query/query-view.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { DetailSkeleton } from '../../ui/skeleton.tsx';
+import { Banner } from '../../ui/status/banner.tsx';
+import { DetailSkeleton } from '../../ui/status/skeleton.tsx';
 
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
   const { userId } = route.params;

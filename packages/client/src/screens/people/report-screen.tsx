@@ -9,18 +9,18 @@ import { View } from 'react-native';
 import type { ScreenProps } from '../../core/routes.ts';
 import { useSession } from '../../core/session/context.ts';
 import { createReportCommand } from '../../features/safety/commands.ts';
-import { CheckboxRow } from '../../ui/checkbox-row.tsx';
-import { FieldFrame } from '../../ui/field-frame.tsx';
+import { CheckboxRow } from '../../ui/controls/checkbox-row.tsx';
+import { FieldFrame } from '../../ui/fields/field-frame.tsx';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
 import { useFormField } from '../../ui/form/use-form-field.ts';
 import { useUnsavedChangesGuard } from '../../ui/form/use-unsaved-changes-guard.ts';
 import { validateWith } from '../../ui/form/validation.ts';
+import { useGoBack } from '../../ui/hooks/use-go-back.ts';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useGoBack } from '../../ui/use-go-back.ts';
 
 const REASON_LABEL = "What's wrong?";
 const EMPTY_VALUES: { reason: ReportReason | null; details: string } = {

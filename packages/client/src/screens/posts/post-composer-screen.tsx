@@ -14,12 +14,12 @@ import { useActivityPreview } from '../../features/posts/composer/use-activity-p
 import { usePublishPost } from '../../features/posts/composer/use-publish-post.ts';
 import { useAppForm } from '../../ui/form/use-app-form.ts';
 import { useUnsavedChangesGuard } from '../../ui/form/use-unsaved-changes-guard.ts';
+import { useGoBack } from '../../ui/hooks/use-go-back.ts';
+import { RowGroup } from '../../ui/layout/row-group.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { useToast } from '../../ui/overlay/toast.tsx';
-import { RowGroup } from '../../ui/row-group.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { Stack } from '../../ui/stack.tsx';
-import { useGoBack } from '../../ui/use-go-back.ts';
 
 const PLACEHOLDERS = { moment: 'How did it go?', update: 'What should members know?' };
 const AUDIENCE_SUBTITLES = {

@@ -7,12 +7,12 @@ import { CommentComposer } from '../../features/posts/comments/comment-composer.
 import { CommentRow } from '../../features/posts/comments/comment-row.tsx';
 import { useApplyUnsentComments } from '../../features/posts/comments/unsent-comments.ts';
 import { PostCard } from '../../features/posts/post-card.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { Stack } from '../../ui/layout/stack.tsx';
 import { QueryFailure } from '../../ui/query/query-failure.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { RowsSkeleton } from '../../ui/skeleton.tsx';
-import { Stack } from '../../ui/stack.tsx';
+import { RowsSkeleton } from '../../ui/status/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
 
 const HEADER = <ScreenHeader title="Comments" />;

@@ -6,11 +6,11 @@ import { useMe } from '../../core/session/me.ts';
 import { POST_KIND_LABELS } from '../../features/posts/labels.ts';
 import { PostCard } from '../../features/posts/post-card.tsx';
 import { applyChangesToPosts, useUnsentPostChanges } from '../../features/posts/unsent-posts.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import { ScreenHeader } from '../../ui/layout/screen-header.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
 import { QueryList } from '../../ui/query/query-list.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { CardsSkeleton } from '../../ui/skeleton.tsx';
+import { EmptyState } from '../../ui/status/empty-state.tsx';
+import { CardsSkeleton } from '../../ui/status/skeleton.tsx';
 
 /** Every post of an author, a community or an event. The default is the user's own. */
 export function PostsScreen({ route }: ScreenProps<'Posts'>): ReactElement {

@@ -1,9 +1,9 @@
 import type { Activity } from '@turnout/domain/interests/activity.ts';
 import type { ReactElement } from 'react';
 import Svg, { Polygon, Polyline } from 'react-native-svg';
-import { useActivityStyle } from '../activity-style.ts';
-import { Row, Stack } from '../stack.tsx';
+import { Row, Stack } from '../layout/stack.tsx';
 import { Text } from '../text.tsx';
+import { useActivityStyle } from '../theme/activity-style.ts';
 
 const PLOT_HEIGHT = 112;
 const VIEW_BOX_WIDTH = 1000;

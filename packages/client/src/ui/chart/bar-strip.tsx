@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Row } from '../stack.tsx';
-import { useTheme } from '../theme.ts';
-import { radius, sizes, space } from '../tokens.ts';
+import { Row } from '../layout/stack.tsx';
+import { useTheme } from '../theme/theme.ts';
+import { radius, sizes, space } from '../theme/tokens.ts';
 
 interface BarStripProps {
   values: number[];

@@ -4,7 +4,7 @@ import 'echarts/lib/chart/line';
 import 'echarts/lib/component/grid';
 import { useEffect, useRef, type ComponentType, type ReactElement, type Ref } from 'react';
 import type { LineChartProps } from '../../platform/chart.ts';
-import { useTheme } from '../theme.ts';
+import { useTheme } from '../theme/theme.ts';
 import { buildLineChartOption } from './line-chart-option.ts';
 
 type ChartElement = NonNullable<Parameters<typeof init>[0]>;

@@ -3,7 +3,7 @@ import type { LineSeriesOption } from 'echarts/charts';
 import type { GridComponentOption } from 'echarts/components';
 import type { ComposeOption } from 'echarts/core';
 import type { LineChartProps } from '../../platform/chart.ts';
-import { space, typography, type Colors } from '../tokens.ts';
+import { space, typography, type Colors } from '../theme/tokens.ts';
 
 /** With more points than this, their dots would merge into a thick line. */
 const MAX_DOTTED_POINT_COUNT = 31;

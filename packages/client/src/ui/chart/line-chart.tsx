@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LineChartProps } from '../../platform/chart.ts';
 import { usePlatform } from '../../platform/context.ts';
-import { createLibraryQuery } from '../library-query.ts';
+import { createLibraryQuery } from '../query/library-query.ts';
 import { Text } from '../text.tsx';
-import { sizes } from '../tokens.ts';
+import { sizes } from '../theme/tokens.ts';
 
 interface LazyLineChartProps extends Omit<LineChartProps, 'width' | 'height'> {
   /** The text equivalent. It is also shown when the chart's code cannot be loaded. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChoiceChips, MultiChoiceChips } from '../chip-row.tsx';
-import { ErrorText } from '../error-text.tsx';
-import { FieldFrame, type FieldLabelProps } from '../field-frame.tsx';
-import type { Option, OptionValue } from '../option.ts';
-import { SegmentedControl } from '../segmented-control.tsx';
-import { SwitchRow } from '../switch-row.tsx';
+import { ChoiceChips, MultiChoiceChips } from '../controls/chip-row.tsx';
+import type { Option, OptionValue } from '../controls/option.ts';
+import { SegmentedControl } from '../controls/segmented-control.tsx';
+import { SwitchRow } from '../controls/switch-row.tsx';
+import { ErrorText } from '../fields/error-text.tsx';
+import { FieldFrame, type FieldLabelProps } from '../fields/field-frame.tsx';
 import { useFormField } from './use-form-field.ts';
 
 interface OptionsFieldProps extends FieldLabelProps {

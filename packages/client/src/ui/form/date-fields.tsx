@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePlatform } from '../../platform/context.ts';
-import { FieldFrame, type FieldLabelProps } from '../field-frame.tsx';
-import { useIsLargeText } from '../font-scale.ts';
-import { Row } from '../stack.tsx';
+import { FieldFrame, type FieldLabelProps } from '../fields/field-frame.tsx';
+import { Row } from '../layout/stack.tsx';
+import { useIsLargeText } from '../theme/font-scale.ts';
 import { useFormField } from './use-form-field.ts';
 
 /** For a `yyyy-MM-dd` value. */

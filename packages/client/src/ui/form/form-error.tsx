@@ -1,8 +1,8 @@
 import { useSelector } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Banner } from '../banner.tsx';
-import { useAnnouncement } from '../use-announcement.ts';
+import { useAnnouncement } from '../hooks/use-announcement.ts';
+import { Banner } from '../status/banner.tsx';
 import { useFormContext } from './contexts.ts';
 import { getFeedbackStore } from './feedback-store.ts';
 

@@ -1,6 +1,6 @@
 import { useSelector, type AnyFormApi } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
-import { Button, type ButtonProps } from '../button.tsx';
+import { Button, type ButtonProps } from '../controls/button.tsx';
 import { useFormContext } from './contexts.ts';
 import { submitForm } from './submit-form.ts';
 

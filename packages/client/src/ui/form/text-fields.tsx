@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { TextField, type TextFieldProps } from '../text-field.tsx';
+import { TextField, type TextFieldProps } from '../fields/text-field.tsx';
 import { parseNumber } from './parse-number.ts';
 import { useFormField } from './use-form-field.ts';
 

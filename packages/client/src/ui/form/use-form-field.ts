@@ -2,7 +2,7 @@ import { useSelector } from '@tanstack/react-form';
 import { use, useEffect, useState } from 'react';
 import type { HostInstance } from 'react-native';
 import { useStore } from 'zustand';
-import { ScrollIntoViewContext } from '../scroll-area.tsx';
+import { ScrollIntoViewContext } from '../layout/scroll-area.tsx';
 import { useFieldContext } from './contexts.ts';
 import { getFeedbackStore } from './feedback-store.ts';
 

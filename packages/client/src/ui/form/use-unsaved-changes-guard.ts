@@ -1,6 +1,6 @@
 import { useSelector, type AnyFormApi, type AnyFormState } from '@tanstack/react-form';
+import { useLeaveGuard } from '../hooks/use-leave-guard.ts';
 import { useConfirm } from '../overlay/confirm.tsx';
-import { useLeaveGuard } from '../use-leave-guard.ts';
 
 /**
  * Asks before the screen is removed while `form` differs from its default values. Navigation from

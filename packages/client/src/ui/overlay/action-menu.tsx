@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState, type ReactElement } from 'react';
-import { IconButton } from '../icon-button.tsx';
-import { Icon } from '../icon.tsx';
-import { ListRow } from '../list-row.tsx';
-import { Stack } from '../stack.tsx';
+import { IconButton } from '../controls/icon-button.tsx';
+import { Icon } from '../graphics/icon.tsx';
+import { ListRow } from '../layout/list-row.tsx';
+import { Stack } from '../layout/stack.tsx';
 import { Sheet } from './sheet.tsx';
 
 export interface MenuAction {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { useTimeout } from '../../platform/use-timeout.ts';
-import { HUES } from '../hues.ts';
-import { Medal, type MedalProps } from '../medal.tsx';
-import { useBurstProgress, useEntranceProgress } from '../motion.ts';
-import { Stack } from '../stack.tsx';
+import { Medal, type MedalProps } from '../graphics/medal.tsx';
+import { useAnnouncement } from '../hooks/use-announcement.ts';
+import { Stack } from '../layout/stack.tsx';
 import { Text } from '../text.tsx';
-import { makeStyles, useTheme } from '../theme.ts';
-import { floatingShadow, radius, sizes, space } from '../tokens.ts';
-import { useAnnouncement } from '../use-announcement.ts';
+import { HUES } from '../theme/hues.ts';
+import { useBurstProgress, useEntranceProgress } from '../theme/motion.ts';
+import { makeStyles, useTheme } from '../theme/theme.ts';
+import { floatingShadow, radius, sizes, space } from '../theme/tokens.ts';
 
 const DURATION_MS = 4500;
 const CONFETTI_HUES = [...Object.values(HUES), ...Object.values(HUES)];

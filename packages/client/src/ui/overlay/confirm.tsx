@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '../button.tsx';
-import { ScrollArea } from '../scroll-area.tsx';
-import { Stack } from '../stack.tsx';
+import { Button } from '../controls/button.tsx';
+import { ScrollArea } from '../layout/scroll-area.tsx';
+import { Stack } from '../layout/stack.tsx';
 import { Text } from '../text.tsx';
 import { useConfirmStore, type ConfirmOptions, type ConfirmRequest } from './confirm-store.ts';
 import { ModalFrame } from './modal-frame.tsx';

@@ -3,8 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../icon-button.tsx';
-import { palettes, space } from '../tokens.ts';
+import { IconButton } from '../controls/icon-button.tsx';
+import { palettes, space } from '../theme/tokens.ts';
 import { ZoomView } from './zoom-view.tsx';
 
 interface LightboxProps {

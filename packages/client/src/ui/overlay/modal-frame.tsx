@@ -9,9 +9,9 @@ import {
   type HostInstance,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MaxFontScaleContext } from '../font-scale.ts';
-import { useTheme } from '../theme.ts';
-import { space } from '../tokens.ts';
+import { MaxFontScaleContext } from '../theme/font-scale.ts';
+import { useTheme } from '../theme/theme.ts';
+import { space } from '../theme/tokens.ts';
 import { Panel, type PanelProps } from './panel.tsx';
 
 // While a browser's modal fades, it ignores Escape and passes presses to the page below it.

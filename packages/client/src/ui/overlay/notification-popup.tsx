@@ -4,16 +4,16 @@ import { useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTimeout } from '../../platform/use-timeout.ts';
-import { MaxFontScaleContext, PINNED_TEXT_MAX_SCALE } from '../font-scale.ts';
-import { IconButton } from '../icon-button.tsx';
-import { IconTile } from '../icon-tile.tsx';
-import { useEntranceProgress } from '../motion.ts';
-import { Row, Stack } from '../stack.tsx';
+import { IconButton } from '../controls/icon-button.tsx';
+import { Touchable } from '../controls/touchable.tsx';
+import { IconTile } from '../graphics/icon-tile.tsx';
+import { useAnnouncement } from '../hooks/use-announcement.ts';
+import { Row, Stack } from '../layout/stack.tsx';
 import { Text } from '../text.tsx';
-import { makeStyles } from '../theme.ts';
-import { floatingShadow, radius, sizes, space } from '../tokens.ts';
-import { Touchable } from '../touchable.tsx';
-import { useAnnouncement } from '../use-announcement.ts';
+import { MaxFontScaleContext, PINNED_TEXT_MAX_SCALE } from '../theme/font-scale.ts';
+import { useEntranceProgress } from '../theme/motion.ts';
+import { makeStyles } from '../theme/theme.ts';
+import { floatingShadow, radius, sizes, space } from '../theme/tokens.ts';
 
 const DURATION_MS = 7000;
 

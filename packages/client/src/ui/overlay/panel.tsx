@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useEntranceProgress } from '../motion.ts';
-import { makeStyles } from '../theme.ts';
-import { floatingShadow, radius, sizes, space } from '../tokens.ts';
+import { useEntranceProgress } from '../theme/motion.ts';
+import { makeStyles } from '../theme/theme.ts';
+import { floatingShadow, radius, sizes, space } from '../theme/tokens.ts';
 
 export interface PanelProps {
   placement: 'bottom' | 'center';

@@ -11,12 +11,12 @@ import {
 } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../icon.tsx';
-import { useEntranceProgress } from '../motion.ts';
+import { Icon } from '../graphics/icon.tsx';
+import { useAnnouncement } from '../hooks/use-announcement.ts';
 import { Text } from '../text.tsx';
-import { makeStyles } from '../theme.ts';
-import { floatingShadow, radius, sizes, space } from '../tokens.ts';
-import { useAnnouncement } from '../use-announcement.ts';
+import { useEntranceProgress } from '../theme/motion.ts';
+import { makeStyles } from '../theme/theme.ts';
+import { floatingShadow, radius, sizes, space } from '../theme/tokens.ts';
 
 const DURATIONS_MS = { success: 3000, error: 6000 };
 

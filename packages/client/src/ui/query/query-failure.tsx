@@ -3,10 +3,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import type { Action } from '../action.ts';
-import { Banner } from '../banner.tsx';
-import { EmptyState } from '../empty-state.tsx';
-import { useAnnouncement } from '../use-announcement.ts';
+import type { Action } from '../controls/action.ts';
+import { useAnnouncement } from '../hooks/use-announcement.ts';
+import { Banner } from '../status/banner.tsx';
+import { EmptyState } from '../status/empty-state.tsx';
 import type { QueryState } from './query-state.ts';
 
 interface FailureProps {

@@ -1,11 +1,11 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../banner.tsx';
-import { Button } from '../button.tsx';
-import { Divider } from '../divider.tsx';
-import { getListKeyboardProps } from '../list-keyboard-props.ts';
-import { sizes, space } from '../tokens.ts';
+import { Button } from '../controls/button.tsx';
+import { Divider } from '../layout/divider.tsx';
+import { getListKeyboardProps } from '../layout/list-keyboard-props.ts';
+import { Banner } from '../status/banner.tsx';
+import { sizes, space } from '../theme/tokens.ts';
 import { flattenPages, type ItemPage } from './flatten-pages.ts';
 import { QueryFailure, StaleBanner } from './query-failure.tsx';
 import { getVisibleData, type QueryState } from './query-state.ts';

@@ -1,8 +1,8 @@
 import { isOfflineError } from '@turnout/domain/api/errors.ts';
 import type { ReactElement } from 'react';
-import type { Action } from '../action.ts';
-import { Button } from '../button.tsx';
-import { RowsSkeleton } from '../skeleton.tsx';
+import type { Action } from '../controls/action.ts';
+import { Button } from '../controls/button.tsx';
+import { RowsSkeleton } from '../status/skeleton.tsx';
 import { Text } from '../text.tsx';
 import { StaleBanner } from './query-failure.tsx';
 import type { QueryState } from './query-state.ts';

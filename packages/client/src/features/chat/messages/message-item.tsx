@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useSession } from '../../../core/session/context.ts';
-import { Banner } from '../../../ui/banner.tsx';
-import { Bubble, BubbleRow } from '../../../ui/bubble.tsx';
-import { Stack } from '../../../ui/stack.tsx';
+import { useNow } from '../../../ui/hooks/use-now.ts';
+import { Bubble, BubbleRow } from '../../../ui/layout/bubble.tsx';
+import { Stack } from '../../../ui/layout/stack.tsx';
+import { Banner } from '../../../ui/status/banner.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { space } from '../../../ui/tokens.ts';
-import { useNow } from '../../../ui/use-now.ts';
+import { space } from '../../../ui/theme/tokens.ts';
 import { Photo } from '../../photos/photo.tsx';
 import { EntryStatus } from '../../sync/entry-status.tsx';
 import { ProfileLink } from '../../users/profile-link.tsx';

@@ -2,7 +2,7 @@ import type { Message } from '@turnout/domain/chat/message.ts';
 import { useMemo } from 'react';
 import { useOutboxEntries } from '../../../core/outbox/hooks.ts';
 import { useMe } from '../../../core/session/me.ts';
-import { useNow } from '../../../ui/use-now.ts';
+import { useNow } from '../../../ui/hooks/use-now.ts';
 import { useBlockedUsers } from '../../safety/use-blocked-users.ts';
 import { isSameChat, type ChatReference } from '../chat-reference.ts';
 import { deleteMessageCommand, sendMessageCommand } from '../commands.ts';

@@ -6,8 +6,8 @@ import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useOutbox } from '../../../core/outbox/hooks.ts';
 import { useMe } from '../../../core/session/me.ts';
+import { useConfirmedAction } from '../../../ui/hooks/use-confirmed-action.ts';
 import type { MenuAction } from '../../../ui/overlay/action-menu.tsx';
-import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { decideMemberCommand, setRoleCommand, type MemberPayload } from './commands.ts';
 
 /** What the user may do to `member`. Only the owner changes roles, or acts on a co-host. */

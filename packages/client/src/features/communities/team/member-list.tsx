@@ -2,10 +2,10 @@ import type { CommunityView, Member } from '@turnout/domain/communities/communit
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useApiList } from '../../../core/query/hooks.ts';
-import { EmptyState } from '../../../ui/empty-state.tsx';
 import { MenuButton } from '../../../ui/overlay/action-menu.tsx';
 import { QueryList } from '../../../ui/query/query-list.tsx';
-import { RowsSkeleton } from '../../../ui/skeleton.tsx';
+import { EmptyState } from '../../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../../ui/status/skeleton.tsx';
 import { useMemberActions } from './member-actions.ts';
 import { TeamRow } from './team-row.tsx';
 

@@ -3,12 +3,12 @@ import type { EventView } from '@turnout/domain/events/event.ts';
 import { getClosedReason } from '@turnout/domain/events/lifecycle.ts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Card } from '../../../ui/card.tsx';
-import { Icon } from '../../../ui/icon.tsx';
-import { ProgressBar } from '../../../ui/progress-bar.tsx';
-import { Row, Stack } from '../../../ui/stack.tsx';
+import { Icon } from '../../../ui/graphics/icon.tsx';
+import { useNow } from '../../../ui/hooks/use-now.ts';
+import { Card } from '../../../ui/layout/card.tsx';
+import { Row, Stack } from '../../../ui/layout/stack.tsx';
+import { ProgressBar } from '../../../ui/status/progress-bar.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { useNow } from '../../../ui/use-now.ts';
 import { UserAvatarStack } from '../../users/user-avatar.tsx';
 import { formatSpotsLeft } from '../labels.ts';
 

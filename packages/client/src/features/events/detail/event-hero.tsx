@@ -4,9 +4,9 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Lock from 'lucide-react-native/icons/lock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
-import { Hero } from '../../../ui/hero.tsx';
-import { Row } from '../../../ui/stack.tsx';
-import { Tag } from '../../../ui/tag.tsx';
+import { Hero } from '../../../ui/layout/hero.tsx';
+import { Row } from '../../../ui/layout/stack.tsx';
+import { Tag } from '../../../ui/status/tag.tsx';
 import { CoverPhoto } from '../../photos/cover-photo.tsx';
 import { RECURRENCE_LABELS, VISIBILITY_LABELS } from '../labels.ts';
 

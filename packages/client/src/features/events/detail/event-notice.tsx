@@ -1,8 +1,8 @@
 import type { EventView } from '@turnout/domain/events/event.ts';
 import { getClosedReason, REMOVED_MESSAGE } from '@turnout/domain/events/lifecycle.ts';
 import type { ReactElement } from 'react';
-import { Banner } from '../../../ui/banner.tsx';
-import { useNow } from '../../../ui/use-now.ts';
+import { useNow } from '../../../ui/hooks/use-now.ts';
+import { Banner } from '../../../ui/status/banner.tsx';
 import { SignUpCard } from './sign-up-card.tsx';
 
 const NO_SHOW_MESSAGE = "You're marked as a no-show. Only you and the hosts can see this.";

@@ -5,11 +5,11 @@ import { formatPeopleCount } from '@turnout/domain/units/count.ts';
 import Clock from 'lucide-react-native/icons/clock';
 import Dices from 'lucide-react-native/icons/dices';
 import type { ReactElement } from 'react';
-import { Card } from '../../../ui/card.tsx';
-import { IconTile } from '../../../ui/icon-tile.tsx';
-import { Row, Stack } from '../../../ui/stack.tsx';
+import { IconTile } from '../../../ui/graphics/icon-tile.tsx';
+import { useNow } from '../../../ui/hooks/use-now.ts';
+import { Card } from '../../../ui/layout/card.tsx';
+import { Row, Stack } from '../../../ui/layout/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { useNow } from '../../../ui/use-now.ts';
 import { formatDeadline } from '../labels.ts';
 import { useSignUpPhase } from '../use-sign-up-phase.ts';
 

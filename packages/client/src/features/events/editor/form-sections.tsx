@@ -1,10 +1,10 @@
 import { MAX_CAPACITY, MAX_SERIES_DATE_COUNT } from '@turnout/domain/events/event-input.ts';
 import { LEVEL_LABELS, LEVELS } from '@turnout/domain/interests/skill.ts';
 import { useRef } from 'react';
-import { ACTIVITY_OPTIONS } from '../../../ui/activity-style.ts';
 import { withForm } from '../../../ui/form/use-app-form.ts';
-import { Section } from '../../../ui/section.tsx';
-import { Stack } from '../../../ui/stack.tsx';
+import { Section } from '../../../ui/layout/section.tsx';
+import { Stack } from '../../../ui/layout/stack.tsx';
+import { ACTIVITY_OPTIONS } from '../../../ui/theme/activity-style.ts';
 import { PlaceField } from '../../places/place-field.tsx';
 import { RECURRENCE_LABELS } from '../labels.ts';
 import { CommunityField } from './community-field.tsx';

@@ -6,11 +6,11 @@ import type { Units } from '@turnout/domain/users/user.ts';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState } from 'react';
 import { useMe } from '../../../core/session/me.ts';
-import { Button } from '../../../ui/button.tsx';
+import { Button } from '../../../ui/controls/button.tsx';
 import { parseNumber } from '../../../ui/form/parse-number.ts';
 import { ParsedNumberField } from '../../../ui/form/text-fields.tsx';
 import { withForm } from '../../../ui/form/use-app-form.ts';
-import { Row, Stack } from '../../../ui/stack.tsx';
+import { Row, Stack } from '../../../ui/layout/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { eventFormOptions } from './form-options.ts';
 

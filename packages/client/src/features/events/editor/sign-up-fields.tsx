@@ -1,9 +1,9 @@
 import { NO_SHOW_PERIOD_DAYS } from '@turnout/domain/events/draw.ts';
 import { formatQuantity } from '@turnout/domain/units/count.ts';
 import { union } from 'es-toolkit/array/union';
+import type { Option } from '../../../ui/controls/option.ts';
+import { SwitchRow } from '../../../ui/controls/switch-row.tsx';
 import { withForm } from '../../../ui/form/use-app-form.ts';
-import type { Option } from '../../../ui/option.ts';
-import { SwitchRow } from '../../../ui/switch-row.tsx';
 import { eventFormOptions } from './form-options.ts';
 
 const HOURS_PER_DAY = 24;

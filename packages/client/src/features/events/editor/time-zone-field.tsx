@@ -3,17 +3,17 @@ import { formatTimeZone } from '@turnout/domain/events/event-time.ts';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactElement } from 'react';
 import { useApiList } from '../../../core/query/hooks.ts';
-import { Button } from '../../../ui/button.tsx';
-import { EmptyState } from '../../../ui/empty-state.tsx';
-import { ErrorText } from '../../../ui/error-text.tsx';
+import { Button } from '../../../ui/controls/button.tsx';
+import { ErrorText } from '../../../ui/fields/error-text.tsx';
+import { SearchField } from '../../../ui/fields/search-field.tsx';
 import { useFormField } from '../../../ui/form/use-form-field.ts';
-import { IconText } from '../../../ui/icon-text.tsx';
-import { ListRow } from '../../../ui/list-row.tsx';
+import { IconText } from '../../../ui/graphics/icon-text.tsx';
+import { ListRow } from '../../../ui/layout/list-row.tsx';
+import { Row, Stack } from '../../../ui/layout/stack.tsx';
 import { Sheet } from '../../../ui/overlay/sheet.tsx';
 import { QueryList } from '../../../ui/query/query-list.tsx';
-import { SearchField } from '../../../ui/search-field.tsx';
-import { RowsSkeleton } from '../../../ui/skeleton.tsx';
-import { Row, Stack } from '../../../ui/stack.tsx';
+import { EmptyState } from '../../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../../ui/status/skeleton.tsx';
 
 /** For a value that is an IANA name, or null for the time zone of the place. */
 export function TimeZoneField(): ReactElement {

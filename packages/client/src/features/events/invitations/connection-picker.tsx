@@ -1,14 +1,14 @@
 import { xor } from 'es-toolkit/array/xor';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { CheckboxRow } from '../../../ui/checkbox-row.tsx';
-import { EmptyState } from '../../../ui/empty-state.tsx';
+import { CheckboxRow } from '../../../ui/controls/checkbox-row.tsx';
+import { SearchField } from '../../../ui/fields/search-field.tsx';
+import { Stack } from '../../../ui/layout/stack.tsx';
 import { Sheet } from '../../../ui/overlay/sheet.tsx';
 import { QueryList } from '../../../ui/query/query-list.tsx';
-import { SearchField } from '../../../ui/search-field.tsx';
-import { RowsSkeleton } from '../../../ui/skeleton.tsx';
-import { Stack } from '../../../ui/stack.tsx';
-import { space } from '../../../ui/tokens.ts';
+import { EmptyState } from '../../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../../ui/status/skeleton.tsx';
+import { space } from '../../../ui/theme/tokens.ts';
 import { useConnectionSearch } from '../../users/use-connection-search.ts';
 import { UserAvatar } from '../../users/user-avatar.tsx';
 

@@ -1,9 +1,9 @@
 import { formatPeopleCount } from '@turnout/domain/units/count.ts';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../ui/button.tsx';
+import { Button } from '../../../ui/controls/button.tsx';
+import { PickerField } from '../../../ui/fields/picker-field.tsx';
 import { useFormField } from '../../../ui/form/use-form-field.ts';
-import { PickerField } from '../../../ui/picker-field.tsx';
 import { ConnectionPicker } from './connection-picker.tsx';
 
 /** For an array of user ids. */

@@ -2,9 +2,9 @@ import type { Guest } from '@turnout/domain/hosting/register.ts';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../../../core/outbox/hooks.ts';
-import { ListRow } from '../../../ui/list-row.tsx';
+import { useConfirmedAction } from '../../../ui/hooks/use-confirmed-action.ts';
+import { ListRow } from '../../../ui/layout/list-row.tsx';
 import { MenuButton } from '../../../ui/overlay/action-menu.tsx';
-import { useConfirmedAction } from '../../../ui/use-confirmed-action.ts';
 import { UserAvatar } from '../../users/user-avatar.tsx';
 import { setGuestCommand } from './commands.ts';
 

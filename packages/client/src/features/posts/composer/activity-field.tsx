@@ -1,14 +1,14 @@
 import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useApiList } from '../../../core/query/hooks.ts';
-import { EmptyState } from '../../../ui/empty-state.tsx';
 import { useFormField } from '../../../ui/form/use-form-field.ts';
+import { Row, Stack } from '../../../ui/layout/stack.tsx';
 import { Sheet } from '../../../ui/overlay/sheet.tsx';
 import { QueryList } from '../../../ui/query/query-list.tsx';
-import { RowsSkeleton } from '../../../ui/skeleton.tsx';
-import { Row, Stack } from '../../../ui/stack.tsx';
+import { EmptyState } from '../../../ui/status/empty-state.tsx';
+import { RowsSkeleton } from '../../../ui/status/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { space } from '../../../ui/tokens.ts';
+import { space } from '../../../ui/theme/tokens.ts';
 import { ActivityRow } from '../../activities/activity-row.tsx';
 import { SharedActivity } from '../../activities/shared-activity.tsx';
 import { useApplyUnsentActivities } from '../../activities/unsent-activities.ts';

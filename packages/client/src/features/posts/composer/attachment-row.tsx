@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactElement } from 'react';
-import type { Action } from '../../../ui/action.ts';
-import { IconButton } from '../../../ui/icon-button.tsx';
-import { Icon } from '../../../ui/icon.tsx';
-import { ListRow } from '../../../ui/list-row.tsx';
+import type { Action } from '../../../ui/controls/action.ts';
+import { IconButton } from '../../../ui/controls/icon-button.tsx';
+import { Icon } from '../../../ui/graphics/icon.tsx';
+import { ListRow } from '../../../ui/layout/list-row.tsx';
 
 interface AttachmentRowProps extends ComponentProps<typeof ListRow> {
   icon: LucideIcon;

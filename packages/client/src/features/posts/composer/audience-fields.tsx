@@ -1,8 +1,8 @@
 import { useSelector } from '@tanstack/react-form';
 import type { Audience } from '@turnout/domain/posts/post.ts';
+import { SwitchRow } from '../../../ui/controls/switch-row.tsx';
 import { withForm } from '../../../ui/form/use-app-form.ts';
-import { Stack } from '../../../ui/stack.tsx';
-import { SwitchRow } from '../../../ui/switch-row.tsx';
+import { Stack } from '../../../ui/layout/stack.tsx';
 import { toCommunityOption, useMyCommunities } from '../../users/my-communities.ts';
 import { AUDIENCE_LABELS } from '../labels.ts';
 import { postFormOptions } from './form-options.ts';

@@ -1,10 +1,10 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ErrorText } from '../../../ui/error-text.tsx';
+import { ErrorText } from '../../../ui/fields/error-text.tsx';
 import { useFormField } from '../../../ui/form/use-form-field.ts';
-import { PickedPhoto } from '../../../ui/photo-frame.tsx';
-import { space } from '../../../ui/tokens.ts';
+import { PickedPhoto } from '../../../ui/graphics/photo-frame.tsx';
+import { space } from '../../../ui/theme/tokens.ts';
 import { usePhotoPicker } from '../../photos/use-photo-picker.tsx';
 import { AttachmentRow } from './attachment-row.tsx';
 
