@@ -54,12 +54,13 @@ export async function restorePhone(server, snapshot) {
   return phone;
 }
 
-/** Omits the migration log, which grows, and the e-mail queue, which a running server empties. */
+/** Omits what a server changes as it starts: the migration log, the e-mail queue and the map's tiles. */
 export async function countRowsByTable(databaseUrl) {
   const { rows: tables } = await runQuery(
     databaseUrl,
     `select tablename as name from pg_tables
-     where schemaname = 'public' and tablename not in ('kysely_migration', 'owed_emails')`,
+     where schemaname = 'public'
+       and tablename not in ('kysely_migration', 'owed_emails', 'map_changes', 'map_tiles')`,
   );
   const queries = tables.map(({ name }) => `select '${name}' as name, count(*)::int from ${name}`);
   const { rows } = await runQuery(databaseUrl, queries.join(' union all '));
