@@ -1,4 +1,4 @@
-import { palettes } from '@turnout/client/ui/tokens.ts';
+import { palettes } from '@turnout/client/ui/theme/tokens.ts';
 import { APP_LINK_PATH_PREFIXES } from '@turnout/domain/links/app-links.ts';
 import type { ExpoConfig } from 'expo/config';
 

@@ -4,7 +4,9 @@ import { globSync } from 'node:fs';
 import { describe, jest } from '@jest/globals';
 import { Platform } from 'react-native';
 
-const testFiles = globSync(`{adapters,flows,${Platform.OS}-only}/*.test.{ts,tsx}`, { cwd: __dirname }).sort();
+const testFiles = globSync(`{adapters,flows,${Platform.OS}-only}/*.test.{ts,tsx}`, {
+  cwd: __dirname,
+}).sort();
 
 describe.each(testFiles)('%s', (testFile) => {
   jest.requireActual(`./${testFile}`);
