@@ -27,7 +27,7 @@ import { IS_IN_STEP_WINDOW, selectSteps } from './steps.ts';
 
 /** Every column that the conditions read. The index `public_events_by_tier` holds them all. */
 const CANDIDATE_COLUMNS = sql`
-  id, host_id, community_id, series_id, events.activity, events.level, start_at, end_at, status,
+  id, start_at, end_at, host_id, community_id, series_id, events.activity, events.level, status,
   visibility, unit_x, unit_y, unit_z
 `;
 
@@ -51,7 +51,6 @@ export function selectEventRanks(
     .selectFrom(selectCandidates(criteria, after, areas).as('events'))
     .select(['score', 'startAt', 'id'])
     .where(isRankedAfter(after))
-    .where(isEligible(criteria))
     .where(isFirstEligibleDate(criteria))
     .limit(PAGE_QUERY_LIMIT);
 }
@@ -59,7 +58,7 @@ export function selectEventRanks(
 /**
  * A superset of the rest of the feed, in rank order. A lateral join is a nested loop, so rows arrive
  * step by step, and a limit stops it before later steps are read. `offset 0` keeps the enclosing
- * query's conditions out of the scans, so they too run only until the page is full.
+ * query's conditions out of the steps, so they too run only until the page is full.
  */
 function selectCandidates(
   criteria: Criteria,
@@ -71,20 +70,33 @@ function selectCandidates(
       scored_events as materialized ${selectScoredEvents(criteria, areas)},
       tiers as materialized ${selectTiers(criteria)}
     select step.score, ${CANDIDATE_COLUMNS}
-    from
-      ${selectSteps(criteria, after)} as step,
-      lateral (
-        select distinct on (start_at, id) ${CANDIDATE_COLUMNS}
-        from (
-          select ${CANDIDATE_COLUMNS}
-          from scored_events as events
-          where events.score = step.score and ${IS_IN_STEP_WINDOW}
-          union all
-          ${selectTierEvents(criteria, areas)}
-        ) as events
-        order by start_at, id
-      ) as events
+    from ${selectSteps(criteria, after)} as step, lateral ${selectStepEvents(criteria, areas)} as events
     offset 0
+  )`;
+}
+
+/**
+ * The eligible events of the row named `step`, in rank order. Only the step's first date of a series
+ * is kept, which saves `isFirstEligibleDate` an index lookup for each of the others. With `offset 0`,
+ * both sources share the subqueries of `isEligible`.
+ */
+function selectStepEvents(criteria: Criteria, areas: SearchAreas): RawBuilder<unknown> {
+  return sql`(
+    select ${CANDIDATE_COLUMNS}
+    from (
+      select distinct on (series_key) coalesce(series_id, id) as series_key, ${CANDIDATE_COLUMNS}
+      from (
+        select ${CANDIDATE_COLUMNS}
+        from scored_events as events
+        where events.score = step.score and ${IS_IN_STEP_WINDOW}
+        union all
+        ${selectTierEvents(criteria, areas)}
+        offset 0
+      ) as events
+      where ${isEligible(criteria)}
+      order by series_key, start_at, id
+    ) as events
+    order by start_at, id
   )`;
 }
 
@@ -114,7 +126,7 @@ function selectTiers({ activities, interestScores }: Criteria): RawBuilder<unkno
   )`;
 }
 
-/** The dense bands' events of the row named `step`, with one index scan for each tier and cell. */
+/** The dense bands' events of the row named `step`, with one index range for each tier and cell. */
 function selectTierEvents(
   criteria: Criteria,
   { nearCells, farCells }: SearchAreas,
@@ -123,11 +135,11 @@ function selectTierEvents(
     select ${CANDIDATE_COLUMNS}
     from
       tiers as tier,
-      unnest(case when tier.is_near then ${nearCells} else ${farCells} end) as area (cell),
       lateral (
         select ${CANDIDATE_COLUMNS}
         from events
-        where (events.cell, events.activity, events.level) = (area.cell, tier.activity, tier.level)
+        where events.cell = any(case when tier.is_near then ${nearCells} else ${farCells} end)
+          and (events.activity, events.level) = (tier.activity, tier.level)
           and ${IS_PUBLISHED}
           and ${IS_PUBLIC}
           and ${IS_IN_STEP_WINDOW}
