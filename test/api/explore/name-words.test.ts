@@ -21,6 +21,7 @@ describe.each(Object.entries({ hasNameWords, hasNameWordsUnindexed }))('%s', (_n
     ["o's", "O'Sullivan cup"],
     ['side 5', '5-a-side football'],
     ['10,5km', '10.5km loop'],
+    ['run', 'Park\trun'],
     ['(c++) [devs]', 'C++ devs'],
     ['👩‍👩‍👧 walk', '👩‍👩‍👧 Walk'],
     ['北京', '北京朝阳公园晨跑'],
@@ -35,6 +36,8 @@ describe.each(Object.entries({ hasNameWords, hasNameWordsUnindexed }))('%s', (_n
     ['running', 'Trailrunning'],
     ['marathons', 'Marathon'],
     ['park yoga', 'Park run'],
+    ['p_k', 'Pyke run'],
+    ['p%k', 'Park run'],
     ["o's", 'Open swim'],
   ])('"%s" does not match "%s"', async (searchText, name) => {
     expect(await isMatch(searchText, name)).toBe(false);

@@ -11,9 +11,11 @@ export function hasNameWords(column: string, searchText: string): RawBuilder<Sql
 
 /** `hasNameWords` for rows that another index has found. It tests a row several times faster. */
 export function hasNameWordsUnindexed(column: string, searchText: string): RawBuilder<SqlBool> {
-  const escapedWord = sql`regexp_replace(word, '\\W', '\\\\\\&', 'g')`;
-  return sql`normalize_name(${sql.ref(column)}) ~ all(array(
-    select '(?:^|[[:space:][:punct:]])' || ${escapedWord} from unnest(${toSearchWords(searchText)}) as word
+  // Most names have only spaces as separators, and are then tested without a replacement.
+  const words = sql`regexp_replace(normalize_name(${sql.ref(column)}), '[[:punct:]]|[^\\S ]', ' ', 'g')`;
+  // A search word has no punctuation, so it has no wildcard to escape.
+  return sql`' ' || ${words} like all (array(
+    select '% ' || word || '%' from unnest(${toSearchWords(searchText)}) as word
   ))`;
 }
 
