@@ -1,7 +1,6 @@
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import type { Activity } from '@turnout/domain/interests/activity.ts';
 import { MATCH_WEIGHTS } from '@turnout/domain/matching/score.ts';
-import { compact } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { hideFromPlanner, preventIndexUse } from '../../db/expressions.ts';
 import { tokenizeText } from '../places/tokenize.ts';
@@ -45,50 +44,43 @@ export function selectNeighboursByText({ origin, filters }: MatchCriteria): RawB
 
 /** Includes everyone who reaches `minScore`, and omits those who share too few activities to. */
 export function selectNeighboursByScore(
-  criteria: MatchCriteria,
-  minScore: number,
+  { me, origin, filters }: MatchCriteria,
+  minScore: RawBuilder<number>,
 ): RawBuilder<unknown> {
-  const { origin } = criteria;
-  const nearSharedCount = Math.ceil((minScore - MATCH_WEIGHTS.near) / MAX_SCORE_PER_ACTIVITY);
-  const outerSharedCount = Math.ceil(minScore / MAX_SCORE_PER_ACTIVITY);
-  if (nearSharedCount === outerSharedCount) {
-    return selectProfilesByActivities(criteria, isInRegion(origin), outerSharedCount);
-  }
+  const sharedCount = countActivities(me.interests.map((interest) => interest.activity));
+  const missingScore = sql`${minScore} - ${sharedCount} * ${sql.lit(MAX_SCORE_PER_ACTIVITY)}`;
+  const canReachAnywhere = sql`${missingScore} <= 0`;
+  const canReachOnlyIfNear = sql`${missingScore} between 1 and ${sql.lit(MATCH_WEIGHTS.near)}`;
+  const hasActivity = filters.activity
+    ? sql`${countActivities([filters.activity])} > 0`
+    : sql`true`;
   return sql`(
-    ${selectProfilesByActivities(criteria, isInNearBox(origin), nearSharedCount)}
+    ${selectProfilesOfSets(sql`${canReachAnywhere} and ${hasActivity}`, isInRegion(origin))}
     union all
-    ${selectProfilesByActivities(criteria, isInOuterRegion(origin), outerSharedCount)}
+    ${selectProfilesOfSets(sql`${canReachOnlyIfNear} and ${hasActivity}`, isInNearBox(origin))}
   )`;
 }
 
-/** Scans one index range for each set of activities that has `minSharedCount` of the reader's. */
-function selectProfilesByActivities(
-  { me, filters }: MatchCriteria,
+/** Scans one index range for each row of `activity_sets` that meets `isSetIncluded`. */
+function selectProfilesOfSets(
+  isSetIncluded: RawBuilder<SqlBool>,
   isInArea: RawBuilder<SqlBool>,
-  minSharedCount: number,
 ): RawBuilder<unknown> {
-  const ownActivities = me.interests.map((interest) => interest.activity);
-  const setConditions = compact([
-    minSharedCount > 0 && hasActivities(ownActivities, minSharedCount),
-    filters.activity && hasActivities([filters.activity], 1),
-  ]);
-  if (setConditions.length === 0) return selectProfiles(isInArea);
-
   const profilesOfSet = selectProfiles(
     sql`activity_bits = activity_sets.activity_bits and ${isInArea}`,
   );
-  // Without `offset 0`, the planner would scan the whole area and join it to the sets.
+  // Without the `order by`, the planner would scan the whole area and join it to the sets. Unlike
+  // `offset 0`, it lets the caller's conditions run inside the index scan.
   return sql`(
     select ${PROFILE_COLUMNS}
-    from activity_sets, lateral (${profilesOfSet} offset 0) as profiles
-    where ${sql.join(setConditions, sql` and `)}
+    from activity_sets, lateral (${profilesOfSet} order by lat) as profiles
+    where ${isSetIncluded}
   )`;
 }
 
-/** Whether the row named `activity_sets` has at least `minCount` of `activities`. */
-function hasActivities(activities: Activity[], minCount: number): RawBuilder<SqlBool> {
-  const mask = encodeActivityBits(activities);
-  return sql`bit_count((activity_sets.activity_bits & ${mask})::bit(64)) >= ${minCount}`;
+/** How many of `activities` the row named `activity_sets` has. */
+function countActivities(activities: Activity[]): RawBuilder<number> {
+  return sql`bit_count((activity_sets.activity_bits & ${encodeActivityBits(activities)})::bit(64))`;
 }
 
 function selectProfiles(condition: RawBuilder<SqlBool>): RawBuilder<unknown> {

@@ -20,7 +20,7 @@ import {
   selectNeighboursByText,
 } from './neighbours.ts';
 
-export const MAX_SAMPLE_SIZE = 1500;
+export const MAX_SAMPLE_SIZE = 1000;
 /** A large city has at least a page of people who match as well as the fifth best of its sample. */
 const OPTIMISTIC_SCORE_INDEX = 4;
 
@@ -87,35 +87,54 @@ function sampleNeighbours(db: Database, input: RankingInput): Promise<NeighbourS
     .executeTakeFirstOrThrow();
 }
 
-/** Acquaintances are scored apart from neighbours, so that the larger scan needs no join. */
+/**
+ * Acquaintances are scored apart from neighbours, so that the larger scan needs no join. If they
+ * fill a page, its lowest score raises the threshold for neighbours.
+ */
 async function rankCandidates(
   db: Database,
   input: RankingInput,
   sample: NeighbourSample,
   minScore: number,
 ): Promise<Rank[]> {
-  const neighbours = selectNeighbours(input, sample, minScore);
+  const minNeighbourScore = sql<number>`(
+    select case when count(*) > ${sql.lit(PAGE_SIZE)} then min(score) else ${minScore} end
+    from acquaintance_page
+  )`;
+  const neighbours = selectNeighbours(input, sample, minNeighbourScore);
+  // With `offset 0`, the ineligible ids are read once for all branches of the union.
   const { rows } = await sql<Rank>`
-    with acquaintances as ${selectAcquaintanceRanks(input, minScore)}
+    with
+      acquaintances as ${selectAcquaintanceRanks(input, minScore)},
+      acquaintance_page as (${selectPage(input, 'acquaintances')}),
+      candidates as (
+        select ${RANK_COLUMNS} from acquaintance_page
+        union all
+        select ${RANK_COLUMNS} from ${selectNeighbourRanks(input, neighbours)} as neighbours
+        where score >= ${minNeighbourScore} and user_id not in (select user_id from acquaintances)
+        offset 0
+      )
+    ${selectPage(input, 'candidates')}
+  `.execute(db);
+  return rows;
+}
+
+/** The next page and one more, from the ranks in the common table expression `tableName`. */
+function selectPage(input: RankingInput, tableName: string): RawBuilder<Rank> {
+  return sql`
     select ${RANK_COLUMNS}
-    from (
-      select ${RANK_COLUMNS} from acquaintances
-      union all
-      select ${RANK_COLUMNS} from ${selectNeighbourRanks(input, neighbours)} as neighbours
-      where score >= ${minScore} and user_id not in (select user_id from acquaintances)
-    ) as candidates
+    from ${sql.table(tableName)}
     where ${isEligible(input)}
     order by score desc, event_count desc, goal_count desc, user_id
     limit ${PAGE_QUERY_LIMIT}
-  `.execute(db);
-  return rows;
+  `;
 }
 
 /** Chooses the index that finds the neighbours who can reach `minScore` in the least time. */
 function selectNeighbours(
   criteria: MatchCriteria,
   sample: NeighbourSample,
-  minScore: number,
+  minScore: RawBuilder<number>,
 ): RawBuilder<unknown> {
   if (sample.size < MAX_SAMPLE_SIZE) return selectAllNeighbours(criteria.origin);
   if (sample.textMatchCount <= PAGE_SIZE) return selectNeighboursByText(criteria);
