@@ -4,6 +4,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 const SERVER_ENTRY = path.resolve(import.meta.dirname, '../../apps/server/src/main.ts');
+export const ADMIN_ENTRY = path.resolve(import.meta.dirname, '../../apps/server/src/admin/main.ts');
 /** The same as in `npm start`. */
 const NODE_FLAGS = ['--max-semi-space-size=16'];
 const LISTENING_LOG_LINE = /Server listening at (http:[^"]+)/;

@@ -2,8 +2,7 @@ import { execFile } from 'node:child_process';
 import { mkdtempDisposable, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-const ADMIN_ENTRY = path.resolve(import.meta.dirname, '../../apps/server/src/admin/main.ts');
+import { ADMIN_ENTRY } from '../../dev/support/server-process.ts';
 
 /** Runs the admin command on the server's database, by default with no other setting. */
 export function runAdmin(server, args, environment = {}) {

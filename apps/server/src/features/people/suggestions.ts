@@ -1,7 +1,7 @@
 import type { Page } from '@turnout/domain/api/page.ts';
 import type { PeopleFilters, PersonProfile } from '@turnout/domain/people/person.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { decodeCursor, toPage } from '../../core/paging.ts';
+import { decodeCursor, toPage, toSinglePage } from '../../core/paging.ts';
 import { sealCursor, unsealCursor } from '../../core/sealed-cursor.ts';
 import { loadMe } from '../users/view.ts';
 import { rankPeople, rankSchema } from './ranking.ts';
@@ -11,7 +11,7 @@ export async function listSuggestions(
   ctx: ReadContext,
   { cursor, ...filters }: PeopleFilters & { cursor?: string },
 ): Promise<Page<PersonProfile>> {
-  if (!ctx.origin) return { items: [], nextCursor: null };
+  if (!ctx.origin) return toSinglePage([]);
   const after = cursor ? decodeCursor(await unsealCursor(ctx, cursor), rankSchema) : null;
   const me = await loadMe(ctx, ctx.userId);
   const ranks = await rankPeople(ctx.db, { me, origin: ctx.origin, filters, after });
