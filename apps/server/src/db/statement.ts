@@ -1,5 +1,5 @@
 import { isPlainObject, mapValues } from 'es-toolkit';
-import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
+import { PostgresQueryCompiler, sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database } from './database.ts';
 
 /** `Input` with a bound parameter in place of each string, number, date and array. */
@@ -7,7 +7,7 @@ export type Placeholders<Input> = { [Key in keyof Input]: ToPlaceholder<Input[Ke
 
 type ToPlaceholder<Value> = Value extends ShapeValue
   ? Value
-  : Value extends string | number | Date | readonly unknown[]
+  : Value extends string | number | bigint | Date | readonly unknown[]
     ? RawBuilder<Value>
     : Placeholders<Value>;
 
@@ -32,6 +32,20 @@ class Placeholder {
   }
 }
 
+/** Binds a placeholder once, however often the query uses it. An instance compiles one query. */
+class PlaceholderCompiler extends PostgresQueryCompiler {
+  readonly #references = new Map<unknown, string>();
+
+  protected override appendValue(value: unknown): void {
+    const reference = this.#references.get(value);
+    if (reference) return this.append(reference);
+    super.appendValue(value);
+    if (value instanceof Placeholder) {
+      this.#references.set(value, this.getCurrentParameterPlaceholder());
+    }
+  }
+}
+
 /**
  * Defines a statement that is built and compiled once, for a hot path where Kysely would take longer
  * than PostgreSQL. `buildQuery` runs again only for a new shape of input: other booleans or nulls.
@@ -41,11 +55,15 @@ export function defineStatement<Input, Row>(
 ): (db: Database, input: Input) => Promise<Row[]> {
   const queriesByShape = new Map<string, CompiledQuery<Row>>();
 
+  function compileQuery(db: Database, input: Input): CompiledQuery<Row> {
+    const placeholders = toPlaceholders(input, []) as Placeholders<Input>;
+    const { query, queryId } = buildQuery(db, placeholders).compile(db);
+    return new PlaceholderCompiler().compileQuery(query, queryId);
+  }
+
   return async (db, input) => {
     const shape = describeShape(input);
-    const query =
-      queriesByShape.get(shape) ??
-      buildQuery(db, toPlaceholders(input, []) as Placeholders<Input>).compile(db);
+    const query = queriesByShape.get(shape) ?? compileQuery(db, input);
     queriesByShape.set(shape, query);
 
     const parameters = query.parameters.map((parameter) =>
