@@ -7,9 +7,8 @@ import { createUserSocketRoute } from './realtime/user-socket.ts';
 
 export function createSocketRoutes(services: Services, signal: AbortSignal): SocketRoute[] {
   const userSockets = createSocketIndex();
+  // Subscribers are called in order, and a message is more urgent than its unread signal.
+  const threadRoute = createThreadSocketRoute(services, signal);
   relayUnreadSignals(services, userSockets);
-  return [
-    createUserSocketRoute(services.bus, userSockets),
-    createThreadSocketRoute(services, signal),
-  ];
+  return [createUserSocketRoute(services.bus, userSockets), threadRoute];
 }

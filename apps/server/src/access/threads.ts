@@ -1,6 +1,7 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Operand } from '../db/expressions.ts';
+import type { ThreadKind } from '../db/tables.ts';
 import { selectHostedCommunityIds } from './communities.ts';
 import { canManageEvent, canSeeEvent } from './events.ts';
 import { canSeeAuthor, isNotBlocked, selectBlockedIds, type UserIdOperand } from './users.ts';
@@ -13,31 +14,37 @@ interface ThreadMember {
   joinedAt: Date;
 }
 
-type MemberFilter =
+type MemberFilter = { kind?: ThreadKind } & (
   | { threadId: ThreadIdOperand; userId?: UserIdOperand }
-  | { threadId?: ThreadIdOperand; userId: UserIdOperand };
+  | { threadId?: ThreadIdOperand; userId: UserIdOperand }
+);
 
 /**
  * A subquery of who may read which thread: an event's hosts and those going, a community's members,
  * and the two users of a direct thread. Membership is derived, so it cannot disagree with them.
  */
-export function selectThreadMembers({ threadId, userId }: MemberFilter): RawBuilder<ThreadMember> {
-  // PostgreSQL does not push a join condition into a branch that has joins, so each has the filter.
-  const matchFilter = (threadColumn: string, userColumn: string): RawBuilder<boolean> => sql`
-    ${threadId ? sql`${sql.ref(threadColumn)} = ${threadId}` : sql`true`}
-    and ${sql.ref(userColumn)} ${userId ? sql`= ${userId}` : sql`is not null`}
-  `;
-  return sql`(
+export function selectThreadMembers(filter: MemberFilter): RawBuilder<ThreadMember> {
+  const queriesByKind: Record<ThreadKind, RawBuilder<ThreadMember>> = {
+    event: selectEventThreadMembers(filter),
+    community: selectCommunityThreadMembers(filter),
+    direct: selectDirectThreadMembers(filter),
+  };
+  const queries = filter.kind ? [queriesByKind[filter.kind]] : Object.values(queriesByKind);
+  return sql`(${sql.join(queries, sql` union all `)})`;
+}
+
+function selectEventThreadMembers(filter: MemberFilter): RawBuilder<ThreadMember> {
+  return sql`
     select hosted.thread_id, hosted.host_id as user_id, hosted.created_at as joined_at
     from events as hosted
-    where hosted.status <> 'draft' and ${matchFilter('hosted.threadId', 'hosted.hostId')}
+    where hosted.status <> 'draft' and ${matchesFilter(filter, 'hosted.threadId', 'hosted.hostId')}
     union all
     select cohosted.thread_id, cohost.user_id, cohosted.created_at
     from memberships as cohost join events as cohosted on cohosted.community_id = cohost.community_id
     where cohost.role = 'host'
       and cohosted.status <> 'draft'
       and cohost.user_id is distinct from cohosted.host_id
-      and ${matchFilter('cohosted.threadId', 'cohost.userId')}
+      and ${matchesFilter(filter, 'cohosted.threadId', 'cohost.userId')}
     union all
     select attended.thread_id, attendee.user_id, attendee.created_at
     from registrations as attendee join events as attended on attended.id = attendee.event_id
@@ -49,29 +56,51 @@ export function selectThreadMembers({ threadId, userId }: MemberFilter): RawBuil
           and cohost.user_id = attendee.user_id
           and cohost.role = 'host'
       )
-      and ${matchFilter('attended.threadId', 'attendee.userId')}
-    union all
+      and ${matchesFilter(filter, 'attended.threadId', 'attendee.userId')}
+  `;
+}
+
+function selectCommunityThreadMembers(filter: MemberFilter): RawBuilder<ThreadMember> {
+  return sql`
     select club.thread_id, club_member.user_id, club_member.joined_at
     from memberships as club_member join communities as club on club.id = club_member.community_id
-    where ${matchFilter('club.threadId', 'clubMember.userId')}
-    union all
-    select direct.thread_id, direct.user_id, direct.created_at
+    where ${matchesFilter(filter, 'club.threadId', 'clubMember.userId')}
+  `;
+}
+
+function selectDirectThreadMembers(filter: MemberFilter): RawBuilder<ThreadMember> {
+  return sql`
+    select direct.thread_id, direct.user_id, direct.created_at as joined_at
     from direct_participants as direct
-    where ${matchFilter('direct.threadId', 'direct.userId')}
+    where ${matchesFilter(filter, 'direct.threadId', 'direct.userId')}
       and ${isNotBlocked(sql.ref('direct.userId'), 'direct.peerId')}
       and (
         direct.is_host_inquiry
         or direct.peer_id is null
         or ${areConnected(sql.ref('direct.userId'), sql.ref('direct.peerId'))}
       )
-  )`;
+  `;
 }
 
+/** PostgreSQL does not push a join condition into a union's branch that has joins, so each has this. */
+function matchesFilter(
+  { threadId, userId }: MemberFilter,
+  threadColumn: string,
+  userColumn: string,
+): RawBuilder<SqlBool> {
+  return sql`
+    ${threadId ? sql`${sql.ref(threadColumn)} = ${threadId}` : sql`true`}
+    and ${sql.ref(userColumn)} ${userId ? sql`= ${userId}` : sql`is not null`}
+  `;
+}
+
+/** Pass the thread's `kind` where it is known, for a smaller plan. */
 export function canReadThread(
   userId: UserIdOperand,
   threadId: ThreadIdOperand,
+  kind?: ThreadKind,
 ): RawBuilder<boolean> {
-  return sql`exists ${selectThreadMembers({ threadId, userId })}`;
+  return sql`exists ${selectThreadMembers({ threadId, userId, kind })}`;
 }
 
 /** True for the hosts of the thread's event or community. */

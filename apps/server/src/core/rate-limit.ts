@@ -1,8 +1,8 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { Duration } from 'date-fns';
-import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { formatDuration } from 'date-fns/formatDuration';
 import { milliseconds } from 'date-fns/milliseconds';
+import { memoize } from 'es-toolkit';
 import ipaddr from 'ipaddr.js';
 import { sql, type RawBuilder } from 'kysely';
 import { defineStatement, type Placeholders } from '../db/statement.ts';
@@ -33,43 +33,34 @@ export async function consumeRateLimit(
   key: string,
   cost = 1,
 ): Promise<void> {
-  const rows = await upsertCounter(ctx.db, { window: toCounterWindow(limit, ctx.now), key, cost });
+  const upsertCounter = getCounterStatement(limit);
+  const rows = await upsertCounter(ctx.db, { now: ctx.now, key, cost });
   if (rows.length === 0) throw createRateLimitError(limit);
 }
 
-const upsertCounter = defineStatement(
-  (
-    _db,
-    { window, key, cost }: Placeholders<{ window: CounterWindow; key: string; cost: number }>,
-  ) =>
-    sql`with costs as (select ${key}::text, ${cost}::bigint) ${buildCounterUpsert(window, sql`costs`)}`,
+const getCounterStatement = memoize((limit: RateLimit) =>
+  defineStatement(
+    (_db, { now, key, cost }: Placeholders<{ now: Date; key: string; cost: number }>) =>
+      sql`with costs as (select ${key}::text, ${cost}::bigint) ${buildCounterUpsert(limit, now, sql`costs`)}`,
+  ),
 );
-
-/** A limit's parameters at one instant. */
-export interface CounterWindow {
-  limitName: string;
-  maxCount: number;
-  now: Date;
-  endsAt: Date;
-}
-
-export function toCounterWindow({ name, maxCount, window }: RateLimit, now: Date): CounterWindow {
-  return { limitName: name, maxCount, now, endsAt: addMilliseconds(now, milliseconds(window)) };
-}
 
 /**
  * Adds each `(key, cost)` row of `costs` to its counter, and returns the keys that stayed within
  * the limit. Rows are locked in key order, against deadlock.
  */
 export function buildCounterUpsert(
-  { limitName, maxCount, now, endsAt }: Placeholders<CounterWindow>,
+  limit: RateLimit,
+  now: RawBuilder<Date>,
   costs: RawBuilder<unknown>,
 ): RawBuilder<{ key: string }> {
+  const maxCount = sql.lit(limit.maxCount);
+  const endsAt = sql`${now}::timestamptz + ${sql.lit(`${milliseconds(limit.window)} milliseconds`)}`;
   const isWindowOpen = sql`counter.window_ends_at > ${now}`;
   const newCount = sql`excluded.used_count + case when ${isWindowOpen} then counter.used_count else 0 end`;
   return sql`
     insert into rate_limit_counters as counter (limit_name, key, used_count, window_ends_at)
-    select ${limitName}, key, cost, ${endsAt}
+    select ${sql.lit(limit.name)}, key, cost, ${endsAt}
     from ${costs} as request (key, cost)
     where cost <= ${maxCount}
     order by key

@@ -10,6 +10,7 @@ import { defineStatement, type Placeholders } from './statement.ts';
 export type DeclareVariable = <Value>(
   value: Expression<Value>,
   type:
+    | 'bigint'
     | 'float8'
     | 'integer'
     | 'integer[]'

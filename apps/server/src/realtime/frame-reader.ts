@@ -13,6 +13,7 @@ const AUTH_TIMEOUT_MS = 10_000;
 const MAX_QUEUED_FRAME_COUNT = 16;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
+const frameSchema = z.compile(clientFrameSchema);
 const frameIdSchema = z.object({ id: idSchema });
 
 /** Rejects with `unauthenticated` for a bad token. Resolves with no handlers if it closed the socket. */
@@ -34,7 +35,7 @@ export function readFrames(socket: Socket, authenticate: Authenticate, logger: L
 
   async function handleFirstFrame(json: unknown): Promise<void> {
     clearTimeout(authTimer);
-    const frame = clientFrameSchema.safeParse(json).data;
+    const frame = frameSchema.safeParse(json).data;
     if (frame?.type !== 'auth') return closeAsUnauthenticated();
     try {
       handlers = await authenticate(frame.token);
@@ -92,7 +93,7 @@ function parseJson(text: string): unknown {
 }
 
 function parseFrame(json: unknown): ClientFrame {
-  const { data, error } = clientFrameSchema.safeParse(json);
+  const { data, error } = frameSchema.safeParse(json);
   if (error) throw new ApiError('invalid-input', error.issues[0]?.message ?? 'Invalid frame');
   return data;
 }

@@ -1,13 +1,16 @@
 /** NOTIFY refuses a payload of 8,000 bytes. This leaves room for the topic. */
 const MAX_ITEM_BYTES = 7900;
 
-/** Groups `items` so that each group's JSON fits one payload. An item that fits none is dropped. */
+export function canFitInPayload(item: string): boolean {
+  return countBytes(item) <= MAX_ITEM_BYTES;
+}
+
+/** Groups `items` so that each group's JSON fits one payload. Each must pass `canFitInPayload`. */
 export function splitByPayloadSize(items: string[]): string[][] {
   const groups: string[][] = [];
   let freeByteCount = 0;
   for (const item of items) {
-    const byteCount = Buffer.byteLength(`${JSON.stringify(item)},`);
-    if (byteCount > MAX_ITEM_BYTES) continue;
+    const byteCount = countBytes(item);
     if (byteCount > freeByteCount) {
       groups.push([]);
       freeByteCount = MAX_ITEM_BYTES;
@@ -16,4 +19,8 @@ export function splitByPayloadSize(items: string[]): string[][] {
     freeByteCount -= byteCount;
   }
   return groups;
+}
+
+function countBytes(item: string): number {
+  return Buffer.byteLength(`${JSON.stringify(item)},`);
 }

@@ -1,4 +1,3 @@
-import type { Message } from '@turnout/domain/chat/message.ts';
 import type { UserTopic } from '@turnout/domain/realtime/topics.ts';
 import type { SystemWriteContext } from '../core/context.ts';
 import type { BusTopic } from './bus.ts';
@@ -15,11 +14,6 @@ export function signalUsers(
 /** Reports that messages of these threads were sent or took a new `changedSeq`. */
 export function signalMessagesChanged(ctx: SystemWriteContext, threadIds: readonly string[]): void {
   publishAfterCommit(ctx, 'thread-messages', threadIds);
-}
-
-/** Passes on a new message itself, which saves each process a read. It needs `signalMessagesChanged` too. */
-export function relayMessage(ctx: SystemWriteContext, message: Message): void {
-  publishAfterCommit(ctx, 'message-json', [JSON.stringify(message)]);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { SystemWriteContext } from '../../core/context.ts';
 import { hideFromPlanner } from '../../db/expressions.ts';
@@ -12,20 +13,21 @@ export interface NewMessage {
   photoUrl?: string | null;
 }
 
-/** New messages of one thread, as an array for each column. */
+/** An array for each field of `NewMessage`. */
+type MessageColumns = { [Field in keyof NewMessage]-?: NewMessage[Field][] };
+
+/** New messages of one thread. */
 export interface MessageBatch {
   threadId: string;
-  kind: string;
   now: Date;
-  ids: string[];
-  senderIds: (string | null)[];
-  texts: string[];
-  photoUrls: (string | null)[];
+  messages: { single: NewMessage } | { columns: MessageColumns };
 }
 
-const insertMessages = defineStatement(
-  (_db, batch: Placeholders<MessageBatch>) =>
-    sql`with ${buildIncomingCte(batch)}, ${buildStoredCtes(sql`true`)} select`,
+const getInsertStatement = memoize((kind: MessageKind) =>
+  defineStatement(
+    (_db, batch: Placeholders<MessageBatch>) =>
+      sql`with ${buildIncomingCte(batch)}, ${buildStoredCtes(batch, kind, sql`true`)} select`,
+  ),
 );
 
 /** Stores `messages` in order, with no check of their senders. */
@@ -35,70 +37,72 @@ export async function appendMessages(
   kind: MessageKind,
   messages: NewMessage[],
 ): Promise<void> {
-  await insertMessages(ctx.db, toMessageBatch({ threadId, kind, now: ctx.now }, messages));
+  const insertMessages = getInsertStatement(kind);
+  await insertMessages(ctx.db, toMessageBatch(threadId, ctx.now, messages));
   signalMessagesChanged(ctx, [threadId]);
 }
 
-export function toMessageBatch(
-  sharedFields: { threadId: string; kind: MessageKind; now: Date },
-  messages: NewMessage[],
-): MessageBatch {
-  return {
-    ...sharedFields,
-    ids: messages.map((message) => message.id),
-    senderIds: messages.map((message) => message.senderId),
-    texts: messages.map((message) => message.text),
-    photoUrls: messages.map((message) => message.photoUrl ?? null),
+export function toMessageBatch(threadId: string, now: Date, messages: NewMessage[]): MessageBatch {
+  if (messages[0] && messages.length === 1) {
+    const { id, senderId, text, photoUrl = null } = messages[0];
+    return { threadId, now, messages: { single: { id, senderId, text, photoUrl } } };
+  }
+  const columns = {
+    id: messages.map((message) => message.id),
+    senderId: messages.map((message) => message.senderId),
+    text: messages.map((message) => message.text),
+    photoUrl: messages.map((message) => message.photoUrl),
   };
+  return { threadId, now, messages: { columns } };
 }
 
 /**
- * Defines `incoming`, with a row for each message, and locks the thread until commit. A locking
- * read returns the row's newest version, so `last_seq` is current even after waiting for the lock.
+ * Defines `incoming`, with a row for each message. A single message is a `values` row, for which the
+ * planner omits the joins and sorts of the rest of the statement.
  */
-export function buildIncomingCte(batch: Placeholders<MessageBatch>): RawBuilder<unknown> {
-  return sql`
-    incoming as (
-      select
-        id, sender_id, text, photo_url, position, thread_id, last_seq, sent_at,
-        ${batch.kind}::message_kind as kind
-      from
-        (
-          select id as thread_id, last_seq, greatest(last_message_at, ${batch.now}) as sent_at
-          from threads where id = ${batch.threadId}
-          for no key update
-        ) as thread,
-        unnest(
-          ${hideFromPlanner(batch.ids, 'uuid[]')},
-          ${batch.senderIds}::uuid[],
-          ${batch.texts}::text[],
-          ${batch.photoUrls}::text[]
-        ) with ordinality as message (id, sender_id, text, photo_url, position)
-    )
-  `;
+export function buildIncomingCte({ messages }: Placeholders<MessageBatch>): RawBuilder<unknown> {
+  const isSingle = 'single' in messages;
+  const { id, senderId, text, photoUrl } = isSingle ? messages.single : messages.columns;
+  const rows = isSingle
+    ? sql`(values (${id}::uuid, ${senderId}::uuid, ${text}::text, ${photoUrl}::text, 1))`
+    : sql`unnest(
+        ${hideFromPlanner<unknown>(id, 'uuid[]')}, ${senderId}::uuid[], ${text}::text[], ${photoUrl}::text[]
+      ) with ordinality`;
+  const columns = sql`id, sender_id, text, photo_url, position`;
+  return sql`incoming as not materialized (select ${columns} from ${rows} as message (${columns}))`;
 }
 
 /**
- * Numbers and inserts the `incoming` messages that satisfy `condition`, and advances the thread's
- * counter. Defines `stored`, which omits a message whose id is already in use.
+ * Numbers and inserts the `incoming` messages that satisfy `condition`. Advancing the thread's counter
+ * locks it until commit. Defines `stored`, which omits a message whose id is already in use.
  */
-export function buildStoredCtes(condition: RawBuilder<unknown>): RawBuilder<unknown> {
-  const seq = sql`last_seq + row_number() over (order by position)`;
+export function buildStoredCtes(
+  { threadId, now }: Placeholders<MessageBatch>,
+  kind: MessageKind,
+  condition: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  const seq = sql`last_seq - later_count`;
   // A conflict uses up a number, and a gap makes every device fetch. So it is left to resolve only
   // an id that was stored after this statement began.
   return sql`
-    stored as (
-      insert into messages (id, thread_id, seq, changed_seq, kind, sender_id, text, photo_url, sent_at)
-      select id, thread_id, ${seq}, ${seq}, kind, sender_id, text, photo_url, sent_at
+    accepted as (
+      select id, sender_id, text, photo_url, row_number() over (order by position desc) - 1 as later_count
       from incoming
       where ${condition} and not exists (select from messages where messages.id = incoming.id)
+    ),
+    thread as (
+      update threads set
+        last_seq = last_seq + (select count(*) from accepted),
+        last_message_at = greatest(last_message_at, ${now})
+      where id = ${threadId} and exists (table accepted)
+      returning id as thread_id, last_seq, last_message_at as sent_at
+    ),
+    stored as (
+      insert into messages (id, thread_id, seq, changed_seq, kind, sender_id, text, photo_url, sent_at)
+      select id, thread_id, ${seq}, ${seq}, ${sql.lit(kind)}, sender_id, text, photo_url, sent_at
+      from thread, accepted
       on conflict (id) do nothing
       returning id, thread_id, seq, changed_seq, kind, sender_id, text, photo_url, sent_at, is_deleted
-    ),
-    advanced as (
-      update threads set last_seq = newest.seq, last_message_at = newest.sent_at
-      from (select thread_id, seq, sent_at from stored order by seq desc limit 1) as newest
-      where threads.id = newest.thread_id
     )
   `;
 }

@@ -9,7 +9,7 @@ import {
   selectHiddenSenderIds,
 } from '../../access/threads.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { selectMessages, toMessage } from './message-view.ts';
+import { selectMessages } from './message-view.ts';
 
 /** A client that is further behind than this receives the newest page instead of every change. */
 const MAX_CHANGE_COUNT = 200;
@@ -41,11 +41,11 @@ export async function listMessageChanges(
     const { items, nextCursor } = await loadMessagePage(ctx, threadId);
     return { ...position, items, snapshot: { hasOlder: nextCursor !== null } };
   }
-  const rows = await selectVisibleMessages(ctx, threadId)
+  const items = await selectVisibleMessages(ctx, threadId)
     .where('changedSeq', '>', after)
     .orderBy('changedSeq')
     .execute();
-  return { ...position, items: rows.map(toMessage), snapshot: null };
+  return { ...position, items, snapshot: null };
 }
 
 /**
@@ -72,7 +72,7 @@ async function loadMessagePage(
     .limit(MESSAGE_PAGE_SIZE + 1);
   if (beforeSeq !== undefined) query = query.where('seq', '<', beforeSeq);
   const rows = await query.execute();
-  const items = rows.slice(0, MESSAGE_PAGE_SIZE).map(toMessage);
+  const items = rows.slice(0, MESSAGE_PAGE_SIZE);
   return { items, nextCursor: rows.length > items.length ? String(items.at(-1)?.seq) : null };
 }
 

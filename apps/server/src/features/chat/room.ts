@@ -11,7 +11,7 @@ import {
   sendFrame,
   type AuthenticatedSocket,
 } from '../../realtime/socket.ts';
-import { selectMessages, toMessage } from './message-view.ts';
+import { selectMessages } from './message-view.ts';
 
 const DELIVERY_BATCH_SIZE = 500;
 
@@ -50,10 +50,12 @@ export async function refreshRoom(ctx: SystemContext, room: Room): Promise<void>
   }
 }
 
-/** Delivers `message` if `room` lacks nothing else. Otherwise the next refresh delivers it. */
-export function deliverRelayedMessage(room: Room, message: Message): void {
+/** Returns false, and delivers nothing, if `room` needs a refresh first. */
+export function deliverRelayedMessage(room: Room, message: Message): boolean {
   const isIdle = !room.isRefreshing && room.uncheckedSockets.size === 0;
-  if (isIdle && room.cursor === message.changedSeq - 1) broadcastMessages(room, [message]);
+  if (!isIdle || room.cursor !== message.changedSeq - 1) return false;
+  broadcastMessages(room, [message]);
+  return true;
 }
 
 export function closeAsForbidden({ webSocket }: AuthenticatedSocket): void {
@@ -95,12 +97,12 @@ const selectChanges = defineStatement(
 /** Sends the next changes after the room's cursor. Returns whether more may be waiting. */
 async function deliverChanges(ctx: SystemContext, room: Room): Promise<boolean> {
   if (room.cursor === undefined) return false;
-  const rows = await selectChanges(ctx.db, { threadId: room.threadId, cursor: room.cursor });
-  if (rows.length === 0) return false;
+  const messages = await selectChanges(ctx.db, { threadId: room.threadId, cursor: room.cursor });
+  if (messages.length === 0) return false;
   // A right may have been lost while the query ran.
   await checkSockets(ctx, room);
-  broadcastMessages(room, rows.map(toMessage));
-  return rows.length === DELIVERY_BATCH_SIZE;
+  broadcastMessages(room, messages);
+  return messages.length === DELIVERY_BATCH_SIZE;
 }
 
 function broadcastMessages(room: Room, messages: Message[]): void {

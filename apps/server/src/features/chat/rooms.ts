@@ -1,7 +1,7 @@
-import type { Message } from '@turnout/domain/chat/message.ts';
 import { createCoalescer } from '../../core/coalescer.ts';
 import { createSystemContext } from '../../core/context.ts';
 import type { Services } from '../../core/services.ts';
+import { subscribeToRelayedMessages } from '../../realtime/message-relay.ts';
 import { createSocketIndex } from '../../realtime/socket-index.ts';
 import { scheduleSweeps } from '../../realtime/sweep.ts';
 import { deliverRelayedMessage, refreshRoom, type Room, type RoomSocket } from './room.ts';
@@ -45,11 +45,9 @@ export function createRooms(services: Services, signal: AbortSignal): Rooms {
     for (const threadId of [...roomsByThreadId.keys()]) await checkRoom(threadId);
   }
 
-  bus.subscribe('message-json', (jsonTexts) => {
-    for (const message of jsonTexts.map((text) => JSON.parse(text) as Message)) {
-      const room = roomsByThreadId.get(message.threadId);
-      if (room) deliverRelayedMessage(room, message);
-    }
+  subscribeToRelayedMessages(bus, (message) => {
+    const room = roomsByThreadId.get(message.threadId);
+    if (room && !deliverRelayedMessage(room, message)) void requestRefresh(room.threadId);
   });
   bus.subscribe('thread-messages', (threadIds) => {
     for (const threadId of threadIds) void requestRefresh(threadId);

@@ -16,7 +16,7 @@ import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
-import { selectMessages, toMessage } from './message-view.ts';
+import { selectMessages } from './message-view.ts';
 import { isThreadMuted } from './mutes.ts';
 import { countUnreadMessages } from './unread.ts';
 
@@ -67,7 +67,7 @@ export async function loadThreadViews(
     ])
     .execute();
 
-  const views = rows.map(({ event, community, lastMessage, ...row }) => ({
+  const views = rows.map(({ event, community, ...row }) => ({
     ...row,
     refId: event?.id ?? community?.id ?? null,
     title: event?.title ?? community?.name ?? row.peer?.displayName ?? DELETED_USER_NAME,
@@ -76,7 +76,6 @@ export async function loadThreadViews(
       startAt: new Date(event.startAt).toISOString(),
       startOffsetMinutes: getOffsetMinutes(new Date(event.startAt), event.timeZone),
     },
-    lastMessage: lastMessage && toMessage(lastMessage),
   }));
   const viewsById = new Map(views.map((view) => [view.id, view]));
   return threadIds.flatMap((id) => viewsById.get(id) ?? []);

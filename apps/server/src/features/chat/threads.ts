@@ -1,3 +1,4 @@
+import { createThreadNotFoundError } from '../../access/threads.ts';
 import type { SystemWriteContext } from '../../core/context.ts';
 import type { Database } from '../../db/database.ts';
 import { isAnyOf } from '../../db/expressions.ts';
@@ -28,14 +29,11 @@ export async function lockThreads(ctx: SystemWriteContext, threadIds: string[]):
     .execute();
 }
 
-export async function findThreadKind(
-  db: Database,
-  threadId: string,
-): Promise<ThreadKind | undefined> {
+export async function loadThreadKind(db: Database, threadId: string): Promise<ThreadKind> {
   const thread = await db
     .selectFrom('threads')
     .select('kind')
     .where('id', '=', threadId)
-    .executeTakeFirst();
-  return thread?.kind;
+    .executeTakeFirstOrThrow(createThreadNotFoundError);
+  return thread.kind;
 }

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { selectThreadMembers } from '../../access/threads.ts';
 import { createCoalescer } from '../../core/coalescer.ts';
 import type { Services } from '../../core/services.ts';
+import { subscribeToRelayedMessages } from '../../realtime/message-relay.ts';
 import type { SocketIndex } from '../../realtime/socket-index.ts';
 import { broadcastFrame, type AuthenticatedSocket } from '../../realtime/socket.ts';
 
@@ -35,4 +36,5 @@ export function relayUnreadSignals(
   }
 
   bus.subscribe('thread-messages', (threadIds) => threadIds.forEach(requestSignals));
+  subscribeToRelayedMessages(bus, (message) => requestSignals(message.threadId));
 }

@@ -6,8 +6,9 @@ import {
   type ExpressionBuilder,
   type RawBuilder,
 } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SystemContext } from '../../core/context.ts';
+import { selectJsonObject } from '../../db/json.ts';
 import type { DB } from '../../db/tables.ts';
 
 /** The columns of a `UserSummary`. */
@@ -17,7 +18,7 @@ export const USER_SUMMARY_COLUMNS = ['users.id', 'users.displayName', 'users.pho
 export function selectUserSummary(
   userId: Expression<string | null>,
 ): RawBuilder<UserSummary | null> {
-  return jsonObjectFrom(
+  return selectJsonObject(
     expressionBuilder<DB>()
       .selectFrom('users')
       .select(USER_SUMMARY_COLUMNS)
