@@ -1,6 +1,6 @@
 import { ACTIVITIES } from '@turnout/domain/interests/activity.ts';
 import { SKILLS } from '@turnout/domain/interests/skill.ts';
-import { MAX_SAMPLE_SIZE } from '@turnout/server/features/people/ranking.ts';
+import { MAX_SAMPLE_SIZE } from '@turnout/server/features/people/sample.ts';
 import { refreshMatchProfiles } from '@turnout/server/features/users/match-profile.ts';
 import { keyBy, omit, range, zipObject } from 'es-toolkit';
 import * as fc from 'fast-check';

@@ -1,12 +1,14 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { SelectQueryBuilder } from 'kysely';
-import type { ReadContext } from '../core/context.ts';
 import type { DB } from '../db/tables.ts';
-import { isNotBlocked } from './users.ts';
+import { isNotBlocked, type Reader } from './users.ts';
 
 /** The start of every read of people. */
-export function selectVisibleUsers(ctx: ReadContext): SelectQueryBuilder<DB, 'users', object> {
-  return ctx.db.selectFrom('users').where(isNotBlocked(ctx.userId, 'users.id'));
+export function selectVisibleUsers({
+  db,
+  userId,
+}: Reader): SelectQueryBuilder<DB, 'users', object> {
+  return db.selectFrom('users').where(isNotBlocked(userId, 'users.id'));
 }
 
 /** The one response for a user who is missing and for one behind a block. */

@@ -1,7 +1,14 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { Database } from '../db/database.ts';
 
 /** A user id, or a column of ids when one query checks many users. */
 export type UserIdOperand = string | Expression<string>;
+
+/** Whom a query is for. A `ReadContext` is one, and so are a statement's `db` and placeholder. */
+export interface Reader {
+  db: Database;
+  userId: UserIdOperand;
+}
 
 /** Equals no user's id, so a rule grants it only what it grants to a user with no relationships. */
 export const ANONYMOUS_USER_ID: UserIdOperand = sql<string>`null::uuid`;

@@ -6,7 +6,7 @@ import { MAX_PLACE_LABEL_LENGTH } from '../places/place.ts';
 import { photoUrlSchema } from '../validation/photo-url.ts';
 import { createTextSchema } from '../validation/text.ts';
 
-const MAX_GOAL_COUNT = 10;
+export const MAX_GOAL_COUNT = 10;
 
 const unitsSchema = z.enum(['metric', 'imperial']);
 export type Units = z.infer<typeof unitsSchema>;

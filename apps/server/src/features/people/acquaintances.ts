@@ -1,12 +1,14 @@
 import { MATCH_WEIGHTS, MAX_SCORED_COMMUNITY_COUNT } from '@turnout/domain/matching/score.ts';
 import { sql, type RawBuilder } from 'kysely';
 import { selectOwnCommunityIds } from '../../access/communities.ts';
+import type { Criteria } from './criteria.ts';
 import {
   countSharedGoals,
   matchesFilters,
+  PROFILE_ACTIVITY_BITS,
   PROFILE_COLUMNS,
+  selectMaxInterestScore,
   selectProfileScore,
-  type MatchCriteria,
 } from './matching.ts';
 import { selectSharedEvents } from './shared-counts.ts';
 
@@ -19,28 +21,30 @@ const COMMUNITY_SCORE = sql`
 
 /** The ranks of those who share a community or an event with the reader, and reach `minScore`. */
 export function selectAcquaintanceRanks(
-  criteria: MatchCriteria,
-  minScore: number,
+  criteria: Criteria,
+  minScore: RawBuilder<number>,
 ): RawBuilder<unknown> {
-  const { me, filters } = criteria;
+  const minProfileScore = sql`${minScore} - ${sql.lit(MAX_COMMUNITY_SCORE)}`;
+  // This bound is cheaper than the score, and excludes most members of a large community.
+  const maxProfileScore = sql`${selectMaxInterestScore(criteria, PROFILE_ACTIVITY_BITS)} + ${sql.lit(MATCH_WEIGHTS.near)}`;
   return sql`(
     select user_id, profile_score + ${COMMUNITY_SCORE} as score, count(event_id)::integer as event_count, goal_count
     from (
       select
         user_id, community_id, event_id,
         ${selectProfileScore(criteria)} as profile_score,
-        ${countSharedGoals(me.goals)} as goal_count
-      from ${selectAcquaintances(me.id)} as match_profiles
-      where ${matchesFilters(filters)}
+        ${countSharedGoals(criteria)} as goal_count
+      from ${selectAcquaintances(criteria.userId)} as match_profiles
+      where ${maxProfileScore} >= ${minProfileScore} and ${matchesFilters(criteria)}
     ) as matches
-    where profile_score >= ${minScore - MAX_COMMUNITY_SCORE}
+    where profile_score >= ${minProfileScore}
     group by user_id, profile_score, goal_count
     having profile_score + ${COMMUNITY_SCORE} >= ${minScore}
   )`;
 }
 
 /** A discoverable user's profile, once for each community and event that they share with `userId`. */
-function selectAcquaintances(userId: string): RawBuilder<unknown> {
+function selectAcquaintances(userId: RawBuilder<string>): RawBuilder<unknown> {
   return sql`(
     select ${PROFILE_COLUMNS}, community_id, null::uuid as event_id
     from member_profiles

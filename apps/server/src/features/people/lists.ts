@@ -13,7 +13,8 @@ import { selectConnectedIds } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/paging.ts';
 import { loadEventPage } from '../events/lists.ts';
-import { matchesFilters } from './matching.ts';
+import { toWordPatterns } from '../users/match-profile.ts';
+import { hasNameLike } from './matching.ts';
 import { loadPerson, selectOpenRequests, selectPeople } from './view.ts';
 
 const connectionCursorSchema = z.tuple([profileFieldsSchema.shape.displayName, idSchema]);
@@ -27,7 +28,7 @@ export async function listConnections(
   let query = selectPeople(ctx)
     .where('users.id', 'in', selectConnectedIds(ctx.userId))
     .leftJoin('matchProfiles', 'matchProfiles.userId', 'users.id')
-    .where(matchesFilters({ q }))
+    .where(hasNameLike(toWordPatterns(q)))
     .orderBy(sortName)
     .orderBy('users.id')
     .limit(PAGE_QUERY_LIMIT);

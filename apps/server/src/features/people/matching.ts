@@ -1,15 +1,10 @@
-import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
-import { ACTIVITIES, type Activity } from '@turnout/domain/interests/activity.ts';
-import type { Interest } from '@turnout/domain/interests/interest.ts';
-import type { Skill } from '@turnout/domain/interests/skill.ts';
 import { MATCH_WEIGHTS, NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
-import type { PeopleFilters } from '@turnout/domain/people/person.ts';
-import type { Me } from '@turnout/domain/users/user.ts';
-import { uniq } from 'es-toolkit';
+import { MAX_GOAL_COUNT } from '@turnout/domain/users/user.ts';
+import { range } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { selectCosine, toCosine, toUnitVector } from '../../db/distance.ts';
-import { normalizeGoal, toWordPatterns } from '../users/match-profile.ts';
-import { encodeActivityBits, encodeSkillBits, getActivityMask } from '../users/skill-bits.ts';
+import { selectCosine, toCosine } from '../../db/distance.ts';
+import type { Operand } from '../../db/expressions.ts';
+import type { Criteria } from './criteria.ts';
 
 // Each expression here reads the row named `match_profiles` in the enclosing query.
 
@@ -18,62 +13,75 @@ export const PROFILE_COLUMNS = sql`
   user_id, skill_bits, unit_x, unit_y, unit_z, goals, name_words, area_words
 `;
 
-export interface MatchCriteria {
-  me: Me;
-  origin: Coordinates;
-  filters: PeopleFilters;
-}
+/** The low bit of each pair is set where the profile has that activity. The high bits mean nothing. */
+export const PROFILE_ACTIVITY_BITS = sql<bigint>`(match_profiles.skill_bits | (match_profiles.skill_bits >> 1))`;
 
 /** `computeMatchScore` in SQL, without the points for shared communities. */
-export function selectProfileScore({ me, origin }: MatchCriteria): RawBuilder<number> {
-  const isNear = sql`${selectCosine('matchProfiles', toUnitVector(origin))} >= ${toCosine(NEAR_DISTANCE_M)}`;
-  const distanceScore = sql`case when ${isNear} then ${sql.lit(MATCH_WEIGHTS.near)} else 0 end`;
-  return sql`(${sql.join([...me.interests.map(selectActivityScore), distanceScore], sql` + `)})`;
+export function selectProfileScore(criteria: Criteria): RawBuilder<number> {
+  const { sharedActivity, sameSkill, near } = MATCH_WEIGHTS;
+  const isNear = sql`${selectCosine('matchProfiles', criteria.origin)} >= ${sql.lit(toCosine(NEAR_DISTANCE_M))}`;
+  return sql`(
+    ${sql.lit(sharedActivity)} * ${countBits(sql`${PROFILE_ACTIVITY_BITS} & ${criteria.activityBits}`)}
+    + ${sql.lit(sameSkill)} * ${countBits(selectSameSkillBits(criteria))}
+    + case when ${isNear} then ${sql.lit(near)} else 0 end
+  )::integer`;
 }
 
-function selectActivityScore(interest: Interest): RawBuilder<number> {
+/** What a user with `activityBits` scores for interests if every skill is the same as the reader's. */
+export function selectMaxInterestScore(
+  criteria: Criteria,
+  activityBits: RawBuilder<bigint>,
+): RawBuilder<number> {
   const { sharedActivity, sameSkill } = MATCH_WEIGHTS;
-  return sql`
-    case ${selectSkillBits(interest.activity)}
-      when 0 then 0
-      when ${encodeSkillBits([interest])} then ${sql.lit(sharedActivity + sameSkill)}
-      else ${sql.lit(sharedActivity)}
-    end
-  `;
+  return sql`(${sql.lit(sharedActivity + sameSkill)} * ${countBits(sql`${activityBits} & ${criteria.activityBits}`)})`;
+}
+
+/** Those of `activityBits` in which the profile has the skill of `skillBits`. */
+function selectSameSkillBits({
+  activityBits,
+  skillBits,
+}: Pick<Criteria, 'activityBits' | 'skillBits'>): RawBuilder<bigint> {
+  // The exclusive or clears each pair of bits that is equal.
+  const differences = sql`(match_profiles.skill_bits # ${skillBits})`;
+  return sql`(${activityBits} & ~(${differences} | (${differences} >> 1)))`;
+}
+
+function countBits(bits: RawBuilder<bigint>): RawBuilder<number> {
+  return sql`bit_count((${bits})::bit(64))`;
 }
 
 /** A sum of comparisons, because a subquery over `unnest` would start again for every row. */
-export function countSharedGoals(goals: string[]): RawBuilder<number> {
-  const matches = uniq(goals.map(normalizeGoal)).map(
-    (goal) => sql`(${goal} = any(match_profiles.goals))::integer`,
+export function countSharedGoals({ goals }: Criteria): RawBuilder<number> {
+  const matches = range(1, MAX_GOAL_COUNT + 1).map(
+    (position) =>
+      sql`(${goals}[${sql.lit(position)}] = any(match_profiles.goals) is true)::integer`,
   );
-  return sql`(${sql.join([sql`0`, ...matches], sql` + `)})`;
+  return sql`case when match_profiles.goals && ${goals} then ${sql.join(matches, sql` + `)} else 0 end`;
 }
 
-export function matchesFilters({
-  q,
-  area,
-  goal,
-  activity,
-  skill,
-}: PeopleFilters): RawBuilder<SqlBool> {
-  const conditions = [sql`true`];
-  if (q) conditions.push(sql`match_profiles.name_words like all (${toWordPatterns(q)})`);
-  if (area) conditions.push(sql`match_profiles.area_words like all (${toWordPatterns(area)})`);
-  if (goal) conditions.push(sql`${normalizeGoal(goal)} = any(match_profiles.goals)`);
-  if (skill) conditions.push(hasSkill(skill, activity ? [activity] : ACTIVITIES));
-  else if (activity) conditions.push(sql`${selectSkillBits(activity)} <> 0`);
-  return sql`(${sql.join(conditions, sql` and `)})`;
+export function matchesFilters(criteria: Criteria): RawBuilder<SqlBool> {
+  return sql`(${matchesInterestFilter(criteria)} and ${matchesTextFilter(criteria)})`;
 }
 
-/** Tests all `activities` at once: the exclusive or clears the pair of bits of each that has `skill`. */
-function hasSkill(skill: Skill, activities: Activity[]): RawBuilder<SqlBool> {
-  const expectedBits = encodeSkillBits(activities.map((activity) => ({ activity, skill })));
-  const differences = sql`(match_profiles.skill_bits # ${expectedBits})`;
-  const lowBits = encodeActivityBits(activities);
-  return sql`((${differences} | (${differences} >> 1)) & ${lowBits}) <> ${lowBits}`;
+function matchesInterestFilter({ interestFilter }: Criteria): RawBuilder<SqlBool> {
+  if (!interestFilter) return sql`true`;
+  const { activityBits, skillBits } = interestFilter;
+  return skillBits
+    ? sql`${selectSameSkillBits({ activityBits, skillBits })} <> 0`
+    : sql`${PROFILE_ACTIVITY_BITS} & ${activityBits} <> 0`;
 }
 
-function selectSkillBits(activity: Activity): RawBuilder<number> {
-  return sql`(match_profiles.skill_bits & ${getActivityMask(activity)})`;
+export function matchesTextFilter({ textFilter }: Criteria): RawBuilder<SqlBool> {
+  if (!textFilter) return sql`true`;
+  // `is true` keeps this order, in which the usual filter runs first.
+  return sql`(
+    ${hasNameLike(textFilter.namePatterns)}
+    and match_profiles.area_words like all (${textFilter.areaPatterns})
+    and match_profiles.goals @> ${textFilter.goals}
+  ) is true`;
+}
+
+/** `patterns` come from `toWordPatterns`. */
+export function hasNameLike(patterns: Operand<string[]>): RawBuilder<SqlBool> {
+  return sql`match_profiles.name_words like all (${patterns})`;
 }

@@ -1,29 +1,24 @@
-import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
-import type { Activity } from '@turnout/domain/interests/activity.ts';
 import { MATCH_WEIGHTS } from '@turnout/domain/matching/score.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { hideFromPlanner, preventIndexUse } from '../../db/expressions.ts';
-import { tokenizeText } from '../places/tokenize.ts';
-import { normalizeGoal } from '../users/match-profile.ts';
-import { encodeActivityBits } from '../users/skill-bits.ts';
-import { PROFILE_COLUMNS, type MatchCriteria } from './matching.ts';
-import { isInNearBox, isInOuterRegion, isInRegion } from './region.ts';
+import { preventIndexUse } from '../../db/expressions.ts';
+import type { Criteria } from './criteria.ts';
+import { PROFILE_COLUMNS, selectMaxInterestScore } from './matching.ts';
+import { isHomeInBox } from './region.ts';
 
 // Neighbours are the discoverable users in the reader's region. Each subquery here finds some of
 // their profiles through an index, and leaves the filters and the scores to its caller.
 
-const MAX_SCORE_PER_ACTIVITY = MATCH_WEIGHTS.sharedActivity + MATCH_WEIGHTS.sameSkill;
-
-export function selectAllNeighbours(origin: Coordinates): RawBuilder<unknown> {
-  return selectProfiles(isInRegion(origin));
+export function selectAllNeighbours({ region }: Criteria): RawBuilder<unknown> {
+  return selectProfiles(isHomeInBox(region.outerBox));
 }
 
-/** Prefers those around `origin`, who score higher. */
-export function selectNeighbourSample(origin: Coordinates, maxCount: number): RawBuilder<unknown> {
+/** Prefers those around the origin, who score higher. */
+export function selectNeighbourSample({ region }: Criteria, maxCount: number): RawBuilder<unknown> {
+  const isInNearBox = isHomeInBox(region.nearBox);
   return sql`(
-    ${selectProfiles(isInNearBox(origin))}
+    ${selectProfiles(isInNearBox)}
     union all
-    ${selectProfiles(isInOuterRegion(origin))}
+    ${selectProfiles(sql`${isHomeInBox(region.outerBox)} and not ${isInNearBox}`)}
     limit ${sql.lit(maxCount)}
   )`;
 }
@@ -32,32 +27,33 @@ export function selectNeighbourSample(origin: Coordinates, maxCount: number): Ra
  * Includes everyone who matches `q`, `area` and `goal`. The index scan collects the matches of every
  * region, so it suits only text that is rare.
  */
-export function selectNeighboursByText({ origin, filters }: MatchCriteria): RawBuilder<unknown> {
-  const words = tokenizeText(`${filters.q ?? ''} ${filters.area ?? ''}`).join(' ');
-  const goals = filters.goal ? [normalizeGoal(filters.goal)] : [];
+export function selectNeighboursByText(criteria: Criteria): RawBuilder<unknown> {
+  const { region, textFilter } = criteria;
+  if (!textFilter) return selectAllNeighbours(criteria);
   return selectProfiles(sql`
     to_word_prefixes(name_words || area_words, 1) || goals
-      @> (select to_word_prefixes(${hideFromPlanner(words, 'text')}, 5) || ${goals}::text[])
-    and ${preventIndexUse(isInRegion(origin))}
+      @> (select to_word_prefixes(${textFilter.words}, 5) || ${textFilter.goals})
+    and ${preventIndexUse(isHomeInBox(region.outerBox))}
   `);
 }
 
 /** Includes everyone who reaches `minScore`, and omits those who share too few activities to. */
 export function selectNeighboursByScore(
-  { me, origin, filters }: MatchCriteria,
+  criteria: Criteria,
   minScore: RawBuilder<number>,
 ): RawBuilder<unknown> {
-  const sharedCount = countActivities(me.interests.map((interest) => interest.activity));
-  const missingScore = sql`${minScore} - ${sharedCount} * ${sql.lit(MAX_SCORE_PER_ACTIVITY)}`;
+  const { region, interestFilter } = criteria;
+  const setBits = sql<bigint>`activity_sets.activity_bits`;
+  const missingScore = sql`${minScore} - ${selectMaxInterestScore(criteria, setBits)}`;
   const canReachAnywhere = sql`${missingScore} <= 0`;
   const canReachOnlyIfNear = sql`${missingScore} between 1 and ${sql.lit(MATCH_WEIGHTS.near)}`;
-  const hasActivity = filters.activity
-    ? sql`${countActivities([filters.activity])} > 0`
+  const hasActivity = interestFilter
+    ? sql`${setBits} & ${interestFilter.activityBits} <> 0`
     : sql`true`;
   return sql`(
-    ${selectProfilesOfSets(sql`${canReachAnywhere} and ${hasActivity}`, isInRegion(origin))}
+    ${selectProfilesOfSets(sql`${canReachAnywhere} and ${hasActivity}`, isHomeInBox(region.outerBox))}
     union all
-    ${selectProfilesOfSets(sql`${canReachOnlyIfNear} and ${hasActivity}`, isInNearBox(origin))}
+    ${selectProfilesOfSets(sql`${canReachOnlyIfNear} and ${hasActivity}`, isHomeInBox(region.nearBox))}
   )`;
 }
 
@@ -76,11 +72,6 @@ function selectProfilesOfSets(
     from activity_sets, lateral (${profilesOfSet} order by lat) as profiles
     where ${isSetIncluded}
   )`;
-}
-
-/** How many of `activities` the row named `activity_sets` has. */
-function countActivities(activities: Activity[]): RawBuilder<number> {
-  return sql`bit_count((activity_sets.activity_bits & ${encodeActivityBits(activities)})::bit(64))`;
 }
 
 function selectProfiles(condition: RawBuilder<SqlBool>): RawBuilder<unknown> {

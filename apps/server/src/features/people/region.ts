@@ -1,48 +1,71 @@
-import { createBoundsAround, splitAtAntimeridian } from '@turnout/domain/geo/bounding-box.ts';
+import { createBoundsAround } from '@turnout/domain/geo/bounding-box.ts';
 import type { BoundingBox, Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
+import { mapValues } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-
-// These conditions read the home of the row named `match_profiles`.
+import type { DeclareVariable } from '../../db/json-statement.ts';
+import type { Placeholders } from '../../db/statement.ts';
 
 const REGION_RADIUS_M = 50_000;
 const REGION_STEPS_PER_DEGREE = 10;
 /** Covers the rounding error of the distance test. */
 const NEAR_MARGIN_M = 1;
 
-/**
- * The region's edges lie on a fixed grid of about 10 km. With a circle, a reader could move `origin`
- * until someone drops out of the list, and so measure the distance to their home.
- */
-export function isInRegion(origin: Coordinates): RawBuilder<SqlBool> {
+interface Box {
+  edges: BoundingBox;
+  crossesAntimeridian: boolean;
+}
+
+/** Where the reader's neighbours live. */
+export interface Region {
+  /**
+   * Its edges lie on a fixed grid of about 10 km. With a circle, a reader could move their origin
+   * until someone drops out of the list, and so measure the distance to their home.
+   */
+  outerBox: Box;
+  /** It lies inside `outerBox`, and holds every home that earns `MATCH_WEIGHTS.near`. */
+  nearBox: Box;
+}
+
+export function createRegion(origin: Coordinates): Region {
   const { west, south, east, north } = createBoundsAround(origin, REGION_RADIUS_M);
-  return isHomeInBounds({
-    west: snapToGrid(west, Math.floor),
-    south: snapToGrid(south, Math.floor),
-    east: snapToGrid(east, Math.ceil),
-    north: snapToGrid(north, Math.ceil),
-  });
-}
-
-/** The box lies inside the region, and holds every home that earns `MATCH_WEIGHTS.near`. */
-export function isInNearBox(origin: Coordinates): RawBuilder<SqlBool> {
-  return isHomeInBounds(createBoundsAround(origin, NEAR_DISTANCE_M + NEAR_MARGIN_M));
-}
-
-export function isInOuterRegion(origin: Coordinates): RawBuilder<SqlBool> {
-  return sql`(${isInRegion(origin)} and not ${isInNearBox(origin)})`;
+  return {
+    outerBox: toBox({
+      west: snapToGrid(west, Math.floor),
+      south: snapToGrid(south, Math.floor),
+      east: snapToGrid(east, Math.ceil),
+      north: snapToGrid(north, Math.ceil),
+    }),
+    nearBox: toBox(createBoundsAround(origin, NEAR_DISTANCE_M + NEAR_MARGIN_M)),
+  };
 }
 
 function snapToGrid(degrees: number, round: (value: number) => number): number {
   return round(degrees * REGION_STEPS_PER_DEGREE) / REGION_STEPS_PER_DEGREE;
 }
 
-function isHomeInBounds(bounds: BoundingBox): RawBuilder<SqlBool> {
-  const lonConditions = splitAtAntimeridian(bounds).map(
-    ({ west, east }) => sql`match_profiles.lon between ${west} and ${east}`,
-  );
-  return sql`(
-    match_profiles.lat between ${bounds.south} and ${bounds.north}
-    and (${sql.join(lonConditions, sql` or `)})
-  )`;
+function toBox(edges: BoundingBox): Box {
+  return { edges, crossesAntimeridian: edges.west > edges.east };
+}
+
+export function declareRegion(
+  region: Placeholders<Region>,
+  declareVariable: DeclareVariable,
+): Placeholders<Region> {
+  return mapValues(region, (box) => ({
+    ...box,
+    edges: mapValues(box.edges, (degrees) => declareVariable(degrees, 'float8')),
+  }));
+}
+
+/** Reads the home of the row named `match_profiles`. */
+export function isHomeInBox({
+  edges,
+  crossesAntimeridian,
+}: Placeholders<Box>): RawBuilder<SqlBool> {
+  const { west, south, east, north } = edges;
+  const isInLongitudeRange = crossesAntimeridian
+    ? sql`(match_profiles.lon >= ${west} or match_profiles.lon <= ${east})`
+    : sql`match_profiles.lon between ${west} and ${east}`;
+  return sql`(match_profiles.lat between ${south} and ${north} and ${isInLongitudeRange})`;
 }

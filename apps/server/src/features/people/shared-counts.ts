@@ -1,12 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
 import { selectOwnCommunityIds } from '../../access/communities.ts';
+import type { UserIdOperand } from '../../access/users.ts';
 import { preventIndexUse } from '../../db/expressions.ts';
 
 /**
  * A subquery of (`user_id`, `event_id`) for each event that a user shares with `userId`. An event is
  * shared when both are going, or went, and it was not cancelled.
  */
-export function selectSharedEvents(userId: string): RawBuilder<unknown> {
+export function selectSharedEvents(userId: UserIdOperand): RawBuilder<unknown> {
   return sql`(
     select theirs.user_id, theirs.event_id
     from registrations as mine
@@ -17,14 +18,14 @@ export function selectSharedEvents(userId: string): RawBuilder<unknown> {
 }
 
 /** How many events `userId` shares with the row named `users`. */
-export function countSharedEvents(userId: string): RawBuilder<number> {
+export function countSharedEvents(userId: UserIdOperand): RawBuilder<number> {
   return sql`(
     select count(*) from ${selectSharedEvents(userId)} as shared_events where user_id = users.id
   )`;
 }
 
 /** How many communities `userId` shares with the row named `users`. */
-export function countSharedCommunities(userId: string): RawBuilder<number> {
+export function countSharedCommunities(userId: UserIdOperand): RawBuilder<number> {
   const isShared = preventIndexUse(sql`community_id in ${selectOwnCommunityIds(userId)}`);
   return sql`(select count(*) from memberships where user_id = users.id and ${isShared})`;
 }

@@ -4,7 +4,9 @@ import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, toPage, toSinglePage } from '../../core/paging.ts';
 import { sealCursor, unsealCursor } from '../../core/sealed-cursor.ts';
 import { loadMe } from '../users/view.ts';
-import { rankPeople, rankSchema } from './ranking.ts';
+import { toMatchCriteria } from './criteria.ts';
+import { rankSchema } from './rank.ts';
+import { rankPeople } from './ranking.ts';
 import { loadProfiles } from './view.ts';
 
 export async function listSuggestions(
@@ -14,12 +16,13 @@ export async function listSuggestions(
   if (!ctx.origin) return toSinglePage([]);
   const after = cursor ? decodeCursor(await unsealCursor(ctx, cursor), rankSchema) : null;
   const me = await loadMe(ctx, ctx.userId);
-  const ranks = await rankPeople(ctx.db, { me, origin: ctx.origin, filters, after });
+  const ranks = await rankPeople(ctx.db, toMatchCriteria(me, ctx.origin, filters), after);
   const { items, nextCursor } = toPage(ranks, (rank) => rank);
   const userIds = items.map((rank) => rank.userId);
-  return {
-    items: await loadProfiles(ctx, me, userIds),
+  const [profiles, sealedCursor] = await Promise.all([
+    loadProfiles(ctx, me, userIds),
     // The score tells whether the last person lives within 10 km.
-    nextCursor: nextCursor && (await sealCursor(ctx, nextCursor)),
-  };
+    nextCursor && sealCursor(ctx, nextCursor),
+  ]);
+  return { items: profiles, nextCursor: sealedCursor };
 }

@@ -5,8 +5,10 @@ import { intersection, uniq } from 'es-toolkit';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { createPersonNotFoundError, selectVisibleUsers } from '../../access/people.ts';
 import { areConnected } from '../../access/threads.ts';
+import type { Reader, UserIdOperand } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { isAnyOf } from '../../db/expressions.ts';
+import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
+import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import type { DB } from '../../db/tables.ts';
 import { normalizeGoal } from '../users/match-profile.ts';
 import { loadMe, selectInterests, USER_SUMMARY_COLUMNS } from '../users/view.ts';
@@ -19,7 +21,7 @@ interface OpenRequest {
 }
 
 /** A subquery of the requests that `userId` sees as open. A sender is not shown a decline. */
-export function selectOpenRequests(userId: string): RawBuilder<OpenRequest> {
+export function selectOpenRequests(userId: UserIdOperand): RawBuilder<OpenRequest> {
   return sql`(
     select to_id as user_id, 'requested' as status, created_at from connections
     where from_id = ${userId} and status <> 'accepted' and not is_withdrawn
@@ -30,11 +32,11 @@ export function selectOpenRequests(userId: string): RawBuilder<OpenRequest> {
 }
 
 /** Builds every `Person`. Callers add their own conditions and order. */
-export function selectPeople(ctx: ReadContext): SelectQueryBuilder<DB, 'users', Person> {
-  const isConnected = areConnected(ctx.userId, sql.ref('users.id'));
+export function selectPeople(reader: Reader): SelectQueryBuilder<DB, 'users', Person> {
+  const isConnected = areConnected(reader.userId, sql.ref('users.id'));
   const connectionStatus = sql<ConnectionStatus>`
     case when ${isConnected} then 'connected' else coalesce(
-      (select status from ${selectOpenRequests(ctx.userId)} as request where request.user_id = users.id),
+      (select status from ${selectOpenRequests(reader.userId)} as request where request.user_id = users.id),
       'none'
     ) end
   `;
@@ -42,7 +44,7 @@ export function selectPeople(ctx: ReadContext): SelectQueryBuilder<DB, 'users', 
     select area_name from match_profiles
     where user_id = users.id and (match_profiles.is_discoverable or ${isConnected})
   )`;
-  return selectVisibleUsers(ctx)
+  return selectVisibleUsers(reader)
     .select(USER_SUMMARY_COLUMNS)
     .select([connectionStatus.as('connectionStatus'), areaName.as('areaName')]);
 }
@@ -57,6 +59,17 @@ export async function loadPerson(ctx: ReadContext, userId: string): Promise<Pers
   return person;
 }
 
+const selectProfiles = defineStatement(
+  (db, input: Placeholders<{ readerId: string; userIds: string[] }>) => {
+    const readerId = hideFromPlanner(input.readerId, 'uuid');
+    return selectPeople({ db, userId: readerId })
+      .select((eb) => ['goals', selectInterests(eb).as('interests')])
+      .select(countSharedCommunities(readerId).as('sharedCommunityCount'))
+      .select(countSharedEvents(readerId).as('sharedEventCount'))
+      .where(isAnyOf('users.id', hideFromPlanner(input.userIds, 'uuid[]')));
+  },
+);
+
 /** Keeps the order of `userIds`, and omits the users whom the reader may not see. */
 export async function loadProfiles(
   ctx: ReadContext,
@@ -64,12 +77,7 @@ export async function loadProfiles(
   userIds: string[],
 ): Promise<PersonProfile[]> {
   if (userIds.length === 0) return [];
-  const rows = await selectPeople(ctx)
-    .select((eb) => ['goals', selectInterests(eb).as('interests')])
-    .select(countSharedCommunities(me.id).as('sharedCommunityCount'))
-    .select(countSharedEvents(me.id).as('sharedEventCount'))
-    .where(isAnyOf('users.id', userIds))
-    .execute();
+  const rows = await selectProfiles(ctx.db, { readerId: me.id, userIds });
 
   const ownActivities = me.interests.map((interest) => interest.activity);
   const ownGoals = uniq(me.goals.map(normalizeGoal));

@@ -1,11 +1,16 @@
 import { ACTIVITIES } from '@turnout/domain/interests/activity.ts';
 import { expect, test } from 'vitest';
-import { getActivityMask } from './skill-bits.ts';
+import { encodeSkillBits } from './skill-bits.ts';
 
 const STORED_ACTIVITIES =
   'other run walk cycling hiking football pickleball tennis yoga pilates fitness wellness workshop gathering'.split(
     ' ',
   );
+
+/** The highest skill sets both bits of its activity. */
+function getActivityMask(activity) {
+  return encodeSkillBits([{ activity, skill: 'advanced' }]);
+}
 
 test('stored activities keep their bit offsets', () => {
   const expectedMasks = STORED_ACTIVITIES.map((_activity, index) => 0b11n << BigInt(2 * index));

@@ -21,10 +21,6 @@ export function encodeActivityBits(activities: readonly Activity[]): bigint {
   return activities.reduce((bits, activity) => bits | (1n << getBitOffset(activity)), 0n);
 }
 
-export function getActivityMask(activity: Activity): bigint {
-  return 0b11n << getBitOffset(activity);
-}
-
 function getBitOffset(activity: Activity): bigint {
   return BigInt(2 * STORAGE_ORDER.indexOf(activity));
 }
