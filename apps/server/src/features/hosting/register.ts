@@ -28,14 +28,17 @@ interface RegisterRow extends Omit<Registrant, keyof UserSummary | 'cardDigest'>
   queueOrder: number;
 }
 
+type RegisterPosition = z.infer<typeof cursorSchema>;
+
 /** A host sees the whole register, whatever blocks and privacy settings say. The caller checks who asks. */
 export function selectRegister(
   ctx: ReadContext,
   eventId: string,
+  { after = [0, 0], limit = null }: { after?: RegisterPosition; limit?: number | null } = {},
 ): SelectQueryBuilder<DB & { register: RegisterRow }, 'register' | 'users', object> {
   // Someone who left keeps their invitation, so they are listed as invited.
   const listedStatus = sql`case when status = 'left' then 'invited' else status end`;
-  const register = sql<RegisterRow>`(
+  const registrations = sql<RegisterRow>`(
     select user_id, checked_in, is_walk_in, is_no_show, queue_order,
       status = 'going' and not checked_in and user_id in (
         select user_id from activity_links where event_id = ${eventId} and not is_reviewed
@@ -47,6 +50,15 @@ export function selectRegister(
     from registrations
     where event_id = ${eventId} and (status <> 'left' or is_invited)
   )`;
+  // Sorted before the join, so that only the page's users are read, and each row is sent as it is ready.
+  const register = ctx.db
+    .selectFrom(registrations.as('register'))
+    .select(['userId', 'status', 'waitlistPosition', 'statusOrder', 'queueOrder'])
+    .select(['checkedIn', 'isWalkIn', 'isNoShow', 'isCheckInProposed'])
+    .where(compareRow(['statusOrder', 'queueOrder'], '>', after))
+    .orderBy('statusOrder')
+    .orderBy('queueOrder')
+    .limit(sql.lit(limit));
   return ctx.db
     .selectFrom('users')
     .innerJoin(register.as('register'), 'register.userId', 'users.id')
@@ -60,19 +72,26 @@ export async function listRegistrants(
   cursor: string | undefined,
 ): Promise<Page<Registrant>> {
   await findHostedEvent(ctx, eventId);
-  const position = cursor ? decodeCursor(cursor, cursorSchema) : [0, 0];
-  const rows = await selectRegister(ctx, eventId)
+  const after = cursor ? decodeCursor(cursor, cursorSchema) : undefined;
+  const rows = await selectRegister(ctx, eventId, { after, limit: REGISTER_PAGE_SIZE + 1 })
     .select(USER_SUMMARY_COLUMNS)
     .select(['status', 'waitlistPosition', 'checkedIn', 'isWalkIn', 'isNoShow'])
     .select(['isCheckInProposed', 'cardToken', 'statusOrder', 'queueOrder'])
-    .where(compareRow(['statusOrder', 'queueOrder'], '>', position))
-    .limit(sql.lit(REGISTER_PAGE_SIZE + 1))
     .execute();
-  const registrants = rows.map(({ cardToken, ...row }) => ({
-    ...row,
-    cardDigest: hash('sha256', getCardDigestInput(eventId, cardToken)),
+  const page = toPage(rows, (row) => [row.statusOrder, row.queueOrder], REGISTER_PAGE_SIZE);
+  const items = page.items.map((row) => ({
+    id: row.id,
+    displayName: row.displayName,
+    photoUrl: row.photoUrl,
+    status: row.status,
+    waitlistPosition: row.waitlistPosition,
+    checkedIn: row.checkedIn,
+    isWalkIn: row.isWalkIn,
+    isNoShow: row.isNoShow,
+    isCheckInProposed: row.isCheckInProposed,
+    cardDigest: hash('sha256', getCardDigestInput(eventId, row.cardToken)),
   }));
-  return toPage(registrants, (row) => [row.statusOrder, row.queueOrder], REGISTER_PAGE_SIZE);
+  return { ...page, items };
 }
 
 export async function loadRegistrantState(
