@@ -66,10 +66,11 @@ function buildInsert(
   const senderId = sql.ref<string>('incoming.senderId');
   // The read-only rule is a large query that can hold for direct threads only.
   const isReadOnly = kind === 'direct' ? isThreadReadOnly(senderId, threadId, now) : sql`false`;
+  // In a `where`, the rights would become a join, which can read every member for each message.
   const costs = sql`(
     select ${senderId}::text, count(*) from incoming
-    where ${canReadThread(senderId, threadId, kind)} and not ${isReadOnly}
     group by ${senderId}
+    having ${canReadThread(senderId, threadId, kind)} and not ${isReadOnly}
   )`;
   // The array is built whole, so every counter is locked before the thread is.
   const isCounted = sql`${senderId} = any(array(select key::uuid from counted))`;
