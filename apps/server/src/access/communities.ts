@@ -7,6 +7,7 @@ import {
   isNotBlocked,
   selectBlockedIds,
   selectConnectedIds,
+  type Reader,
   type UserIdOperand,
 } from './users.ts';
 
@@ -41,7 +42,7 @@ export function hasPersonalCommunityVisibility(userId: UserIdOperand): RawBuilde
  * Whether `userId` may see the row named `users` as the holder of the row named `memberships`. Hosts
  * see every member, so that blocking them is no protection from a ban.
  */
-export function canSeeMember(userId: string): RawBuilder<SqlBool> {
+export function canSeeMember(userId: UserIdOperand): RawBuilder<SqlBool> {
   return sql`(
     memberships.community_id in ${selectHostedCommunityIds(userId)}
     or ${isNotBlocked(userId, 'users.id')} and (
@@ -62,10 +63,11 @@ export function isBannedFromEvent(userId: UserIdOperand): RawBuilder<boolean> {
 }
 
 /** The start of every read of communities. */
-export function selectVisibleCommunities(
-  ctx: ReadContext,
-): SelectQueryBuilder<DB, 'communities', object> {
-  return ctx.db.selectFrom('communities').where(canSeeCommunity(ctx.userId));
+export function selectVisibleCommunities({
+  db,
+  userId,
+}: Reader): SelectQueryBuilder<DB, 'communities', object> {
+  return db.selectFrom('communities').where(canSeeCommunity(userId));
 }
 
 /** The one response for a community that is missing and for one that the user may not see. */

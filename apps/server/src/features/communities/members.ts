@@ -5,6 +5,7 @@ import { idSchema } from '@turnout/domain/validation/id.ts';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { assertCommunityVisible, canSeeMember } from '../../access/communities.ts';
+import type { Reader } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/paging.ts';
 import { compareRow } from '../../db/expressions.ts';
@@ -15,18 +16,18 @@ const cursorSchema = z.tuple([memberSchema.shape.role, instantSchema, idSchema])
 
 /** Hosts first, and then the newest members. */
 export function selectVisibleMembers(
-  ctx: ReadContext,
+  { db, userId }: Reader,
   communityId: string | Expression<string>,
 ): SelectQueryBuilder<DB, 'memberships', Member & { joinedAt: Date }> {
   // The limit forces a nested loop in index order. With a plain join, the planner expects a small
   // community and sorts every member.
-  const visibleUser = ctx.db
+  const visibleUser = db
     .selectFrom('users')
     .select(USER_SUMMARY_COLUMNS)
     .where('users.id', '=', sql.ref<string>('memberships.userId'))
-    .where(canSeeMember(ctx.userId))
+    .where(canSeeMember(userId))
     .limit(sql.lit(1));
-  return ctx.db
+  return db
     .selectFrom('memberships')
     .crossJoinLateral(visibleUser.as('member'))
     .select(['member.id', 'member.displayName', 'member.photoUrl', 'role', 'joinedAt'])

@@ -32,6 +32,8 @@ const cursorSchema = coordinatesSchema.extend({ id: idSchema });
 const ROW_POSITION = { lat: sql.ref<number>('lat'), lon: sql.ref<number>('lon') };
 
 const SCANNED_COMMUNITY_COUNT = 1000;
+/** Testing a name is slow. Words that fill no page among this many are faster to find by index. */
+const TESTED_NAME_COUNT = 250;
 const ROUNDING_MARGIN_M = 1;
 
 type Condition = RawBuilder<SqlBool>;
@@ -84,13 +86,18 @@ async function planSearch(
   const { q } = filters;
   const isOnLaterPage = isAfterCursor(ctx.origin, cursor);
   const isInFilters = hasActivityAndArea(ctx.origin, filters);
-  const hasName = q ? hasNameWordsUnindexed('name', q) : sql`true`;
-  const isResult: Condition = sql`${isOnLaterPage} and ${isInFilters} and ${hasName}`;
+  const hasName: Condition = q ? hasNameWordsUnindexed('name', q) : sql`true`;
+  const passesOtherFilters: Condition = sql`${isOnLaterPage} and ${isInFilters}`;
 
-  const pageBounds = await findPageBounds(ctx, isResult);
-  if (pageBounds) return { isCandidate: isRowInBounds(pageBounds), isResult };
+  const pageBounds = await findPageBounds(ctx, passesOtherFilters, hasName);
+  if (pageBounds) {
+    return {
+      isCandidate: isRowInBounds(pageBounds),
+      isResult: sql`${passesOtherFilters} and ${hasName}`,
+    };
+  }
   return q
-    ? { isCandidate: hasNameWords('name', q), isResult: sql`${isOnLaterPage} and ${isInFilters}` }
+    ? { isCandidate: hasNameWords('name', q), isResult: passesOtherFilters }
     : { isCandidate: isInFilters, isResult: isOnLaterPage };
 }
 
@@ -119,15 +126,24 @@ function hasActivityAndArea(
  * The box around a circle that holds more than a page of results, found among the nearest
  * communities, so that common results need not all be sorted. Null when the results are rarer.
  */
-async function findPageBounds(ctx: ReadContext, isResult: Condition): Promise<BoundingBox | null> {
+async function findPageBounds(
+  ctx: ReadContext,
+  passesOtherFilters: Condition,
+  hasName: Condition,
+): Promise<BoundingBox | null> {
   if (!ctx.origin) return null;
   const nearest = selectSearchRows(ctx)
     .orderBy(selectPlanarDistance(ctx.origin))
     .limit(sql.lit(SCANNED_COMMUNITY_COUNT));
-  const results = await ctx.db
+  const tested = ctx.db
     .selectFrom(nearest.as('nearest'))
+    .select(['name', 'distanceM'])
+    .where(passesOtherFilters)
+    .limit(sql.lit(TESTED_NAME_COUNT));
+  const results = await ctx.db
+    .selectFrom(tested.as('tested'))
     .select('distanceM')
-    .where(isResult)
+    .where(hasName)
     .limit(PAGE_QUERY_LIMIT)
     .execute();
   if (results.length <= PAGE_SIZE) return null;

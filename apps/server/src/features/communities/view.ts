@@ -1,6 +1,5 @@
 import type { CommunityView } from '@turnout/domain/communities/community.ts';
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import {
   createCommunityNotFoundError,
   selectHostedCommunityIds,
@@ -8,9 +7,52 @@ import {
 } from '../../access/communities.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { isAnyOf } from '../../db/expressions.ts';
+import { defineJsonStatement } from '../../db/json-statement.ts';
+import { selectIsoString, selectJsonArray } from '../../db/json.ts';
+import type { Placeholders } from '../../db/statement.ts';
 import { selectVisibleMembers } from './members.ts';
 
 const MEMBER_PREVIEW_COUNT = 5;
+
+const selectCommunityViews = defineJsonStatement(
+  (db, input: Placeholders<{ userId: string; communityIds: string[] }>, declareVariable) => {
+    const userId = declareVariable(input.userId, 'uuid');
+    const views = selectVisibleCommunities({ db, userId })
+      .where(isAnyOf('communities.id', declareVariable(input.communityIds, 'uuid[]')))
+      .select(['id', 'ownerId', 'threadId', 'name', 'description', 'activities'])
+      .select(['lat', 'lon', 'areaLabel', 'photoUrl', 'requiresApproval'])
+      .select((eb) => [
+        selectIsoString('createdAt').as('createdAt'),
+        sql<number>`(select count(*) from memberships where community_id = communities.id)`.as(
+          'memberCount',
+        ),
+        eb
+          .selectFrom('memberships')
+          .select('role')
+          .whereRef('communityId', '=', 'communities.id')
+          .where('userId', '=', userId)
+          .as('role'),
+        eb
+          .selectFrom('nonMembers')
+          .select('standing')
+          .whereRef('communityId', '=', 'communities.id')
+          .where('userId', '=', userId)
+          .as('standing'),
+        sql<number>`(
+        select count(*) from non_members
+        where community_id = communities.id
+          and standing = 'requested'
+          and communities.id in ${selectHostedCommunityIds(userId)}
+      )`.as('requestCount'),
+        selectJsonArray(
+          selectVisibleMembers({ db, userId }, eb.ref('communities.id')).limit(
+            eb.lit(MEMBER_PREVIEW_COUNT),
+          ),
+        ).as('members'),
+      ]);
+    return selectJsonArray(views);
+  },
+);
 
 /** Builds every community response, in one query. Keeps the order of `communityIds` and omits hidden ones. */
 export async function loadCommunityViews(
@@ -18,41 +60,8 @@ export async function loadCommunityViews(
   communityIds: string[],
 ): Promise<CommunityView[]> {
   if (communityIds.length === 0) return [];
-  const rows = await selectVisibleCommunities(ctx)
-    .where(isAnyOf('communities.id', communityIds))
-    .select(['id', 'ownerId', 'threadId', 'name', 'description', 'activities'])
-    .select(['lat', 'lon', 'areaLabel', 'photoUrl', 'requiresApproval', 'createdAt'])
-    .select((eb) => [
-      sql<number>`(select count(*) from memberships where community_id = communities.id)`.as(
-        'memberCount',
-      ),
-      eb
-        .selectFrom('memberships')
-        .select('role')
-        .whereRef('communityId', '=', 'communities.id')
-        .where('userId', '=', ctx.userId)
-        .as('role'),
-      eb
-        .selectFrom('nonMembers')
-        .select('standing')
-        .whereRef('communityId', '=', 'communities.id')
-        .where('userId', '=', ctx.userId)
-        .as('standing'),
-      sql<number>`(
-        select count(*) from non_members
-        where community_id = communities.id
-          and standing = 'requested'
-          and communities.id in ${selectHostedCommunityIds(ctx.userId)}
-      )`.as('requestCount'),
-      jsonArrayFrom(
-        selectVisibleMembers(ctx, eb.ref('communities.id')).limit(eb.lit(MEMBER_PREVIEW_COUNT)),
-      ).as('members'),
-    ])
-    .execute();
-
-  const viewsById = new Map(
-    rows.map((row) => [row.id, { ...row, createdAt: row.createdAt.toISOString() }]),
-  );
+  const views = await selectCommunityViews(ctx.db, { userId: ctx.userId, communityIds });
+  const viewsById = new Map(views.map((view) => [view.id, view]));
   return communityIds.flatMap((communityId) => viewsById.get(communityId) ?? []);
 }
 
