@@ -69,11 +69,13 @@ function selectCommunityThreadMembers(filter: MemberFilter): RawBuilder<ThreadMe
 }
 
 function selectDirectThreadMembers(filter: MemberFilter): RawBuilder<ThreadMember> {
+  // For one user, the blocks are then read once and not for each thread.
+  const userId = filter.userId ?? sql.ref<string>('direct.userId');
   return sql`
     select direct.thread_id, direct.user_id, direct.created_at as joined_at
     from direct_participants as direct
     where ${matchesFilter(filter, 'direct.threadId', 'direct.userId')}
-      and ${isNotBlocked(sql.ref('direct.userId'), 'direct.peerId')}
+      and ${isNotBlocked(userId, 'direct.peerId')}
       and (
         direct.is_host_inquiry
         or direct.peer_id is null

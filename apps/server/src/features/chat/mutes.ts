@@ -1,10 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
 import { canReadThread, createThreadNotFoundError } from '../../access/threads.ts';
+import type { UserIdOperand } from '../../access/users.ts';
 import type { WriteContext } from '../../core/context.ts';
 import { signalUsers } from '../../realtime/signals.ts';
 
 /** Reads the row named `threads`. */
-export function isThreadMuted(userId: string): RawBuilder<boolean> {
+export function isThreadMuted(userId: UserIdOperand): RawBuilder<boolean> {
   return sql`exists (
     select from thread_mutes as mute where mute.user_id = ${userId} and mute.thread_id = threads.id
   )`;

@@ -14,29 +14,33 @@ import {
 } from '../../access/threads.ts';
 import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
-import { isAnyOf } from '../../db/expressions.ts';
+import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
+import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
 import { selectMessages } from './message-view.ts';
 import { isThreadMuted } from './mutes.ts';
 import { countUnreadMessages } from './unread.ts';
 
-/** Builds every thread response, in one query. Keeps the order of `threadIds` and omits hidden threads. */
-export async function loadThreadViews(
-  ctx: ReadContext,
-  threadIds: string[],
-): Promise<ThreadView[]> {
-  if (threadIds.length === 0) return [];
+interface ViewInput {
+  userId: string;
+  now: Date;
+  threadIds: string[];
+}
+
+const selectThreadViews = defineStatement((db, input: Placeholders<ViewInput>) => {
+  const userId = hideFromPlanner(input.userId, 'uuid');
+  const now = hideFromPlanner(input.now, 'timestamptz');
   const threadId = sql.ref<string>('threads.id');
-  const rows = await ctx.db
+  return db
     .selectFrom('threads')
-    .where(isAnyOf('threads.id', threadIds))
-    .where(canReadThread(ctx.userId, threadId))
+    .where(isAnyOf('threads.id', hideFromPlanner(input.threadIds, 'uuid[]')))
+    .where(canReadThread(userId, threadId))
     .select(['threads.id', 'threads.kind', 'threads.lastSeq'])
     .select((eb) => [
-      eb.not(isThreadReadOnly(ctx.userId, threadId, ctx.now)).as('canWrite'),
-      canModerateThread(ctx.userId, threadId).as('canModerate'),
-      isThreadMuted(ctx.userId).as('isMuted'),
-      countUnreadMessages(ctx.userId, MAX_UNREAD_COUNT).as('unreadCount'),
+      eb.not(isThreadReadOnly(userId, threadId, now)).as('canWrite'),
+      canModerateThread(userId, threadId).as('canModerate'),
+      isThreadMuted(userId).as('isMuted'),
+      countUnreadMessages(userId, MAX_UNREAD_COUNT).as('unreadCount'),
       jsonObjectFrom(
         eb
           .selectFrom('events')
@@ -55,18 +59,25 @@ export async function loadThreadViews(
           .innerJoin('users', 'users.id', 'directParticipants.peerId')
           .select(USER_SUMMARY_COLUMNS)
           .where('directParticipants.threadId', '=', threadId)
-          .where('directParticipants.userId', '=', ctx.userId),
+          .where('directParticipants.userId', '=', userId),
       ).as('peer'),
       jsonObjectFrom(
-        selectMessages(ctx)
+        selectMessages({ db })
           .where('messages.threadId', '=', threadId)
-          .where(isNotBlocked(ctx.userId, 'messages.senderId'))
+          .where(isNotBlocked(userId, 'messages.senderId'))
           .orderBy('seq', 'desc')
           .limit(eb.lit(1)),
       ).as('lastMessage'),
-    ])
-    .execute();
+    ]);
+});
 
+/** Builds every thread response, in one query. Keeps the order of `threadIds` and omits hidden threads. */
+export async function loadThreadViews(
+  { db, userId, now }: ReadContext,
+  threadIds: string[],
+): Promise<ThreadView[]> {
+  if (threadIds.length === 0) return [];
+  const rows = await selectThreadViews(db, { userId, now, threadIds });
   const views = rows.map(({ event, community, ...row }) => ({
     ...row,
     refId: event?.id ?? community?.id ?? null,

@@ -1,7 +1,7 @@
 import { MAX_UNREAD_COUNT, type UnreadThread } from '@turnout/domain/chat/thread.ts';
 import { sql, type RawBuilder } from 'kysely';
 import { canReadThread } from '../../access/threads.ts';
-import { isNotBlocked } from '../../access/users.ts';
+import { isNotBlocked, type UserIdOperand } from '../../access/users.ts';
 import type { ReadContext, WriteContext } from '../../core/context.ts';
 import { signalUsers } from '../../realtime/signals.ts';
 import { isThreadMuted } from './mutes.ts';
@@ -12,7 +12,7 @@ import { selectOwnThreads } from './own-threads.ts';
 const MAX_SCANNED_MESSAGE_COUNT = 1000;
 
 /** Counts up to `maxCount` of the unread messages in the row named `threads`. */
-export function countUnreadMessages(userId: string, maxCount: number): RawBuilder<number> {
+export function countUnreadMessages(userId: UserIdOperand, maxCount: number): RawBuilder<number> {
   // Given a constant limit above the average thread's length, the planner reads and sorts the whole
   // thread. A subquery hides the value, so it walks the index and stops early.
   return sql`(
@@ -31,7 +31,7 @@ export function countUnreadMessages(userId: string, maxCount: number): RawBuilde
   )`;
 }
 
-function selectReadSeq(userId: string): RawBuilder<number> {
+function selectReadSeq(userId: UserIdOperand): RawBuilder<number> {
   return sql`coalesce(
     (select read_seq from read_markers where user_id = ${userId} and thread_id = threads.id),
     0
