@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { buildStraightFixes, createRecordedActivity } from '../../support/activities.ts';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
+import { countBlockedQueries } from '../../support/database-locks.ts';
 import { deleteAccount } from '../../support/deletion.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
 import { listNotificationsOfKind } from '../../support/notifications.ts';
@@ -184,4 +185,16 @@ test("attendees keep their attendance at a deleted host's past event", async () 
     status: 'completed',
     registration: { status: 'going' },
   });
+});
+
+test('a request that is running when its account is deleted is refused as signed out', async () => {
+  const user = await createUser(server);
+  const deletion = await server.db.startTransaction().execute();
+  await deletion.deleteFrom('users').where('id', '=', user.id).execute();
+
+  const outcome = createPost(user).catch((error) => error);
+  await expect.poll(() => countBlockedQueries(server)).toBe(1);
+  await deletion.commit().execute();
+
+  expect(await outcome).toMatchObject({ code: 'unauthenticated' });
 });

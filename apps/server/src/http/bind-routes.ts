@@ -1,13 +1,15 @@
 import { contract } from '@turnout/domain/api/contract.ts';
 import { binaryBodySchema, errorBodySchema, type Endpoint } from '@turnout/domain/api/endpoint.ts';
+import { ApiError } from '@turnout/domain/api/errors.ts';
 import { API_PREFIX, SERVER_TIME_HEADER } from '@turnout/domain/api/protocol.ts';
 import type { FastifyInstance, FastifyRequest, FastifySchema, RouteOptions } from 'fastify';
-import { createSystemContext, type Viewer } from '../core/context.ts';
+import { createSystemContext, type SystemContext, type Viewer } from '../core/context.ts';
 import type { Services } from '../core/services.ts';
 import { authenticateToken } from '../core/sessions.ts';
+import { DatabaseOutageError } from '../db/outages.ts';
 import { addBinaryBodyRoute, streamBinaryBody } from './binary-body.ts';
 import { readBearerToken, readIdempotencyKey, readPosition } from './request-headers.ts';
-import type { Route } from './route.ts';
+import type { RequestMetadata, Route } from './route.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -37,6 +39,21 @@ function toRouteOptions(services: Services, name: string, route: Route): RouteOp
     request.viewer = await authenticateToken(ctx, readBearerToken(request), readPosition(request));
   }
 
+  async function handleRequest(
+    request: FastifyRequest,
+    ctx: SystemContext,
+    input: RequestMetadata,
+  ): Promise<unknown> {
+    try {
+      return await route.handle(ctx, input);
+    } catch (error) {
+      // A query fails if the account was deleted during the request, which is no fault of the server.
+      const isUnexpected = !(error instanceof ApiError || error instanceof DatabaseOutageError);
+      if (isUnexpected && request.viewer) await authenticateRequest(request);
+      throw error;
+    }
+  }
+
   return {
     method: endpoint.method,
     url: API_PREFIX + endpoint.path.replace(/\{(\w+)\}/g, ':$1'),
@@ -57,7 +74,7 @@ function toRouteOptions(services: Services, name: string, route: Route): RouteOp
         ipAddress: request.ip,
       };
       const ctx = { ...createSystemContext(services), ...request.viewer };
-      const response = await route.handle(ctx, input);
+      const response = await handleRequest(request, ctx, input);
       if (endpoint.responseMediaType) reply.type(endpoint.responseMediaType);
       reply.headers({ 'cache-control': 'no-store', ...responseHeaders });
       if (!responseHeaders?.['cache-control']) reply.header(SERVER_TIME_HEADER, ctx.now.getTime());
