@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createMessageSender } from '@turnout/server/features/chat/send.ts';
 import { afterAll, expect, test } from 'vitest';
-import { createEventChat, listAllMessages, listAllTexts } from '../../support/chat.ts';
+import { createEventChat, listAllMessages, listAllTexts, sendMessage } from '../../support/chat.ts';
 import { countBlockedQueries } from '../../support/database-locks.ts';
+import { openThreadSocket } from '../../support/sockets.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const server = await startTestServer();
@@ -43,6 +44,17 @@ test('a message that two processes send at once is stored by one and a repeat fo
   const outcomes = await sendBehindLock(threadId, [request, request]);
 
   expect(outcomes.toSorted()).toEqual(['repeated', 'stored']);
+});
+
+test('a number that a simultaneous repeat leaves unused delays no later message', async () => {
+  const { ada, ben, threadId } = await createEventChat(server);
+  const socket = await openThreadSocket(server.url, threadId, ben);
+  const request = { id: randomUUID(), senderId: ada.id, text: 'first' };
+  await sendBehindLock(threadId, [request, request]);
+
+  await sendMessage(ada, threadId, 'second');
+
+  await expect.poll(socket.listTexts).toEqual(['first', 'second']);
 });
 
 test('a message to a thread that does not exist is refused', async () => {

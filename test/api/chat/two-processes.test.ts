@@ -126,3 +126,13 @@ test('sockets catch up when a process dies between its commit and its signal', a
   await expect.poll(threadSocket.listTexts).toEqual(['last words']);
   await expect.poll(() => userSocket.listFrames('ready').length).toBeGreaterThan(1);
 });
+
+test('a relayed message is delivered after an earlier one whose signal was lost', async () => {
+  const { ada, ben, threadId } = await createEventChat(server);
+  const socket = await openThreadSocket(secondProcess.url, threadId, ben);
+
+  await storeWithoutSignal(ada, threadId, 'first');
+  await sendMessage(ada, threadId, 'second');
+
+  await expect.poll(socket.listTexts).toEqual(['first', 'second']);
+});

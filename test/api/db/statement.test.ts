@@ -31,3 +31,12 @@ test('inputs of one shape share one build', async () => {
   await runStatement(db, { base: 2, extra: null });
   expect(buildQuery).toHaveBeenCalledOnce();
 });
+
+test('a placeholder that is used twice is one parameter', async () => {
+  const runStatement = defineStatement(
+    (_db, { side }) => sql`select ${side}::integer * ${side} as area, current_query() as text`,
+  );
+  expect(await runStatement(db, { side: 3 })).toEqual([
+    { area: 9, text: expect.stringContaining('$1::integer * $1') },
+  ]);
+});

@@ -3,6 +3,7 @@ import { computeDistanceM } from '@turnout/domain/geo/distance.ts';
 import { ACTIVITIES } from '@turnout/domain/interests/activity.ts';
 import { SKILLS } from '@turnout/domain/interests/skill.ts';
 import { computeMatchScore } from '@turnout/domain/matching/score.ts';
+import { MAX_GOAL_COUNT } from '@turnout/domain/users/user.ts';
 import { intersection, orderBy, range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
@@ -23,6 +24,9 @@ const READER_PROFILES = {
   'five interests': { interests: buildInterests(5), communityIndexes: [0, 1] },
   'every interest': { interests: buildInterests(ACTIVITIES.length) },
   'several goals': { goals: ['unwind', 'Get fitter', 'Meet people'] },
+  'the most goals': {
+    goals: [...range(MAX_GOAL_COUNT - 1).map((index) => `Goal ${index}`), 'Unwind'],
+  },
   'nothing joined': { communityIndexes: [], eventIndexes: [] },
   'everything joined': { communityIndexes: [0, 1, 2, 3, 4], eventIndexes: [0, 1] },
   'a home in a small town': { ...TOWN, communityIndexes: [0] },
