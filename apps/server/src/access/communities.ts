@@ -7,7 +7,7 @@ import {
   isNotBlocked,
   selectBlockedIds,
   selectConnectedIds,
-  type Reader,
+  type QueryContext,
   type UserIdOperand,
 } from './users.ts';
 
@@ -66,7 +66,7 @@ export function isBannedFromEvent(userId: UserIdOperand): RawBuilder<boolean> {
 export function selectVisibleCommunities({
   db,
   userId,
-}: Reader): SelectQueryBuilder<DB, 'communities', object> {
+}: QueryContext): SelectQueryBuilder<DB, 'communities', object> {
   return db.selectFrom('communities').where(canSeeCommunity(userId));
 }
 

@@ -1,13 +1,13 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import type { DB } from '../db/tables.ts';
-import { isNotBlocked, type Reader } from './users.ts';
+import { isNotBlocked, type QueryContext } from './users.ts';
 
 /** The start of every read of people. */
 export function selectVisibleUsers({
   db,
   userId,
-}: Reader): SelectQueryBuilder<DB, 'users', object> {
+}: QueryContext): SelectQueryBuilder<DB, 'users', object> {
   return db.selectFrom('users').where(isNotBlocked(userId, 'users.id'));
 }
 

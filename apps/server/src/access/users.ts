@@ -5,7 +5,7 @@ import type { Database } from '../db/database.ts';
 export type UserIdOperand = string | Expression<string>;
 
 /** Whom a query is for. A `ReadContext` is one, and so are a statement's `db` and placeholder. */
-export interface Reader {
+export interface QueryContext {
   db: Database;
   userId: UserIdOperand;
 }

@@ -12,7 +12,7 @@ import {
   type ShallowDehydrateObject,
 } from 'kysely';
 
-// For `defineJsonStatement`. Kysely's JSON helpers would yield snake_case keys, which
+// For JSON that is read as text. Kysely's JSON helpers would yield snake_case keys, which
 // `CamelCasePlugin` converts by copying every object.
 
 /** A query builder for any tables. Unlike raw SQL, it knows the names of its columns. */

@@ -32,7 +32,10 @@ class Placeholder {
   }
 }
 
-/** Binds a placeholder once, however often the query uses it. An instance compiles one query. */
+/**
+ * Binds a placeholder once, however often the query uses it, so its first use determines its type.
+ * An instance compiles one query.
+ */
 class PlaceholderCompiler extends PostgresQueryCompiler {
   readonly #references = new Map<unknown, string>();
 

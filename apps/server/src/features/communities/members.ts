@@ -5,7 +5,7 @@ import { idSchema } from '@turnout/domain/validation/id.ts';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { assertCommunityVisible, canSeeMember } from '../../access/communities.ts';
-import type { Reader } from '../../access/users.ts';
+import type { QueryContext } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, PAGE_QUERY_LIMIT, toPage } from '../../core/paging.ts';
 import { compareRow } from '../../db/expressions.ts';
@@ -16,7 +16,7 @@ const cursorSchema = z.tuple([memberSchema.shape.role, instantSchema, idSchema])
 
 /** Hosts first, and then the newest members. */
 export function selectVisibleMembers(
-  { db, userId }: Reader,
+  { db, userId }: QueryContext,
   communityId: string | Expression<string>,
 ): SelectQueryBuilder<DB, 'memberships', Member & { joinedAt: Date }> {
   // The limit forces a nested loop in index order. With a plain join, the planner expects a small

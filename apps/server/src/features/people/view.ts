@@ -5,7 +5,7 @@ import { intersection, uniq } from 'es-toolkit';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { createPersonNotFoundError, selectVisibleUsers } from '../../access/people.ts';
 import { areConnected } from '../../access/threads.ts';
-import type { Reader, UserIdOperand } from '../../access/users.ts';
+import type { QueryContext, UserIdOperand } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
 import { defineStatement, type Placeholders } from '../../db/statement.ts';
@@ -32,11 +32,11 @@ export function selectOpenRequests(userId: UserIdOperand): RawBuilder<OpenReques
 }
 
 /** Builds every `Person`. Callers add their own conditions and order. */
-export function selectPeople(reader: Reader): SelectQueryBuilder<DB, 'users', Person> {
-  const isConnected = areConnected(reader.userId, sql.ref('users.id'));
+export function selectPeople(ctx: QueryContext): SelectQueryBuilder<DB, 'users', Person> {
+  const isConnected = areConnected(ctx.userId, sql.ref('users.id'));
   const connectionStatus = sql<ConnectionStatus>`
     case when ${isConnected} then 'connected' else coalesce(
-      (select status from ${selectOpenRequests(reader.userId)} as request where request.user_id = users.id),
+      (select status from ${selectOpenRequests(ctx.userId)} as request where request.user_id = users.id),
       'none'
     ) end
   `;
@@ -44,7 +44,7 @@ export function selectPeople(reader: Reader): SelectQueryBuilder<DB, 'users', Pe
     select area_name from match_profiles
     where user_id = users.id and (match_profiles.is_discoverable or ${isConnected})
   )`;
-  return selectVisibleUsers(reader)
+  return selectVisibleUsers(ctx)
     .select(USER_SUMMARY_COLUMNS)
     .select([connectionStatus.as('connectionStatus'), areaName.as('areaName')]);
 }
