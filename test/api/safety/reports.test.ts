@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
+import { createManualActivity } from '../../support/activities.ts';
 import { createDirectChat, createEventChat, sendMessage } from '../../support/chat.ts';
 import { createCommunity, joinCommunity } from '../../support/communities.ts';
 import { createDraftEvent, createPublishedEvent, joinInOrder } from '../../support/events.ts';
@@ -50,6 +51,22 @@ test.each([
     reason: 'spam',
     details: 'Selling things',
     text: expect.stringContaining('Buy now'),
+  });
+});
+
+test('a report of a moment with no text keeps the figures of its activity', async () => {
+  const [author, reporter] = await createUsers(server, 2);
+  const activity = await createManualActivity(author, {
+    type: 'run',
+    distanceM: 5000,
+    durationSec: 1500,
+  });
+  const post = await createPost(author, { text: '', activityId: activity.id });
+
+  const reportId = await sendReport(reporter, 'post', post);
+
+  expect(await findReport(reportId)).toMatchObject({
+    text: '(shared activity: run, 5000 m in 25:00)',
   });
 });
 

@@ -1,5 +1,8 @@
+import type { SharedActivityView } from '@turnout/domain/activities/activity.ts';
+import { formatDuration } from '@turnout/domain/activities/format.ts';
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { SubjectKind } from '@turnout/domain/safety/report.ts';
+import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 import { canReadThread } from '../../access/threads.ts';
 import type { ReadContext } from '../../core/context.ts';
@@ -24,8 +27,9 @@ export async function copySubject(
 ): Promise<SubjectCopy> {
   switch (kind) {
     case 'post': {
-      const { authorId, text, photoUrl } = await loadPostView(ctx, id);
-      return { reportedUserId: authorId, text, photoUrl };
+      const { authorId, text, photoUrl, activity } = await loadPostView(ctx, id);
+      const lines = compact([text, activity && describeActivity(activity)]);
+      return { reportedUserId: authorId, text: lines.join('\n'), photoUrl };
     }
     case 'comment': {
       const { authorId, text } = await loadCommentView(ctx, id);
@@ -50,6 +54,10 @@ export async function copySubject(
       return { reportedUserId: id, text: [displayName, ...goals].join('\n'), photoUrl };
     }
   }
+}
+
+function describeActivity({ type, distanceM, durationSec }: SharedActivityView): string {
+  return `(shared activity: ${type}, ${Math.round(distanceM)} m in ${formatDuration(durationSec)})`;
 }
 
 /** Ignores blocks, so that a sender cannot prevent the report by blocking its author. */
