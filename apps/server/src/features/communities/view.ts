@@ -39,11 +39,11 @@ const selectCommunityViews = defineJsonStatement(
           .where('userId', '=', userId)
           .as('standing'),
         sql<number>`(
-        select count(*) from non_members
-        where community_id = communities.id
-          and standing = 'requested'
-          and communities.id in ${selectHostedCommunityIds(userId)}
-      )`.as('requestCount'),
+          select count(*) from non_members
+          where community_id = communities.id
+            and standing = 'requested'
+            and communities.id in ${selectHostedCommunityIds(userId)}
+        )`.as('requestCount'),
         selectJsonArray(
           selectVisibleMembers({ db, userId }, eb.ref('communities.id')).limit(
             eb.lit(MEMBER_PREVIEW_COUNT),

@@ -20,11 +20,14 @@ export const PROFILE_ACTIVITY_BITS = sql<bigint>`(match_profiles.skill_bits | (m
 export function selectProfileScore(criteria: Criteria): RawBuilder<number> {
   const { sharedActivity, sameSkill, near } = MATCH_WEIGHTS;
   const isNear = sql`${selectCosine('matchProfiles', criteria.origin)} >= ${sql.lit(toCosine(NEAR_DISTANCE_M))}`;
+  const sharedCount = countBits(sql`${PROFILE_ACTIVITY_BITS} & ${criteria.activityBits}`);
+  const sameSkillCount = countBits(selectSameSkillBits(criteria));
+  const interestScore = sql`${sql.lit(sharedActivity)} * ${sharedCount} + ${sql.lit(sameSkill)} * ${sameSkillCount}`;
+  // A reader with no interests ties with every neighbour, so their score is computed most often.
   return sql`(
-    ${sql.lit(sharedActivity)} * ${countBits(sql`${PROFILE_ACTIVITY_BITS} & ${criteria.activityBits}`)}
-    + ${sql.lit(sameSkill)} * ${countBits(selectSameSkillBits(criteria))}
+    case when ${criteria.activityBits} = 0 then 0 else (${interestScore})::integer end
     + case when ${isNear} then ${sql.lit(near)} else 0 end
-  )::integer`;
+  )`;
 }
 
 /** What a user with `activityBits` scores for interests if every skill is the same as the reader's. */
@@ -56,7 +59,8 @@ export function countSharedGoals({ goals }: Criteria): RawBuilder<number> {
     (position) =>
       sql`(${goals}[${sql.lit(position)}] = any(match_profiles.goals) is true)::integer`,
   );
-  return sql`case when match_profiles.goals && ${goals} then ${sql.join(matches, sql` + `)} else 0 end`;
+  const hasSharedGoal = sql`cardinality(${goals}) > 0 and match_profiles.goals && ${goals}`;
+  return sql`case when ${hasSharedGoal} then ${sql.join(matches, sql` + `)} else 0 end`;
 }
 
 export function matchesFilters(criteria: Criteria): RawBuilder<SqlBool> {
