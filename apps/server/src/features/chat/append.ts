@@ -26,7 +26,7 @@ export interface MessageBatch {
 const getInsertStatement = memoize((kind: MessageKind) =>
   defineStatement(
     (_db, batch: Placeholders<MessageBatch>) =>
-      sql`with ${buildIncomingCte(batch)}, ${buildStoredCtes(batch, kind, sql`true`)} select`,
+      sql`with ${buildIncomingCte(batch)}, ${buildThreadCte(batch)}, ${buildStoredCtes(kind, sql`true`)} select`,
   ),
 );
 
@@ -73,36 +73,43 @@ export function buildIncomingCte({ messages }: Placeholders<MessageBatch>): RawB
 }
 
 /**
- * Numbers and inserts the `incoming` messages that satisfy `condition`. Advancing the thread's counter
- * locks it until commit. Defines `stored`, which omits a message whose id is already in use.
+ * Defines `thread`, and reading it locks the thread until commit. A locking read returns the row's
+ * newest version, so `last_seq` is current even after waiting for the lock.
+ */
+export function buildThreadCte({ threadId, now }: Placeholders<MessageBatch>): RawBuilder<unknown> {
+  return sql`
+    thread as (
+      select id as thread_id, last_seq, greatest(last_message_at, ${now}) as sent_at
+      from threads where id = ${threadId}
+      for no key update
+    )
+  `;
+}
+
+/**
+ * Numbers and inserts the `incoming` messages that satisfy `condition`, and advances the counter of
+ * `thread`. Defines `stored`, which omits a message whose id is already in use.
  */
 export function buildStoredCtes(
-  { threadId, now }: Placeholders<MessageBatch>,
   kind: MessageKind,
   condition: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
-  const seq = sql`last_seq - later_count`;
+  const seq = sql`last_seq + row_number() over (order by position)`;
   // A conflict uses up a number, and a gap makes every device fetch. So it is left to resolve only
   // an id that was stored after this statement began.
   return sql`
-    accepted as (
-      select id, sender_id, text, photo_url, row_number() over (order by position desc) - 1 as later_count
-      from incoming
-      where ${condition} and not exists (select from messages where messages.id = incoming.id)
-    ),
-    thread as (
-      update threads set
-        last_seq = last_seq + (select count(*) from accepted),
-        last_message_at = greatest(last_message_at, ${now})
-      where id = ${threadId} and exists (table accepted)
-      returning id as thread_id, last_seq, last_message_at as sent_at
-    ),
     stored as (
       insert into messages (id, thread_id, seq, changed_seq, kind, sender_id, text, photo_url, sent_at)
       select id, thread_id, ${seq}, ${seq}, ${sql.lit(kind)}, sender_id, text, photo_url, sent_at
-      from thread, accepted
+      from thread, incoming
+      where ${condition} and not exists (select from messages where messages.id = incoming.id)
       on conflict (id) do nothing
       returning id, thread_id, seq, changed_seq, kind, sender_id, text, photo_url, sent_at, is_deleted
+    ),
+    advanced as (
+      update threads set last_seq = newest.seq, last_message_at = newest.sent_at
+      from (select thread_id, seq, sent_at from stored order by seq desc limit 1) as newest
+      where threads.id = newest.thread_id
     )
   `;
 }

@@ -1,7 +1,8 @@
 import { ApiError } from '@turnout/domain/api/errors.ts';
 import type { MessageContent } from '@turnout/domain/chat/message.ts';
-import { difference, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
+import { createIdTakenError } from '../../core/client-id.ts';
 import {
   createSystemContext,
   type SystemWriteContext,
@@ -10,10 +11,10 @@ import {
 import type { Services } from '../../core/services.ts';
 import { runInAutocommit, runInTransaction } from '../../core/transaction.ts';
 import { createWriteBatcher } from '../../core/write-batcher.ts';
+import { isAnyOf } from '../../db/expressions.ts';
 import type { ThreadKind } from '../../db/tables.ts';
 import { findPhotoRefusals } from '../photos/attach.ts';
 import { notifyOfDirectMessage } from './direct-notifications.ts';
-import { findSkipReasons } from './skip-reasons.ts';
 import { storeAllowedMessages, type TargetThread } from './store.ts';
 import { loadThreadKind } from './threads.ts';
 
@@ -67,17 +68,36 @@ async function sendMessages(
     requests.filter((request) => !photoRefusals.has(request)),
     (request) => request.id,
   );
-  const storedIds = await storeAllowedMessages(ctx, thread, candidates);
-  const storedRequests = candidates.filter((request) => storedIds.has(request.id));
+  const refusals = await storeAllowedMessages(ctx, thread, candidates);
+  const storedRequests = new Set(candidates.filter((request) => !refusals.has(request)));
   if (thread.kind === 'direct') {
     for (const request of storedRequests)
       await notifyOfDirectMessage(ctx, thread.threadId, request);
   }
-  if (storedRequests.length === requests.length) return requests.map(() => 'stored');
 
-  const skipReasons = await findSkipReasons(ctx, thread, difference(requests, storedRequests));
+  const otherRequests = requests.filter((request) => !storedRequests.has(request));
+  const senderIdsByMessageId = await loadSenderIds(ctx, thread.threadId, otherRequests);
   return requests.map((request) => {
-    const outcome = skipReasons.get(request) ?? 'stored';
-    return outcome instanceof ApiError ? (photoRefusals.get(request) ?? outcome) : outcome;
+    if (storedRequests.has(request)) return 'stored';
+    // A message whose reply was lost was not refused, even if its sender has left the thread since.
+    if (senderIdsByMessageId.get(request.id) === request.senderId) return 'repeated';
+    return refusals.get(request) ?? photoRefusals.get(request) ?? createIdTakenError(request.id);
   });
+}
+
+/** The senders of those requested ids that the thread holds. */
+async function loadSenderIds(
+  ctx: SystemWriteContext,
+  threadId: string,
+  requests: SendRequest[],
+): Promise<Map<string, string | null>> {
+  if (requests.length === 0) return new Map();
+  const messageIds = requests.map((request) => request.id);
+  const rows = await ctx.db
+    .selectFrom('messages')
+    .select(['id', 'threadId', 'senderId'])
+    .where(isAnyOf('id', messageIds))
+    .execute();
+  const threadRows = rows.filter((row) => row.threadId === threadId);
+  return new Map(threadRows.map((row) => [row.id, row.senderId]));
 }

@@ -1,8 +1,14 @@
+import { ApiError } from '@turnout/domain/api/errors.ts';
 import { memoize } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
-import { canReadThread, isThreadReadOnly } from '../../access/threads.ts';
+import {
+  canReadThread,
+  createThreadNotFoundError,
+  isThreadReadOnly,
+} from '../../access/threads.ts';
+import { createIdTakenError } from '../../core/client-id.ts';
 import type { SystemWriteContext } from '../../core/context.ts';
-import { buildCounterUpsert, type RateLimit } from '../../core/rate-limit.ts';
+import { buildCounterUpsert, createRateLimitError, type RateLimit } from '../../core/rate-limit.ts';
 import type { Database } from '../../db/database.ts';
 import { selectJsonObject } from '../../db/json.ts';
 import { defineStatement, type Placeholders } from '../../db/statement.ts';
@@ -12,13 +18,14 @@ import { signalMessagesChanged } from '../../realtime/signals.ts';
 import {
   buildIncomingCte,
   buildStoredCtes,
+  buildThreadCte,
   toMessageBatch,
   type MessageBatch,
   type NewMessage,
 } from './append.ts';
 import { selectMessages } from './message-view.ts';
 
-export const MESSAGE_LIMIT: RateLimit = {
+const MESSAGE_LIMIT: RateLimit = {
   name: 'messages',
   label: 'messages',
   maxCount: 1000,
@@ -30,9 +37,13 @@ export interface TargetThread {
   kind: ThreadKind;
 }
 
-interface StoredMessage {
+type Refusal = 'unreadable' | 'read-only' | 'rate-limited' | 'id-taken';
+
+interface CheckedMessage {
   id: string;
-  /** Null in a batch, where one read of the table is cheaper than relaying every message. */
+  /** Null when the message was stored. */
+  refusal: Refusal | null;
+  /** The stored message. Null in a batch, where one read of the table is cheaper than relaying each. */
   json: string | null;
 }
 
@@ -41,19 +52,26 @@ const getInsertStatement = memoize((kind: ThreadKind) =>
 );
 
 /**
- * Stores the messages whose senders may write to the thread and are within the rate limit, and
- * returns their ids. The ids of `messages` must be distinct.
+ * Stores the messages whose senders may write to the thread and are within the rate limit. Their
+ * ids must be distinct. Returns the refusals of the others.
  */
-export async function storeAllowedMessages(
+export async function storeAllowedMessages<Message extends NewMessage>(
   ctx: SystemWriteContext,
   { threadId, kind }: TargetThread,
-  messages: NewMessage[],
-): Promise<Set<string>> {
+  messages: Message[],
+): Promise<Map<Message, ApiError>> {
   const insertMessages = getInsertStatement(kind);
   const rows = await insertMessages(ctx.db, toMessageBatch(threadId, ctx.now, messages));
   if (rows[0]?.json) relayMessage(ctx, threadId, rows[0].json);
-  else if (rows.length > 0) signalMessagesChanged(ctx, [threadId]);
-  return new Set(rows.map((row) => row.id));
+  else if (rows.some((row) => row.refusal === null)) signalMessagesChanged(ctx, [threadId]);
+
+  const refusalsById = new Map(rows.map((row) => [row.id, row.refusal]));
+  const errorsByMessage = new Map<Message, ApiError>();
+  for (const message of messages) {
+    const refusal = refusalsById.get(message.id);
+    if (refusal) errorsByMessage.set(message, createRefusalError(refusal, message.id));
+  }
+  return errorsByMessage;
 }
 
 /** One statement, because a lone message's latency is mostly round trips. */
@@ -61,26 +79,53 @@ function buildInsert(
   db: Database,
   kind: ThreadKind,
   batch: Placeholders<MessageBatch>,
-): RawBuilder<StoredMessage> {
+): RawBuilder<CheckedMessage> {
   const { threadId, now, messages } = batch;
   const senderId = sql.ref<string>('incoming.senderId');
   // The read-only rule is a large query that can hold for direct threads only.
   const isReadOnly = kind === 'direct' ? isThreadReadOnly(senderId, threadId, now) : sql`false`;
-  // In a `where`, the rights would become a join, which can read every member for each message.
-  const costs = sql`(
-    select ${senderId}::text, count(*) from incoming
-    group by ${senderId}
-    having ${canReadThread(senderId, threadId, kind)} and not ${isReadOnly}
-  )`;
-  // The array is built whole, so every counter is locked before the thread is.
-  const isCounted = sql`${senderId} = any(array(select key::uuid from counted))`;
+  // `thread` is locked before the counters, or waiting for it would block its senders in other threads.
+  const costs = sql`(select id::text, message_count from thread, rights where can_read and not is_read_only)`;
+  const isWithinLimit = sql`${senderId} = any(array(select key::uuid from counted))`;
   // A statement cannot read its own inserts from the table, so `stored` takes the table's name.
   const json = sql`(with messages as (table stored) select ${selectJsonObject(selectMessages({ db }))})`;
   return sql`
     with
       ${buildIncomingCte(batch)},
+      ${buildThreadCte(batch)},
+      rights as (
+        select
+          ${senderId} as id,
+          count(*) as message_count,
+          ${canReadThread(senderId, threadId, kind)} as can_read,
+          ${isReadOnly} as is_read_only
+        from incoming
+        group by ${senderId}
+      ),
       counted as (${buildCounterUpsert(MESSAGE_LIMIT, now, costs)}),
-      ${buildStoredCtes(batch, 'user', isCounted)}
-    select id, ${'single' in messages ? json : sql`null`}::text as json from stored
+      ${buildStoredCtes('user', isWithinLimit)}
+    select
+      incoming.id,
+      case
+        when not can_read or not exists (table thread) then 'unreadable'
+        when is_read_only then 'read-only'
+        when not ${isWithinLimit} then 'rate-limited'
+        when incoming.id <> all(array(select id from stored)) then 'id-taken'
+      end as refusal,
+      ${'single' in messages ? json : sql`null`}::text as json
+    from incoming join rights on rights.id = incoming.sender_id
   `;
+}
+
+function createRefusalError(refusal: Refusal, messageId: string): ApiError {
+  switch (refusal) {
+    case 'unreadable':
+      return createThreadNotFoundError();
+    case 'read-only':
+      return new ApiError('forbidden', "You can't send messages in this chat any more");
+    case 'rate-limited':
+      return createRateLimitError(MESSAGE_LIMIT);
+    case 'id-taken':
+      return createIdTakenError(messageId);
+  }
 }
