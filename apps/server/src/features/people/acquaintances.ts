@@ -1,5 +1,5 @@
 import { MATCH_WEIGHTS, MAX_SCORED_COMMUNITY_COUNT } from '@turnout/domain/matching/score.ts';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { selectOwnCommunityIds } from '../../access/communities.ts';
 import type { Criteria } from './criteria.ts';
 import {
@@ -10,48 +10,98 @@ import {
   selectMaxInterestScore,
   selectProfileScore,
 } from './matching.ts';
+import { isRankedAfter, RANK_COLUMNS, selectProfileRanks, type RankVariables } from './rank.ts';
 import { selectSharedEvents } from './shared-counts.ts';
 
 const MAX_COMMUNITY_SCORE = MAX_SCORED_COMMUNITY_COUNT * MATCH_WEIGHTS.sharedCommunity;
+/** Any community with this many members can be taken as the largest. */
+const MAX_COUNTED_MEMBER_COUNT = 1000;
 
-const COMMUNITY_SCORE = sql`
-  least(count(community_id)::integer, ${sql.lit(MAX_SCORED_COMMUNITY_COUNT)})
-  * ${sql.lit(MATCH_WEIGHTS.sharedCommunity)}
-`;
+const LARGEST_COMMUNITY_ID = sql`(select id from largest_community)`;
 
-/** The ranks of those who share a community or an event with the reader, and reach `minScore`. */
+/**
+ * The ranks of those who share a community or an event with the reader, down to `threshold`. Counting
+ * what each shares is slow, so those who share only the reader's largest community are ranked apart.
+ */
 export function selectAcquaintanceRanks(
   criteria: Criteria,
-  minScore: RawBuilder<number>,
+  threshold: RankVariables,
 ): RawBuilder<unknown> {
-  const minProfileScore = sql`${minScore} - ${sql.lit(MAX_COMMUNITY_SCORE)}`;
-  // This bound is cheaper than the score, and excludes most members of a large community.
-  const maxProfileScore = sql`${selectMaxInterestScore(criteria, PROFILE_ACTIVITY_BITS)} + ${sql.lit(MATCH_WEIGHTS.near)}`;
+  const { sharedCommunity } = MATCH_WEIGHTS;
+  const largestCommunityMembers = sql`(
+    select ${PROFILE_COLUMNS} from member_profiles as match_profiles
+    where community_id = ${LARGEST_COMMUNITY_ID} and ${canReach(criteria, threshold, sharedCommunity)}
+  )`;
+  // `is true` keeps the order of its two tests, of which the first excludes most rows.
   return sql`(
-    select user_id, profile_score + ${COMMUNITY_SCORE} as score, count(event_id)::integer as event_count, goal_count
+    with
+      largest_community as materialized ${selectLargestCommunity(criteria)},
+      counted_ranks as materialized ${selectCountedRanks(criteria, threshold)}
+    select ${RANK_COLUMNS} from counted_ranks where not ${isRankedAfter(threshold)}
+    union all
+    select ${RANK_COLUMNS}
+    from ${selectProfileRanks(criteria, largestCommunityMembers, sharedCommunity)} as members
+    where (not ${isRankedAfter(threshold)} and user_id not in (select user_id from counted_ranks)) is true
+  )`;
+}
+
+function selectLargestCommunity({ userId }: Criteria): RawBuilder<unknown> {
+  const memberCount = sql`(
+    select count(*) from (
+      select from member_profiles where community_id = community.id limit ${sql.lit(MAX_COUNTED_MEMBER_COUNT)}
+    ) as members
+  )`;
+  return sql`(
+    select id from ${selectOwnCommunityIds(userId)} as community (id) order by ${memberCount} desc limit 1
+  )`;
+}
+
+/** The ranks of those who share an event or a community other than the largest, if they can reach `threshold`. */
+function selectCountedRanks(criteria: Criteria, threshold: RankVariables): RawBuilder<unknown> {
+  // `offset 0` keeps this a lookup for each user, where the planner would hash every member.
+  const isInLargestCommunity = sql`exists (
+    select from member_profiles where community_id = ${LARGEST_COMMUNITY_ID} and user_id = matches.user_id
+    offset 0
+  )`;
+  const communityCount = sql`count(community_id)::integer + ${isInLargestCommunity}::integer`;
+  const communityScore = sql`
+    least(${communityCount}, ${sql.lit(MAX_SCORED_COMMUNITY_COUNT)}) * ${sql.lit(MATCH_WEIGHTS.sharedCommunity)}
+  `;
+  return sql`(
+    select user_id, profile_score + ${communityScore} as score, count(event_id)::integer as event_count, goal_count
     from (
       select
         user_id, community_id, event_id,
         ${selectProfileScore(criteria)} as profile_score,
         ${countSharedGoals(criteria)} as goal_count
-      from ${selectAcquaintances(criteria.userId)} as match_profiles
-      where ${maxProfileScore} >= ${minProfileScore} and ${matchesFilters(criteria)}
+      from ${selectCountedProfiles(criteria)} as match_profiles
+      where ${canReach(criteria, threshold, MAX_COMMUNITY_SCORE)} and ${matchesFilters(criteria)}
     ) as matches
-    where profile_score >= ${minProfileScore}
+    where profile_score + ${sql.lit(MAX_COMMUNITY_SCORE)} >= ${threshold.score}
     group by user_id, profile_score, goal_count
-    having profile_score + ${COMMUNITY_SCORE} >= ${minScore}
   )`;
 }
 
-/** A discoverable user's profile, once for each community and event that they share with `userId`. */
-function selectAcquaintances(userId: RawBuilder<string>): RawBuilder<unknown> {
+/** A discoverable user's profile, once for each shared event and each shared community but the largest. */
+function selectCountedProfiles({ userId }: Criteria): RawBuilder<unknown> {
   return sql`(
     select ${PROFILE_COLUMNS}, community_id, null::uuid as event_id
     from member_profiles
-    where community_id = any(array${selectOwnCommunityIds(userId)})
+    where community_id = any(array_remove(array${selectOwnCommunityIds(userId)}, ${LARGEST_COMMUNITY_ID}))
     union all
     select ${PROFILE_COLUMNS}, null, event_id
     from ${selectSharedEvents(userId)} as shared_events join match_profiles using (user_id)
     where is_discoverable
   )`;
+}
+
+/** A bound that is cheaper than the score, and excludes most members of a large community. */
+function canReach(
+  criteria: Criteria,
+  threshold: RankVariables,
+  communityScore: number,
+): RawBuilder<SqlBool> {
+  const maxInterestScore = selectMaxInterestScore(criteria, PROFILE_ACTIVITY_BITS);
+  const missingScore = sql`${threshold.score} - ${sql.lit(MATCH_WEIGHTS.near + communityScore)}`;
+  return sql`(${missingScore} <= 0 or ${missingScore} <= ${maxInterestScore})`;
 }

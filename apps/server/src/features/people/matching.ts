@@ -23,11 +23,15 @@ export function selectProfileScore(criteria: Criteria): RawBuilder<number> {
   const sharedCount = countBits(sql`${PROFILE_ACTIVITY_BITS} & ${criteria.activityBits}`);
   const sameSkillCount = countBits(selectSameSkillBits(criteria));
   const interestScore = sql`${sql.lit(sharedActivity)} * ${sharedCount} + ${sql.lit(sameSkill)} * ${sameSkillCount}`;
-  // A reader with no interests ties with every neighbour, so their score is computed most often.
+  // Counting bits takes most of a scan's time, so it is skipped where there are none.
   return sql`(
-    case when ${criteria.activityBits} = 0 then 0 else (${interestScore})::integer end
+    case when ${sharesNoActivity(criteria)} then 0 else (${interestScore})::integer end
     + case when ${isNear} then ${sql.lit(near)} else 0 end
   )`;
+}
+
+export function sharesNoActivity({ activityBits }: Criteria): RawBuilder<SqlBool> {
+  return sql`${PROFILE_ACTIVITY_BITS} & ${activityBits} = 0`;
 }
 
 /** What a user with `activityBits` scores for interests if every skill is the same as the reader's. */

@@ -2,7 +2,7 @@ import { MATCH_WEIGHTS } from '@turnout/domain/matching/score.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { preventIndexUse } from '../../db/expressions.ts';
 import type { Criteria } from './criteria.ts';
-import { PROFILE_COLUMNS, selectMaxInterestScore } from './matching.ts';
+import { PROFILE_COLUMNS, selectMaxInterestScore, sharesNoActivity } from './matching.ts';
 import { isHomeInBox } from './region.ts';
 
 // Neighbours are the discoverable users in the reader's region. Each subquery here finds some of
@@ -44,17 +44,25 @@ export function selectNeighboursByScore(
 ): RawBuilder<unknown> {
   const { region, interestFilter } = criteria;
   const setBits = sql<bigint>`activity_sets.activity_bits`;
-  const missingScore = sql`${minScore} - ${selectMaxInterestScore(criteria, setBits)}`;
-  const canReachAnywhere = sql`${missingScore} <= 0`;
-  const canReachOnlyIfNear = sql`${missingScore} between 1 and ${sql.lit(MATCH_WEIGHTS.near)}`;
+  const maxSetScore = selectMaxInterestScore(criteria, setBits);
   const hasActivity = interestFilter
     ? sql`${setBits} & ${interestFilter.activityBits} <> 0`
     : sql`true`;
-  return sql`(
-    ${selectProfilesOfSets(sql`${canReachAnywhere} and ${hasActivity}`, isHomeInBox(region.outerBox))}
-    union all
-    ${selectProfilesOfSets(sql`${canReachOnlyIfNear} and ${hasActivity}`, isHomeInBox(region.nearBox))}
-  )`;
+
+  const queries = [
+    { box: region.outerBox, missingScoreRange: sql`<= 0` },
+    { box: region.nearBox, missingScoreRange: sql`between 1 and ${sql.lit(MATCH_WEIGHTS.near)}` },
+  ].flatMap(({ box, missingScoreRange }) => [
+    selectProfilesOfSets(
+      sql`${minScore} - nullif(${maxSetScore}, 0) ${missingScoreRange} and ${hasActivity}`,
+      isHomeInBox(box),
+    ),
+    // Most sets share no activity, and one scan of the box is faster than one for each of them.
+    selectProfiles(
+      sql`${minScore} ${missingScoreRange} and ${sharesNoActivity(criteria)} and ${isHomeInBox(box)}`,
+    ),
+  ]);
+  return sql`(${sql.join(queries, sql` union all `)})`;
 }
 
 /** Scans one index range for each row of `activity_sets` that meets `isSetIncluded`. */

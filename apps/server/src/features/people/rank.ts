@@ -2,7 +2,10 @@ import { idSchema } from '@turnout/domain/validation/id.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { selectBlockedIds, selectConnectedIds } from '../../access/users.ts';
+import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
+import type { Database } from '../../db/database.ts';
 import type { DeclareVariable } from '../../db/json-statement.ts';
+import type { SelectQuery } from '../../db/json.ts';
 import type { Placeholders } from '../../db/statement.ts';
 import type { Criteria } from './criteria.ts';
 import { countSharedGoals, matchesFilters, selectProfileScore } from './matching.ts';
@@ -16,29 +19,34 @@ export const rankSchema = z.object({
 });
 export type Rank = z.infer<typeof rankSchema>;
 
-/** The last person of the previous page. */
-export type RankCursor = Placeholders<Rank> | null;
+export type RankVariables = Placeholders<Rank>;
 
-export function declareRankCursor(rank: RankCursor, declareVariable: DeclareVariable): RankCursor {
-  return (
-    rank && {
-      score: declareVariable(rank.score, 'integer'),
-      eventCount: declareVariable(rank.eventCount, 'integer'),
-      goalCount: declareVariable(rank.goalCount, 'integer'),
-      userId: declareVariable(rank.userId, 'uuid'),
-    }
-  );
+export const RANK_COLUMNS = sql`user_id, score, event_count, goal_count`;
+
+/** No one with `score` sorts after it. */
+export function getLowestRank(score: number): Rank {
+  return { score, eventCount: 0, goalCount: 0, userId: 'ffffffff-ffff-ffff-ffff-ffffffffffff' };
 }
 
-/** The ranks of `profiles` if they share no community or event with the reader. */
-export function selectNeighbourRanks(
+export function declareRank(rank: RankVariables, declareVariable: DeclareVariable): RankVariables {
+  return {
+    score: declareVariable(rank.score, 'integer'),
+    eventCount: declareVariable(rank.eventCount, 'integer'),
+    goalCount: declareVariable(rank.goalCount, 'integer'),
+    userId: declareVariable(rank.userId, 'uuid'),
+  };
+}
+
+/** The ranks of the matching `profiles`, if they share no event with the reader and earn `communityScore`. */
+export function selectProfileRanks(
   criteria: Criteria,
   profiles: RawBuilder<unknown>,
+  communityScore = 0,
 ): RawBuilder<Rank> {
   return sql`(
     select
       user_id,
-      ${selectProfileScore(criteria)} as score,
+      ${selectProfileScore(criteria)} + ${sql.lit(communityScore)} as score,
       0 as event_count,
       ${countSharedGoals(criteria)} as goal_count
     from ${profiles} as match_profiles
@@ -46,21 +54,34 @@ export function selectNeighbourRanks(
   )`;
 }
 
-/** Whether the enclosing query's rank can be on a page that starts after `after`. */
-export function isEligible({ userId }: Criteria, after: RankCursor): RawBuilder<SqlBool> {
-  return sql`${isRankedAfter(after)} and user_id not in (
+/** The next page and one more of `ranks`, without the users who are never suggested. */
+export function selectRankPage(
+  db: Database,
+  ranks: RawBuilder<Rank>,
+  { criteria: { userId }, after }: { criteria: Criteria; after: RankVariables | null },
+): SelectQuery<Rank> {
+  const excludedIds = sql<string>`(
     select ${userId}
     union all ${selectBlockedIds(userId)}
     union all ${selectConnectedIds(userId)}
     union all select from_id from connections where to_id = ${userId} and status = 'declined'
   )`;
+  return db
+    .selectFrom(ranks.as('ranks'))
+    .select(['userId', 'score', 'eventCount', 'goalCount'])
+    .where(after ? isRankedAfter(after) : sql<SqlBool>`true`)
+    .where('userId', 'not in', excludedIds)
+    .orderBy('score', 'desc')
+    .orderBy('eventCount', 'desc')
+    .orderBy('goalCount', 'desc')
+    .orderBy('userId')
+    .limit(PAGE_QUERY_LIMIT);
 }
 
-/** The keyset condition. The ids change sides because they ascend while the other columns descend. */
-function isRankedAfter(rank: RankCursor): RawBuilder<SqlBool> {
-  if (!rank) return sql`true`;
-  return sql`
+/** Reads the enclosing query's rank. The ids change sides because they ascend while the other columns descend. */
+export function isRankedAfter(rank: RankVariables): RawBuilder<SqlBool> {
+  return sql`(
     (score, event_count, goal_count, ${rank.userId})
     < (${rank.score}, ${rank.eventCount}, ${rank.goalCount}, user_id)
-  `;
+  )`;
 }

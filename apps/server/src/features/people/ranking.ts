@@ -1,10 +1,9 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
 import { memoize } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
-import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
 import type { Database } from '../../db/database.ts';
 import { defineJsonStatement } from '../../db/json-statement.ts';
-import { selectJsonArray, type SelectQuery } from '../../db/json.ts';
+import { selectJsonArray } from '../../db/json.ts';
 import type { Placeholders } from '../../db/statement.ts';
 import { selectAcquaintanceRanks } from './acquaintances.ts';
 import { declareCriteria, type Criteria, type MatchCriteria } from './criteria.ts';
@@ -13,7 +12,15 @@ import {
   selectNeighboursByScore,
   selectNeighboursByText,
 } from './neighbours.ts';
-import { declareRankCursor, isEligible, selectNeighbourRanks, type Rank } from './rank.ts';
+import {
+  declareRank,
+  getLowestRank,
+  isRankedAfter,
+  RANK_COLUMNS,
+  selectProfileRanks,
+  selectRankPage,
+  type Rank,
+} from './rank.ts';
 import {
   listThresholds,
   MAX_SAMPLE_SIZE,
@@ -21,12 +28,10 @@ import {
   type NeighbourSample,
 } from './sample.ts';
 
-const RANK_COLUMNS = sql`user_id, score, event_count, goal_count`;
-
 interface RankingInput {
   criteria: MatchCriteria;
   after: Rank | null;
-  minScore: number;
+  threshold: Rank;
 }
 
 /** A subquery of profiles that includes every matching neighbour who reaches `minScore`. */
@@ -36,8 +41,8 @@ const getRankingStatement = memoize((selectNeighbours: NeighbourSelector) =>
   defineJsonStatement((db, input: Placeholders<RankingInput>, declareVariable) =>
     selectRanks(db, selectNeighbours, {
       criteria: declareCriteria(input.criteria, declareVariable),
-      after: declareRankCursor(input.after, declareVariable),
-      minScore: declareVariable(input.minScore, 'integer'),
+      after: input.after && declareRank(input.after, declareVariable),
+      threshold: declareRank(input.threshold, declareVariable),
     }),
   ),
 );
@@ -53,11 +58,11 @@ export async function rankPeople(
 ): Promise<Rank[]> {
   const sample = await sampleNeighbours(db, { criteria, after });
   const rankCandidates = getRankingStatement(chooseNeighbourSelector(sample));
-  for (const minScore of listThresholds(sample)) {
-    const ranks = await rankCandidates(db, { criteria, after, minScore });
+  for (const threshold of listThresholds(sample)) {
+    const ranks = await rankCandidates(db, { criteria, after, threshold });
     if (ranks.length > PAGE_SIZE) return ranks;
   }
-  return rankCandidates(db, { criteria, after, minScore: 0 });
+  return rankCandidates(db, { criteria, after, threshold: getLowestRank(0) });
 }
 
 /** Chooses the index that finds the neighbours in the least time. */
@@ -75,41 +80,28 @@ function selectRanks(
   selectNeighbours: NeighbourSelector,
   input: Placeholders<RankingInput>,
 ): RawBuilder<Rank[]> {
-  const { criteria, minScore } = input;
+  const { criteria, threshold } = input;
   const minNeighbourScore = sql<number>`(
-    select case when count(*) > ${sql.lit(PAGE_SIZE)} then min(score) else ${minScore} end
+    select case when count(*) > ${sql.lit(PAGE_SIZE)} then min(score) else ${threshold.score} end
     from acquaintance_page
   )`;
   const neighbours = selectNeighbours(criteria, minNeighbourScore);
-  // With `offset 0`, the ineligible ids are read once for all branches of the union.
+  // Each `offset 0` keeps a lookup of ids out of the scans, whose threshold excludes nearly every row.
   return sql`(
     with
-      acquaintances as ${selectAcquaintanceRanks(criteria, minScore)},
-      acquaintance_page as ${selectPage(db, input, 'acquaintances')},
+      acquaintances as ${selectAcquaintanceRanks(criteria, threshold)},
+      acquaintance_page as ${selectRankPage(db, sql`acquaintances`, input)},
+      neighbours as (
+        select ${RANK_COLUMNS} from ${selectProfileRanks(criteria, neighbours)} as ranks
+        where not ${isRankedAfter(threshold)}
+        offset 0
+      ),
       candidates as (
         select ${RANK_COLUMNS} from acquaintance_page
         union all
-        select ${RANK_COLUMNS} from ${selectNeighbourRanks(criteria, neighbours)} as neighbours
-        where score >= ${minNeighbourScore} and user_id not in (select user_id from acquaintances)
+        select ${RANK_COLUMNS} from neighbours where user_id not in (select user_id from acquaintances)
         offset 0
       )
-    select ${selectJsonArray(selectPage(db, input, 'candidates'))}
+    select ${selectJsonArray(selectRankPage(db, sql`candidates`, input))}
   )`;
-}
-
-/** The next page and one more, from the ranks in the common table expression `tableName`. */
-function selectPage(
-  db: Database,
-  { criteria, after }: Placeholders<RankingInput>,
-  tableName: string,
-): SelectQuery<Rank> {
-  return db
-    .selectFrom(sql.table(tableName).$castTo<Rank>().as('ranks'))
-    .select(['userId', 'score', 'eventCount', 'goalCount'])
-    .where(isEligible(criteria, after))
-    .orderBy('score', 'desc')
-    .orderBy('eventCount', 'desc')
-    .orderBy('goalCount', 'desc')
-    .orderBy('userId')
-    .limit(PAGE_QUERY_LIMIT);
 }
