@@ -10,8 +10,14 @@ import {
   selectMaxInterestScore,
   selectProfileScore,
 } from './matching.ts';
-import { isRankedAfter, RANK_COLUMNS, selectProfileRanks, type RankVariables } from './rank.ts';
-import { selectSharedEvents } from './shared-counts.ts';
+import {
+  isRankedAfter,
+  RANK_COLUMNS,
+  selectProfileRanks,
+  type Rank,
+  type RankVariables,
+} from './rank.ts';
+import { countSharedCommunities, countSharedEvents, selectSharedEvents } from './shared-counts.ts';
 
 const MAX_COMMUNITY_SCORE = MAX_SCORED_COMMUNITY_COUNT * MATCH_WEIGHTS.sharedCommunity;
 /** Any community with this many members can be taken as the largest. */
@@ -19,14 +25,19 @@ const MAX_COUNTED_MEMBER_COUNT = 1000;
 
 const LARGEST_COMMUNITY_ID = sql`(select id from largest_community)`;
 
+/** Whether the user in `column` shares a community or an event with the reader. */
+export function isAcquaintance({ userId }: Criteria, column: string): RawBuilder<SqlBool> {
+  return sql`(${countSharedCommunities(userId, column)} > 0 or ${countSharedEvents(userId, column)} > 0)`;
+}
+
 /**
- * The ranks of those who share a community or an event with the reader, down to `threshold`. Counting
- * what each shares is slow, so those who share only the reader's largest community are ranked apart.
+ * The ranks of the reader's acquaintances, down to `threshold`. Counting what each shares is slow, so
+ * those who share only the reader's largest community are ranked apart.
  */
 export function selectAcquaintanceRanks(
   criteria: Criteria,
   threshold: RankVariables,
-): RawBuilder<unknown> {
+): RawBuilder<Rank> {
   const { sharedCommunity } = MATCH_WEIGHTS;
   const largestCommunityMembers = sql`(
     select ${PROFILE_COLUMNS} from member_profiles as match_profiles
@@ -42,6 +53,7 @@ export function selectAcquaintanceRanks(
     select ${RANK_COLUMNS}
     from ${selectProfileRanks(criteria, largestCommunityMembers, sharedCommunity)} as members
     where (not ${isRankedAfter(threshold)} and user_id not in (select user_id from counted_ranks)) is true
+    offset 0
   )`;
 }
 

@@ -1,12 +1,12 @@
 import { idSchema } from '@turnout/domain/validation/id.ts';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { orderBy } from 'es-toolkit';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { selectBlockedIds, selectConnectedIds } from '../../access/users.ts';
-import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
 import type { Database } from '../../db/database.ts';
 import type { DeclareVariable } from '../../db/json-statement.ts';
-import type { SelectQuery } from '../../db/json.ts';
 import type { Placeholders } from '../../db/statement.ts';
+import type { DB } from '../../db/tables.ts';
 import type { Criteria } from './criteria.ts';
 import { countSharedGoals, matchesFilters, selectProfileScore } from './matching.ts';
 
@@ -21,7 +21,8 @@ export type Rank = z.infer<typeof rankSchema>;
 
 export type RankVariables = Placeholders<Rank>;
 
-export const RANK_COLUMNS = sql`user_id, score, event_count, goal_count`;
+export const RANK_FIELDS = ['score', 'eventCount', 'goalCount', 'userId'] as const;
+export const RANK_COLUMNS = sql.join(RANK_FIELDS.map((field) => sql.ref(field)));
 
 /** No one with `score` sorts after it. */
 export function getLowestRank(score: number): Rank {
@@ -54,12 +55,12 @@ export function selectProfileRanks(
   )`;
 }
 
-/** The next page and one more of `ranks`, without the users who are never suggested. */
-export function selectRankPage(
+/** Those of `ranks` that sort after `after`, without the users who are never suggested. */
+export function selectRanksInOrder(
   db: Database,
   ranks: RawBuilder<Rank>,
   { criteria: { userId }, after }: { criteria: Criteria; after: RankVariables | null },
-): SelectQuery<Rank> {
+): SelectQueryBuilder<DB & { ranks: Rank }, 'ranks', Rank> {
   const excludedIds = sql<string>`(
     select ${userId}
     union all ${selectBlockedIds(userId)}
@@ -68,14 +69,17 @@ export function selectRankPage(
   )`;
   return db
     .selectFrom(ranks.as('ranks'))
-    .select(['userId', 'score', 'eventCount', 'goalCount'])
+    .select(RANK_FIELDS)
     .where(after ? isRankedAfter(after) : sql<SqlBool>`true`)
     .where('userId', 'not in', excludedIds)
     .orderBy('score', 'desc')
     .orderBy('eventCount', 'desc')
     .orderBy('goalCount', 'desc')
-    .orderBy('userId')
-    .limit(PAGE_QUERY_LIMIT);
+    .orderBy('userId');
+}
+
+export function sortRanks(ranks: Rank[]): Rank[] {
+  return orderBy(ranks, [...RANK_FIELDS], ['desc', 'desc', 'desc', 'asc']);
 }
 
 /** Reads the enclosing query's rank. The ids change sides because they ascend while the other columns descend. */

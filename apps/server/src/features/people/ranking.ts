@@ -1,11 +1,12 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
-import { memoize } from 'es-toolkit';
+import { memoize, uniqBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
+import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
 import type { Database } from '../../db/database.ts';
-import { defineJsonStatement } from '../../db/json-statement.ts';
+import { defineJsonStatement, type DeclareVariable } from '../../db/json-statement.ts';
 import { selectJsonArray } from '../../db/json.ts';
 import type { Placeholders } from '../../db/statement.ts';
-import { selectAcquaintanceRanks } from './acquaintances.ts';
+import { isAcquaintance, selectAcquaintanceRanks } from './acquaintances.ts';
 import { declareCriteria, type Criteria, type MatchCriteria } from './criteria.ts';
 import {
   selectAllNeighbours,
@@ -17,8 +18,10 @@ import {
   getLowestRank,
   isRankedAfter,
   RANK_COLUMNS,
+  RANK_FIELDS,
   selectProfileRanks,
-  selectRankPage,
+  selectRanksInOrder,
+  sortRanks,
   type Rank,
 } from './rank.ts';
 import {
@@ -37,19 +40,38 @@ interface RankingInput {
 /** A subquery of profiles that includes every matching neighbour who reaches `minScore`. */
 type NeighbourSelector = (criteria: Criteria, minScore: RawBuilder<number>) => RawBuilder<unknown>;
 
-const getRankingStatement = memoize((selectNeighbours: NeighbourSelector) =>
-  defineJsonStatement((db, input: Placeholders<RankingInput>, declareVariable) =>
-    selectRanks(db, selectNeighbours, {
-      criteria: declareCriteria(input.criteria, declareVariable),
-      after: input.after && declareRank(input.after, declareVariable),
-      threshold: declareRank(input.threshold, declareVariable),
-    }),
-  ),
+const rankAcquaintances = defineJsonStatement(
+  (db, input: Placeholders<RankingInput>, declareVariable) => {
+    const { criteria, after, threshold } = declareInput(input, declareVariable);
+    const ranks = selectAcquaintanceRanks(criteria, threshold);
+    return selectJsonArray(
+      selectRanksInOrder(db, ranks, { criteria, after }).limit(PAGE_QUERY_LIMIT),
+    );
+  },
+);
+
+const getNeighbourStatement = memoize((selectNeighbours: NeighbourSelector) =>
+  defineJsonStatement((db, input: Placeholders<RankingInput>, declareVariable) => {
+    const { criteria, after, threshold } = declareInput(input, declareVariable);
+    const ranks = selectProfileRanks(criteria, selectNeighbours(criteria, threshold.score));
+    const candidates = sql<Rank>`(
+      select ${RANK_COLUMNS} from ${ranks} as ranks where not ${isRankedAfter(threshold)} offset 0
+    )`;
+    // With `offset 0`, acquaintances are looked up only until the page is full.
+    const sortedRanks = selectRanksInOrder(db, candidates, { criteria, after }).offset(sql.lit(0));
+    return selectJsonArray(
+      db
+        .selectFrom(sortedRanks.as('neighbours'))
+        .select(RANK_FIELDS)
+        .where((eb) => eb.not(isAcquaintance(criteria, 'neighbours.userId')))
+        .limit(PAGE_QUERY_LIMIT),
+    );
+  }),
 );
 
 /**
- * The people of the next page and one more. If those who reach a threshold fill the page, no one
- * below it belongs there, so the sample affects the time taken and never the result.
+ * The people of the next page, and more if there are any. If those who reach a threshold fill the
+ * page, no one below it belongs there, so the sample affects the time taken and never the result.
  */
 export async function rankPeople(
   db: Database,
@@ -57,12 +79,23 @@ export async function rankPeople(
   after: Rank | null,
 ): Promise<Rank[]> {
   const sample = await sampleNeighbours(db, { criteria, after });
-  const rankCandidates = getRankingStatement(chooseNeighbourSelector(sample));
   for (const threshold of listThresholds(sample)) {
-    const ranks = await rankCandidates(db, { criteria, after, threshold });
+    const ranks = await rankCandidates(db, sample, { criteria, after, threshold });
     if (ranks.length > PAGE_SIZE) return ranks;
   }
-  return rankCandidates(db, { criteria, after, threshold: getLowestRank(0) });
+  return rankCandidates(db, sample, { criteria, after, threshold: getLowestRank(0) });
+}
+
+/** Acquaintances are ranked apart from the other neighbours, so that the larger scan needs no join. */
+async function rankCandidates(
+  db: Database,
+  sample: NeighbourSample,
+  input: RankingInput,
+): Promise<Rank[]> {
+  const rankNeighbours = getNeighbourStatement(chooseNeighbourSelector(sample));
+  const pages = await Promise.all([rankAcquaintances(db, input), rankNeighbours(db, input)]);
+  // Someone who joins or leaves meanwhile can be in both.
+  return sortRanks(uniqBy(pages.flat(), (rank) => rank.userId));
 }
 
 /** Chooses the index that finds the neighbours in the least time. */
@@ -71,37 +104,13 @@ function chooseNeighbourSelector({ size, textMatchCount }: NeighbourSample): Nei
   return textMatchCount <= PAGE_SIZE ? selectNeighboursByText : selectNeighboursByScore;
 }
 
-/**
- * Acquaintances are scored apart from neighbours, so that the larger scan needs no join. If they
- * fill a page, its lowest score raises the threshold for neighbours.
- */
-function selectRanks(
-  db: Database,
-  selectNeighbours: NeighbourSelector,
-  input: Placeholders<RankingInput>,
-): RawBuilder<Rank[]> {
-  const { criteria, threshold } = input;
-  const minNeighbourScore = sql<number>`(
-    select case when count(*) > ${sql.lit(PAGE_SIZE)} then min(score) else ${threshold.score} end
-    from acquaintance_page
-  )`;
-  const neighbours = selectNeighbours(criteria, minNeighbourScore);
-  // Each `offset 0` keeps a lookup of ids out of the scans, whose threshold excludes nearly every row.
-  return sql`(
-    with
-      acquaintances as ${selectAcquaintanceRanks(criteria, threshold)},
-      acquaintance_page as ${selectRankPage(db, sql`acquaintances`, input)},
-      neighbours as (
-        select ${RANK_COLUMNS} from ${selectProfileRanks(criteria, neighbours)} as ranks
-        where not ${isRankedAfter(threshold)}
-        offset 0
-      ),
-      candidates as (
-        select ${RANK_COLUMNS} from acquaintance_page
-        union all
-        select ${RANK_COLUMNS} from neighbours where user_id not in (select user_id from acquaintances)
-        offset 0
-      )
-    select ${selectJsonArray(selectRankPage(db, sql`candidates`, input))}
-  )`;
+function declareInput(
+  { criteria, after, threshold }: Placeholders<RankingInput>,
+  declareVariable: DeclareVariable,
+): Placeholders<RankingInput> {
+  return {
+    criteria: declareCriteria(criteria, declareVariable),
+    after: after && declareRank(after, declareVariable),
+    threshold: declareRank(threshold, declareVariable),
+  };
 }

@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
 import { sql } from 'kysely';
+import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
 import { defineJsonStatement } from '../../db/json-statement.ts';
 import { selectJsonArray } from '../../db/json.ts';
 import type { Placeholders } from '../../db/statement.ts';
@@ -10,7 +11,7 @@ import {
   declareRank,
   getLowestRank,
   selectProfileRanks,
-  selectRankPage,
+  selectRanksInOrder,
   type Rank,
 } from './rank.ts';
 
@@ -30,7 +31,8 @@ export const sampleNeighbours = defineJsonStatement(
   (db, input: Placeholders<{ criteria: MatchCriteria; after: Rank | null }>, declareVariable) => {
     const criteria = declareCriteria(input.criteria, declareVariable);
     const after = input.after && declareRank(input.after, declareVariable);
-    const page = selectRankPage(db, selectProfileRanks(criteria, sql`sample`), { criteria, after });
+    const ranks = selectProfileRanks(criteria, sql`sample`);
+    const page = selectRanksInOrder(db, ranks, { criteria, after }).limit(PAGE_QUERY_LIMIT);
     return sql<NeighbourSample>`(
       with sample as ${selectNeighbourSample(criteria, MAX_SAMPLE_SIZE)}
       select json_build_object(

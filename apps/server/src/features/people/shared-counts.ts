@@ -17,15 +17,15 @@ export function selectSharedEvents(userId: UserIdOperand): RawBuilder<unknown> {
   )`;
 }
 
-/** How many events `userId` shares with the row named `users`. */
-export function countSharedEvents(userId: UserIdOperand): RawBuilder<number> {
+/** How many events `userId` shares with the user in `column`. */
+export function countSharedEvents(userId: UserIdOperand, column: string): RawBuilder<number> {
   return sql`(
-    select count(*) from ${selectSharedEvents(userId)} as shared_events where user_id = users.id
+    select count(*) from ${selectSharedEvents(userId)} as shared_events where user_id = ${sql.ref(column)}
   )`;
 }
 
-/** How many communities `userId` shares with the row named `users`. */
-export function countSharedCommunities(userId: UserIdOperand): RawBuilder<number> {
+/** How many communities `userId` shares with the user in `column`. */
+export function countSharedCommunities(userId: UserIdOperand, column: string): RawBuilder<number> {
   const isShared = preventIndexUse(sql`community_id in ${selectOwnCommunityIds(userId)}`);
-  return sql`(select count(*) from memberships where user_id = users.id and ${isShared})`;
+  return sql`(select count(*) from memberships where user_id = ${sql.ref(column)} and ${isShared})`;
 }

@@ -64,8 +64,8 @@ const selectProfiles = defineStatement(
     const readerId = hideFromPlanner(input.readerId, 'uuid');
     return selectPeople({ db, userId: readerId })
       .select((eb) => ['goals', selectInterests(eb).as('interests')])
-      .select(countSharedCommunities(readerId).as('sharedCommunityCount'))
-      .select(countSharedEvents(readerId).as('sharedEventCount'))
+      .select(countSharedCommunities(readerId, 'users.id').as('sharedCommunityCount'))
+      .select(countSharedEvents(readerId, 'users.id').as('sharedEventCount'))
       .where(isAnyOf('users.id', hideFromPlanner(input.userIds, 'uuid[]')));
   },
 );
