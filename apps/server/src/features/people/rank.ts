@@ -83,9 +83,12 @@ export function sortRanks(ranks: Rank[]): Rank[] {
 }
 
 /** Reads the enclosing query's rank. The ids change sides because they ascend while the other columns descend. */
-export function isRankedAfter(rank: RankVariables): RawBuilder<SqlBool> {
+export function isRankedAfter(
+  rank: RankVariables,
+  score: RawBuilder<number> = sql`score`,
+): RawBuilder<SqlBool> {
   return sql`(
-    (score, event_count, goal_count, ${rank.userId})
+    (${score}, event_count, goal_count, ${rank.userId})
     < (${rank.score}, ${rank.eventCount}, ${rank.goalCount}, user_id)
   )`;
 }

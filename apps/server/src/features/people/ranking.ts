@@ -1,6 +1,7 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
+import { MATCH_WEIGHTS } from '@turnout/domain/matching/score.ts';
 import { memoize, uniqBy } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
 import type { Database } from '../../db/database.ts';
 import { defineJsonStatement, type DeclareVariable } from '../../db/json-statement.ts';
@@ -8,6 +9,7 @@ import { selectJsonArray } from '../../db/json.ts';
 import type { Placeholders } from '../../db/statement.ts';
 import { isAcquaintance, selectAcquaintanceRanks } from './acquaintances.ts';
 import { declareCriteria, type Criteria, type MatchCriteria } from './criteria.ts';
+import { selectMaxInterestScore } from './matching.ts';
 import {
   selectAllNeighbours,
   selectNeighboursByScore,
@@ -23,6 +25,7 @@ import {
   selectRanksInOrder,
   sortRanks,
   type Rank,
+  type RankVariables,
 } from './rank.ts';
 import {
   listThresholds,
@@ -55,7 +58,9 @@ const getNeighbourStatement = memoize((selectNeighbours: NeighbourSelector) =>
     const { criteria, after, threshold } = declareInput(input, declareVariable);
     const ranks = selectProfileRanks(criteria, selectNeighbours(criteria, threshold.score));
     const candidates = sql<Rank>`(
-      select ${RANK_COLUMNS} from ${ranks} as ranks where not ${isRankedAfter(threshold)} offset 0
+      select ${RANK_COLUMNS} from ${ranks} as ranks
+      where not ${isBelowEvenAtMaxScore(criteria, threshold)} and not ${isRankedAfter(threshold)}
+      offset 0
     )`;
     // With `offset 0`, acquaintances are looked up only until the page is full.
     const sortedRanks = selectRanksInOrder(db, candidates, { criteria, after }).offset(sql.lit(0));
@@ -102,6 +107,15 @@ async function rankCandidates(
 function chooseNeighbourSelector({ size, textMatchCount }: NeighbourSample): NeighbourSelector {
   if (size < MAX_SAMPLE_SIZE) return selectAllNeighbours;
   return textMatchCount <= PAGE_SIZE ? selectNeighboursByText : selectNeighboursByScore;
+}
+
+/** A shortcut for when thousands tie at the highest possible score: it excludes most without scoring them. */
+function isBelowEvenAtMaxScore(criteria: Criteria, threshold: RankVariables): RawBuilder<SqlBool> {
+  const maxInterestScore = selectMaxInterestScore(criteria, criteria.activityBits);
+  return isRankedAfter(
+    threshold,
+    sql`(select ${maxInterestScore} + ${sql.lit(MATCH_WEIGHTS.near)})`,
+  );
 }
 
 function declareInput(
