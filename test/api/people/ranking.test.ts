@@ -28,6 +28,14 @@ const READER_PROFILES = {
     goals: [...range(MAX_GOAL_COUNT - 1).map((index) => `Goal ${index}`), 'Unwind'],
   },
   'nothing joined': { communityIndexes: [], eventIndexes: [] },
+  'only ties': { interests: [], goals: [], communityIndexes: [], eventIndexes: [] },
+  'ties that goals break': {
+    interests: [],
+    goals: ['Unwind'],
+    communityIndexes: [],
+    eventIndexes: [],
+  },
+  'one community and every event': { communityIndexes: [2], eventIndexes: [0, 1] },
   'everything joined': { communityIndexes: [0, 1, 2, 3, 4], eventIndexes: [0, 1] },
   'a home in a small town': { ...TOWN, communityIndexes: [0] },
 };

@@ -85,7 +85,7 @@ function buildInsert(
   // The read-only rule is a large query that can hold for direct threads only.
   const isReadOnly = kind === 'direct' ? isThreadReadOnly(senderId, threadId, now) : sql`false`;
   // `thread` is locked before the counters, or waiting for it would block its senders in other threads.
-  const costs = sql`(select id::text, message_count from thread, rights where can_read and not is_read_only)`;
+  const costs = sql`(select sender_id::text, message_count from thread, rights where can_read and not is_read_only)`;
   const isWithinLimit = sql`${senderId} = any(array(select key::uuid from counted))`;
   // A statement cannot read its own inserts from the table, so `stored` takes the table's name.
   const json = sql`(with messages as (table stored) select ${selectJsonObject(selectMessages({ db }))})`;
@@ -95,7 +95,7 @@ function buildInsert(
       ${buildThreadCte(batch)},
       rights as (
         select
-          ${senderId} as id,
+          ${senderId},
           count(*) as message_count,
           ${canReadThread(senderId, threadId, kind)} as can_read,
           ${isReadOnly} as is_read_only
@@ -113,7 +113,7 @@ function buildInsert(
         when incoming.id <> all(array(select id from stored)) then 'id-taken'
       end as refusal,
       ${'single' in messages ? json : sql`null`}::text as json
-    from incoming join rights on rights.id = incoming.sender_id
+    from incoming join rights using (sender_id)
   `;
 }
 

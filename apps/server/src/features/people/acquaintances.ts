@@ -20,8 +20,7 @@ import {
 import { countSharedCommunities, countSharedEvents, selectSharedEvents } from './shared-counts.ts';
 
 const MAX_COMMUNITY_SCORE = MAX_SCORED_COMMUNITY_COUNT * MATCH_WEIGHTS.sharedCommunity;
-/** Any community with this many members can be taken as the largest. */
-const MAX_COUNTED_MEMBER_COUNT = 1000;
+const SAMPLED_MEMBER_COUNT = 100;
 
 const LARGEST_COMMUNITY_ID = sql`(select id from largest_community)`;
 
@@ -41,9 +40,9 @@ export function selectAcquaintanceRanks(
   const { sharedCommunity } = MATCH_WEIGHTS;
   const largestCommunityMembers = sql`(
     select ${PROFILE_COLUMNS} from member_profiles as match_profiles
-    where community_id = ${LARGEST_COMMUNITY_ID} and ${canReach(criteria, threshold, sharedCommunity)}
+    where community_id = ${LARGEST_COMMUNITY_ID} and ${canReachThreshold(criteria, threshold, sharedCommunity)}
   )`;
-  // `is true` keeps the order of its two tests, of which the first excludes most rows.
+  // The threshold excludes most rows. `is true` and `offset 0` keep other conditions from preceding it.
   return sql`(
     with
       largest_community as materialized ${selectLargestCommunity(criteria)},
@@ -57,14 +56,15 @@ export function selectAcquaintanceRanks(
   )`;
 }
 
+/** An estimate, which affects only the time taken. Ids are random, so they are denser in a larger community. */
 function selectLargestCommunity({ userId }: Criteria): RawBuilder<unknown> {
-  const memberCount = sql`(
-    select count(*) from (
-      select from member_profiles where community_id = community.id limit ${sql.lit(MAX_COUNTED_MEMBER_COUNT)}
-    ) as members
+  const lastSampledId = sql`(
+    select user_id from member_profiles where community_id = community.id
+    order by user_id offset ${sql.lit(SAMPLED_MEMBER_COUNT - 1)} limit 1
   )`;
   return sql`(
-    select id from ${selectOwnCommunityIds(userId)} as community (id) order by ${memberCount} desc limit 1
+    select id from ${selectOwnCommunityIds(userId)} as community (id)
+    order by ${lastSampledId} nulls last limit 1
   )`;
 }
 
@@ -87,7 +87,7 @@ function selectCountedRanks(criteria: Criteria, threshold: RankVariables): RawBu
         ${selectProfileScore(criteria)} as profile_score,
         ${countSharedGoals(criteria)} as goal_count
       from ${selectCountedProfiles(criteria)} as match_profiles
-      where ${canReach(criteria, threshold, MAX_COMMUNITY_SCORE)} and ${matchesFilters(criteria)}
+      where ${canReachThreshold(criteria, threshold, MAX_COMMUNITY_SCORE)} and ${matchesFilters(criteria)}
     ) as matches
     where profile_score + ${sql.lit(MAX_COMMUNITY_SCORE)} >= ${threshold.score}
     group by user_id, profile_score, goal_count
@@ -108,7 +108,7 @@ function selectCountedProfiles({ userId }: Criteria): RawBuilder<unknown> {
 }
 
 /** A bound that is cheaper than the score, and excludes most members of a large community. */
-function canReach(
+function canReachThreshold(
   criteria: Criteria,
   threshold: RankVariables,
   communityScore: number,

@@ -82,7 +82,10 @@ export function sortRanks(ranks: Rank[]): Rank[] {
   return orderBy(ranks, [...RANK_FIELDS], ['desc', 'desc', 'desc', 'asc']);
 }
 
-/** Reads the enclosing query's rank. The ids change sides because they ascend while the other columns descend. */
+/**
+ * Whether the enclosing query's rank, with `score` in place of its own if given, sorts after `rank`.
+ * The ids change sides because they ascend while the other columns descend.
+ */
 export function isRankedAfter(
   rank: RankVariables,
   score: RawBuilder<number> = sql`score`,

@@ -59,10 +59,11 @@ const getNeighbourStatement = memoize((selectNeighbours: NeighbourSelector) =>
     const ranks = selectProfileRanks(criteria, selectNeighbours(criteria, threshold.score));
     const candidates = sql<Rank>`(
       select ${RANK_COLUMNS} from ${ranks} as ranks
-      where not ${isBelowEvenAtMaxScore(criteria, threshold)} and not ${isRankedAfter(threshold)}
+      where not ${isBelowThresholdAtMaxScore(criteria, threshold)} and not ${isRankedAfter(threshold)}
       offset 0
     )`;
-    // With `offset 0`, acquaintances are looked up only until the page is full.
+    // Each `offset 0` keeps the conditions around it from running first. So the outer query filters
+    // rows that are already sorted, and looks up acquaintances only until the page is full.
     const sortedRanks = selectRanksInOrder(db, candidates, { criteria, after }).offset(sql.lit(0));
     return selectJsonArray(
       db
@@ -110,7 +111,10 @@ function chooseNeighbourSelector({ size, textMatchCount }: NeighbourSample): Nei
 }
 
 /** A shortcut for when thousands tie at the highest possible score: it excludes most without scoring them. */
-function isBelowEvenAtMaxScore(criteria: Criteria, threshold: RankVariables): RawBuilder<SqlBool> {
+function isBelowThresholdAtMaxScore(
+  criteria: Criteria,
+  threshold: RankVariables,
+): RawBuilder<SqlBool> {
   const maxInterestScore = selectMaxInterestScore(criteria, criteria.activityBits);
   return isRankedAfter(
     threshold,
