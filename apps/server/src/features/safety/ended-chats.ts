@@ -71,17 +71,24 @@ function selectHiddenMessages({
 }
 
 function selectHiddenDirectMessages(userId: string): RawBuilder<HiddenMessage> {
+  // A plain `not` would become a join, which tests each message instead of each thread.
+  const isHidden = sql`${canReadThread(userId, sql.ref('recipient.threadId'), 'direct')} is false`;
   return sql`
     select ${MESSAGE_COLUMNS}, false as is_group
     from direct_participants as recipient
     join messages on messages.thread_id = recipient.thread_id and messages.sender_id = recipient.peer_id
-    where recipient.user_id = ${userId} and not ${canReadThread(userId, sql.ref('recipient.threadId'))}
+    where recipient.user_id = ${userId} and ${isHidden}
   `;
 }
 
 /** Omits what was sent after the block, which the user never received. */
 function selectHiddenGroupMessages(userId: string): RawBuilder<HiddenMessage> {
-  // The array has PostgreSQL check membership once for each thread, not once for each message.
+  // This subquery and the array have PostgreSQL check rights once for each chat, not for each message.
+  const hiddenChats = sql`(
+    select thread_id, sender_id
+    from (select distinct thread_id, sender_id from blocked_messages offset 0) as messages
+    where not ${canSeeMessage(userId, sql.ref('messages.threadId'))}
+  )`;
   return sql`(
     with blocked_messages as (
       select ${MESSAGE_COLUMNS}
@@ -97,7 +104,7 @@ function selectHiddenGroupMessages(userId: string): RawBuilder<HiddenMessage> {
     )
     select ${MESSAGE_COLUMNS}, true as is_group
     from blocked_messages as messages
-    where not ${canSeeMessage(userId, sql.ref('messages.threadId'))}
+    where ((thread_id, sender_id) in ${hiddenChats}) is true
       and messages.thread_id = any(array(
         select id from threads
         where id = any(array(select distinct thread_id from blocked_messages))
