@@ -1,8 +1,12 @@
+import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
+import type { EventView } from '@turnout/domain/events/event.ts';
 import type { FeedFilters } from '@turnout/domain/feed/feed.ts';
+import { sql } from 'kysely';
 import type { ReadContext } from '../../core/context.ts';
 import { defineJsonStatement } from '../../db/json-statement.ts';
 import { selectJsonArray, selectJsonObject } from '../../db/json.ts';
 import type { Placeholders } from '../../db/statement.ts';
+import { selectEventViewRows, toEventView } from '../events/view.ts';
 import type { PostKey, PostPosition } from '../posts/lists.ts';
 import { createBands } from './bands.ts';
 import { getRadiusM, toFeedCriteria } from './conditions.ts';
@@ -16,10 +20,12 @@ export interface FeedPosition {
   post: PostPosition | null;
 }
 
-/** Each list holds the sort keys of a page and one more. */
 interface FeedCandidates {
+  /** These two hold the sort keys of a page and one more. */
   ranks: EventRank[];
   postKeys: PostKey[];
+  /** The views of a page of `ranks`, in no order. */
+  events: EventView[];
   homeLabel: string | null;
 }
 
@@ -41,17 +47,25 @@ const selectCandidates = defineJsonStatement(
         declareVariable(afterPost.id, 'uuid'),
       ],
     );
+    const pageIds = sql<string[]>`array(select id from ranks limit ${sql.lit(PAGE_SIZE)})`;
     return selectJsonObject(
       db
+        .with('ranks', () => ranks)
         .selectFrom('users')
-        .select(['homeLabel', selectJsonArray(ranks).as('ranks')])
+        .select((eb) => [
+          'homeLabel',
+          selectJsonArray(eb.selectFrom('ranks').select(['score', 'startAt', 'ranks.id'])).as(
+            'ranks',
+          ),
+          selectEventViewRows(db, userId, pageIds).as('events'),
+        ])
         .$if(hasPosts, (query) => query.select(selectJsonArray(posts).as('posts')))
         .where('id', '=', userId),
     );
   },
 );
 
-/** Everything about a page but its items' views, in one round trip. */
+/** Everything about a page but its posts' views, in one round trip. */
 export async function loadFeedCandidates(
   ctx: ReadContext,
   filters: FeedFilters,
@@ -66,7 +80,7 @@ export async function loadFeedCandidates(
     hasPosts: Object.keys(filters).length === 0,
     afterPost: after.post && { createdAt: after.post[0], id: after.post[1] },
   });
-  const { ranks = [], posts = [], homeLabel = null } = candidates ?? {};
+  const { ranks = [], events = [], posts = [], homeLabel = null } = candidates ?? {};
   const postKeys = posts.map(({ id, createdAt }) => ({ id, createdAt: new Date(createdAt) }));
-  return { ranks, postKeys, homeLabel };
+  return { ranks, postKeys, events: events.map(toEventView), homeLabel };
 }

@@ -1,11 +1,11 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
+import type { EventView } from '@turnout/domain/events/event.ts';
 import type { FeedFilters, FeedItem, FeedPage } from '@turnout/domain/feed/feed.ts';
 import { splitPlaceLabel } from '@turnout/domain/places/label.ts';
 import type { Origin } from '@turnout/domain/users/origin.ts';
 import { z } from 'zod';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, encodeCursor, timeAndIdCursorSchema } from '../../core/paging.ts';
-import { loadEventViews } from '../events/view.ts';
 import { getGazetteer } from '../places/gazetteer/load.ts';
 import { findNearestArea } from '../places/gazetteer/spatial.ts';
 import { toPostPosition, type PostKey } from '../posts/lists.ts';
@@ -29,11 +29,11 @@ export async function loadFeedPage(
   cursor: string | undefined,
 ): Promise<FeedPage> {
   const after = cursor ? decodeCursor(cursor, cursorSchema) : { event: null, post: null };
-  const { ranks, postKeys, homeLabel } = await loadFeedCandidates(ctx, filters, after);
+  const { ranks, postKeys, events, homeLabel } = await loadFeedCandidates(ctx, filters, after);
 
   const keys = interleaveKeys(ranks, postKeys);
   return {
-    items: await loadFeedItems(ctx, keys.slice(0, PAGE_SIZE)),
+    items: await loadFeedItems(ctx, keys.slice(0, PAGE_SIZE), events),
     nextCursor: keys.length > PAGE_SIZE ? encodeCursor(getNextPosition(after, keys)) : null,
     centerName: await findCenterName(ctx.origin, homeLabel),
   };
@@ -62,13 +62,13 @@ function advancePosition(position: FeedPosition, { kind, key }: FeedKey): FeedPo
     : { ...position, post: toPostPosition(key) };
 }
 
-async function loadFeedItems(ctx: ReadContext, keys: FeedKey[]): Promise<FeedItem[]> {
-  const listIds = (kind: FeedKey['kind']): string[] =>
-    keys.filter((feedKey) => feedKey.kind === kind).map(({ key }) => key.id);
-  const [events, posts] = await Promise.all([
-    loadEventViews(ctx, listIds('event')),
-    loadPostViews(ctx, listIds('post')),
-  ]);
+async function loadFeedItems(
+  ctx: ReadContext,
+  keys: FeedKey[],
+  events: EventView[],
+): Promise<FeedItem[]> {
+  const postIds = keys.filter(({ kind }) => kind === 'post').map(({ key }) => key.id);
+  const posts = await loadPostViews(ctx, postIds);
   return keys.flatMap(({ kind, key }): FeedItem[] =>
     kind === 'event'
       ? events.filter(({ id }) => id === key.id).map((event) => ({ kind, event }))
