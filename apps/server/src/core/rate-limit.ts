@@ -10,7 +10,10 @@ import type { SystemContext } from './context.ts';
 
 const IPV6_SUBSCRIBER_PREFIX_LENGTH = 64;
 
-/** A fixed window for each key, which opens at the key's first use. */
+/**
+ * A fixed window for each key, which opens at the key's first use. Declare each as a constant, since
+ * its statement is cached by identity.
+ */
 export interface RateLimit {
   /** Unique among all limits. It is stored with each counter. */
   name: string;

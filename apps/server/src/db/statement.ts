@@ -2,7 +2,7 @@ import { isPlainObject, mapValues } from 'es-toolkit';
 import { PostgresQueryCompiler, sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database } from './database.ts';
 
-/** `Input` with a bound parameter in place of each string, number, date and array. */
+/** `Input` with a bound parameter in place of each string, number, bigint, date and array. */
 export type Placeholders<Input> = { [Key in keyof Input]: ToPlaceholder<Input[Key]> };
 
 type ToPlaceholder<Value> = Value extends ShapeValue

@@ -19,7 +19,7 @@ const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const PREFLIGHT_MAX_AGE_SEC = 7200;
 /** On large JSON, the default level 6 takes twice as long for about a tenth fewer bytes. */
 const GZIP_LEVEL = 3;
-/** Covers a page of any list. Compressing this much takes less time than setting up a stream does. */
+/** Covers a typical page, which compresses in under a millisecond and is not worth a stream. */
 const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
 
 export async function createApp(services: Services, routes: Route[]): Promise<FastifyInstance> {
