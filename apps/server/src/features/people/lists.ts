@@ -27,8 +27,11 @@ export async function listConnections(
   const sortName = sql`lower(unaccent(users.display_name))`;
   let query = selectPeople(ctx)
     .where('users.id', 'in', selectConnectedIds(ctx.userId))
-    .leftJoin('matchProfiles', 'matchProfiles.userId', 'users.id')
-    .where(hasNameLike(toWordPatterns(q)))
+    .$if(Boolean(q), (connections) =>
+      connections
+        .leftJoin('matchProfiles', 'matchProfiles.userId', 'users.id')
+        .where(hasNameLike(toWordPatterns(q))),
+    )
     .orderBy(sortName)
     .orderBy('users.id')
     .limit(PAGE_QUERY_LIMIT);
