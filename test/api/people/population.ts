@@ -1,6 +1,6 @@
 import { ACTIVITIES } from '@turnout/domain/interests/activity.ts';
 import { SKILLS } from '@turnout/domain/interests/skill.ts';
-import { MAX_SAMPLE_SIZE } from '@turnout/server/features/people/sample.ts';
+import { MAX_SCANNED_SAMPLE_SIZE } from '@turnout/server/features/people/ranking.ts';
 import { refreshMatchProfiles } from '@turnout/server/features/users/match-profile.ts';
 import { keyBy, omit, range, zipObject } from 'es-toolkit';
 import * as fc from 'fast-check';
@@ -12,8 +12,12 @@ import { addSession, createUser } from '../../support/users.ts';
 const CITY = { homeLat: 53.8, homeLon: -1.55, homeLabel: 'Leeds' };
 export const TOWN = { homeLat: 53.75, homeLon: -0.2, homeLabel: 'Hedon' };
 
-/** The city has more discoverable users than ranking samples, and the town has fewer. */
-const USER_COUNT = MAX_SAMPLE_SIZE + 400;
+/**
+ * One user in this many has an id that `is_in_sample` accepts. So the city is ranked as a large one,
+ * and the first threshold fills only about half of the pages.
+ */
+const SAMPLING_INTERVAL = 5;
+const USER_COUNT = (MAX_SCANNED_SAMPLE_SIZE + 50) * SAMPLING_INTERVAL;
 const COMMUNITY_INDEXES = range(5);
 const EVENT_INDEXES = range(2);
 
@@ -57,7 +61,11 @@ export async function createPopulation(server, readerProfiles) {
     numRuns: USER_COUNT + readerOverrides.length,
     unbiased: true,
   });
-  const users = samples.map((user, index) => ({ ...user, ...readerOverrides[index - USER_COUNT] }));
+  const users = samples.map((user, index) => ({
+    ...user,
+    id: index % SAMPLING_INTERVAL === 0 ? `${user.id.slice(0, -2)}00` : user.id,
+    ...readerOverrides[index - USER_COUNT],
+  }));
   await insertProfiles(server, users);
   await insertMembershipsAndRegistrations(server, users);
 

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { ACTIVITIES } from '@turnout/domain/interests/activity.ts';
+import { computeMatchScore } from '@turnout/domain/matching/score.ts';
 import type { PeopleFilters } from '@turnout/domain/people/person.ts';
 import type { Me } from '@turnout/domain/users/user.ts';
 import { mapValues, uniq } from 'es-toolkit';
@@ -16,6 +17,8 @@ export interface MatchCriteria {
   userId: string;
   activityBits: bigint;
   skillBits: bigint;
+  /** The score of a near neighbour who has the reader's own interests. */
+  maxProfileScore: number;
   goals: string[];
   origin: UnitVector;
   region: Region;
@@ -38,7 +41,7 @@ interface TextFilter {
 }
 
 /** `MatchCriteria` as the variables of a statement. */
-export type Criteria = Placeholders<MatchCriteria>;
+export type Criteria = Placeholders<Omit<MatchCriteria, 'maxProfileScore'>>;
 
 export function toMatchCriteria(
   me: Me,
@@ -49,6 +52,11 @@ export function toMatchCriteria(
     userId: me.id,
     activityBits: encodeActivityBits(me.interests.map((interest) => interest.activity)),
     skillBits: encodeSkillBits(me.interests),
+    maxProfileScore: computeMatchScore(me.interests, {
+      activities: me.interests.map(({ activity, skill }) => ({ activity, level: skill })),
+      distanceM: 0,
+      sharedCommunityCount: 0,
+    }),
     goals: uniq(me.goals.map(normalizeGoal)),
     origin: toUnitVector(origin),
     region: createRegion(origin),

@@ -1,24 +1,29 @@
 import { MATCH_WEIGHTS } from '@turnout/domain/matching/score.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { preventIndexUse } from '../../db/expressions.ts';
+import type { Placeholders } from '../../db/statement.ts';
 import type { Criteria } from './criteria.ts';
+import type { IdRange } from './id-range.ts';
 import { PROFILE_COLUMNS, selectMaxInterestScore, sharesNoActivity } from './matching.ts';
 import { isHomeInBox } from './region.ts';
 
 // Neighbours are the discoverable users in the reader's region. Each subquery here finds some of
 // their profiles through an index, and leaves the filters and the scores to its caller.
 
+export type NeighbourBounds = Placeholders<IdRange & { minScore: number }>;
+
 export function selectAllNeighbours({ region }: Criteria): RawBuilder<unknown> {
   return selectProfiles(isHomeInBox(region.outerBox));
 }
 
-/** Prefers those around the origin, who score higher. */
+/** One neighbour in 32. It starts with those around the origin, who score higher. */
 export function selectNeighbourSample({ region }: Criteria, maxCount: number): RawBuilder<unknown> {
+  const isSampled = sql`is_in_sample(user_id)`;
   const isInNearBox = isHomeInBox(region.nearBox);
   return sql`(
-    ${selectProfiles(isInNearBox)}
+    ${selectProfiles(sql`${isSampled} and ${isInNearBox}`)}
     union all
-    ${selectProfiles(sql`${isHomeInBox(region.outerBox)} and not ${isInNearBox}`)}
+    ${selectProfiles(sql`${isSampled} and ${isHomeInBox(region.outerBox)} and not ${isInNearBox}`)}
     limit ${sql.lit(maxCount)}
   )`;
 }
@@ -37,10 +42,10 @@ export function selectNeighboursByText(criteria: Criteria): RawBuilder<unknown> 
   `);
 }
 
-/** Includes everyone who reaches `minScore`, and omits those who share too few activities to. */
+/** Includes everyone within the bounds, and omits those who share too few activities for `minScore`. */
 export function selectNeighboursByScore(
   criteria: Criteria,
-  minScore: RawBuilder<number>,
+  { minScore, minId, maxId }: NeighbourBounds,
 ): RawBuilder<unknown> {
   const { region, interestFilter } = criteria;
   const setBits = sql<bigint>`activity_sets.activity_bits`;
@@ -52,16 +57,19 @@ export function selectNeighboursByScore(
   const queries = [
     { box: region.outerBox, missingScoreRange: sql`<= 0` },
     { box: region.nearBox, missingScoreRange: sql`between 1 and ${sql.lit(MATCH_WEIGHTS.near)}` },
-  ].flatMap(({ box, missingScoreRange }) => [
-    selectProfilesOfSets(
-      sql`${minScore} - nullif(${maxSetScore}, 0) ${missingScoreRange} and ${hasActivity}`,
-      isHomeInBox(box),
-    ),
-    // Most sets share no activity, and one scan of the box is faster than one for each of them.
-    selectProfiles(
-      sql`${minScore} ${missingScoreRange} and ${sharesNoActivity(criteria)} and ${isHomeInBox(box)}`,
-    ),
-  ]);
+  ].flatMap(({ box, missingScoreRange }) => {
+    const isInRange = sql<SqlBool>`${isHomeInBox(box)} and user_id between ${minId} and ${maxId}`;
+    return [
+      selectProfilesOfSets(
+        sql`${minScore} - nullif(${maxSetScore}, 0) ${missingScoreRange} and ${hasActivity}`,
+        isInRange,
+      ),
+      // Most sets share no activity, and one scan of the box is faster than one for each of them.
+      selectProfiles(
+        sql`${minScore} ${missingScoreRange} and ${sharesNoActivity(criteria)} and ${isInRange}`,
+      ),
+    ];
+  });
   return sql`(${sql.join(queries, sql` union all `)})`;
 }
 

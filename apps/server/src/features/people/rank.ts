@@ -24,10 +24,11 @@ export type RankVariables = Placeholders<Rank>;
 export const RANK_FIELDS = ['score', 'eventCount', 'goalCount', 'userId'] as const;
 export const RANK_COLUMNS = sql.join(RANK_FIELDS.map((field) => sql.ref(field)));
 
-/** No one with `score` sorts after it. */
-export function getLowestRank(score: number): Rank {
-  return { score, eventCount: 0, goalCount: 0, userId: 'ffffffff-ffff-ffff-ffff-ffffffffffff' };
-}
+export const MIN_ID = '00000000-0000-0000-0000-000000000000';
+export const MAX_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+/** No one sorts after it. */
+export const LOWEST_RANK: Rank = { score: 0, eventCount: 0, goalCount: 0, userId: MAX_ID };
 
 export function declareRank(rank: RankVariables, declareVariable: DeclareVariable): RankVariables {
   return {

@@ -1,7 +1,6 @@
 import { PAGE_SIZE } from '@turnout/domain/api/page.ts';
-import { MATCH_WEIGHTS } from '@turnout/domain/matching/score.ts';
-import { memoize, uniqBy } from 'es-toolkit';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { mapValues, memoize, uniqBy } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
 import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
 import type { Database } from '../../db/database.ts';
 import { defineJsonStatement, type DeclareVariable } from '../../db/json-statement.ts';
@@ -9,16 +8,17 @@ import { selectJsonArray } from '../../db/json.ts';
 import type { Placeholders } from '../../db/statement.ts';
 import { isAcquaintance, selectAcquaintanceRanks } from './acquaintances.ts';
 import { declareCriteria, type Criteria, type MatchCriteria } from './criteria.ts';
-import { selectMaxInterestScore } from './matching.ts';
+import { getNeighbourIdRange, type IdRange } from './id-range.ts';
 import {
   selectAllNeighbours,
   selectNeighboursByScore,
   selectNeighboursByText,
+  type NeighbourBounds,
 } from './neighbours.ts';
 import {
   declareRank,
-  getLowestRank,
   isRankedAfter,
+  LOWEST_RANK,
   RANK_COLUMNS,
   RANK_FIELDS,
   selectProfileRanks,
@@ -27,12 +27,11 @@ import {
   type Rank,
   type RankVariables,
 } from './rank.ts';
-import {
-  listThresholds,
-  MAX_SAMPLE_SIZE,
-  sampleNeighbours,
-  type NeighbourSample,
-} from './sample.ts';
+import { listThresholds, sampleNeighbours, type NeighbourSample } from './sample.ts';
+
+/** Up to about 32 times this many neighbours, one scan of them all is faster than many short ones. */
+export const MAX_SCANNED_SAMPLE_SIZE = 250;
+const MAX_RARE_TEXT_RATIO = 0.02;
 
 interface RankingInput {
   criteria: MatchCriteria;
@@ -40,8 +39,12 @@ interface RankingInput {
   threshold: Rank;
 }
 
-/** A subquery of profiles that includes every matching neighbour who reaches `minScore`. */
-type NeighbourSelector = (criteria: Criteria, minScore: RawBuilder<number>) => RawBuilder<unknown>;
+interface NeighbourInput extends RankingInput {
+  idRange: IdRange;
+}
+
+/** A subquery of profiles that includes every matching neighbour within `bounds`. */
+type NeighbourSelector = (criteria: Criteria, bounds: NeighbourBounds) => RawBuilder<unknown>;
 
 const rankAcquaintances = defineJsonStatement(
   (db, input: Placeholders<RankingInput>, declareVariable) => {
@@ -54,13 +57,15 @@ const rankAcquaintances = defineJsonStatement(
 );
 
 const getNeighbourStatement = memoize((selectNeighbours: NeighbourSelector) =>
-  defineJsonStatement((db, input: Placeholders<RankingInput>, declareVariable) => {
+  defineJsonStatement((db, input: Placeholders<NeighbourInput>, declareVariable) => {
     const { criteria, after, threshold } = declareInput(input, declareVariable);
-    const ranks = selectProfileRanks(criteria, selectNeighbours(criteria, threshold.score));
+    const idRange = mapValues(input.idRange, (id) => declareVariable(id, 'uuid'));
+    const ranks = selectProfileRanks(
+      criteria,
+      selectNeighbours(criteria, { ...idRange, minScore: threshold.score }),
+    );
     const candidates = sql<Rank>`(
-      select ${RANK_COLUMNS} from ${ranks} as ranks
-      where not ${isBelowThresholdAtMaxScore(criteria, threshold)} and not ${isRankedAfter(threshold)}
-      offset 0
+      select ${RANK_COLUMNS} from ${ranks} as ranks where not ${isRankedAfter(threshold)} offset 0
     )`;
     // Each `offset 0` keeps the conditions around it from running first. So the outer query filters
     // rows that are already sorted, and looks up acquaintances only until the page is full.
@@ -89,7 +94,7 @@ export async function rankPeople(
     const ranks = await rankCandidates(db, sample, { criteria, after, threshold });
     if (ranks.length > PAGE_SIZE) return ranks;
   }
-  return rankCandidates(db, sample, { criteria, after, threshold: getLowestRank(0) });
+  return rankCandidates(db, sample, { criteria, after, threshold: LOWEST_RANK });
 }
 
 /** Acquaintances are ranked apart from the other neighbours, so that the larger scan needs no join. */
@@ -99,33 +104,27 @@ async function rankCandidates(
   input: RankingInput,
 ): Promise<Rank[]> {
   const rankNeighbours = getNeighbourStatement(chooseNeighbourSelector(sample));
-  const pages = await Promise.all([rankAcquaintances(db, input), rankNeighbours(db, input)]);
+  const idRange = getNeighbourIdRange(input.criteria, input.after, input.threshold);
+  const pages = await Promise.all([
+    rankAcquaintances(db, input),
+    rankNeighbours(db, { ...input, idRange }),
+  ]);
   // Someone who joins or leaves meanwhile can be in both.
   return sortRanks(uniqBy(pages.flat(), (rank) => rank.userId));
 }
 
 /** Chooses the index that finds the neighbours in the least time. */
 function chooseNeighbourSelector({ size, textMatchCount }: NeighbourSample): NeighbourSelector {
-  if (size < MAX_SAMPLE_SIZE) return selectAllNeighbours;
-  return textMatchCount <= PAGE_SIZE ? selectNeighboursByText : selectNeighboursByScore;
-}
-
-/** A shortcut for when thousands tie at the highest possible score: it excludes most without scoring them. */
-function isBelowThresholdAtMaxScore(
-  criteria: Criteria,
-  threshold: RankVariables,
-): RawBuilder<SqlBool> {
-  const maxInterestScore = selectMaxInterestScore(criteria, criteria.activityBits);
-  return isRankedAfter(
-    threshold,
-    sql`(select ${maxInterestScore} + ${sql.lit(MATCH_WEIGHTS.near)})`,
-  );
+  if (size <= MAX_SCANNED_SAMPLE_SIZE) return selectAllNeighbours;
+  return textMatchCount / size <= MAX_RARE_TEXT_RATIO
+    ? selectNeighboursByText
+    : selectNeighboursByScore;
 }
 
 function declareInput(
   { criteria, after, threshold }: Placeholders<RankingInput>,
   declareVariable: DeclareVariable,
-): Placeholders<RankingInput> {
+): { criteria: Criteria; after: RankVariables | null; threshold: RankVariables } {
   return {
     criteria: declareCriteria(criteria, declareVariable),
     after: after && declareRank(after, declareVariable),

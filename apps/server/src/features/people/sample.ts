@@ -7,17 +7,11 @@ import type { Placeholders } from '../../db/statement.ts';
 import { declareCriteria, type MatchCriteria } from './criteria.ts';
 import { matchesTextFilter } from './matching.ts';
 import { selectNeighbourSample } from './neighbours.ts';
-import {
-  declareRank,
-  getLowestRank,
-  selectProfileRanks,
-  selectRanksInOrder,
-  type Rank,
-} from './rank.ts';
+import { declareRank, selectProfileRanks, selectRanksInOrder, type Rank } from './rank.ts';
 
-export const MAX_SAMPLE_SIZE = 1000;
-/** A large city has at least a page of people who match as well as the fifth best of its sample. */
-const OPTIMISTIC_SCORE_INDEX = 4;
+const MAX_SAMPLE_SIZE = 500;
+/** The sample is one in 32, so its fourth best almost always has a page of people above it. */
+const LIKELY_THRESHOLD_INDEX = 3;
 
 export interface NeighbourSample {
   size: number;
@@ -46,10 +40,6 @@ export const sampleNeighbours = defineJsonStatement(
 );
 
 /** Estimates of the page's lowest rank, highest first. */
-export function listThresholds({ size, pageRanks }: NeighbourSample): Rank[] {
-  const lastRank = pageRanks[PAGE_SIZE];
-  if (!lastRank) return [];
-  const { score } = pageRanks[OPTIMISTIC_SCORE_INDEX] ?? lastRank;
-  const isOptimistic = size === MAX_SAMPLE_SIZE && score > lastRank.score;
-  return isOptimistic ? [getLowestRank(score), lastRank] : [lastRank];
+export function listThresholds({ pageRanks }: NeighbourSample): Rank[] {
+  return [LIKELY_THRESHOLD_INDEX, PAGE_SIZE].flatMap((index) => pageRanks[index] ?? []);
 }

@@ -14,8 +14,11 @@ export async function listSuggestions(
   { cursor, ...filters }: PeopleFilters & { cursor?: string },
 ): Promise<Page<PersonProfile>> {
   if (!ctx.origin) return toSinglePage([]);
-  const after = cursor ? decodeCursor(await unsealCursor(ctx, cursor), rankSchema) : null;
-  const me = await loadMe(ctx, ctx.userId);
+  const [me, unsealedCursor] = await Promise.all([
+    loadMe(ctx, ctx.userId),
+    cursor && unsealCursor(ctx, cursor),
+  ]);
+  const after = unsealedCursor ? decodeCursor(unsealedCursor, rankSchema) : null;
   const ranks = await rankPeople(ctx.db, toMatchCriteria(me, ctx.origin, filters), after);
   const { items, nextCursor } = toPage(ranks, (rank) => rank);
   const userIds = items.map((rank) => rank.userId);
