@@ -10,7 +10,11 @@ create index discoverable_profiles_by_activities on match_profiles (activity_bit
 include (skill_bits, unit_x, unit_y, unit_z, goals, name_words, area_words)
 where is_discoverable;
 
--- A known share of each region, from which ranking estimates the region's size and a page's lowest rank.
+-- A known share of each region and community, from which ranking estimates a page's lowest rank.
 create index sampled_profiles_by_home on match_profiles (lat, lon)
 include (user_id, skill_bits, unit_x, unit_y, unit_z, goals, name_words, area_words)
 where is_discoverable and is_in_sample(user_id);
+
+create index sampled_member_profiles on member_profiles (community_id)
+include (user_id, skill_bits, unit_x, unit_y, unit_z, goals, name_words, area_words)
+where is_in_sample(user_id);

@@ -2,14 +2,7 @@ import { MATCH_WEIGHTS, MAX_SCORED_COMMUNITY_COUNT } from '@turnout/domain/match
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { selectOwnCommunityIds } from '../../access/communities.ts';
 import type { Criteria } from './criteria.ts';
-import {
-  countSharedGoals,
-  matchesFilters,
-  PROFILE_ACTIVITY_BITS,
-  PROFILE_COLUMNS,
-  selectMaxInterestScore,
-  selectProfileScore,
-} from './matching.ts';
+import { PROFILE_ACTIVITY_BITS, PROFILE_COLUMNS, selectMaxInterestScore } from './matching.ts';
 import {
   isRankedAfter,
   RANK_COLUMNS,
@@ -18,6 +11,7 @@ import {
   type RankVariables,
 } from './rank.ts';
 import { countSharedCommunities, countSharedEvents, selectSharedEvents } from './shared-counts.ts';
+import { selectProfileTotals, selectTotalScore } from './totals.ts';
 
 const MAX_COMMUNITY_SCORE = MAX_SCORED_COMMUNITY_COUNT * MATCH_WEIGHTS.sharedCommunity;
 const SAMPLED_MEMBER_COUNT = 100;
@@ -70,27 +64,21 @@ function selectLargestCommunity({ userId }: Criteria): RawBuilder<unknown> {
 
 /** The ranks of those who share an event or a community other than the largest, if they can reach `threshold`. */
 function selectCountedRanks(criteria: Criteria, threshold: RankVariables): RawBuilder<unknown> {
+  const profiles = sql`(
+    select ${PROFILE_COLUMNS}, community_id, event_id from ${selectCountedProfiles(criteria)} as match_profiles
+    where ${canReachThreshold(criteria, threshold, MAX_COMMUNITY_SCORE)}
+  )`;
   // `offset 0` keeps this a lookup for each user, where the planner would hash every member.
   const isInLargestCommunity = sql`exists (
-    select from member_profiles where community_id = ${LARGEST_COMMUNITY_ID} and user_id = matches.user_id
+    select from member_profiles where community_id = ${LARGEST_COMMUNITY_ID} and user_id = totals.user_id
     offset 0
   )`;
-  const communityCount = sql`count(community_id)::integer + ${isInLargestCommunity}::integer`;
-  const communityScore = sql`
-    least(${communityCount}, ${sql.lit(MAX_SCORED_COMMUNITY_COUNT)}) * ${sql.lit(MATCH_WEIGHTS.sharedCommunity)}
-  `;
+  const score = selectTotalScore(sql`community_count + ${isInLargestCommunity}::integer`);
+  const maxScore = selectTotalScore(sql`community_count + 1`);
   return sql`(
-    select user_id, profile_score + ${communityScore} as score, count(event_id)::integer as event_count, goal_count
-    from (
-      select
-        user_id, community_id, event_id,
-        ${selectProfileScore(criteria)} as profile_score,
-        ${countSharedGoals(criteria)} as goal_count
-      from ${selectCountedProfiles(criteria)} as match_profiles
-      where ${canReachThreshold(criteria, threshold, MAX_COMMUNITY_SCORE)} and ${matchesFilters(criteria)}
-    ) as matches
-    where profile_score + ${sql.lit(MAX_COMMUNITY_SCORE)} >= ${threshold.score}
-    group by user_id, profile_score, goal_count
+    select user_id, ${score} as score, event_count, goal_count
+    from ${selectProfileTotals(criteria, profiles)} as totals
+    where not ${isRankedAfter(threshold, maxScore)}
   )`;
 }
 

@@ -27,7 +27,7 @@ import {
   type Rank,
   type RankVariables,
 } from './rank.ts';
-import { listThresholds, sampleNeighbours, type NeighbourSample } from './sample.ts';
+import { listThresholds, sampleCandidates, type Sample } from './sample.ts';
 
 /** Up to about 32 times this many neighbours, one scan of them all is faster than many short ones. */
 export const MAX_SCANNED_SAMPLE_SIZE = 250;
@@ -89,7 +89,7 @@ export async function rankPeople(
   criteria: MatchCriteria,
   after: Rank | null,
 ): Promise<Rank[]> {
-  const sample = await sampleNeighbours(db, { criteria, after });
+  const sample = await sampleCandidates(db, { criteria, after });
   for (const threshold of listThresholds(sample)) {
     const ranks = await rankCandidates(db, sample, { criteria, after, threshold });
     if (ranks.length > PAGE_SIZE) return ranks;
@@ -98,11 +98,7 @@ export async function rankPeople(
 }
 
 /** Acquaintances are ranked apart from the other neighbours, so that the larger scan needs no join. */
-async function rankCandidates(
-  db: Database,
-  sample: NeighbourSample,
-  input: RankingInput,
-): Promise<Rank[]> {
+async function rankCandidates(db: Database, sample: Sample, input: RankingInput): Promise<Rank[]> {
   const rankNeighbours = getNeighbourStatement(chooseNeighbourSelector(sample));
   const idRange = getNeighbourIdRange(input.criteria, input.after, input.threshold);
   const pages = await Promise.all([
@@ -114,9 +110,9 @@ async function rankCandidates(
 }
 
 /** Chooses the index that finds the neighbours in the least time. */
-function chooseNeighbourSelector({ size, textMatchCount }: NeighbourSample): NeighbourSelector {
-  if (size <= MAX_SCANNED_SAMPLE_SIZE) return selectAllNeighbours;
-  return textMatchCount / size <= MAX_RARE_TEXT_RATIO
+function chooseNeighbourSelector({ neighbourCount, textMatchCount }: Sample): NeighbourSelector {
+  if (neighbourCount <= MAX_SCANNED_SAMPLE_SIZE) return selectAllNeighbours;
+  return textMatchCount / neighbourCount <= MAX_RARE_TEXT_RATIO
     ? selectNeighboursByText
     : selectNeighboursByScore;
 }
