@@ -30,7 +30,7 @@ export function compareRow(
  */
 export function hideFromPlanner<Value>(
   value: Operand<Value>,
-  type: 'timestamptz' | 'text' | 'uuid' | 'uuid[]',
+  type: 'jsonb' | 'timestamptz' | 'text' | 'uuid' | 'uuid[]',
 ): RawBuilder<Value> {
   // Without the outer cast, `any(…)` would read the subquery as a set of rows.
   return sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;

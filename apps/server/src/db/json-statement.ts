@@ -23,11 +23,15 @@ export type DeclareVariable = <Value>(
     | 'uuid[]',
 ) => RawBuilder<Value>;
 
-type JsonBuilder<Input, Result> = (
+export type JsonBuilder<Input, Result> = (
   db: Database,
   input: Placeholders<Input>,
   declareVariable: DeclareVariable,
 ) => Expression<Result>;
+
+export interface JsonRow {
+  json: string | null;
+}
 
 /**
  * `defineStatement` for a result that PostgreSQL assembles as JSON, with the functions of `json.ts`.
@@ -36,21 +40,36 @@ type JsonBuilder<Input, Result> = (
 export function defineJsonStatement<Input, Result>(
   buildJson: JsonBuilder<Input, Result>,
 ): (db: Database, input: Input) => Promise<Result> {
-  const selectJsonText = defineStatement((db, input: Placeholders<Input>) => {
-    const variables: AliasedRawBuilder<unknown, string>[] = [];
-    const json = buildJson(db, input, (value, type) => {
-      const name = `variable${variables.length}`;
-      variables.push(sql`${value}::${sql.raw(type)}`.as(name));
-      return sql.ref(name);
-    });
-    // `offset 0` keeps the planner from replacing each reference with its expression.
-    return sql<{ json: string | null }>`
-      select ${json}::text as json from (select ${sql.join(variables)} offset 0) as variables
-    `;
+  const selectJsonRows = defineStatement((db, input: Placeholders<Input>) => {
+    const { json, variables } = buildJsonQuery(db, input, buildJson);
+    return sql<JsonRow>`select ${json} from ${variables}`;
   });
 
   return async (db, input) => {
-    const [row] = await selectJsonText(db, input);
-    return JSON.parse(row?.json ?? 'null') as Result;
+    const [row] = await selectJsonRows(db, input);
+    return parseJsonRow<Result>(row);
   };
+}
+
+/** The column of a `JsonRow`, and the subquery that holds the variables which it reads. */
+export function buildJsonQuery<Input, Result>(
+  db: Database,
+  input: Placeholders<Input>,
+  buildJson: JsonBuilder<Input, Result>,
+): Record<'json' | 'variables', RawBuilder<unknown>> {
+  const variables: AliasedRawBuilder<unknown, string>[] = [];
+  const json = buildJson(db, input, (value, type) => {
+    const name = `variable${variables.length}`;
+    variables.push(sql`${value}::${sql.raw(type)}`.as(name));
+    return sql.ref(name);
+  });
+  return {
+    json: sql`${json}::text as json`,
+    // `offset 0` keeps the planner from replacing each reference with its expression.
+    variables: sql`(select ${sql.join(variables)} offset 0) as variables`,
+  };
+}
+
+export function parseJsonRow<Result>(row: JsonRow | undefined): Result {
+  return JSON.parse(row?.json ?? 'null') as Result;
 }

@@ -1,6 +1,6 @@
-import { isPlainObject, mapValues } from 'es-toolkit';
 import { PostgresQueryCompiler, sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database } from './database.ts';
+import { describeShape, mapParameters, type ShapeValue } from './input-shape.ts';
 
 /** `Input` with a bound parameter in place of each string, number, bigint, date and array. */
 export type Placeholders<Input> = { [Key in keyof Input]: ToPlaceholder<Input[Key]> };
@@ -10,9 +10,6 @@ type ToPlaceholder<Value> = Value extends ShapeValue
   : Value extends string | number | bigint | Date | readonly unknown[]
     ? RawBuilder<Value>
     : Placeholders<Value>;
-
-/** A value that a statement's builder receives as it is, and may branch on. */
-type ShapeValue = boolean | null | undefined;
 
 type StatementBuilder<Input, Row> = (
   db: Database,
@@ -59,8 +56,8 @@ export function defineStatement<Input, Row>(
   const queriesByShape = new Map<string, CompiledQuery<Row>>();
 
   function compileQuery(db: Database, input: Input): CompiledQuery<Row> {
-    const placeholders = toPlaceholders(input, []) as Placeholders<Input>;
-    const { query, queryId } = buildQuery(db, placeholders).compile(db);
+    const placeholders = mapParameters(input, (path) => sql.val(new Placeholder(path)));
+    const { query, queryId } = buildQuery(db, placeholders as Placeholders<Input>).compile(db);
     return new PlaceholderCompiler().compileQuery(query, queryId);
   }
 
@@ -75,21 +72,4 @@ export function defineStatement<Input, Row>(
     const { rows } = await db.executeQuery<Row>({ ...query, parameters });
     return rows;
   };
-}
-
-function isShapeValue(value: unknown): value is ShapeValue {
-  return value === null || value === undefined || typeof value === 'boolean';
-}
-
-function describeShape(value: unknown): string {
-  if (isShapeValue(value)) return String(value);
-  if (!isPlainObject(value)) return '?';
-  const fields = Object.entries(value).map(([key, field]) => `${key}:${describeShape(field)}`);
-  return `{${fields.join()}}`;
-}
-
-function toPlaceholders(value: unknown, path: string[]): unknown {
-  if (isShapeValue(value)) return value;
-  if (!isPlainObject(value)) return sql.val(new Placeholder(path));
-  return mapValues(value, (field, key) => toPlaceholders(field, [...path, String(key)]));
 }

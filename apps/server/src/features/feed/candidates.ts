@@ -3,7 +3,7 @@ import type { EventView } from '@turnout/domain/events/event.ts';
 import type { FeedFilters } from '@turnout/domain/feed/feed.ts';
 import { sql } from 'kysely';
 import type { ReadContext } from '../../core/context.ts';
-import { defineJsonStatement } from '../../db/json-statement.ts';
+import { defineBatchedJsonStatement } from '../../db/batched-statement.ts';
 import { selectJsonArray, selectJsonObject } from '../../db/json.ts';
 import type { Placeholders } from '../../db/statement.ts';
 import { selectEventViewRows, toEventView } from '../events/view.ts';
@@ -35,7 +35,7 @@ interface CandidatesInput {
   afterPost: { createdAt: string; id: string } | null;
 }
 
-const selectCandidates = defineJsonStatement(
+const selectCandidates = defineBatchedJsonStatement(
   (db, { ranking, hasPosts, afterPost }: Placeholders<CandidatesInput>, declareVariable) => {
     const userId = declareVariable(ranking.criteria.userId, 'uuid');
     const ranks = selectEventRanks(db, ranking, declareVariable);
