@@ -1,4 +1,5 @@
 import { LEVELS } from '@turnout/domain/interests/skill.ts';
+import { MATCH_WEIGHTS } from '@turnout/domain/matching/score.ts';
 import { sql, type RawBuilder } from 'kysely';
 import { PAGE_QUERY_LIMIT } from '../../core/paging.ts';
 import type { Database } from '../../db/database.ts';
@@ -30,6 +31,13 @@ const CANDIDATE_COLUMNS = sql`
   id, start_at, end_at, host_id, community_id, series_id, events.activity, events.level, status,
   visibility, unit_x, unit_y, unit_z
 `;
+
+/** The tiers whose score is that of the row named `step`. */
+const STEP_TIERS = sql`(
+  select activity, level, step.score > far_tiers.score as is_near
+  from far_tiers
+  where step.score - far_tiers.score in (0, ${sql.lit(MATCH_WEIGHTS.near)})
+)`;
 
 export interface RankingInput {
   criteria: FeedCriteria;
@@ -68,7 +76,7 @@ function selectCandidates(
   return sql`(
     with
       scored_events as materialized ${selectScoredEvents(criteria, areas)},
-      tiers as materialized ${selectTiers(criteria)}
+      far_tiers as materialized ${selectFarTiers(criteria)}
     select step.score, ${CANDIDATE_COLUMNS}
     from ${selectSteps(criteria, after)} as step, lateral ${selectStepEvents(criteria, areas)} as events
     offset 0
@@ -115,14 +123,11 @@ function selectScoredEvents(criteria: Criteria, { sparseBoxes }: SearchAreas): R
 }
 
 /** Outside the user's communities, a tier (activity, level and band) determines the score. */
-function selectTiers({ activities, interestScores }: Criteria): RawBuilder<unknown> {
-  const score = selectScore(interestScores, { isNear: sql`is_near`, isOfOwnCommunity: sql`false` });
+function selectFarTiers({ activities, interestScores }: Criteria): RawBuilder<unknown> {
+  const score = selectScore(interestScores, { isNear: sql`false`, isOfOwnCommunity: sql`false` });
   return sql`(
-    select activity, level, is_near, ${score} as score
-    from
-      unnest(${activities}) as activity,
-      unnest(${sql.lit(`{${LEVELS.join()}}`)}::event_level[]) as level,
-      unnest(array[true, false]) as is_near
+    select activity, level, ${score} as score
+    from unnest(${activities}) as activity, unnest(${sql.lit(`{${LEVELS.join()}}`)}::event_level[]) as level
   )`;
 }
 
@@ -134,7 +139,7 @@ function selectTierEvents(
   return sql`(
     select ${CANDIDATE_COLUMNS}
     from
-      tiers as tier,
+      ${STEP_TIERS} as tier,
       lateral (
         select ${CANDIDATE_COLUMNS}
         from events
@@ -149,6 +154,5 @@ function selectTierEvents(
           and ${isOfOwnCommunity(criteria)} is not true
         offset 0
       ) as events
-    where tier.score = step.score
   )`;
 }
