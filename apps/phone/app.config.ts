@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   name: 'Turnout',
   slug: 'turnout',
   scheme: 'turnout',
-  version: '1.1.1',
+  version: '1.1.2',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   primaryColor: palettes.light.accent,
