@@ -26,7 +26,9 @@ test('the calls of one tick share an execution', async () => {
 test('a call in a transaction does not share an execution with one outside it', async () => {
   const transactionIds = await db
     .transaction()
-    .execute((transaction) => Promise.all([loadTransactionId(transaction, {}), loadTransactionId(db, {})]));
+    .execute((transaction) =>
+      Promise.all([loadTransactionId(transaction, {}), loadTransactionId(db, {})]),
+    );
 
   expect(uniq(transactionIds)).toHaveLength(2);
 });
@@ -41,7 +43,9 @@ test('each call gets its own result, whatever the shape of its input', async () 
 test('an input that PostgreSQL rejects fails alone', async () => {
   const echoInteger = defineEcho('integer');
 
-  const outcomes = await Promise.allSettled([1, 'two', 3].map((value) => echoInteger(db, { value })));
+  const outcomes = await Promise.allSettled(
+    [1, 'two', 3].map((value) => echoInteger(db, { value })),
+  );
 
   expect(outcomes).toMatchObject([{ value: 1 }, { status: 'rejected' }, { value: 3 }]);
 });

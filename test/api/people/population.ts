@@ -17,7 +17,7 @@ export const TOWN = { homeLat: 53.75, homeLon: -0.2, homeLabel: 'Hedon' };
  * and the first threshold fills only about half of the pages.
  */
 const SAMPLING_INTERVAL = 5;
-const USER_COUNT = (MAX_SCANNED_SAMPLE_SIZE + 50) * SAMPLING_INTERVAL;
+const USER_COUNT = 2 * MAX_SCANNED_SAMPLE_SIZE * SAMPLING_INTERVAL;
 const COMMUNITY_INDEXES = range(5);
 const EVENT_INDEXES = range(2);
 

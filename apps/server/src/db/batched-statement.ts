@@ -14,8 +14,9 @@ const MAX_BATCH_SIZE = 3;
 type Statement<Input, Result> = (db: Database, input: Input) => Promise<Result>;
 
 /**
- * `defineJsonStatement` for a read whose plan is so large that starting it is much of the cost. The
- * calls of one tick share an execution. The input travels as JSON, so it cannot hold a bigint.
+ * `defineJsonStatement` for a read whose plan is so large that starting it is much of the cost. Up to
+ * `MAX_BATCH_SIZE` calls of one tick, with inputs of one shape, share an execution. The input travels as
+ * JSON, so it cannot hold a bigint, and a field is `text` or `text[]` until `declareVariable` casts it.
  */
 export function defineBatchedJsonStatement<Input, Result>(
   buildJson: JsonBuilder<Input, Result>,
@@ -51,7 +52,6 @@ function defineBatchStatement<Input, Result>(
   };
 }
 
-/** Yields `text` or `text[]`, which `declareVariable` casts. */
 function selectInputField(path: string[], sampleValue: unknown): RawBuilder<unknown> {
   const pathLiteral = sql.lit(`{${path.join()}}`);
   return Array.isArray(sampleValue)

@@ -32,7 +32,7 @@ const CANDIDATE_COLUMNS = sql`
   visibility, unit_x, unit_y, unit_z
 `;
 
-/** The tiers whose score is that of the row named `step`. */
+/** The tiers with the score of the row named `step`. A near tier is a far one plus `MATCH_WEIGHTS.near`. */
 const STEP_TIERS = sql`(
   select activity, level, step.score > far_tiers.score as is_near
   from far_tiers
@@ -122,7 +122,7 @@ function selectScoredEvents(criteria: Criteria, { sparseBoxes }: SearchAreas): R
   )`;
 }
 
-/** Outside the user's communities, a tier (activity, level and band) determines the score. */
+/** The score of each activity and level in the far band, outside the user's communities. */
 function selectFarTiers({ activities, interestScores }: Criteria): RawBuilder<unknown> {
   const score = selectScore(interestScores, { isNear: sql`false`, isOfOwnCommunity: sql`false` });
   return sql`(

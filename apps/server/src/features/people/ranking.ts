@@ -30,7 +30,7 @@ import {
 import { listThresholds, sampleCandidates, type Sample } from './sample.ts';
 
 /** Up to about 32 times this many neighbours, one scan of them all is faster than many short ones. */
-export const MAX_SCANNED_SAMPLE_SIZE = 250;
+export const MAX_SCANNED_SAMPLE_SIZE = 125;
 const MAX_RARE_TEXT_RATIO = 0.02;
 
 interface RankingInput {

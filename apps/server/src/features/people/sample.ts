@@ -15,7 +15,7 @@ const MAX_NEIGHBOUR_COUNT = 500;
 /** The fourth best of the sample almost always has a page of people above it. */
 const LIKELY_THRESHOLD_INDEX = 3;
 
-/** One in 32 of the reader's neighbours and fellow members. */
+/** One in 32 of the reader's fellow members, and of their neighbours up to `MAX_NEIGHBOUR_COUNT`. */
 export interface Sample {
   neighbourCount: number;
   /** How many of the neighbours match the filters `q`, `area` and `goal`. */
@@ -42,7 +42,7 @@ export const sampleCandidates = defineJsonStatement(
   },
 );
 
-/** Reads `sampled_neighbours`. A sampled user is sampled in every community, so their score is whole. */
+/** Reads `sampled_neighbours`. A sampled user is sampled in every community, so each shared one is scored. */
 function selectSampleRanks(criteria: Criteria): RawBuilder<Rank> {
   const profiles = sql`(
     select ${PROFILE_COLUMNS}, null::uuid as community_id, null::uuid as event_id from sampled_neighbours

@@ -24,7 +24,7 @@ export function selectProfileTotals(
   )`;
 }
 
-/** The whole score of a row of `selectProfileTotals`, if its user shares `communityCount` communities. */
+/** `computeMatchScore` for a row of `selectProfileTotals`, if its user shares `communityCount` communities. */
 export function selectTotalScore(communityCount: RawBuilder<number>): RawBuilder<number> {
   const scoredCount = sql`least(${communityCount}, ${sql.lit(MAX_SCORED_COMMUNITY_COUNT)})`;
   return sql`(profile_score + ${scoredCount} * ${sql.lit(MATCH_WEIGHTS.sharedCommunity)})`;
