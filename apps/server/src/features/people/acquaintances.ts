@@ -14,7 +14,6 @@ import { countSharedCommunities, countSharedEvents, selectSharedEvents } from '.
 import { selectProfileTotals, selectTotalScore } from './totals.ts';
 
 const MAX_COMMUNITY_SCORE = MAX_SCORED_COMMUNITY_COUNT * MATCH_WEIGHTS.sharedCommunity;
-const SAMPLED_MEMBER_COUNT = 100;
 
 const LARGEST_COMMUNITY_ID = sql`(select id from largest_community)`;
 
@@ -50,15 +49,14 @@ export function selectAcquaintanceRanks(
   )`;
 }
 
-/** An estimate, which affects only the time taken. Ids are random, so they are denser in a larger community. */
+/** An estimate, which affects only the time taken. */
 function selectLargestCommunity({ userId }: Criteria): RawBuilder<unknown> {
-  const lastSampledId = sql`(
-    select user_id from member_profiles where community_id = community.id
-    order by user_id offset ${sql.lit(SAMPLED_MEMBER_COUNT - 1)} limit 1
+  const sampledMemberCount = sql`(
+    select count(*) from member_profiles where community_id = community.id and is_in_sample(user_id)
   )`;
   return sql`(
     select id from ${selectOwnCommunityIds(userId)} as community (id)
-    order by ${lastSampledId} nulls last limit 1
+    order by ${sampledMemberCount} desc limit 1
   )`;
 }
 
