@@ -2,6 +2,7 @@ import { instantSchema } from '@turnout/domain/time/instant.ts';
 import { idSchema } from '@turnout/domain/validation/id.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
+import { MIN_ID } from '../../db/id-bounds.ts';
 import type { DeclareVariable } from '../../db/json-statement.ts';
 import type { Placeholders } from '../../db/statement.ts';
 import { MAX_SCORE } from './score.ts';
@@ -18,7 +19,7 @@ export type EventRank = z.infer<typeof eventRankSchema>;
 export const TOP_RANK: EventRank = {
   score: MAX_SCORE,
   startAt: '-infinity',
-  id: '00000000-0000-0000-0000-000000000000',
+  id: MIN_ID,
 };
 
 /** Sorts after every event, so pages that hold only posts search for no events. */

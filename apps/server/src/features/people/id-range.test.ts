@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { MAX_ID, MIN_ID } from '../../db/id-bounds.ts';
 import { getNeighbourIdRange } from './id-range.ts';
-import { MAX_ID, MIN_ID } from './rank.ts';
 
 const CRITERIA = { maxProfileScore: 6, goals: ['unwind'] };
 const FIRST_ID = '10000000-0000-4000-8000-000000000000';

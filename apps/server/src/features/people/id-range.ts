@@ -1,6 +1,7 @@
 import { isEqual, omit } from 'es-toolkit';
+import { MAX_ID, MIN_ID } from '../../db/id-bounds.ts';
 import type { MatchCriteria } from './criteria.ts';
-import { MAX_ID, MIN_ID, type Rank } from './rank.ts';
+import type { Rank } from './rank.ts';
 
 /** Both ends are included. */
 export interface IdRange {

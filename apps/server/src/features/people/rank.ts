@@ -4,6 +4,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kys
 import { z } from 'zod';
 import { selectBlockedIds, selectConnectedIds } from '../../access/users.ts';
 import type { Database } from '../../db/database.ts';
+import { MAX_ID } from '../../db/id-bounds.ts';
 import type { DeclareVariable } from '../../db/json-statement.ts';
 import type { Placeholders } from '../../db/statement.ts';
 import type { DB } from '../../db/tables.ts';
@@ -23,9 +24,6 @@ export type RankVariables = Placeholders<Rank>;
 
 export const RANK_FIELDS = ['score', 'eventCount', 'goalCount', 'userId'] as const;
 export const RANK_COLUMNS = sql.join(RANK_FIELDS.map((field) => sql.ref(field)));
-
-export const MIN_ID = '00000000-0000-0000-0000-000000000000';
-export const MAX_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 /** No one sorts after it. */
 export const LOWEST_RANK: Rank = { score: 0, eventCount: 0, goalCount: 0, userId: MAX_ID };
