@@ -82,6 +82,10 @@ export default defineConfig(
           allowTypeImports: true,
           message: 'Import by subpath: the root import loads, or bundles, the whole library.',
         })),
+        {
+          name: 'kysely/helpers/postgres',
+          message: 'Use db/json.ts: these helpers yield snake_case keys, unlike their types.',
+        },
       ],
     },
   },

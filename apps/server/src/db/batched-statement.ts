@@ -5,7 +5,7 @@ import type { Database } from './database.ts';
 import { hideFromPlanner } from './expressions.ts';
 import { isolateFailures } from './failure-isolation.ts';
 import { describeShape, mapParameters } from './input-shape.ts';
-import { buildJsonQuery, parseJsonRow, type JsonBuilder, type JsonRow } from './json-statement.ts';
+import { buildJsonQuery, type JsonBuilder } from './json-statement.ts';
 import { defineStatement, type Placeholders } from './statement.ts';
 
 /** A batch runs on one connection, so a larger one would leave PostgreSQL's other cores idle. */
@@ -38,8 +38,8 @@ function defineBatchStatement<Input, Result>(
   const fields = mapParameters(sampleInput, selectInputField) as Placeholders<Input>;
   const selectJsonRows = defineStatement((db, { inputs }: Placeholders<{ inputs: string }>) => {
     const { json, variables } = buildJsonQuery(db, fields, buildJson);
-    return sql<JsonRow>`
-      select ${json}
+    return sql<{ json: Result }>`
+      select ${json} as json
       from
         jsonb_array_elements(${hideFromPlanner(inputs, 'jsonb')}) with ordinality as batch (input, position),
         lateral ${variables}
@@ -48,7 +48,7 @@ function defineBatchStatement<Input, Result>(
   });
   return async (db, inputs) => {
     const rows = await selectJsonRows(db, { inputs: JSON.stringify(inputs) });
-    return rows.map(parseJsonRow<Result>);
+    return rows.map((row) => row.json);
   };
 }
 

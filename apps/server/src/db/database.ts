@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { ColumnCasePlugin } from './column-case.ts';
 import { adaptPool } from './pool.ts';
 import type { DB } from './tables.ts';
 
@@ -38,6 +39,6 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
 
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool: adaptPool(pool) }),
-    plugins: [new CamelCasePlugin()],
+    plugins: [new ColumnCasePlugin()],
   });
 }

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { sql, type AliasedRawBuilder, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from './database.ts';
 import { defineStatement, type Placeholders } from './statement.ts';
@@ -29,10 +30,6 @@ export type JsonBuilder<Input, Result> = (
   declareVariable: DeclareVariable,
 ) => Expression<Result>;
 
-export interface JsonRow {
-  json: string | null;
-}
-
 /**
  * `defineStatement` for a result that PostgreSQL assembles as JSON, with the functions of `json.ts`.
  * One `JSON.parse` is several times faster than decoding the same rows field by field.
@@ -42,34 +39,28 @@ export function defineJsonStatement<Input, Result>(
 ): (db: Database, input: Input) => Promise<Result> {
   const selectJsonRows = defineStatement((db, input: Placeholders<Input>) => {
     const { json, variables } = buildJsonQuery(db, input, buildJson);
-    return sql<JsonRow>`select ${json} from ${variables}`;
+    return sql<{ json: Result }>`select ${json} as json from ${variables}`;
   });
 
   return async (db, input) => {
     const [row] = await selectJsonRows(db, input);
-    return parseJsonRow<Result>(row);
+    assert(row, 'A JSON statement must yield one row');
+    return row.json;
   };
 }
 
-/** The column of a `JsonRow`, and the subquery that holds the variables which it reads. */
+/** The expression of `buildJson`, and the subquery that holds the variables which it reads. */
 export function buildJsonQuery<Input, Result>(
   db: Database,
   input: Placeholders<Input>,
   buildJson: JsonBuilder<Input, Result>,
-): Record<'json' | 'variables', RawBuilder<unknown>> {
+): { json: Expression<Result>; variables: RawBuilder<unknown> } {
   const variables: AliasedRawBuilder<unknown, string>[] = [];
   const json = buildJson(db, input, (value, type) => {
     const name = `variable${variables.length}`;
     variables.push(sql`${value}::${sql.raw(type)}`.as(name));
     return sql.ref(name);
   });
-  return {
-    json: sql`${json}::text as json`,
-    // `offset 0` keeps the planner from replacing each reference with its expression.
-    variables: sql`(select ${sql.join(variables)} offset 0) as variables`,
-  };
-}
-
-export function parseJsonRow<Result>(row: JsonRow | undefined): Result {
-  return JSON.parse(row?.json ?? 'null') as Result;
+  // `offset 0` keeps the planner from replacing each reference with its expression.
+  return { json, variables: sql`(select ${sql.join(variables)} offset 0) as variables` };
 }

@@ -12,8 +12,7 @@ import {
   type ShallowDehydrateObject,
 } from 'kysely';
 
-// For JSON that is read as text. Kysely's JSON helpers would yield snake_case keys, which
-// `CamelCasePlugin` converts by copying every object.
+// These replace Kysely's JSON helpers, whose keys would be in snake_case.
 
 /** A query builder for any tables. Unlike raw SQL, it knows the names of its columns. */
 export interface SelectQuery<Row> extends Expression<Row> {
@@ -38,7 +37,7 @@ export function selectIsoString(column: string): RawBuilder<string> {
   return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-/** The names of `query`'s columns in camelCase. `CamelCasePlugin` leaves raw SQL as it is. */
+/** The names of `query`'s columns in camelCase. `ColumnCasePlugin` leaves raw SQL as it is. */
 function listKeys(query: SelectQuery<unknown>): RawBuilder<unknown> {
   const { selections = [] } = query.toOperationNode();
   const keys = selections.map(({ selection }) => `"${camelCase(getColumnName(selection))}"`);

@@ -1,10 +1,10 @@
 import type { SharedActivityView } from '@turnout/domain/activities/activity.ts';
 import { routeLinesSchema } from '@turnout/domain/activities/route.ts';
 import type { SharedViews, ShareOptions } from '@turnout/domain/activities/shared-views.ts';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { SystemContext, WriteContext } from '../../core/context.ts';
 import { acquireAdvisoryLock } from '../../core/transaction.ts';
 import { isAnyOf } from '../../db/expressions.ts';
+import { selectJsonObject } from '../../db/json.ts';
 import { computeVisibleStretch, refreshSharedStretch, shareStretch } from './shared-stretch.ts';
 import { createActivityNotFoundError, getOwnActivity } from './view.ts';
 import { computeVisibleRoute, storeVisibleRoute } from './visible-route.ts';
@@ -53,13 +53,13 @@ export async function loadSharedActivities(
     .selectFrom('activities')
     .select(['id', 'type', 'distanceM', 'durationSec'])
     .select((eb) => [
-      jsonObjectFrom(
+      selectJsonObject(
         eb
           .selectFrom('sharedRoutes as part')
           .select(PART_COLUMNS)
           .whereRef('part.activityId', '=', 'activities.id'),
       ).as('route'),
-      jsonObjectFrom(
+      selectJsonObject(
         eb
           .selectFrom('sharedStretches as part')
           .select(PART_COLUMNS)

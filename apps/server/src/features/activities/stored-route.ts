@@ -33,17 +33,12 @@ export async function insertRoute(
 export async function loadRoute(ctx: SystemContext, activityId: string): Promise<StoredRoute> {
   const row = await ctx.db
     .selectFrom('activityRoutes')
-    // As text, because Kysely's CamelCasePlugin would copy every point to rename its keys.
-    .select((eb) => [
-      'filterType',
-      'untrimmedEnds',
-      eb.cast<string>('points', 'text').as('pointsJson'),
-    ])
+    .select(['points', 'filterType', 'untrimmedEnds'])
     .where('activityId', '=', activityId)
     .executeTakeFirst();
   if (!row) return { points: [], filterType: null };
   return {
-    points: pointsSchema.parse(JSON.parse(row.pointsJson)),
+    points: pointsSchema.parse(row.points),
     filterType: row.filterType,
     untrimmedEnds: endsSchema.parse(row.untrimmedEnds),
   };

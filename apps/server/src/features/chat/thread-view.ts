@@ -5,7 +5,6 @@ import {
 } from '@turnout/domain/chat/thread.ts';
 import { getOffsetMinutes } from '@turnout/domain/time/time-zone.ts';
 import { sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import {
   canModerateThread,
   canReadThread,
@@ -15,6 +14,7 @@ import {
 import { isNotBlocked } from '../../access/users.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
+import { selectJsonObject } from '../../db/json.ts';
 import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import { USER_SUMMARY_COLUMNS } from '../users/view.ts';
 import { selectMessages } from './message-view.ts';
@@ -41,19 +41,19 @@ const selectThreadViews = defineStatement((db, input: Placeholders<ViewInput>) =
       canModerateThread(userId, threadId).as('canModerate'),
       isThreadMuted(userId).as('isMuted'),
       countUnreadMessages(userId, MAX_UNREAD_COUNT).as('unreadCount'),
-      jsonObjectFrom(
+      selectJsonObject(
         eb
           .selectFrom('events')
           .select(['events.id', 'title', 'activity', 'startAt', 'timeZone'])
           .where('events.threadId', '=', threadId),
       ).as('event'),
-      jsonObjectFrom(
+      selectJsonObject(
         eb
           .selectFrom('communities')
           .select(['communities.id', 'name'])
           .where('communities.threadId', '=', threadId),
       ).as('community'),
-      jsonObjectFrom(
+      selectJsonObject(
         eb
           .selectFrom('directParticipants')
           .innerJoin('users', 'users.id', 'directParticipants.peerId')
@@ -61,7 +61,7 @@ const selectThreadViews = defineStatement((db, input: Placeholders<ViewInput>) =
           .where('directParticipants.threadId', '=', threadId)
           .where('directParticipants.userId', '=', userId),
       ).as('peer'),
-      jsonObjectFrom(
+      selectJsonObject(
         selectMessages({ db })
           .where('messages.threadId', '=', threadId)
           .where(isNotBlocked(userId, 'messages.senderId'))

@@ -1,11 +1,11 @@
 import { selectSharedView } from '@turnout/domain/activities/shared-views.ts';
 import type { PostView } from '@turnout/domain/posts/post.ts';
 import { compact, keyBy } from 'es-toolkit/array';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { canSeeCommunity } from '../../access/communities.ts';
 import { canSeePost, createPostNotFoundError } from '../../access/posts.ts';
 import type { ReadContext } from '../../core/context.ts';
 import { hideFromPlanner, isAnyOf } from '../../db/expressions.ts';
+import { selectJsonObject } from '../../db/json.ts';
 import { defineStatement, type Placeholders } from '../../db/statement.ts';
 import { loadSharedActivities } from '../activities/sharing.ts';
 import { loadEventViews } from '../events/view.ts';
@@ -27,7 +27,7 @@ const selectPostViews = defineStatement((db, input: Placeholders<ViewInput>) => 
     .select(['eventId', 'activityId', 'hasMap', 'isEventStretch'])
     .select((eb) => [
       selectUserSummary(eb.ref('posts.authorId')).$notNull().as('author'),
-      jsonObjectFrom(
+      selectJsonObject(
         eb
           .selectFrom('communities')
           .select(['communities.id', 'name', 'activities'])

@@ -6,9 +6,8 @@ import {
   type ExpressionBuilder,
   type RawBuilder,
 } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SystemContext } from '../../core/context.ts';
-import { selectJsonObject } from '../../db/json.ts';
+import { selectJsonArray, selectJsonObject } from '../../db/json.ts';
 import type { DB } from '../../db/tables.ts';
 
 /** The columns of a `UserSummary`. */
@@ -27,7 +26,7 @@ export function selectUserSummary(
 }
 
 export function selectInterests(eb: ExpressionBuilder<DB, 'users'>): RawBuilder<Interest[]> {
-  return jsonArrayFrom(
+  return selectJsonArray(
     eb
       .selectFrom('interests')
       .select(['activity', 'skill'])
