@@ -132,6 +132,13 @@ test.each([
   [{ area: 'leeds' }, (user) => user.areaName.includes('Leeds')],
   [{ area: 'heading' }, (user) => user.areaName.includes('Headingley')],
   [{ goal: 'unwind' }, (user) => toLowerCase(user.goals).includes('unwind')],
+  [
+    { q: 'alex', area: 'leeds', goal: 'Unwind' },
+    (user) =>
+      user.displayName.startsWith('Alex') &&
+      user.areaName.includes('Leeds') &&
+      toLowerCase(user.goals).includes('unwind'),
+  ],
   [{ goal: 'RUN A 10K' }, (user) => user.goals.includes('Run a 10K')],
 ])('the filter %j matches a brute force', async (filters, isMatch) => {
   const expectedIds = rankByBruteForce(reader, users.filter(isMatch)).slice(0, COMPARED_COUNT);

@@ -32,9 +32,10 @@ interface InterestFilter {
   skillBits: bigint | null;
 }
 
+/** Unused patterns are null, which removes their test from the statement. */
 interface TextFilter {
-  namePatterns: string[];
-  areaPatterns: string[];
+  namePatterns: string[] | null;
+  areaPatterns: string[] | null;
   /** The words of both lists of patterns. */
   words: string;
   goals: string[];
@@ -78,8 +79,8 @@ function toInterestFilter(filters: PeopleFilters): InterestFilter | null {
 function toTextFilter({ q = '', area = '', goal }: PeopleFilters): TextFilter | null {
   if (!q && !area && !goal) return null;
   return {
-    namePatterns: toWordPatterns(q),
-    areaPatterns: toWordPatterns(area),
+    namePatterns: q ? toWordPatterns(q) : null,
+    areaPatterns: area ? toWordPatterns(area) : null,
     words: tokenizeText(`${q} ${area}`).join(' '),
     goals: goal ? [normalizeGoal(goal)] : [],
   };
@@ -99,8 +100,8 @@ export function declareCriteria(input: Criteria, declareVariable: DeclareVariabl
       skillBits: interestFilter.skillBits && declareVariable(interestFilter.skillBits, 'bigint'),
     },
     textFilter: textFilter && {
-      namePatterns: declareVariable(textFilter.namePatterns, 'text[]'),
-      areaPatterns: declareVariable(textFilter.areaPatterns, 'text[]'),
+      namePatterns: textFilter.namePatterns && declareVariable(textFilter.namePatterns, 'text[]'),
+      areaPatterns: textFilter.areaPatterns && declareVariable(textFilter.areaPatterns, 'text[]'),
       words: declareVariable(textFilter.words, 'text'),
       goals: declareVariable(textFilter.goals, 'text[]'),
     },

@@ -1,6 +1,5 @@
 import { MATCH_WEIGHTS, NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
 import { MAX_GOAL_COUNT } from '@turnout/domain/users/user.ts';
-import { range } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { selectCosine, toCosine } from '../../db/distance.ts';
 import type { Operand } from '../../db/expressions.ts';
@@ -57,14 +56,15 @@ function countBits(bits: RawBuilder<bigint>): RawBuilder<number> {
   return sql`bit_count((${bits})::bit(64))`;
 }
 
-/** A sum of comparisons, because a subquery over `unnest` would start again for every row. */
-export function countSharedGoals({ goals }: Criteria): RawBuilder<number> {
-  const matches = range(1, MAX_GOAL_COUNT + 1).map(
-    (position) =>
-      sql`(${goals}[${sql.lit(position)}] = any(match_profiles.goals) is true)::integer`,
-  );
-  const hasSharedGoal = sql`cardinality(${goals}) > 0 and match_profiles.goals && ${goals}`;
-  return sql`case when ${hasSharedGoal} then ${sql.join(matches, sql` + `)} else 0 end`;
+/**
+ * Counts from the reader's goal at `position` to their last. It is unrolled because a subquery over
+ * `unnest` would start again for every row.
+ */
+export function countSharedGoals(criteria: Criteria, position = 1): RawBuilder<number> {
+  if (position > MAX_GOAL_COUNT) return sql`0`;
+  const goal = sql`${criteria.goals}[${sql.lit(position)}]`;
+  const laterCount = countSharedGoals(criteria, position + 1);
+  return sql`case when ${goal} is null then 0 else (${goal} = any(match_profiles.goals))::integer + ${laterCount} end`;
 }
 
 export function matchesFilters(criteria: Criteria): RawBuilder<SqlBool> {
@@ -81,11 +81,12 @@ function matchesInterestFilter({ interestFilter }: Criteria): RawBuilder<SqlBool
 
 export function matchesTextFilter({ textFilter }: Criteria): RawBuilder<SqlBool> {
   if (!textFilter) return sql`true`;
+  const { namePatterns, areaPatterns, goals } = textFilter;
   // `is true` keeps this order, in which the usual filter runs first.
   return sql`(
-    ${hasNameLike(textFilter.namePatterns)}
-    and match_profiles.area_words like all (${textFilter.areaPatterns})
-    and match_profiles.goals @> ${textFilter.goals}
+    ${namePatterns ? hasNameLike(namePatterns) : sql`true`}
+    and ${areaPatterns ? sql`match_profiles.area_words like all (${areaPatterns})` : sql`true`}
+    and match_profiles.goals @> ${goals}
   ) is true`;
 }
 
