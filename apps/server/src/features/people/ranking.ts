@@ -27,6 +27,7 @@ import {
   type Rank,
   type RankVariables,
 } from './rank.ts';
+import { splitRegion } from './region.ts';
 import { listThresholds, sampleCandidates, type Sample } from './sample.ts';
 
 /** Up to about 32 times this many neighbours, one scan of them all is faster than many short ones. */
@@ -99,14 +100,29 @@ export async function rankPeople(
 
 /** Acquaintances are ranked apart from the other neighbours, so that the larger scan needs no join. */
 async function rankCandidates(db: Database, sample: Sample, input: RankingInput): Promise<Rank[]> {
-  const rankNeighbours = getNeighbourStatement(chooseNeighbourSelector(sample));
-  const idRange = getNeighbourIdRange(input.criteria, input.after, input.threshold);
   const pages = await Promise.all([
     rankAcquaintances(db, input),
-    rankNeighbours(db, { ...input, idRange }),
+    rankNeighbours(db, sample, input),
   ]);
-  // Someone who joins or leaves meanwhile can be in both.
+  // Someone who joins, leaves or moves meanwhile can be ranked twice.
   return sortRanks(uniqBy(pages.flat(), (rank) => rank.userId));
+}
+
+/** Unsorted, and a user can occur twice. */
+async function rankNeighbours(db: Database, sample: Sample, input: RankingInput): Promise<Rank[]> {
+  const { criteria, after, threshold } = input;
+  const selectNeighbours = chooseNeighbourSelector(sample);
+  const rankRegion = getNeighbourStatement(selectNeighbours);
+  const idRange = getNeighbourIdRange(criteria, after, threshold);
+  // Only this scan is long enough to divide between two connections.
+  const shouldSplit = selectNeighbours === selectNeighboursByScore;
+  const regions = shouldSplit ? splitRegion(criteria.region) : [criteria.region];
+  const pages = await Promise.all(
+    regions.map((region) =>
+      rankRegion(db, { ...input, criteria: { ...criteria, region }, idRange }),
+    ),
+  );
+  return pages.flat();
 }
 
 /** Chooses the index that finds the neighbours in the least time. */

@@ -1,4 +1,4 @@
-import { createBoundsAround } from '@turnout/domain/geo/bounding-box.ts';
+import { createBoundsAround, getBoundsCenter } from '@turnout/domain/geo/bounding-box.ts';
 import type { BoundingBox, Coordinates } from '@turnout/domain/geo/coordinates.ts';
 import { NEAR_DISTANCE_M } from '@turnout/domain/matching/score.ts';
 import { mapValues } from 'es-toolkit';
@@ -38,6 +38,14 @@ export function createRegion(origin: Coordinates): Region {
     }),
     nearBox: toBox(createBoundsAround(origin, NEAR_DISTANCE_M + NEAR_MARGIN_M)),
   };
+}
+
+/** The southern and the northern half of `region`. A home on the line between them is in both. */
+export function splitRegion(region: Region): Region[] {
+  const { lat } = getBoundsCenter(region.nearBox.edges);
+  return [{ north: lat }, { south: lat }].map((dividingEdge) =>
+    mapValues(region, (box) => toBox({ ...box.edges, ...dividingEdge })),
+  );
 }
 
 function snapToGrid(degrees: number, round: (value: number) => number): number {
