@@ -16,7 +16,7 @@ const COLUMNS = {
 
 export async function exportRegister(ctx: ReadContext, eventId: string): Promise<Uint8Array> {
   await findHostedEvent(ctx, eventId);
-  const registrants = await selectRegister(ctx.db, eventId)
+  const registrants = await selectRegister(ctx, eventId)
     .select(['displayName', 'status', 'waitlistPosition', 'checkedIn', 'isWalkIn', 'isNoShow'])
     .execute();
   const guests = await listGuests(ctx, eventId);

@@ -11,9 +11,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { ReadContext } from '../../core/context.ts';
 import { decodeCursor, toPage } from '../../core/paging.ts';
-import type { Database } from '../../db/database.ts';
-import { compareRow, type Operand } from '../../db/expressions.ts';
-import { defineStatement, type Placeholders } from '../../db/statement.ts';
+import { compareRow } from '../../db/expressions.ts';
 import type { DB } from '../../db/tables.ts';
 import { findHostedEvent } from '../events/locks.ts';
 import { loadRegistrationStates } from '../events/registration-view.ts';
@@ -30,17 +28,13 @@ interface RegisterRow extends Omit<Registrant, keyof UserSummary | 'cardDigest'>
   queueOrder: number;
 }
 
-interface PageInput {
-  eventId: string;
-  statusOrder: number;
-  queueOrder: number;
-}
+type RegisterPosition = z.infer<typeof cursorSchema>;
 
 /** A host sees the whole register, whatever blocks and privacy settings say. The caller checks who asks. */
 export function selectRegister(
-  db: Database,
-  eventId: Operand<string>,
-  { after = [0, 0], limit = null }: { after?: Operand<number>[]; limit?: number | null } = {},
+  ctx: ReadContext,
+  eventId: string,
+  { after = [0, 0], limit = null }: { after?: RegisterPosition; limit?: number | null } = {},
 ): SelectQueryBuilder<DB & { register: RegisterRow }, 'register' | 'users', object> {
   // Someone who left keeps their invitation, so they are listed as invited.
   const listedStatus = sql`case when status = 'left' then 'invited' else status end`;
@@ -57,7 +51,7 @@ export function selectRegister(
     where event_id = ${eventId} and (status <> 'left' or is_invited)
   )`;
   // Sorted before the join, so that only the page's users are read, and each row is sent as it is ready.
-  const register = db
+  const register = ctx.db
     .selectFrom(registrations.as('register'))
     .select(['userId', 'status', 'waitlistPosition', 'statusOrder', 'queueOrder'])
     .select(['checkedIn', 'isWalkIn', 'isNoShow', 'isCheckInProposed'])
@@ -65,20 +59,12 @@ export function selectRegister(
     .orderBy('statusOrder')
     .orderBy('queueOrder')
     .limit(sql.lit(limit));
-  return db
+  return ctx.db
     .selectFrom('users')
     .innerJoin(register.as('register'), 'register.userId', 'users.id')
     .orderBy('statusOrder')
     .orderBy('queueOrder');
 }
-
-const selectRegisterPage = defineStatement(
-  (db, { eventId, statusOrder, queueOrder }: Placeholders<PageInput>) =>
-    selectRegister(db, eventId, { after: [statusOrder, queueOrder], limit: REGISTER_PAGE_SIZE + 1 })
-      .select(USER_SUMMARY_COLUMNS)
-      .select(['status', 'waitlistPosition', 'checkedIn', 'isWalkIn', 'isNoShow'])
-      .select(['isCheckInProposed', 'cardToken', 'statusOrder', 'queueOrder']),
-);
 
 export async function listRegistrants(
   ctx: ReadContext,
@@ -86,8 +72,12 @@ export async function listRegistrants(
   cursor: string | undefined,
 ): Promise<Page<Registrant>> {
   await findHostedEvent(ctx, eventId);
-  const [statusOrder, queueOrder] = cursor ? decodeCursor(cursor, cursorSchema) : [0, 0];
-  const rows = await selectRegisterPage(ctx.db, { eventId, statusOrder, queueOrder });
+  const after = cursor ? decodeCursor(cursor, cursorSchema) : undefined;
+  const rows = await selectRegister(ctx, eventId, { after, limit: REGISTER_PAGE_SIZE + 1 })
+    .select(USER_SUMMARY_COLUMNS)
+    .select(['status', 'waitlistPosition', 'checkedIn', 'isWalkIn', 'isNoShow'])
+    .select(['isCheckInProposed', 'cardToken', 'statusOrder', 'queueOrder'])
+    .execute();
   const page = toPage(rows, (row) => [row.statusOrder, row.queueOrder], REGISTER_PAGE_SIZE);
   const items = page.items.map((row) => ({
     id: row.id,
