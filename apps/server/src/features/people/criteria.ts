@@ -32,10 +32,9 @@ interface InterestFilter {
   skillBits: bigint | null;
 }
 
-/** Unused patterns are null, which removes their test from the statement. */
 interface TextFilter {
-  namePatterns: string[] | null;
-  areaPatterns: string[] | null;
+  namePatterns: string[];
+  areaPatterns: string[];
   /** The words of both lists of patterns. */
   words: string;
   goals: string[];
@@ -79,8 +78,8 @@ function toInterestFilter(filters: PeopleFilters): InterestFilter | null {
 function toTextFilter({ q = '', area = '', goal }: PeopleFilters): TextFilter | null {
   if (!q && !area && !goal) return null;
   return {
-    namePatterns: q ? toWordPatterns(q) : null,
-    areaPatterns: area ? toWordPatterns(area) : null,
+    namePatterns: toWordPatterns(q),
+    areaPatterns: toWordPatterns(area),
     words: tokenizeText(`${q} ${area}`).join(' '),
     goals: goal ? [normalizeGoal(goal)] : [],
   };
@@ -100,8 +99,8 @@ export function declareCriteria(input: Criteria, declareVariable: DeclareVariabl
       skillBits: interestFilter.skillBits && declareVariable(interestFilter.skillBits, 'bigint'),
     },
     textFilter: textFilter && {
-      namePatterns: textFilter.namePatterns && declareVariable(textFilter.namePatterns, 'text[]'),
-      areaPatterns: textFilter.areaPatterns && declareVariable(textFilter.areaPatterns, 'text[]'),
+      namePatterns: declareVariable(textFilter.namePatterns, 'text[]'),
+      areaPatterns: declareVariable(textFilter.areaPatterns, 'text[]'),
       words: declareVariable(textFilter.words, 'text'),
       goals: declareVariable(textFilter.goals, 'text[]'),
     },

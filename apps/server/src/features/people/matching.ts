@@ -56,15 +56,16 @@ function countBits(bits: RawBuilder<bigint>): RawBuilder<number> {
   return sql`bit_count((${bits})::bit(64))`;
 }
 
-/**
- * Counts from the reader's goal at `position` to their last. It is unrolled because a subquery over
- * `unnest` would start again for every row.
- */
-export function countSharedGoals(criteria: Criteria, position = 1): RawBuilder<number> {
-  if (position > MAX_GOAL_COUNT) return sql`0`;
-  const goal = sql`${criteria.goals}[${sql.lit(position)}]`;
-  const laterCount = countSharedGoals(criteria, position + 1);
-  return sql`case when ${goal} is null then 0 else (${goal} = any(match_profiles.goals))::integer + ${laterCount} end`;
+/** A sum of comparisons, because a subquery over `unnest` would start again for every row. */
+export function countSharedGoals({ goals }: Criteria): RawBuilder<number> {
+  function countFromPosition(position: number): RawBuilder<number> {
+    if (position > MAX_GOAL_COUNT) return sql`0`;
+    const goal = sql`${goals}[${sql.lit(position)}]`;
+    const count = sql`(${goal} = any(match_profiles.goals))::integer + ${countFromPosition(position + 1)}`;
+    // Evaluation stops after the reader's last goal.
+    return sql`case when ${goal} is null then 0 else ${count} end`;
+  }
+  return countFromPosition(1);
 }
 
 export function matchesFilters(criteria: Criteria): RawBuilder<SqlBool> {
@@ -81,12 +82,11 @@ function matchesInterestFilter({ interestFilter }: Criteria): RawBuilder<SqlBool
 
 export function matchesTextFilter({ textFilter }: Criteria): RawBuilder<SqlBool> {
   if (!textFilter) return sql`true`;
-  const { namePatterns, areaPatterns, goals } = textFilter;
   // `is true` keeps this order, in which the usual filter runs first.
   return sql`(
-    ${namePatterns ? hasNameLike(namePatterns) : sql`true`}
-    and ${areaPatterns ? sql`match_profiles.area_words like all (${areaPatterns})` : sql`true`}
-    and match_profiles.goals @> ${goals}
+    ${hasNameLike(textFilter.namePatterns)}
+    and match_profiles.area_words like all (${textFilter.areaPatterns})
+    and match_profiles.goals @> ${textFilter.goals}
   ) is true`;
 }
 

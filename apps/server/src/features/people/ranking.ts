@@ -27,7 +27,7 @@ import {
   type Rank,
   type RankVariables,
 } from './rank.ts';
-import { splitRegion } from './region.ts';
+import { splitRegion, type Region } from './region.ts';
 import { listThresholds, sampleCandidates, type Sample } from './sample.ts';
 
 /** Up to about 32 times this many neighbours, one scan of them all is faster than many short ones. */
@@ -46,6 +46,12 @@ interface NeighbourInput extends RankingInput {
 
 /** A subquery of profiles that includes every matching neighbour within `bounds`. */
 type NeighbourSelector = (criteria: Criteria, bounds: NeighbourBounds) => RawBuilder<unknown>;
+
+interface NeighbourScan {
+  selectNeighbours: NeighbourSelector;
+  /** They are scanned at the same time, on a connection each. */
+  regions: Region[];
+}
 
 const rankAcquaintances = defineJsonStatement(
   (db, input: Placeholders<RankingInput>, declareVariable) => {
@@ -100,37 +106,31 @@ export async function rankPeople(
 
 /** Acquaintances are ranked apart from the other neighbours, so that the larger scan needs no join. */
 async function rankCandidates(db: Database, sample: Sample, input: RankingInput): Promise<Rank[]> {
+  const { criteria, after, threshold } = input;
+  const { selectNeighbours, regions } = planNeighbourScan(sample, criteria.region);
+  const rankNeighbours = getNeighbourStatement(selectNeighbours);
+  const idRange = getNeighbourIdRange(criteria, after, threshold);
   const pages = await Promise.all([
     rankAcquaintances(db, input),
-    rankNeighbours(db, sample, input),
+    ...regions.map((region) =>
+      rankNeighbours(db, { ...input, criteria: { ...criteria, region }, idRange }),
+    ),
   ]);
-  // Someone who joins, leaves or moves meanwhile can be ranked twice.
+  // Two pages hold a user who lives on the line between regions, or who joins or leaves meanwhile.
   return sortRanks(uniqBy(pages.flat(), (rank) => rank.userId));
 }
 
-/** Unsorted, and a user can occur twice. */
-async function rankNeighbours(db: Database, sample: Sample, input: RankingInput): Promise<Rank[]> {
-  const { criteria, after, threshold } = input;
-  const selectNeighbours = chooseNeighbourSelector(sample);
-  const rankRegion = getNeighbourStatement(selectNeighbours);
-  const idRange = getNeighbourIdRange(criteria, after, threshold);
-  // Only this scan is long enough to divide between two connections.
-  const shouldSplit = selectNeighbours === selectNeighboursByScore;
-  const regions = shouldSplit ? splitRegion(criteria.region) : [criteria.region];
-  const pages = await Promise.all(
-    regions.map((region) =>
-      rankRegion(db, { ...input, criteria: { ...criteria, region }, idRange }),
-    ),
-  );
-  return pages.flat();
-}
-
-/** Chooses the index that finds the neighbours in the least time. */
-function chooseNeighbourSelector({ neighbourCount, textMatchCount }: Sample): NeighbourSelector {
-  if (neighbourCount <= MAX_SCANNED_SAMPLE_SIZE) return selectAllNeighbours;
+/** Chooses the scan that finds the neighbours in the least time. */
+function planNeighbourScan(
+  { neighbourCount, textMatchCount }: Sample,
+  region: Region,
+): NeighbourScan {
+  if (neighbourCount <= MAX_SCANNED_SAMPLE_SIZE) {
+    return { selectNeighbours: selectAllNeighbours, regions: [region] };
+  }
   return textMatchCount / neighbourCount <= MAX_RARE_TEXT_RATIO
-    ? selectNeighboursByText
-    : selectNeighboursByScore;
+    ? { selectNeighbours: selectNeighboursByText, regions: [region] }
+    : { selectNeighbours: selectNeighboursByScore, regions: splitRegion(region) };
 }
 
 function declareInput(
