@@ -1,12 +1,10 @@
 import { defineBatchedJsonStatement } from '@turnout/server/db/batched-statement.ts';
-import { connectDatabase } from '@turnout/server/db/database.ts';
 import { range, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import { pino } from 'pino';
 import { afterAll, expect, test } from 'vitest';
-import { getDatabaseUrl } from '../../../dev/support/databases.ts';
+import { connectMaintenanceDatabase } from './connection.ts';
 
-const db = connectDatabase(getDatabaseUrl('postgres'), pino({ level: 'error' }));
+const db = connectMaintenanceDatabase();
 afterAll(() => db.destroy());
 
 function defineEcho(type) {

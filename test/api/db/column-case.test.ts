@@ -1,10 +1,8 @@
-import { connectDatabase } from '@turnout/server/db/database.ts';
 import { sql } from 'kysely';
-import { pino } from 'pino';
 import { afterAll, expect, test } from 'vitest';
-import { getDatabaseUrl } from '../../../dev/support/databases.ts';
+import { connectMaintenanceDatabase } from './connection.ts';
 
-const db = connectDatabase(getDatabaseUrl('postgres'), pino({ level: 'error' }));
+const db = connectMaintenanceDatabase();
 afterAll(() => db.destroy());
 
 test('every row has its columns in camelCase', async () => {

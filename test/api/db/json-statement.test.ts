@@ -1,12 +1,10 @@
-import { connectDatabase } from '@turnout/server/db/database.ts';
 import { defineJsonStatement } from '@turnout/server/db/json-statement.ts';
 import { selectIsoString, selectJsonArray, selectJsonObject } from '@turnout/server/db/json.ts';
 import { sql } from 'kysely';
-import { pino } from 'pino';
 import { afterAll, expect, test } from 'vitest';
-import { getDatabaseUrl } from '../../../dev/support/databases.ts';
+import { connectMaintenanceDatabase } from './connection.ts';
 
-const db = connectDatabase(getDatabaseUrl('postgres'), pino({ level: 'error' }));
+const db = connectMaintenanceDatabase();
 afterAll(() => db.destroy());
 
 const emptyQuery = db.selectNoFrom(sql`1`.as('id')).where(sql`false`);

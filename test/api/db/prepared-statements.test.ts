@@ -1,13 +1,11 @@
-import { connectDatabase } from '@turnout/server/db/database.ts';
 import { MAX_STATEMENT_COUNT } from '@turnout/server/db/prepared-statements.ts';
 import { range } from 'es-toolkit';
 import { sql } from 'kysely';
-import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { getDatabaseUrl } from '../../../dev/support/databases.ts';
+import { connectMaintenanceDatabase } from './connection.ts';
 
 // Queries that run one at a time share one connection.
-const db = connectDatabase(getDatabaseUrl('postgres'), pino({ level: 'error' }));
+const db = connectMaintenanceDatabase();
 afterAll(() => db.destroy());
 
 async function listPreparedStatements() {

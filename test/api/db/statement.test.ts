@@ -1,11 +1,9 @@
 import { defineStatement } from '@turnout/server/db/statement.ts';
-import { connectDatabase } from '@turnout/server/db/database.ts';
 import { sql } from 'kysely';
-import { pino } from 'pino';
 import { afterAll, expect, test, vi } from 'vitest';
-import { getDatabaseUrl } from '../../../dev/support/databases.ts';
+import { connectMaintenanceDatabase } from './connection.ts';
 
-const db = connectDatabase(getDatabaseUrl('postgres'), pino({ level: 'error' }));
+const db = connectMaintenanceDatabase();
 afterAll(() => db.destroy());
 
 function selectSum(_db, { base, extra }) {
