@@ -147,6 +147,20 @@ test.each([
   expect(await listFirstIds(reader, filters)).toEqual(expectedIds);
 });
 
+test.each(['no interests', 'one interest'])(
+  'the filter for an activity that a reader with %s lacks matches a brute force',
+  async (description) => {
+    const viewer = readers[description];
+    const matches = users.filter((user) =>
+      user.interests.some(({ activity }) => activity === 'other'),
+    );
+    const expectedIds = rankByBruteForce(viewer, matches).slice(0, COMPARED_COUNT);
+
+    expect(expectedIds).toHaveLength(COMPARED_COUNT);
+    expect(await listFirstIds(viewer, { activity: 'other' })).toEqual(expectedIds);
+  },
+);
+
 test('a name that no one has gives an empty list', async () => {
   expect(await listFirstIds(reader, { q: 'quentin' })).toEqual([]);
 });

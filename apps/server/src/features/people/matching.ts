@@ -52,7 +52,7 @@ function selectSameSkillBits({
   return sql`(${activityBits} & ~(${differences} | (${differences} >> 1)))`;
 }
 
-function countBits(bits: RawBuilder<bigint>): RawBuilder<number> {
+export function countBits(bits: RawBuilder<bigint>): RawBuilder<number> {
   return sql`bit_count((${bits})::bit(64))`;
 }
 

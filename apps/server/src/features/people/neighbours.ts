@@ -4,7 +4,12 @@ import { preventIndexUse } from '../../db/expressions.ts';
 import type { Placeholders } from '../../db/statement.ts';
 import type { Criteria } from './criteria.ts';
 import type { IdRange } from './id-range.ts';
-import { PROFILE_COLUMNS, selectMaxInterestScore, sharesNoActivity } from './matching.ts';
+import {
+  countBits,
+  PROFILE_COLUMNS,
+  selectMaxInterestScore,
+  sharesNoActivity,
+} from './matching.ts';
 import { isHomeInBox } from './region.ts';
 
 // Neighbours are the discoverable users in the reader's region. Each subquery here finds some of
@@ -53,6 +58,12 @@ export function selectNeighboursByScore(
   const hasActivity = interestFilter
     ? sql`${setBits} & ${interestFilter.activityBits} <> 0`
     : sql`true`;
+  // Most sets share no activity with the reader, and one scan of a box is faster than one for each of
+  // them. A filter for one activity leaves few enough.
+  const isBoxScanned = interestFilter
+    ? sql`${countBits(interestFilter.activityBits)} > 1`
+    : sql`true`;
+  const isSetScanned = sql`${hasActivity} and (${maxSetScore} > 0 or not ${isBoxScanned})`;
 
   const queries = [
     { box: region.outerBox, missingScoreRange: sql`<= 0` },
@@ -61,12 +72,11 @@ export function selectNeighboursByScore(
     const isInRange = sql<SqlBool>`${isHomeInBox(box)} and user_id between ${minId} and ${maxId}`;
     return [
       selectProfilesOfSets(
-        sql`${minScore} - nullif(${maxSetScore}, 0) ${missingScoreRange} and ${hasActivity}`,
+        sql`${minScore} - ${maxSetScore} ${missingScoreRange} and ${isSetScanned}`,
         isInRange,
       ),
-      // Most sets share no activity, and one scan of the box is faster than one for each of them.
       selectProfiles(
-        sql`${minScore} ${missingScoreRange} and ${sharesNoActivity(criteria)} and ${isInRange}`,
+        sql`${isBoxScanned} and ${minScore} ${missingScoreRange} and ${sharesNoActivity(criteria)} and ${isInRange}`,
       ),
     ];
   });
