@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   name: 'Turnout',
   slug: 'turnout',
   scheme: 'turnout',
-  version: '1.1.3',
+  version: '1.1.4',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   primaryColor: palettes.light.accent,

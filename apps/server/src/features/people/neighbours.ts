@@ -58,12 +58,14 @@ export function selectNeighboursByScore(
   const hasActivity = interestFilter
     ? sql`${setBits} & ${interestFilter.activityBits} <> 0`
     : sql`true`;
-  // Most sets share no activity with the reader, and one scan of a box is faster than one for each of
-  // them. A filter for one activity leaves few enough.
-  const isBoxScanned = interestFilter
-    ? sql`${countBits(interestFilter.activityBits)} > 1`
-    : sql`true`;
-  const isSetScanned = sql`${hasActivity} and (${maxSetScore} > 0 or not ${isBoxScanned})`;
+  // A filter for a skill alone has the bits of every activity.
+  const isFilteredByActivity = interestFilter
+    ? sql`(${countBits(interestFilter.activityBits)} = 1)`
+    : sql`false`;
+  const isSetScanned = sql`${hasActivity} and (${maxSetScore} > 0 or ${isFilteredByActivity})`;
+  // Without an activity filter, most sets share no activity with the reader, and one scan of the box
+  // is faster than one for each of them.
+  const isInBoxScan = sql`not ${isFilteredByActivity} and ${sharesNoActivity(criteria)}`;
 
   const queries = [
     { box: region.outerBox, missingScoreRange: sql`<= 0` },
@@ -75,9 +77,7 @@ export function selectNeighboursByScore(
         sql`${minScore} - ${maxSetScore} ${missingScoreRange} and ${isSetScanned}`,
         isInRange,
       ),
-      selectProfiles(
-        sql`${isBoxScanned} and ${minScore} ${missingScoreRange} and ${sharesNoActivity(criteria)} and ${isInRange}`,
-      ),
+      selectProfiles(sql`${minScore} ${missingScoreRange} and ${isInBoxScan} and ${isInRange}`),
     ];
   });
   return sql`(${sql.join(queries, sql` union all `)})`;
